@@ -1,0 +1,435 @@
+openapi: 3.0.3
+info:
+  title: Sahi Fuel station feed
+  version: 1.0.0
+  description: |
+    Serves the station dataset and accepts riders' reports. There is no
+    authentication, and no request carries a position or a device identifier.
+    Dates are Indian calendar days (UTC+05:30).
+paths:
+  /stations:
+    get:
+      operationId: getStations
+      summary: Every station with an E0, E85 or E100 product, with all its petrol products.
+      parameters:
+        - $ref: '#/components/parameters/IfNoneMatch'
+      responses:
+        '200':
+          description: The feed, encoded as Brotli, gzip or identity.
+          headers:
+            ETag: { $ref: '#/components/headers/ETag' }
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StationFeed' }
+        '304': { $ref: '#/components/responses/NotModified' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /stations/e20:
+    get:
+      operationId: getE20Stations
+      summary: Every station that lists only E20 products, in columnar blocks.
+      parameters:
+        - $ref: '#/components/parameters/IfNoneMatch'
+      responses:
+        '200':
+          description: |
+            Newline-delimited JSON: one `E20Header` line, then `blockCount`
+            `E20Block` lines. Every line ends with a line feed. Stations are
+            ordered along a Hilbert curve, so adjacent rows are close together.
+          headers:
+            ETag: { $ref: '#/components/headers/ETag' }
+          content:
+            application/x-ndjson:
+              schema:
+                oneOf:
+                  - $ref: '#/components/schemas/E20Header'
+                  - $ref: '#/components/schemas/E20Block'
+        '304': { $ref: '#/components/responses/NotModified' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /stations/e20/meta:
+    get:
+      operationId: getE20Meta
+      summary: The version and size of `/stations/e20`.
+      responses:
+        '200':
+          description: The current payload's description.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/E20Meta' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /places:
+    get:
+      operationId: getPlaces
+      summary: Town and PIN code centres, each the median position of its outlets.
+      parameters:
+        - $ref: '#/components/parameters/IfNoneMatch'
+      responses:
+        '200':
+          description: The centres, encoded as Brotli, gzip or identity.
+          headers:
+            ETag: { $ref: '#/components/headers/ETag' }
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Places' }
+        '304': { $ref: '#/components/responses/NotModified' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report a station whose listing is wrong. Idempotent on `localId`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/AlreadyStored' }
+        '201': { $ref: '#/components/responses/Stored' }
+        '400': { $ref: '#/components/responses/Invalid' }
+        '413': { $ref: '#/components/responses/TooLarge' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /confirmations:
+    post:
+      operationId: createConfirmation
+      summary: State that a rider found a grade at a station. Idempotent on `localId`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ConfirmationRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/AlreadyStored' }
+        '201': { $ref: '#/components/responses/Stored' }
+        '400': { $ref: '#/components/responses/Invalid' }
+        '413': { $ref: '#/components/responses/TooLarge' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /updates:
+    get:
+      operationId: getUpdates
+      summary: A WebSocket that announces the version of `/stations`.
+      responses:
+        '101':
+          description: |
+            The server sends one `VersionAnnouncement` text message on connection
+            and one after every change. The client sends no messages.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VersionAnnouncement' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Whether this instance can serve the feed.
+      responses:
+        '200':
+          description: The feed is in memory. `database` is `down` while MySQL is unreachable.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        '503': { $ref: '#/components/responses/Unavailable' }
+components:
+  parameters:
+    IfNoneMatch:
+      name: If-None-Match
+      in: header
+      required: false
+      description: The `ETag` of the client's copy.
+      schema: { type: string }
+  headers:
+    ETag:
+      description: '`W/"<version>"`, equal on every instance that serves the same data.'
+      schema: { type: string }
+  responses:
+    NotModified:
+      description: The client's copy is current.
+    Stored:
+      description: Committed to the database.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Receipt' }
+    AlreadyStored:
+      description: This `localId` was committed earlier.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Receipt' }
+    Invalid:
+      description: The body is malformed, a field is invalid, or `stationId` never existed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    TooLarge:
+      description: The body exceeds 8 KB.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    Unavailable:
+      description: Overload, rate limit, database failure or no data yet. Retry later.
+      headers:
+        Retry-After:
+          description: Seconds to wait.
+          schema: { type: integer }
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+  schemas:
+    Grade:
+      type: string
+      enum: [E0, E20, E85, E100]
+    Confidence:
+      type: string
+      description: '`high` up to 7 days after verification, `medium` up to 30, then `low`.'
+      enum: [high, medium, low]
+    StationFeed:
+      type: object
+      required: [meta, stations, products]
+      properties:
+        meta: { $ref: '#/components/schemas/DatasetMeta' }
+        stations:
+          type: array
+          items: { $ref: '#/components/schemas/Station' }
+        products:
+          type: array
+          items: { $ref: '#/components/schemas/StationProduct' }
+    DatasetMeta:
+      type: object
+      required: [version, generatedAt, stationCount]
+      properties:
+        version: { type: string, description: Opaque. Changes only when the content changes. }
+        generatedAt:
+          type: string
+          format: date-time
+          description: The newest source capture in the payload, never the time of the import.
+        stationCount: { type: integer }
+    Station:
+      type: object
+      required:
+        [
+          id,
+          name,
+          brand,
+          lat,
+          lng,
+          address,
+          city,
+          state,
+          phone,
+          sourceName,
+          sourceConfirmedAt,
+          confidence,
+        ]
+      properties:
+        id: { type: string, example: iocl-100001 }
+        name: { type: string }
+        brand: { type: string }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        address: { type: string, description: 'Without the city, state or PIN code. May be empty.' }
+        city: { type: string, description: Empty when unknown. }
+        state: { type: string, description: Empty when unknown. }
+        pincode: { type: string, description: Six digits. Absent when unknown. }
+        phone: { type: string, nullable: true, description: E.164. }
+        sourceName: { type: string }
+        sourceConfirmedAt: { type: string, format: date }
+        confidence: { $ref: '#/components/schemas/Confidence' }
+    StationProduct:
+      type: object
+      required:
+        [stationId, grade, productName, ethanolFree, pricePerLitre, priceUpdatedAt, lastVerifiedAt]
+      properties:
+        stationId: { type: string }
+        grade: { $ref: '#/components/schemas/Grade' }
+        productName: { type: string, example: XP100 }
+        ethanolFree: { type: boolean }
+        pricePerLitre: { type: number, format: double, nullable: true, description: INR. }
+        priceUpdatedAt: { type: string, format: date, nullable: true }
+        lastVerifiedAt: { type: string, format: date }
+        riderConfirmedAt:
+          type: string
+          format: date
+          description: The latest unverified rider confirmation. Absent when none is within 14 days.
+    E20Meta:
+      type: object
+      required:
+        [formatVersion, version, generatedAt, stationCount, downloadBytes, uncompressedBytes]
+      properties:
+        formatVersion: { type: integer, example: 1 }
+        version: { type: string }
+        generatedAt: { type: string, format: date-time }
+        stationCount: { type: integer }
+        downloadBytes: { type: integer, description: Size with Brotli. }
+        uncompressedBytes: { type: integer }
+    E20Header:
+      type: object
+      required:
+        [
+          formatVersion,
+          version,
+          generatedAt,
+          stationCount,
+          blockCount,
+          sources,
+          states,
+          productNames,
+        ]
+      properties:
+        formatVersion: { type: integer, example: 1 }
+        version: { type: string }
+        generatedAt: { type: string, format: date-time }
+        stationCount: { type: integer }
+        blockCount: { type: integer }
+        sources:
+          type: array
+          items: { $ref: '#/components/schemas/E20Source' }
+        states:
+          type: array
+          description: The empty string stands for an unknown state.
+          items: { type: string }
+        productNames:
+          type: array
+          items: { type: string }
+    E20Source:
+      type: object
+      required: [idPrefix, brand, sourceName]
+      properties:
+        idPrefix: { type: string, example: iocl- }
+        brand: { type: string }
+        sourceName: { type: string }
+    E20Block:
+      type: object
+      description: |
+        Up to 2,048 stations. A string column holds one value per station, joined
+        by line feeds; an unknown value is empty. Days count from 1970-01-01.
+        The four product columns hold one value per product, in station order.
+      required:
+        - count
+        - sourceIndexes
+        - outletIds
+        - names
+        - addresses
+        - cities
+        - stateIndexes
+        - pincodes
+        - phones
+        - latDeltas
+        - lngDeltas
+        - confirmedDays
+        - productCounts
+        - productNameIndexes
+        - pricesPaise
+        - verifiedDayOffsets
+        - priceDayOffsets
+      properties:
+        count: { type: integer }
+        sourceIndexes: { type: array, items: { type: integer } }
+        outletIds: { type: string, description: The station ID after its source's `idPrefix`. }
+        names: { type: string }
+        addresses: { type: string }
+        cities: { type: string }
+        stateIndexes: { type: array, items: { type: integer } }
+        pincodes: { type: string }
+        phones: { type: string, description: National numbers. Prepend `+91`. }
+        latDeltas:
+          type: array
+          description: Difference from the previous row in 0.00001°. The first row is absolute.
+          items: { type: integer }
+        lngDeltas: { type: array, description: As `latDeltas`., items: { type: integer } }
+        confirmedDays:
+          { type: array, description: '`sourceConfirmedAt`.', items: { type: integer } }
+        productCounts: { type: array, items: { type: integer } }
+        productNameIndexes: { type: array, items: { type: integer } }
+        pricesPaise:
+          { type: array, description: 0 when no price is listed., items: { type: integer } }
+        verifiedDayOffsets:
+          type: array
+          description: The station's confirmed day minus `lastVerifiedAt`.
+          items: { type: integer }
+        priceDayOffsets:
+          type: array
+          description: The station's confirmed day minus `priceUpdatedAt`; 0 without a price.
+          items: { type: integer }
+    Places:
+      type: object
+      required: [formatVersion, version, states, towns, pincodes]
+      properties:
+        formatVersion: { type: integer, example: 1 }
+        version: { type: string }
+        states: { type: array, items: { type: string } }
+        towns: { $ref: '#/components/schemas/TownColumns' }
+        pincodes: { $ref: '#/components/schemas/PincodeColumns' }
+    TownColumns:
+      type: object
+      description: Delta columns hold the difference from the previous row in 0.001°; the first row is absolute.
+      required: [names, stateIndexes, outletCounts, latDeltas, lngDeltas]
+      properties:
+        names: { type: string, description: 'One name per town, joined by line feeds.' }
+        stateIndexes: { type: array, items: { type: integer } }
+        outletCounts: { type: array, items: { type: integer } }
+        latDeltas: { type: array, items: { type: integer } }
+        lngDeltas: { type: array, items: { type: integer } }
+    PincodeColumns:
+      type: object
+      description: In ascending PIN code order. Delta columns are as in `TownColumns`.
+      required: [codeDeltas, latDeltas, lngDeltas]
+      properties:
+        codeDeltas: { type: array, items: { type: integer } }
+        latDeltas: { type: array, items: { type: integer } }
+        lngDeltas: { type: array, items: { type: integer } }
+    ReportReason:
+      type: string
+      enum: [grade_not_available, wrong_price, closed_permanently, wrong_location, other]
+    ReportRequest:
+      type: object
+      required: [localId, stationId, reason, createdAt]
+      properties:
+        localId: { type: string, format: uuid }
+        stationId: { type: string, maxLength: 64 }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        grade: { type: string, nullable: true, enum: [E0, E20, E85, E100, null] }
+        note:
+          {
+            type: string,
+            nullable: true,
+            maxLength: 300,
+            description: Counted in Unicode code points.,
+          }
+        createdAt:
+          {
+            type: string,
+            format: date-time,
+            description: The phone's clock. Any value is accepted.,
+          }
+    ConfirmationRequest:
+      type: object
+      required: [localId, stationId, grade, createdAt]
+      properties:
+        localId: { type: string, format: uuid }
+        stationId: { type: string, maxLength: 64 }
+        grade: { type: string, enum: [E0, E85, E100] }
+        createdAt:
+          {
+            type: string,
+            format: date-time,
+            description: A later value counts as the time of receipt.,
+          }
+    Receipt:
+      type: object
+      required: [localId]
+      properties:
+        localId: { type: string, format: uuid }
+    VersionAnnouncement:
+      type: object
+      required: [version]
+      properties:
+        version: { type: string }
+    Health:
+      type: object
+      required: [version, database]
+      properties:
+        version: { type: string }
+        database: { type: string, enum: [up, down] }
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, enum: [invalid, too_large, not_found, unavailable, internal] }
+        message: { type: string }
+        field: { type: string, description: The JSON name of the invalid field. }

@@ -1,0 +1,32 @@
+import type { ComponentType, ReactElement, Ref } from 'react';
+
+import type { Bounds, Coordinates, Viewport, VisibleRegion } from '../domain/geo';
+import type { MapMarker } from '../domain/mapMarker';
+
+/** Camera commands. A command issued before the map is ready runs once it is. */
+export interface StationMapHandle {
+  moveTo(viewport: Viewport): void;
+  /** Shows all of `bounds` inside the padding, at no more than `maxZoom`. */
+  fitBounds(bounds: Bounds, maxZoom: number): void;
+}
+
+export interface StationMapProps {
+  ref?: Ref<StationMapHandle>;
+  initialViewport: Viewport;
+  markers: MapMarker[];
+  selectedMarkerKey: string | null;
+  userPosition: Coordinates | null;
+  /** Points joined by straight dashed lines, each drawn as a dot. One point draws only the dot. */
+  waypoints: Coordinates[];
+  /** Heights, in points, that floating controls cover. */
+  padding: { top: number; bottom: number };
+  colorScheme: 'light' | 'dark';
+  renderMarker(marker: MapMarker, isSelected: boolean): ReactElement;
+  getMarkerLabel(marker: MapMarker): string;
+  onMarkerPress(marker: MapMarker): void;
+  onBackgroundPress(): void;
+  /** Called once the map is ready, and whenever the camera comes to rest. */
+  onRegionChange(region: VisibleRegion): void;
+}
+
+export type StationMap = ComponentType<StationMapProps>;
