@@ -1,0 +1,77 @@
+import type { Bounds, Coordinates, Viewport, VisibleRegion } from '../../../domain/geo';
+import type { StationMapProps } from '../../stationMap';
+
+export const TILE_SIZE = 256;
+export const MIN_ZOOM = 3;
+export const MAX_ZOOM = 19;
+export const CAMERA_ANIMATION_MS = 350;
+
+/** Keeps a marker on the edge of fitted bounds fully visible. */
+const FIT_MARGIN = 36;
+/** The least extent, in points, that bounds are fitted into when controls cover most of the map. */
+const MIN_FIT_EXTENT = 64;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A map view's size and padding. A viewport's coordinates lie at the centre of the unpadded area. */
+export interface MapFrame {
+  width: number;
+  height: number;
+  padding: StationMapProps['padding'];
+}
+
+/** The Web Mercator position of `coordinates`, in points from the world's north-west corner. */
+export function projectCoordinates({ lat, lng }: Coordinates, zoom: number): Point {
+  const worldSize = TILE_SIZE * 2 ** zoom;
+  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
+  return { x: (lng / 360 + 0.5) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };
+}
+
+export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
+  const worldSize = TILE_SIZE * 2 ** zoom;
+  const mercatorY = (0.5 - y / worldSize) * 2 * Math.PI;
+  return {
+    lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI,
+    lng: (x / worldSize - 0.5) * 360,
+  };
+}
+
+/** The projected position of the view's top-left corner. */
+export function getFrameOrigin(viewport: Viewport, { width, height, padding }: MapFrame): Point {
+  const center = projectCoordinates(viewport, viewport.zoom);
+  return { x: center.x - width / 2, y: center.y - (height + padding.top - padding.bottom) / 2 };
+}
+
+/** The bounds span the whole view, because the map also shows between the floating controls. */
+export function getVisibleRegion(viewport: Viewport, frame: MapFrame): VisibleRegion {
+  const { x, y } = getFrameOrigin(viewport, frame);
+  const northWest = unprojectPoint({ x, y }, viewport.zoom);
+  const southEast = unprojectPoint({ x: x + frame.width, y: y + frame.height }, viewport.zoom);
+  return {
+    viewport,
+    bounds: {
+      south: southEast.lat,
+      west: northWest.lng,
+      north: northWest.lat,
+      east: southEast.lng,
+    },
+  };
+}
+
+export function getFittingViewport(bounds: Bounds, maxZoom: number, frame: MapFrame): Viewport {
+  const northWest = projectCoordinates({ lat: bounds.north, lng: bounds.west }, 0);
+  const southEast = projectCoordinates({ lat: bounds.south, lng: bounds.east }, 0);
+  const getFittingZoom = (extent: number, projectedSpan: number): number =>
+    Math.log2(Math.max(MIN_FIT_EXTENT, extent - 2 * FIT_MARGIN) / projectedSpan);
+  const unpaddedHeight = frame.height - frame.padding.top - frame.padding.bottom;
+  const zoom = Math.min(
+    maxZoom,
+    getFittingZoom(frame.width, southEast.x - northWest.x),
+    getFittingZoom(unpaddedHeight, southEast.y - northWest.y),
+  );
+  const center = { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 };
+  return { ...unprojectPoint(center, 0), zoom: Math.max(MIN_ZOOM, zoom) };
+}
