@@ -1,0 +1,25 @@
+package station
+
+import "math"
+
+const earthRadiusKm = 6371.0088
+
+// Position is a WGS 84 coordinate in degrees.
+type Position struct {
+	Lat float64
+	Lng float64
+}
+
+// IsInIndia reports whether p is inside India's bounding box.
+func (p Position) IsInIndia() bool {
+	return p.Lat >= 6 && p.Lat <= 37.6 && p.Lng >= 68 && p.Lng <= 97.6
+}
+
+// DistanceKm returns the haversine distance to other.
+func (p Position) DistanceKm(other Position) float64 {
+	const radiansPerDegree = math.Pi / 180
+	sinLat := math.Sin((other.Lat - p.Lat) * radiansPerDegree / 2)
+	sinLng := math.Sin((other.Lng - p.Lng) * radiansPerDegree / 2)
+	cosProduct := math.Cos(p.Lat*radiansPerDegree) * math.Cos(other.Lat*radiansPerDegree)
+	return 2 * earthRadiusKm * math.Asin(math.Sqrt(sinLat*sinLat+cosProduct*sinLng*sinLng))
+}

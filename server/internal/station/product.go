@@ -1,0 +1,66 @@
+package station
+
+import (
+	"cmp"
+	"math"
+	"slices"
+	"time"
+)
+
+// Grade is a petrol's ethanol class.
+type Grade string
+
+// The grades.
+const (
+	GradeE0   Grade = "E0"
+	GradeE20  Grade = "E20"
+	GradeE85  Grade = "E85"
+	GradeE100 Grade = "E100"
+)
+
+var gradesBestFirst = []Grade{GradeE0, GradeE85, GradeE100, GradeE20}
+
+// IsSpecialty reports whether g is ethanol-free or flex fuel.
+func (g Grade) IsSpecialty() bool {
+	return g != GradeE20
+}
+
+// Paise is a price per litre in hundredths of a rupee. Zero means not listed.
+type Paise int
+
+// ConvertPrice returns the price in paise, or zero when rupees is outside 40–400.
+func ConvertPrice(rupees float64) Paise {
+	if rupees >= 40 && rupees <= 400 {
+		return Paise(math.Round(rupees * 100))
+	}
+	return 0
+}
+
+// Rupees returns the price in INR.
+func (p Paise) Rupees() float64 {
+	return float64(p) / 100
+}
+
+// Product is one petrol listing at a station, identified by Name and Origin.
+type Product struct {
+	Name   string
+	Grade  Grade
+	Origin Origin
+	Price  Paise
+	// PriceUpdatedAt is zero when Price is zero.
+	PriceUpdatedAt time.Time
+	VerifiedAt     time.Time
+	// Withheld marks an area-wide listing, which is stored but not published.
+	Withheld bool
+}
+
+// SortProducts orders products best grade first, then by name and origin.
+func SortProducts(products []Product) {
+	slices.SortFunc(products, func(a, b Product) int {
+		return cmp.Or(
+			cmp.Compare(slices.Index(gradesBestFirst, a.Grade), slices.Index(gradesBestFirst, b.Grade)),
+			cmp.Compare(a.Name, b.Name),
+			cmp.Compare(a.Origin, b.Origin),
+		)
+	})
+}

@@ -1,0 +1,58 @@
+// Package storagetest gives each test its own migrated MySQL database.
+package storagetest
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"database/sql"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/go-sql-driver/mysql"
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/storage"
+)
+
+const defaultServerDSN = "root@tcp(127.0.0.1:3306)/"
+
+// Open returns a store on a new database, which is dropped when the test ends.
+func Open(t testing.TB) *storage.Store {
+	t.Helper()
+	return OpenDSN(t, CreateDatabase(t))
+}
+
+// OpenDSN returns a store on dsn, which is closed when the test ends.
+func OpenDSN(t testing.TB, dsn string) *storage.Store {
+	t.Helper()
+	store, err := storage.Open(t.Context(), dsn)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, store.Close()) })
+	return store
+}
+
+// CreateDatabase creates and migrates a database on the server that MYSQL_DSN
+// names, and returns its DSN. The database is dropped when the test ends.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	settings, err := mysql.ParseDSN(cmp.Or(os.Getenv("MYSQL_DSN"), defaultServerDSN))
+	require.NoError(t, err)
+	settings.DBName = ""
+	serverDSN := settings.FormatDSN()
+	settings.DBName = "sahifuel_test_" + strings.ToLower(rand.Text())
+
+	server, err := sql.Open("mysql", serverDSN)
+	require.NoError(t, err)
+	require.NoError(t, server.PingContext(t.Context()), "tests need MySQL at %s; set MYSQL_DSN", settings.Addr)
+	t.Cleanup(func() {
+		defer server.Close()
+		_, err := server.ExecContext(context.Background(), "DROP DATABASE IF EXISTS "+settings.DBName)
+		require.NoError(t, err)
+	})
+
+	_, err = storage.Migrate(t.Context(), settings.FormatDSN())
+	require.NoError(t, err)
+	return settings.FormatDSN()
+}
