@@ -1,5 +1,6 @@
 import type { Bounds, Coordinates } from './geo';
-import type { FuelCategory } from './station';
+import { getFuelCategory } from './grade';
+import type { FuelCategory, Station } from './station';
 
 interface BaseMarker {
   /** Stable across pans at one zoom level. */
@@ -22,3 +23,21 @@ export interface ClusterMarker extends BaseMarker {
 }
 
 export type MapMarker = StationMarker | ClusterMarker;
+
+/** Equal for all points that round to the same 0.00001°, the precision of the E20 payload. */
+export function getStationMarkerKey(lat: number, lng: number): string {
+  return `station:${Math.round(lat * 1e5)}:${Math.round(lng * 1e5)}`;
+}
+
+/** Its key equals that of the marker that the station index returns for the same coordinates. */
+export function createStationMarker(station: Station): StationMarker {
+  const { id, name, lat, lng, products } = station;
+  return {
+    kind: 'station',
+    key: getStationMarkerKey(lat, lng),
+    coordinates: { lat, lng },
+    category: getFuelCategory(products[0].grade),
+    stationIds: [id],
+    name,
+  };
+}

@@ -1,0 +1,88 @@
+import { getConfidence } from './confidence';
+import { getFuelCategory } from './grade';
+import type { FuelCategory, IsoDate, Product } from './station';
+import { toLookupKey } from './text';
+
+export const FILTER_GRADES = [
+  'E0',
+  'XP100',
+  'Power 100',
+  'Speed 100',
+  'E85',
+  'E100',
+  'E20',
+] as const;
+
+export type FilterGrade = (typeof FILTER_GRADES)[number];
+
+export const DEFAULT_GRADES: FilterGrade[] = FILTER_GRADES.filter((grade) => grade !== 'E20');
+
+export interface FilterState {
+  grades: FilterGrade[];
+  hideLow: boolean;
+  query: string;
+}
+
+export type ProductFilter = Pick<FilterState, 'grades' | 'hideLow'>;
+
+/** The fields of a product that the filter reads. */
+export type Listing = Pick<Product, 'grade' | 'productName' | 'ethanolFree' | 'lastVerifiedAt'>;
+
+/** Lookup keys that users type for a grade, other than its own name. */
+const GRADE_SPELLINGS: Record<FilterGrade, string[]> = {
+  E0: ['eo', 'ethanolfree', 'noethanol', 'ई0', 'इथेनॉलफ्री', 'इथेनॉलमुक्त', 'एथेनॉलमुक्त'],
+  XP100: ['एक्सपी100'],
+  'Power 100': ['पावर100', 'पॉवर100'],
+  'Speed 100': ['स्पीड100'],
+  E85: ['ई85'],
+  E100: ['ethanol100', 'ई100', 'इथेनॉल100'],
+  E20: ['ई20'],
+};
+
+export function isDefaultGrades(grades: readonly FilterGrade[]): boolean {
+  return FILTER_GRADES.every((grade) => grades.includes(grade) === DEFAULT_GRADES.includes(grade));
+}
+
+/** From the default, selects only `grade`; otherwise toggles it. No grade left means the default. */
+export function toggleChip(grades: readonly FilterGrade[], grade: FilterGrade): FilterGrade[] {
+  if (isDefaultGrades(grades)) return [grade];
+  const toggledGrades = FILTER_GRADES.filter((candidate) =>
+    candidate === grade ? !grades.includes(candidate) : grades.includes(candidate),
+  );
+  return toggledGrades.length > 0 ? toggledGrades : DEFAULT_GRADES;
+}
+
+export function getFilterGradeCategory(filterGrade: FilterGrade): FuelCategory {
+  return isProductName(filterGrade) ? 'ethanolFree' : getFuelCategory(filterGrade);
+}
+
+/** The best product of `station` that has a selected grade and passes `hideLow`. */
+export function findMatchingProduct<T extends Listing>(
+  station: { products: T[] },
+  filter: ProductFilter,
+  today: IsoDate,
+): T | undefined {
+  return station.products.find(
+    (product) =>
+      filter.grades.some((filterGrade) => matchesGrade(product, filterGrade)) &&
+      !(filter.hideLow && getConfidence(product.lastVerifiedAt, today) === 'low'),
+  );
+}
+
+/** The grade that the whole of `query` names, with or without a trailing "petrol". */
+export function suggestFilterGrade(query: string): FilterGrade | null {
+  const key = toLookupKey(query).replace(/(petrol|पेट्रोल)$/, '');
+  const namedGrade = FILTER_GRADES.find(
+    (grade) => key === toLookupKey(grade) || GRADE_SPELLINGS[grade].includes(key),
+  );
+  return namedGrade ?? null;
+}
+
+function matchesGrade(product: Listing, filterGrade: FilterGrade): boolean {
+  if (filterGrade === 'E0') return product.ethanolFree;
+  return filterGrade === (isProductName(filterGrade) ? product.productName : product.grade);
+}
+
+function isProductName(grade: FilterGrade): grade is 'XP100' | 'Power 100' | 'Speed 100' {
+  return grade === 'XP100' || grade === 'Power 100' || grade === 'Speed 100';
+}

@@ -1,0 +1,23 @@
+import type { FuelCategory, Grade } from './station';
+
+/** Best first. */
+export const GRADES: readonly Grade[] = ['E0', 'E85', 'E100', 'E20'];
+
+/** Best first. */
+export const FUEL_CATEGORIES: readonly FuelCategory[] = ['ethanolFree', 'flex', 'regular'];
+
+const CATEGORY_BY_GRADE: Record<Grade, FuelCategory> = {
+  E0: 'ethanolFree',
+  E85: 'flex',
+  E100: 'flex',
+  E20: 'regular',
+};
+
+export function getFuelCategory(grade: Grade): FuelCategory {
+  return CATEGORY_BY_GRADE[grade];
+}
+
+/** Negative when `a` is the better category. */
+export function compareCategories(a: FuelCategory, b: FuelCategory): number {
+  return FUEL_CATEGORIES.indexOf(a) - FUEL_CATEGORIES.indexOf(b);
+}

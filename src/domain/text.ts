@@ -1,0 +1,30 @@
+/** Latin accents, the Devanagari nukta, zero-width joiners, full stops and apostrophes. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|\u093c|\u200c|\u200d|[.'\u2019]/g;
+const CHANDRABINDU = /\u0901/g;
+const ANUSVARA = '\u0902';
+const DEVANAGARI_DIGITS = /[\u0966-\u096f]/g;
+const DEVANAGARI_ZERO = 0x966;
+const WORD_SEPARATORS = /[\s,/()-]+/;
+
+/**
+ * Reduces `text` to the form that search compares. Devanagari vowel signs, which are combining
+ * marks like accents, are kept. So are line feeds: one call folds a whole column.
+ */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(/&/g, 'and')
+    .replace(CHANDRABINDU, ANUSVARA)
+    .replace(DEVANAGARI_DIGITS, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+export function splitWords(text: string): string[] {
+  return text.split(WORD_SEPARATORS).filter((word) => word !== '');
+}
+
+/** Folds `text` and removes its word separators: "Tamil Nadu" and "tamilnadu" give one key. */
+export function toLookupKey(text: string): string {
+  return splitWords(foldText(text)).join('');
+}
