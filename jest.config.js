@@ -1,12 +1,47 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Prefixes of the packages that ship JSX, Flow or ES modules. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@gorhom',
+  '@shopify/flash-list',
+  'lucide-react-native',
+];
+
 module.exports = {
+  // With a cold transform cache, the first screen test also compiles every route.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/{domain,api,store}/**/*.test.ts'],
+      testMatch: ['<rootDir>/tests/{domain,api,store,dev}/**/*.test.ts'],
       transform: {
         '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/tests/{screens,device,config,i18n}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+      moduleNameMapper: {
+        '\\.css$': '<rootDir>/tests/support/jestEmptyStylesheet.js',
+        // The entry that Metro uses. In the CommonJS build, worklets capture all of react-native.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      },
+      setupFilesAfterEnv: ['<rootDir>/tests/support/jestNativeSetup.js'],
     },
   ],
 };

@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: path.join(__dirname, 'src/theme/global.css'),
+  inlineRem: 16,
+  // tsconfig.json already lists nativewind/types.
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,9 @@
+require('@shopify/flash-list/jestSetup');
+require('expo-router/testing-library');
+
+// expo-router's testing library mocks Reanimated, and the bottom sheet needs the real module.
+jest.dontMock('react-native-reanimated');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
