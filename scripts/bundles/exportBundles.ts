@@ -1,0 +1,67 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+export const PROJECT_ROOT = path.join(__dirname, '../..');
+
+const PLATFORMS = ['android', 'ios'];
+
+export interface Bundle {
+  platform: string;
+  sizeBytes: number;
+  /** The bundled modules, relative to the project root. */
+  sourcePaths: string[];
+}
+
+interface ExportMetadata {
+  fileMetadata: Record<string, { bundle: string }>;
+}
+
+/** Exports the release bundles, without network access, and lists their contents. */
+export function exportBundles(): Bundle[] {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sahi-fuel-export-'));
+  try {
+    runExport(outputDirectory);
+    return PLATFORMS.map((platform) => readBundle(outputDirectory, platform));
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
+
+function runExport(outputDirectory: string): void {
+  const cliArguments = [
+    require.resolve('expo/bin/cli'),
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--source-maps',
+    // The Hermes compiler has no Linux Arm binary.
+    '--no-bytecode',
+    '--output-dir',
+    outputDirectory,
+  ];
+  execFileSync(process.execPath, cliArguments, {
+    cwd: PROJECT_ROOT,
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_PUBLIC_API_URL: 'https://api.example.invalid',
+    },
+  });
+}
+
+function readBundle(outputDirectory: string, platform: string): Bundle {
+  const readOutput = (filePath: string): string =>
+    readFileSync(path.join(outputDirectory, filePath), 'utf8');
+  const metadata: ExportMetadata = JSON.parse(readOutput('metadata.json'));
+  const bundlePath = metadata.fileMetadata[platform].bundle;
+  const sourceMap: { sources: string[] } = JSON.parse(readOutput(`${bundlePath}.map`));
+  return {
+    platform,
+    sizeBytes: Buffer.byteLength(readOutput(bundlePath)),
+    sourcePaths: sourceMap.sources.map((source) => source.replace(/^\//, '')),
+  };
+}
