@@ -1,0 +1,78 @@
+package ingest
+
+import (
+	"slices"
+
+	"sahifuel/server/internal/normalize"
+	"sahifuel/server/internal/station"
+)
+
+const (
+	// neighbourCount outlets within neighbourRadiusKm supply the city names that an address can match.
+	neighbourCount    = 15
+	neighbourRadiusKm = 25
+	// The nearest voterCount of them vote.
+	voterCount = 5
+	minVotes   = 2
+	// Outlets at a border are often listed under the wrong state, so one in five may differ.
+	minStatePercent = 80
+	minCityPercent  = 60
+)
+
+// inferLocalities fills each city and state that the source left out from the
+// neighbouring outlets, or leaves it empty where they disagree. Only values that
+// a source stated count as evidence, so the result does not depend on earlier runs.
+func inferLocalities(stations []station.Station) {
+	grid := stationGrid{}
+	var incomplete []*station.Station
+	for i := range stations {
+		s := &stations[i]
+		if s.CityInferred {
+			s.City, s.CityInferred = "", false
+		}
+		if s.StateInferred {
+			s.State, s.StateInferred = "", false
+		}
+		if s.City == "" || s.State == "" {
+			incomplete = append(incomplete, s)
+		} else if !s.Retired {
+			grid.add(s)
+		}
+	}
+	for _, s := range incomplete {
+		neighbours := grid.findNearest(s.Position, neighbourCount, neighbourRadiusKm)
+		if s.State == "" {
+			s.State = electValue(neighbours, minStatePercent, func(n neighbour) string { return n.State })
+			s.StateInferred = s.State != ""
+		}
+		if s.City == "" {
+			s.City = inferCity(s, neighbours)
+			s.CityInferred = s.City != ""
+		}
+	}
+}
+
+// inferCity prefers a neighbour's city that the address names.
+func inferCity(s *station.Station, neighbours []neighbour) string {
+	neighbours = slices.DeleteFunc(neighbours, func(n neighbour) bool { return n.State != s.State })
+	for _, placeName := range slices.Backward(normalize.ListPlaceNames(s.Address, s.State)) {
+		if slices.ContainsFunc(neighbours, func(n neighbour) bool { return n.City == placeName }) {
+			return placeName
+		}
+	}
+	return electValue(neighbours, minCityPercent, func(n neighbour) string { return n.City })
+}
+
+// electValue returns the value that minPercent (over 50) of the nearest neighbours share, or the empty string.
+func electValue(neighbours []neighbour, minPercent int, getValue func(neighbour) string) string {
+	voters := neighbours[:min(voterCount, len(neighbours))]
+	voteCounts := map[string]int{}
+	for _, voter := range voters {
+		value := getValue(voter)
+		voteCounts[value]++
+		if voteCounts[value] >= minVotes && voteCounts[value]*100 >= len(voters)*minPercent {
+			return value
+		}
+	}
+	return ""
+}

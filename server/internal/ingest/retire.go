@@ -1,0 +1,71 @@
+package ingest
+
+import (
+	"maps"
+	"slices"
+	"time"
+
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+)
+
+const (
+	minCompletePercent = 80
+	retirementAge      = 90 * 24 * time.Hour
+)
+
+// isActiveOutlet reports whether s counts as one of its locator's current outlets.
+func isActiveOutlet(s *station.Station) bool {
+	return s.Origin == station.OriginLocator && !s.Retired
+}
+
+// assessBrands describes each brand's share of the run, in brand order. A share is complete
+// when the run claims so and covers minCompletePercent of the brand's known outlets.
+func assessBrands(stored []station.Station, merged *mergeResult, claimsComplete bool, now time.Time) []storage.IngestRun {
+	knownCounts, coveredCounts := map[station.Brand]int{}, map[station.Brand]int{}
+	for i := range stored {
+		if !isActiveOutlet(&stored[i]) {
+			continue
+		}
+		knownCounts[stored[i].Brand]++
+		if _, captured := merged.captureTimes[i]; captured {
+			coveredCounts[stored[i].Brand]++
+		}
+	}
+
+	runsByBrand := map[station.Brand]storage.IngestRun{}
+	for index, capturedAt := range merged.captureTimes {
+		brand := merged.stations[index].Brand
+		run := runsByBrand[brand]
+		run.OutletCount++
+		if capturedAt.After(run.NewestCaptureAt) {
+			run.NewestCaptureAt = capturedAt
+		}
+		runsByBrand[brand] = run
+	}
+
+	runs := make([]storage.IngestRun, 0, len(runsByBrand))
+	for _, brand := range slices.Sorted(maps.Keys(runsByBrand)) {
+		run := runsByBrand[brand]
+		run.Brand, run.AppliedAt = brand, now
+		run.Complete = claimsComplete && coveredCounts[brand]*100 >= knownCounts[brand]*minCompletePercent
+		runs = append(runs, run)
+	}
+	return runs
+}
+
+// retireAbsent retires the locator stations last captured more than retirementAge
+// before their brand's latest complete run, and restores those captured since.
+func retireAbsent(stations []station.Station, earlierCompleteCaptures map[station.Brand]time.Time, runs []storage.IngestRun) {
+	completeCaptures := maps.Clone(earlierCompleteCaptures)
+	for _, run := range runs {
+		if run.Complete && run.NewestCaptureAt.After(completeCaptures[run.Brand]) {
+			completeCaptures[run.Brand] = run.NewestCaptureAt
+		}
+	}
+	for i := range stations {
+		if s := &stations[i]; s.Origin == station.OriginLocator {
+			s.Retired = completeCaptures[s.Brand].After(s.ConfirmedAt().Add(retirementAge))
+		}
+	}
+}

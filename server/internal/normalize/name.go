@@ -1,0 +1,33 @@
+package normalize
+
+import (
+	"regexp"
+	"strings"
+)
+
+var (
+	// BPCL cuts the dealer name at 30 characters and appends its own name, at times without a space.
+	companySuffixPattern = regexp.MustCompile(`(?i)(.)(BHARAT PET[ORL]{3}[EU]{2}M|\bBPCL (DEAL|DELA)).*$`)
+	// "Messrs", HPCL's "motor spirit and high-speed diesel", and a temporary dealership.
+	tradePrefixPattern = regexp.MustCompile(`(?i)^((M ?/ ?S\b|MS ?/? ?HSD\b|MS\b\.|AD[- ]?HOC\b)[ .:-]*)+`)
+	tradeSuffixPattern = regexp.MustCompile(`(?i)([ (-]+(AD[- ]?H(OC?)?( DEALER)?|MS ?/? ?HSD|BHARAT P)\)?)+$`)
+	// Sources abbreviate or truncate "Station".
+	stationSuffixPattern = regexp.MustCompile(`(?i)\b(Filling|Service|Fuel) St(n|a|at|ati|atio)?$`)
+	missingSpacePattern  = regexp.MustCompile(`([A-Za-z.])\(`)
+)
+
+func cleanName(raw string) string {
+	name := trimPunctuation(companySuffixPattern.ReplaceAllString(cleanText(raw), "$1"))
+	name = tradePrefixPattern.ReplaceAllString(name, "")
+	name = trimPunctuation(tradeSuffixPattern.ReplaceAllString(name, ""))
+	name = stationSuffixPattern.ReplaceAllString(name, "$1 Station")
+	return truncateText(toTitleCase(repairBrackets(name)), maxNameLength)
+}
+
+// repairBrackets drops a parenthesis that truncation left open, and spaces the others.
+func repairBrackets(text string) string {
+	if open := strings.LastIndex(text, "("); open > strings.LastIndex(text, ")") {
+		text = trimPunctuation(text[:open])
+	}
+	return missingSpacePattern.ReplaceAllString(text, "$1 (")
+}

@@ -1,0 +1,92 @@
+package normalize
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+// The column widths, in code points.
+const (
+	maxNameLength    = 160
+	maxAddressLength = 400
+	maxCityLength    = 80
+)
+
+var (
+	letterRunPattern   = regexp.MustCompile(`[A-Za-z]+`)
+	punctuationSpacing = strings.NewReplacer("( ", "(", " )", ")", " ,", ",", " .", ".", " :", ":")
+
+	acronyms = newWordSet(`abs apmc apsrtc bhel bpcl coco crpf gidc iffco ibp iii ioc iocl iti kiadb ksrtc
+		midc mida nes nhai ntpc odr omr ongc orr ecr pacs riico rto sez sidco sipcot tsrtc vip vpo`)
+	// Words that would otherwise pass for initials.
+	shortWords = newWordSet(`al at bldg blk by ch co da de dr dt flg go hi hwy in ji jn ka ke ki ltd ma mkt
+		mr mrs my no nr of om on pvt rd smt st stn sy to tq vlg`)
+	minorWords      = newWordSet(`and at by in of on to`)
+	ordinalSuffixes = newWordSet(`st nd rd th`)
+)
+
+func newWordSet(words string) map[string]bool {
+	set := map[string]bool{}
+	for word := range strings.FieldsSeq(words) {
+		set[word] = true
+	}
+	return set
+}
+
+// cleanText removes invisible characters and collapses white space, line feeds included.
+func cleanText(text string) string {
+	visible := strings.Map(func(r rune) rune {
+		switch {
+		case unicode.IsSpace(r), r == '_':
+			return ' '
+		case unicode.Is(unicode.Pd, r):
+			return '-'
+		case !unicode.IsGraphic(r), r == utf8.RuneError:
+			return -1
+		}
+		return r
+	}, text)
+	return punctuationSpacing.Replace(strings.Join(strings.Fields(visible), " "))
+}
+
+func trimPunctuation(text string) string {
+	return strings.Trim(text, " .,:;-/&*?\"")
+}
+
+func truncateText(text string, maxLength int) string {
+	if utf8.RuneCountInString(text) <= maxLength {
+		return text
+	}
+	return string([]rune(text)[:maxLength])
+}
+
+// toTitleCase capitalises words, and keeps initials and acronyms in upper case.
+func toTitleCase(text string) string {
+	result := []byte(text)
+	for _, span := range letterRunPattern.FindAllStringIndex(text, -1) {
+		start, end := span[0], span[1]
+		copy(result[start:], caseWord(text[:start], strings.ToLower(text[start:end]), text[end:]))
+	}
+	return string(result)
+}
+
+// caseWord returns the lower-case ASCII word in the case that its context requires.
+func caseWord(before, word, after string) string {
+	previous, _ := utf8.DecodeLastRuneInString(before)
+	switch {
+	case unicode.IsLetter(previous),
+		word == "s" && (previous == '\'' || previous == '’'),
+		unicode.IsDigit(previous) && ordinalSuffixes[word],
+		minorWords[word] && previous == ' ' && strings.HasPrefix(after, " "):
+		return word
+	case acronyms[word], isInitials(word):
+		return strings.ToUpper(word)
+	}
+	return strings.ToUpper(word[:1]) + word[1:]
+}
+
+func isInitials(word string) bool {
+	return !shortWords[word] && (len(word) <= 2 || len(word) <= 5 && !strings.ContainsAny(word, "aeiouy"))
+}

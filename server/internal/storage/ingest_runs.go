@@ -1,0 +1,45 @@
+package storage
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"sahifuel/server/internal/station"
+)
+
+// IngestRun records one brand's share of an applied run.
+type IngestRun struct {
+	Brand           station.Brand
+	AppliedAt       time.Time
+	NewestCaptureAt time.Time
+	OutletCount     int
+	Complete        bool
+}
+
+// SaveIngestRuns appends runs to the history.
+func (s *Store) SaveIngestRuns(ctx context.Context, runs []IngestRun) error {
+	if len(runs) == 0 {
+		return nil
+	}
+	if err := s.db.WithContext(ctx).Create(&runs).Error; err != nil {
+		return fmt.Errorf("save ingest runs: %w", err)
+	}
+	return nil
+}
+
+// GetLatestCompleteCaptures returns, by brand, the newest capture time of any complete run.
+func (s *Store) GetLatestCompleteCaptures(ctx context.Context) (map[station.Brand]time.Time, error) {
+	var runs []IngestRun
+	err := s.db.WithContext(ctx).
+		Select("brand, MAX(newest_capture_at) AS newest_capture_at").
+		Where("complete").Group("brand").Find(&runs).Error
+	if err != nil {
+		return nil, fmt.Errorf("read complete ingest runs: %w", err)
+	}
+	capturesByBrand := map[station.Brand]time.Time{}
+	for _, run := range runs {
+		capturesByBrand[run.Brand] = run.NewestCaptureAt
+	}
+	return capturesByBrand, nil
+}

@@ -1,0 +1,130 @@
+package storage
+
+import (
+	"database/sql"
+	"time"
+
+	"sahifuel/server/internal/station"
+)
+
+type stationRow struct {
+	ID                 string `gorm:"primaryKey"`
+	Brand              string
+	Origin             string
+	SourceName         string
+	Name               string
+	Lat                float64
+	Lng                float64
+	Address            string
+	City               string
+	CityInferred       bool
+	State              string
+	StateInferred      bool
+	Pincode            string
+	Phone              string
+	PhoneShared        bool
+	MovedLat           *float64
+	MovedLng           *float64
+	DetailsCapturedAt  time.Time
+	ProductsCapturedAt sql.NullTime
+	Retired            bool
+}
+
+func (stationRow) TableName() string { return "stations" }
+
+type productRow struct {
+	StationID      string
+	Name           string
+	Origin         string
+	Grade          string
+	Price          sql.NullFloat64
+	PriceUpdatedAt sql.NullTime
+	VerifiedAt     time.Time
+	Withheld       bool
+}
+
+func (productRow) TableName() string { return "station_products" }
+
+func newStationRow(s *station.Station) stationRow {
+	row := stationRow{
+		ID:                 s.ID,
+		Brand:              string(s.Brand),
+		Origin:             string(s.Origin),
+		SourceName:         s.SourceName,
+		Name:               s.Name,
+		Lat:                s.Position.Lat,
+		Lng:                s.Position.Lng,
+		Address:            s.Address,
+		City:               s.City,
+		CityInferred:       s.CityInferred,
+		State:              s.State,
+		StateInferred:      s.StateInferred,
+		Pincode:            s.Pincode,
+		Phone:              s.Phone,
+		PhoneShared:        s.PhoneShared,
+		DetailsCapturedAt:  s.DetailsCapturedAt,
+		ProductsCapturedAt: toNullTime(s.ProductsCapturedAt),
+		Retired:            s.Retired,
+	}
+	if s.MovedPosition != nil {
+		row.MovedLat, row.MovedLng = &s.MovedPosition.Lat, &s.MovedPosition.Lng
+	}
+	return row
+}
+
+func (r *stationRow) toStation() station.Station {
+	s := station.Station{
+		ID:         r.ID,
+		Brand:      station.Brand(r.Brand),
+		Origin:     station.Origin(r.Origin),
+		SourceName: r.SourceName,
+		Details: station.Details{
+			Name:          r.Name,
+			Position:      station.Position{Lat: r.Lat, Lng: r.Lng},
+			Address:       r.Address,
+			City:          r.City,
+			State:         r.State,
+			Pincode:       r.Pincode,
+			Phone:         r.Phone,
+			CityInferred:  r.CityInferred,
+			StateInferred: r.StateInferred,
+		},
+		PhoneShared:        r.PhoneShared,
+		DetailsCapturedAt:  r.DetailsCapturedAt,
+		ProductsCapturedAt: r.ProductsCapturedAt.Time,
+		Retired:            r.Retired,
+	}
+	if r.MovedLat != nil && r.MovedLng != nil {
+		s.MovedPosition = &station.Position{Lat: *r.MovedLat, Lng: *r.MovedLng}
+	}
+	return s
+}
+
+func newProductRow(stationID string, p station.Product) productRow {
+	return productRow{
+		StationID:      stationID,
+		Name:           p.Name,
+		Origin:         string(p.Origin),
+		Grade:          string(p.Grade),
+		Price:          sql.NullFloat64{Float64: p.Price.Rupees(), Valid: p.Price != 0},
+		PriceUpdatedAt: toNullTime(p.PriceUpdatedAt),
+		VerifiedAt:     p.VerifiedAt,
+		Withheld:       p.Withheld,
+	}
+}
+
+func (r *productRow) toProduct() station.Product {
+	return station.Product{
+		Name:           r.Name,
+		Origin:         station.Origin(r.Origin),
+		Grade:          station.Grade(r.Grade),
+		Price:          station.ConvertPrice(r.Price.Float64),
+		PriceUpdatedAt: r.PriceUpdatedAt.Time,
+		VerifiedAt:     r.VerifiedAt,
+		Withheld:       r.Withheld,
+	}
+}
+
+func toNullTime(t time.Time) sql.NullTime {
+	return sql.NullTime{Time: t, Valid: !t.IsZero()}
+}

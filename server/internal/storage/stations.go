@@ -1,0 +1,95 @@
+package storage
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"sahifuel/server/internal/station"
+)
+
+const (
+	readBatchSize  = 5000
+	writeBatchSize = 1000
+)
+
+// ListStations returns every stored station in ID order, retired ones included,
+// each with all its products in station.SortProducts order. Call it inside
+// ReadSnapshot or UpdateDataset for a consistent result.
+func (s *Store) ListStations(ctx context.Context) ([]station.Station, error) {
+	var stations []station.Station
+	var rows []stationRow
+	err := s.db.WithContext(ctx).FindInBatches(&rows, readBatchSize, func(*gorm.DB, int) error {
+		batch, err := s.attachProducts(ctx, rows)
+		stations = append(stations, batch...)
+		return err
+	}).Error
+	if err != nil {
+		return nil, fmt.Errorf("list stations: %w", err)
+	}
+	return stations, nil
+}
+
+// attachProducts converts rows, which must be non-empty and in ID order.
+func (s *Store) attachProducts(ctx context.Context, rows []stationRow) ([]station.Station, error) {
+	var productRows []productRow
+	err := s.db.WithContext(ctx).
+		Where("station_id BETWEEN ? AND ?", rows[0].ID, rows[len(rows)-1].ID).
+		Find(&productRows).Error
+	if err != nil {
+		return nil, err
+	}
+	productsByStation := make(map[string][]station.Product, len(rows))
+	for i := range productRows {
+		row := &productRows[i]
+		productsByStation[row.StationID] = append(productsByStation[row.StationID], row.toProduct())
+	}
+	stations := make([]station.Station, len(rows))
+	for i := range rows {
+		stations[i] = rows[i].toStation()
+		stations[i].Products = productsByStation[rows[i].ID]
+		station.SortProducts(stations[i].Products)
+	}
+	return stations, nil
+}
+
+// SaveStations inserts or replaces stations, each with its whole product list.
+// It calls onProgress after each batch. Call it inside UpdateDataset.
+func (s *Store) SaveStations(ctx context.Context, stations []*station.Station, onProgress func(done, total int)) error {
+	savedCount := 0
+	for batch := range slices.Chunk(stations, writeBatchSize) {
+		if err := s.saveStationBatch(ctx, batch); err != nil {
+			return fmt.Errorf("save stations from %s: %w", batch[0].ID, err)
+		}
+		savedCount += len(batch)
+		onProgress(savedCount, len(stations))
+	}
+	return nil
+}
+
+func (s *Store) saveStationBatch(ctx context.Context, stations []*station.Station) error {
+	ids := make([]string, len(stations))
+	rows := make([]stationRow, len(stations))
+	var productRows []productRow
+	for i, saved := range stations {
+		ids[i] = saved.ID
+		rows[i] = newStationRow(saved)
+		for _, product := range saved.Products {
+			productRows = append(productRows, newProductRow(saved.ID, product))
+		}
+	}
+	db := s.db.WithContext(ctx)
+	if err := db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error; err != nil {
+		return err
+	}
+	if err := db.Where("station_id IN ?", ids).Delete(&productRow{}).Error; err != nil {
+		return err
+	}
+	if len(productRows) == 0 {
+		return nil
+	}
+	return db.Create(&productRows).Error
+}
