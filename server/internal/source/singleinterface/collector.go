@@ -1,0 +1,137 @@
+// Package singleinterface collects IndianOil's and HP's locators, which both run on the
+// SingleInterface platform: sitemaps list the outlets, an outlet page has the details as JSON-LD,
+// and an HTML fragment has the prices.
+package singleinterface
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"hash/crc32"
+	"net/http"
+	"net/url"
+	"time"
+
+	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/source"
+)
+
+const (
+	sitemapPath = "/sitemap.xml"
+
+	week               = 7 * 24 * time.Hour
+	minDetailsLifetime = 4 * week
+	// detailsLifetimeSpread distributes the page requests over this number of weekly sweeps.
+	detailsLifetimeSpread = 7
+)
+
+var errStaleSlug = errors.New("outlet URL is stale")
+
+// Collector implements crawl.Collector for one site.
+type Collector struct {
+	site   Site
+	client *politehttp.Client
+}
+
+// NewCollector returns a collector that reads site through client.
+func NewCollector(site Site, client *politehttp.Client) *Collector {
+	return &Collector{site: site, client: client}
+}
+
+// PlanSweep starts at the sitemap index.
+func (c *Collector) PlanSweep() []crawl.Task {
+	return []crawl.Task{{Kind: crawl.TaskSitemap, Target: sitemapPath}}
+}
+
+// PlanRefresh reads only the price fragment.
+func (c *Collector) PlanRefresh(outlet crawl.KnownOutlet) crawl.Task {
+	return crawl.Task{Kind: crawl.TaskPrice, Target: outlet.OutletID}
+}
+
+// ExecuteTask reads a sitemap, or one outlet.
+func (c *Collector) ExecuteTask(ctx context.Context, task crawl.Task, known crawl.KnownOutlets) (crawl.Result, error) {
+	switch task.Kind {
+	case crawl.TaskSitemap:
+		tasks, err := c.fetchSitemap(ctx, task.Target)
+		return crawl.Result{Tasks: tasks}, err
+	case crawl.TaskOutlet:
+		return c.fetchOutlet(ctx, task.Target, known)
+	default:
+		return c.fetchPrices(ctx, task.Target, nil)
+	}
+}
+
+func (c *Collector) fetchSitemap(ctx context.Context, reference string) ([]crawl.Task, error) {
+	response, err := c.client.Get(ctx, reference, nil)
+	if err != nil {
+		return nil, err
+	}
+	if reference == sitemapPath && response.StatusCode == http.StatusNotFound {
+		return c.fetchSitemap(ctx, "/files/enterprise/sitemap/google/"+c.site.masterOutletID+"/locations.xml")
+	}
+	if err := response.RequireOK(); err != nil {
+		return nil, err
+	}
+	return parseSitemap(response.Body)
+}
+
+func (c *Collector) fetchOutlet(ctx context.Context, pageURL string, known crawl.KnownOutlets) (crawl.Result, error) {
+	outletID := findOutletID(pageURL)
+	stored, isStored := known[outletID]
+	if isStored && !areDetailsDue(stored, time.Now()) {
+		return c.fetchPrices(ctx, outletID, nil)
+	}
+	details, err := c.fetchDetails(ctx, pageURL, outletID)
+	// A rename changes the slug and keeps the ID, so a stored outlet's prices remain readable.
+	if err != nil && (!isStored || !errors.Is(err, errStaleSlug)) {
+		return crawl.Result{}, err
+	}
+	return c.fetchPrices(ctx, outletID, details)
+}
+
+// areDetailsDue limits requests for outlet pages, which are a hundred times the size of a price
+// fragment. Outlets with E0 or flex fuel are read in every sweep, others after 4 to 10 weeks.
+func areDetailsDue(outlet crawl.KnownOutlet, now time.Time) bool {
+	extraWeeks := crc32.ChecksumIEEE([]byte(outlet.OutletID)) % detailsLifetimeSpread
+	return outlet.HasSpecialty || now.Sub(outlet.DetailsCapturedAt) > minDetailsLifetime+time.Duration(extraWeeks)*week
+}
+
+func (c *Collector) fetchDetails(ctx context.Context, pageURL, outletID string) (*source.Details, error) {
+	response, err := c.client.Get(ctx, pageURL, nil)
+	if errors.Is(err, politehttp.ErrRedirectRefused) {
+		return nil, fmt.Errorf("%w: %w", errStaleSlug, err)
+	}
+	if err != nil {
+		return nil, err
+	}
+	if response.StatusCode == http.StatusNotFound || response.StatusCode == http.StatusGone {
+		return nil, errStaleSlug
+	}
+	if err := response.RequireOK(); err != nil {
+		return nil, err
+	}
+	details, err := parseOutletPage(response.Body, outletID)
+	if err != nil && response.Redirected {
+		return nil, errStaleSlug
+	}
+	return details, err
+}
+
+func (c *Collector) fetchPrices(ctx context.Context, outletID string, details *source.Details) (crawl.Result, error) {
+	query := url.Values{"master_outlet_id": {c.site.masterOutletID}, "outlet_id": {outletID}}
+	header := http.Header{"X-Requested-With": {"XMLHttpRequest"}}
+	response, err := c.client.Get(ctx, c.site.pricePath+"?"+query.Encode(), header)
+	if err != nil {
+		return crawl.Result{}, err
+	}
+	if err := response.RequireOK(); err != nil {
+		return crawl.Result{}, err
+	}
+	products, err := parsePriceFragment(c.site, response.Body)
+	if err != nil {
+		return crawl.Result{}, err
+	}
+	outlet := source.Outlet{Brand: c.site.brand, OutletID: outletID, CapturedAt: time.Now(), Details: details, Products: products}
+	return crawl.Result{Outlets: []source.Outlet{outlet}}, nil
+}

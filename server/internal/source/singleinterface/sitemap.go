@@ -1,0 +1,83 @@
+package singleinterface
+
+import (
+	"bytes"
+	"compress/gzip"
+	"encoding/xml"
+	"fmt"
+	"regexp"
+	"strings"
+
+	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/politehttp"
+)
+
+const (
+	gzipMagic = "\x1f\x8b"
+	// lpgPathSegment marks IndianOil's LPG distributors, which share the locator's host.
+	lpgPathSegment = "/indane/"
+)
+
+var outletURLPattern = regexp.MustCompile(fmt.Sprintf(`-(\d{1,%d})/Home$`, crawl.MaxOutletIDLength))
+
+type sitemapDocument struct {
+	XMLName     xml.Name
+	SitemapURLs []string `xml:"sitemap>loc"`
+	PageURLs    []string `xml:"url>loc"`
+}
+
+// parseSitemap returns a task for each sitemap of an index, or for each outlet of a URL set.
+func parseSitemap(body []byte) ([]crawl.Task, error) {
+	content, err := decompressSitemap(body)
+	if err != nil {
+		return nil, fmt.Errorf("decompress sitemap: %w", err)
+	}
+	var document sitemapDocument
+	if err := xml.Unmarshal(content, &document); err != nil {
+		return nil, fmt.Errorf("%w: sitemap: %w", crawl.ErrUnknownShape, err)
+	}
+
+	switch root := document.XMLName.Local; {
+	case root == "sitemapindex" && len(document.SitemapURLs) > 0:
+		return createTasks(crawl.TaskSitemap, document.SitemapURLs)
+	case root == "urlset":
+		return createTasks(crawl.TaskOutlet, document.PageURLs)
+	default:
+		return nil, fmt.Errorf("%w: root element <%s> lists no sitemaps or pages", crawl.ErrUnknownShape, root)
+	}
+}
+
+// decompressSitemap tests the content, because .xml.gz files come with or without Content-Encoding.
+func decompressSitemap(body []byte) ([]byte, error) {
+	if !bytes.HasPrefix(body, []byte(gzipMagic)) {
+		return body, nil
+	}
+	reader, err := gzip.NewReader(bytes.NewReader(body))
+	if err != nil {
+		return nil, err
+	}
+	return politehttp.ReadLimitedBody(reader)
+}
+
+func createTasks(kind crawl.TaskKind, locations []string) ([]crawl.Task, error) {
+	var tasks []crawl.Task
+	for _, location := range locations {
+		location = strings.TrimSpace(location)
+		if len(location) > crawl.MaxTargetLength {
+			return nil, fmt.Errorf("%w: <loc> exceeds %d bytes", crawl.ErrUnknownShape, crawl.MaxTargetLength)
+		}
+		if strings.Contains(location, lpgPathSegment) || (kind == crawl.TaskOutlet && findOutletID(location) == "") {
+			continue
+		}
+		tasks = append(tasks, crawl.Task{Kind: kind, Target: location})
+	}
+	return tasks, nil
+}
+
+// findOutletID returns "" when pageURL is not an outlet's home page.
+func findOutletID(pageURL string) string {
+	if match := outletURLPattern.FindStringSubmatch(pageURL); match != nil {
+		return match[1]
+	}
+	return ""
+}

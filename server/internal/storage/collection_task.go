@@ -1,0 +1,114 @@
+package storage
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/source"
+)
+
+const collectionBatchSize = 500
+
+// CollectionTask is a stored task of a run.
+type CollectionTask struct {
+	ID    int64
+	RunID int64
+	crawl.Task
+	Finished bool
+}
+
+type collectionRecord struct {
+	RunID    int64
+	OutletID string
+	Outlet   source.Outlet `gorm:"serializer:json"`
+}
+
+// FindNextCollectionTask returns the newest unfinished task of a run, or nil. That order is depth
+// first, so a run with an outlet limit reaches outlets without reading every sitemap.
+func (s *Store) FindNextCollectionTask(ctx context.Context, runID int64) (*CollectionTask, error) {
+	var tasks []CollectionTask
+	err := s.db.WithContext(ctx).Where("run_id = ? AND finished = FALSE", runID).Order("id DESC").Limit(1).Find(&tasks).Error
+	if err != nil {
+		return nil, fmt.Errorf("find next task of collection run %d: %w", runID, err)
+	}
+	if len(tasks) == 0 {
+		return nil, nil
+	}
+	return &tasks[0], nil
+}
+
+// FinishCollectionTask marks task as finished, stages its result, lets updateRun record a failure
+// and returns the run, all in one transaction. A repeated call for the same task changes nothing.
+func (s *Store) FinishCollectionTask(ctx context.Context, task CollectionTask, result crawl.Result, updateRun func(*CollectionRun)) (CollectionRun, error) {
+	var run CollectionRun
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&run, task.RunID).Error; err != nil {
+			return err
+		}
+		update := tx.Model(&task).Where("finished = FALSE").Update("finished", true)
+		if update.Error != nil || update.RowsAffected == 0 {
+			return update.Error
+		}
+		taskCount, err := insertCollectionTasks(tx, run.ID, result.Tasks)
+		if err != nil {
+			return err
+		}
+		outletCount, err := insertCollectionRecords(tx, run.ID, result.Outlets)
+		if err != nil {
+			return err
+		}
+		run.FinishedTaskCount++
+		run.TaskCount += taskCount
+		run.OutletCount += outletCount
+		updateRun(&run)
+		return tx.Save(&run).Error
+	})
+	if err != nil {
+		return CollectionRun{}, fmt.Errorf("finish task %d of collection run %d: %w", task.ID, task.RunID, err)
+	}
+	return run, nil
+}
+
+// ListStagedOutlets returns the outlets that the tasks of a run have read, ordered by outlet ID.
+func (s *Store) ListStagedOutlets(ctx context.Context, runID int64) ([]source.Outlet, error) {
+	var records []collectionRecord
+	if err := s.db.WithContext(ctx).Where("run_id = ?", runID).Order("outlet_id").Find(&records).Error; err != nil {
+		return nil, fmt.Errorf("list outlets of collection run %d: %w", runID, err)
+	}
+	outlets := make([]source.Outlet, len(records))
+	for index, record := range records {
+		outlets[index] = record.Outlet
+	}
+	return outlets, nil
+}
+
+// insertCollectionTasks inserts in reverse, so that the first of tasks is the next to run.
+func insertCollectionTasks(tx *gorm.DB, runID int64, tasks []crawl.Task) (int, error) {
+	rows := make([]CollectionTask, 0, len(tasks))
+	for _, task := range slices.Backward(tasks) {
+		rows = append(rows, CollectionTask{RunID: runID, Task: task})
+	}
+	return insertNewRows(tx, rows)
+}
+
+func insertCollectionRecords(tx *gorm.DB, runID int64, outlets []source.Outlet) (int, error) {
+	rows := make([]collectionRecord, len(outlets))
+	for index, outlet := range outlets {
+		rows[index] = collectionRecord{RunID: runID, OutletID: outlet.OutletID, Outlet: outlet}
+	}
+	return insertNewRows(tx, rows)
+}
+
+// insertNewRows skips the rows whose unique key exists, and returns the number of the others.
+func insertNewRows[Row any](tx *gorm.DB, rows []Row) (int, error) {
+	if len(rows) == 0 {
+		return 0, nil
+	}
+	insert := tx.Clauses(clause.Insert{Modifier: "IGNORE"}).CreateInBatches(rows, collectionBatchSize)
+	return int(insert.RowsAffected), insert.Error
+}
