@@ -59,6 +59,15 @@ export function extendBounds(target: Bounds, bounds: Bounds): void {
   if (bounds.east > target.east) target.east = bounds.east;
 }
 
+export function getCenter({ south, west, north, east }: Bounds): Coordinates {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+/** No point of `bounds` is further than this from its centre. */
+export function getRadiusKm({ south, west, north, east }: Bounds): number {
+  return (Math.hypot(north - south, east - west) / 2) * RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
+}
+
 export function containsPoint(bounds: Bounds, lat: number, lng: number): boolean {
   return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
 }

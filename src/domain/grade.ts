@@ -16,8 +16,3 @@ const CATEGORY_BY_GRADE: Record<Grade, FuelCategory> = {
 export function getFuelCategory(grade: Grade): FuelCategory {
   return CATEGORY_BY_GRADE[grade];
 }
-
-/** Negative when `a` is the better category. */
-export function compareCategories(a: FuelCategory, b: FuelCategory): number {
-  return FUEL_CATEGORIES.indexOf(a) - FUEL_CATEGORIES.indexOf(b);
-}

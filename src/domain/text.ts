@@ -1,6 +1,7 @@
 /** Latin accents, the Devanagari nukta, zero-width joiners, full stops and apostrophes. */
 const IGNORED_CHARACTERS = /[\u0300-\u036f]|\u093c|\u200c|\u200d|[.'\u2019]/g;
-const CHANDRABINDU = /\u0901/g;
+/** The chandrabindu, and a half nasal before a stop: मुम्बई is also spelled मुंबई. */
+const NASAL_SPELLINGS = /\u0901|[ङञणनम]\u094d(?=[क-घच-झट-ढत-धप-भ])/g;
 const ANUSVARA = '\u0902';
 const DEVANAGARI_DIGITS = /[\u0966-\u096f]/g;
 const DEVANAGARI_ZERO = 0x966;
@@ -16,7 +17,7 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
     .replace(/&/g, 'and')
-    .replace(CHANDRABINDU, ANUSVARA)
+    .replace(NASAL_SPELLINGS, ANUSVARA)
     .replace(DEVANAGARI_DIGITS, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 }
 

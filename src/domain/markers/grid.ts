@@ -1,0 +1,102 @@
+import { RADIANS_PER_DEGREE, type Bounds, type Coordinates } from '../geo';
+import { createRowGroup, type RowGroup } from '../rowGroup';
+
+const TILE_SIZE_POINTS = 256;
+
+/**
+ * Cells of equal size in degrees, fixed to the globe, so that panning never changes a cell's rows.
+ * On screen a cell is `cellSizePoints` wide and at least as high.
+ */
+export class Grid {
+  private readonly degreesPerPoint: number;
+  private readonly cellSize: number;
+  private readonly columnCount: number;
+
+  constructor(zoom: number, cellSizePoints: number) {
+    this.degreesPerPoint = 360 / (TILE_SIZE_POINTS * 2 ** zoom);
+    this.cellSize = cellSizePoints * this.degreesPerPoint;
+    this.columnCount = Math.floor(360 / this.cellSize) + 1;
+  }
+
+  getCellId(lat: number, lng: number): number {
+    const { cellSize } = this;
+    return (
+      Math.floor((lat + 90) / cellSize) * this.columnCount + Math.floor((lng + 180) / cellSize)
+    );
+  }
+
+  getCellBounds(cellId: number): Bounds {
+    const south = Math.floor(cellId / this.columnCount) * this.cellSize - 90;
+    const west = (cellId % this.columnCount) * this.cellSize - 180;
+    return { south, west, north: south + this.cellSize, east: west + this.cellSize };
+  }
+
+  getNeighborIds(cellId: number): number[] {
+    const below = cellId - this.columnCount;
+    const above = cellId + this.columnCount;
+    return [below - 1, below, below + 1, cellId - 1, cellId + 1, above - 1, above, above + 1];
+  }
+
+  /** Grows `bounds` to the edges of the cells that it touches. */
+  alignBounds({ south, west, north, east }: Bounds): Bounds {
+    const { cellSize } = this;
+    const roundDown = (degrees: number, origin: number): number =>
+      Math.floor((degrees - origin) / cellSize) * cellSize + origin;
+    return {
+      south: roundDown(south, -90),
+      west: roundDown(west, -180),
+      north: roundDown(north, -90) + cellSize,
+      east: roundDown(east, -180) + cellSize,
+    };
+  }
+
+  expandBounds({ south, west, north, east }: Bounds, cellCount: number): Bounds {
+    const margin = cellCount * this.cellSize;
+    return {
+      south: south - margin,
+      west: west - margin,
+      north: north + margin,
+      east: east + margin,
+    };
+  }
+
+  /** The distance on a Web Mercator screen between two nearby positions. */
+  getDistancePoints(a: Coordinates, b: Coordinates): number {
+    const latScale = Math.cos(((a.lat + b.lat) / 2) * RADIANS_PER_DEGREE);
+    return Math.hypot(a.lng - b.lng, (a.lat - b.lat) / latScale) / this.degreesPerPoint;
+  }
+
+  /** No edge of `cell` is nearer than this on screen to a position inside it. */
+  getEdgeDistancePoints({ lat, lng }: Coordinates, cell: Bounds): number {
+    const degrees = Math.min(lat - cell.south, cell.north - lat, lng - cell.west, cell.east - lng);
+    return degrees / this.degreesPerPoint;
+  }
+
+  /** The rows of `groups` by cell ID. Reads a group's rows only when it spans several cells. */
+  partitionGroups(groups: RowGroup[]): Map<number, RowGroup[]> {
+    const groupsByCell = new Map<number, RowGroup[]>();
+    for (const group of groups) {
+      const { south, west, north, east } = group.bounds;
+      const firstCellId = this.getCellId(south, west);
+      if (firstCellId === this.getCellId(north, east)) {
+        appendValue(groupsByCell, firstCellId, group);
+        continue;
+      }
+      const { block, rows, minName } = group;
+      const rowsByCell = new Map<number, number[]>();
+      for (const row of rows) {
+        appendValue(rowsByCell, this.getCellId(block.lats[row], block.lngs[row]), row);
+      }
+      rowsByCell.forEach((cellRows, cellId) =>
+        appendValue(groupsByCell, cellId, createRowGroup(block, cellRows, minName)),
+      );
+    }
+    return groupsByCell;
+  }
+}
+
+function appendValue<T>(valuesByKey: Map<number, T[]>, key: number, value: T): void {
+  const values = valuesByKey.get(key);
+  if (values) values.push(value);
+  else valuesByKey.set(key, [value]);
+}

@@ -1,0 +1,40 @@
+import { foldText, splitWords } from '../text';
+import { CITY_NAMES } from './cityNames';
+import { STATE_NAMES } from './stateNames';
+
+/** The searchable form of a city's or state's name. */
+export interface PlaceName {
+  /** Folded. */
+  text: string;
+  /** The other names of `text` and of its words, folded, with a space before every word. */
+  aliasText: string;
+}
+
+const ALIASES_BY_NAME = indexAliases([...STATE_NAMES, ...CITY_NAMES]);
+
+/** "mumbai suburban" takes the aliases of "mumbai". */
+export function createPlaceName(foldedName: string): PlaceName {
+  const aliases = ALIASES_BY_NAME.get(foldedName) ?? splitWords(foldedName).flatMap(getAliases);
+  return { text: foldedName, aliasText: aliases.length > 0 ? ` ${aliases.join(' ')}` : '' };
+}
+
+/** The other names of the place called `foldedName`, folded. */
+export function getAliases(foldedName: string): string[] {
+  return ALIASES_BY_NAME.get(foldedName) ?? [];
+}
+
+/** An alias is not on screen, so a match in the middle of one would look like a wrong result. */
+export function hasAliasPrefix(name: PlaceName, word: string): boolean {
+  return name.aliasText !== '' && name.aliasText.includes(` ${word}`);
+}
+
+function indexAliases(nameGroups: string[][]): Map<string, string[]> {
+  const aliasesByName = new Map<string, string[]>();
+  for (const names of nameGroups.map((group) => group.map(foldText))) {
+    for (const name of names) {
+      const otherNames = names.filter((otherName) => otherName !== name);
+      aliasesByName.set(name, [...(aliasesByName.get(name) ?? []), ...otherNames]);
+    }
+  }
+  return aliasesByName;
+}

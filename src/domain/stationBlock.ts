@@ -1,0 +1,64 @@
+import { createDictionaryColumn, TextColumn, type DictionaryColumn } from './columns';
+import type { Listing } from './filter';
+import { createRowGroup, type RowGroup } from './rowGroup';
+import { createPlaceName, type PlaceName } from './search/placeName';
+import type { Station } from './station';
+import { foldText } from './text';
+
+const GROUP_SIZE = 64;
+
+/** What a payload supplies to the index, one row per station. */
+interface StationRows {
+  count: number;
+  lats: Float64Array;
+  lngs: Float64Array;
+  /** Rows that every filter treats alike share one value. */
+  listings: DictionaryColumn<{ products: Listing[] }>;
+  getId(row: number): string;
+  /** Returns the same object on every call for a row. */
+  getStation(row: number): Station;
+  findStation(id: string): Station | undefined;
+}
+
+interface SearchSource {
+  /** Joined by line feeds. */
+  names: string;
+  /** Joined by line feeds. */
+  cities: string;
+  states: DictionaryColumn<string>;
+}
+
+/** Stations in the columnar form that the index queries, for the main feed and E20 alike. */
+export interface StationBlock extends StationRows {
+  foldedNames: TextColumn;
+  cities: DictionaryColumn<PlaceName>;
+  states: DictionaryColumn<PlaceName>;
+  groups: RowGroup[];
+}
+
+export function createStationBlock(rows: StationRows, source: SearchSource): StationBlock {
+  const foldedNames = foldText(source.names);
+  const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
+    createPlaceName(foldText(source.states.values[stateIndex])),
+  );
+  const block: StationBlock = {
+    ...rows,
+    foldedNames: new TextColumn(foldedNames, rows.count),
+    cities: createDictionaryColumn(foldText(source.cities).split('\n'), createPlaceName),
+    states,
+    groups: [],
+  };
+
+  const names = foldedNames.split('\n');
+  for (let start = 0; start < rows.count; start += GROUP_SIZE) {
+    const end = Math.min(start + GROUP_SIZE, rows.count);
+    const groupRows: number[] = [];
+    let minName = names[start];
+    for (let row = start; row < end; row++) {
+      groupRows.push(row);
+      if (names[row] < minName) minName = names[row];
+    }
+    block.groups.push(createRowGroup(block, groupRows, minName));
+  }
+  return block;
+}
