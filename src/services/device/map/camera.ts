@@ -61,16 +61,19 @@ export function getVisibleRegion(viewport: Viewport, frame: MapFrame): VisibleRe
   };
 }
 
+export function getUnpaddedHeight({ height, padding }: MapFrame): number {
+  return Math.max(MIN_FIT_EXTENT, height - padding.top - padding.bottom);
+}
+
 export function getFittingViewport(bounds: Bounds, maxZoom: number, frame: MapFrame): Viewport {
   const northWest = projectCoordinates({ lat: bounds.north, lng: bounds.west }, 0);
   const southEast = projectCoordinates({ lat: bounds.south, lng: bounds.east }, 0);
   const getFittingZoom = (extent: number, projectedSpan: number): number =>
     Math.log2(Math.max(MIN_FIT_EXTENT, extent - 2 * FIT_MARGIN) / projectedSpan);
-  const unpaddedHeight = frame.height - frame.padding.top - frame.padding.bottom;
   const zoom = Math.min(
     maxZoom,
     getFittingZoom(frame.width, southEast.x - northWest.x),
-    getFittingZoom(unpaddedHeight, southEast.y - northWest.y),
+    getFittingZoom(getUnpaddedHeight(frame), southEast.y - northWest.y),
   );
   const center = { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 };
   return { ...unprojectPoint(center, 0), zoom: Math.max(MIN_ZOOM, zoom) };

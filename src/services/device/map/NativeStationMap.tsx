@@ -1,0 +1,121 @@
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { type MapPressEvent, type MapViewProps, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Viewport } from '../../../domain/geo';
+import type { MapMarker } from '../../../domain/mapMarker';
+import type { StationMapProps } from '../../stationMap';
+import { getVisibleRegion, type MapFrame } from './camera';
+import { MAP_COLORS } from './mapColors';
+import { MapOverlays } from './MapOverlays';
+import type { MapProvider } from './mapProviders';
+import { toViewport } from './region';
+import { useCameraTarget } from './useCameraTarget';
+import { useMapFrame } from './useMapFrame';
+
+/** A flat, north-up map, as `toViewport` requires, without controls of its own. */
+const FIXED_PROPS: MapViewProps = {
+  rotateEnabled: false,
+  pitchEnabled: false,
+  toolbarEnabled: false,
+  moveOnMarkerPress: false,
+  poiClickEnabled: false,
+  showsCompass: false,
+  showsIndoors: false,
+  showsMyLocationButton: false,
+  zoomControlEnabled: false,
+};
+
+interface NativeStationMapProps extends StationMapProps {
+  provider: MapProvider;
+}
+
+export function NativeStationMap({ ref, ...props }: NativeStationMapProps): ReactElement {
+  const { frame, handleLayout } = useMapFrame(props.padding);
+  const { target, releaseTarget } = useCameraTarget(ref, frame);
+
+  return (
+    <View
+      testID="station-map"
+      style={[StyleSheet.absoluteFill, { backgroundColor: MAP_COLORS[props.colorScheme].land }]}
+      // Android does not expose markers' labels, so the list is TalkBack's route to the stations.
+      importantForAccessibility="no-hide-descendants"
+      onLayout={handleLayout}
+      // Apple Maps does not say whether a camera move is a gesture.
+      onTouchStart={releaseTarget}
+    >
+      {frame && <SizedMap {...props} frame={frame} target={target} releaseTarget={releaseTarget} />}
+    </View>
+  );
+}
+
+interface SizedMapProps extends Omit<NativeStationMapProps, 'ref'> {
+  frame: MapFrame;
+  target: Viewport | null;
+  releaseTarget(): void;
+}
+
+function SizedMap({
+  provider,
+  frame,
+  target,
+  releaseTarget,
+  ...props
+}: SizedMapProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const [initialProps] = useState(() => provider.getInitialProps(props.initialViewport, frame));
+  const [isReady, setIsReady] = useState(false);
+  const isAnimated = !useReducedMotion();
+
+  // Android attaches its idle listener after the initial camera is set.
+  const reportInitialRegion = useEffectEvent(() =>
+    props.onRegionChange(getVisibleRegion(props.initialViewport, frame)),
+  );
+  useEffect(() => {
+    if (isReady) reportInitialRegion();
+  }, [isReady]);
+
+  useEffect(() => {
+    if (isReady && target && mapRef.current) {
+      provider.moveCamera(mapRef.current, target, frame, isAnimated);
+    }
+  }, [isReady, target, provider, frame, isAnimated]);
+
+  function handleCameraIdle(region: Region): void {
+    const viewport = toViewport(region, frame);
+    if (viewport) props.onRegionChange(getVisibleRegion(viewport, frame));
+  }
+
+  function handleMapPress({ nativeEvent }: MapPressEvent): void {
+    // On Apple Maps, a marker's press also reaches the map.
+    if (nativeEvent.action !== 'marker-press') props.onBackgroundPress();
+  }
+
+  function handleMarkerPress(marker: MapMarker): void {
+    releaseTarget();
+    props.onMarkerPress(marker);
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      {...FIXED_PROPS}
+      {...initialProps}
+      {...provider.getAppearanceProps(props.colorScheme)}
+      mapPadding={{ ...frame.padding, left: 0, right: 0 }}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeStart={(_region, { isGesture }) => isGesture && releaseTarget()}
+      onRegionChangeComplete={handleCameraIdle}
+      onPress={handleMapPress}
+      onPoiClick={() => props.onBackgroundPress()}
+    >
+      <MapOverlays
+        {...props}
+        dashPattern={provider.getDashPattern()}
+        onMarkerPress={handleMarkerPress}
+      />
+    </MapView>
+  );
+}
