@@ -7,3 +7,7 @@ jest.dontMock('react-native-reanimated');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// Reanimated warns about the bottom sheet's dependency arrays, with a stack trace, in every suite.
+const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -1,0 +1,88 @@
+import {
+  type ChildProcess,
+  execFile,
+  spawn,
+  spawnSync,
+  type StdioOptions,
+} from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { toIndianDate } from '../../src/domain/calendar';
+import type { SampleOutlet } from '../sample/sampleOutlet';
+import { writeDataset } from '../sample/writeDataset';
+import { LOOPBACK_HOST, PROJECT_ROOT, waitUntilServing } from './processes';
+
+const BINARY_PATH = path.join(PROJECT_ROOT, 'build/stationfeed');
+
+export interface ServerSettings {
+  dsn: string;
+  /** The loopback address, or `0.0.0.0` to accept phones too. */
+  listenHost: string;
+  port: number;
+  /** The origins that serve the browser preview. */
+  previewOrigins: string[];
+}
+
+/** The environment of every `stationfeed` command, for `npm run dev` and the browser tests alike. */
+function createEnvironment(settings: ServerSettings): NodeJS.ProcessEnv {
+  return {
+    FEED_POLL_INTERVAL: '1s',
+    CONFIRMATION_INTERVAL: '1s',
+    ...process.env,
+    MYSQL_DSN: settings.dsn,
+    LISTEN_ADDRESS: `${settings.listenHost}:${settings.port}`,
+    CORS_ORIGINS: settings.previewOrigins.join(','),
+  };
+}
+
+export function getServerUrl(settings: ServerSettings, host = LOOPBACK_HOST): string {
+  return `http://${host}:${settings.port}`;
+}
+
+export function buildStationfeed(): void {
+  const { error, status } = spawnSync('go', ['build', '-o', BINARY_PATH, './cmd/stationfeed'], {
+    cwd: path.join(PROJECT_ROOT, 'server'),
+    stdio: 'inherit',
+  });
+  if (error)
+    throw new Error(`Cannot run Go (${error.message}). Install Go 1.26 and add it to PATH.`);
+  if (status !== 0) throw new Error(`go build exited with status ${status}.`);
+}
+
+/** Resolves to the command's standard output. A rejection's message holds its standard error. */
+export async function runStationfeed(
+  settings: ServerSettings,
+  commandArguments: string[],
+): Promise<string> {
+  const { stdout } = await promisify(execFile)(BINARY_PATH, commandArguments, {
+    env: createEnvironment(settings),
+  });
+  return stdout;
+}
+
+/** Loads `outlets` through the real importer, with capture times relative to today. */
+export async function importSampleOutlets(
+  settings: ServerSettings,
+  outlets: SampleOutlet[],
+): Promise<string> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'sahi-fuel-sample-'));
+  try {
+    await writeDataset(directory, outlets, toIndianDate(Date.now()));
+    return await runStationfeed(settings, ['import', directory, '--source-name', 'Sample data']);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** Resolves once the feed is being served. */
+export async function startStationfeed(
+  settings: ServerSettings,
+  stdio: StdioOptions,
+): Promise<ChildProcess> {
+  const child = spawn(BINARY_PATH, ['serve'], { env: createEnvironment(settings), stdio });
+  await waitUntilServing(`${getServerUrl(settings)}/healthz`, child);
+  return child;
+}
