@@ -1,0 +1,156 @@
+import createClient, { type Client } from 'openapi-fetch';
+import * as z from 'zod/mini';
+import type { Submission } from '../domain/report';
+import type { SendResult } from '../domain/retry';
+import type { FeedTransport, Unsubscribe } from '../services/services';
+import { parseJson } from './json';
+import { readBody, withTimeout } from './responseBody';
+import type { components, paths } from './schema';
+
+export type E20Meta = components['schemas']['E20Meta'];
+
+export interface FeedDocument {
+  text: string;
+  etag: string | null;
+}
+
+interface LineListeners {
+  /** The next line is delivered only after the returned promise resolves. */
+  onLine(line: string): Promise<void>;
+  /** `receivedBytes` is the uncompressed total so far. */
+  onProgress(receivedBytes: number): void;
+}
+
+interface UpdateListeners {
+  onVersion(version: string): void;
+  onClose(): void;
+}
+
+/** Downloads reject on no connection, a stall, an abort and any unexpected status. */
+export interface FeedClient {
+  /** Resolves to null when `etag` is still current. */
+  getDocument(path: '/stations' | '/places', etag: string | null): Promise<FeedDocument | null>;
+  getE20Meta(signal?: AbortSignal): Promise<E20Meta>;
+  /** Delivers each line that ends with a line feed. */
+  streamE20Lines(listeners: LineListeners, signal: AbortSignal): Promise<void>;
+  /** Never rejects. */
+  sendSubmission(submission: Submission): Promise<SendResult>;
+  listenForUpdates(listeners: UpdateListeners): Unsubscribe;
+}
+
+const e20MetaSchema = z.object({
+  formatVersion: z.literal(1),
+  version: z.string(),
+  generatedAt: z.string(),
+  stationCount: z.int().check(z.positive()),
+  downloadBytes: z.int().check(z.positive()),
+  uncompressedBytes: z.int().check(z.positive()),
+});
+
+const announcementSchema = z.object({ version: z.string() });
+
+/** Lists the wire fields explicitly, so that local fields never leave the device. */
+function postSubmission(
+  client: Client<paths>,
+  submission: Submission,
+): Promise<{ data?: components['schemas']['Receipt']; response: Response }> {
+  const { localId, stationId, createdAt } = submission;
+  if (submission.kind === 'report') {
+    const { reason, grade, note } = submission;
+    return client.POST('/reports', {
+      body: { localId, stationId, reason, grade, note, createdAt },
+    });
+  }
+  const grade = submission.grade as components['schemas']['ConfirmationRequest']['grade'];
+  return client.POST('/confirmations', { body: { localId, stationId, grade, createdAt } });
+}
+
+export function createFeedClient(transport: FeedTransport): FeedClient {
+  /** Runs one request, and aborts it when `exchange` rejects or `signal` is aborted. */
+  async function runExchange<Result>(
+    exchange: (client: Client<paths>) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const client = createClient<paths>({
+      baseUrl: transport.baseUrl,
+      fetch: async (request) =>
+        transport.fetch(request.url, {
+          method: request.method,
+          headers: request.headers,
+          body: request.method === 'POST' ? await request.text() : undefined,
+          // A cookie from a proxy or CDN would be a device identifier.
+          credentials: 'omit',
+          signal: controller.signal,
+        }),
+    });
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    try {
+      return await exchange(client);
+    } catch (error) {
+      abort();
+      throw error;
+    } finally {
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  return {
+    getDocument: (path, etag) =>
+      runExchange(async (client) => {
+        const header = { 'If-None-Match': etag ?? undefined };
+        const { data, response } = await withTimeout(
+          client.GET(path, { params: { header }, parseAs: 'stream' }),
+        );
+        if (response.status === 304 && etag !== null) return null;
+        if (!data) throw new Error(`GET ${path} returned status ${response.status}`);
+        const chunks: string[] = [];
+        await readBody(data, (text) => void chunks.push(text));
+        return { text: chunks.join(''), etag: response.headers.get('ETag') };
+      }),
+
+    getE20Meta: (signal) =>
+      runExchange(async (client) => {
+        const { data } = await withTimeout(client.GET('/stations/e20/meta'));
+        return e20MetaSchema.parse(data);
+      }, signal),
+
+    streamE20Lines: ({ onLine, onProgress }, signal) =>
+      runExchange(async (client) => {
+        const { data, response } = await withTimeout(
+          client.GET('/stations/e20', { parseAs: 'stream' }),
+        );
+        if (!data) throw new Error(`GET /stations/e20 returned status ${response.status}`);
+        let partialLine = '';
+        await readBody(data, async (text, receivedBytes) => {
+          const lines = text.split('\n');
+          lines[0] = partialLine + lines[0];
+          partialLine = lines.pop() ?? '';
+          for (const line of lines) await onLine(line);
+          onProgress(receivedBytes);
+        });
+      }, signal),
+
+    sendSubmission: (submission) =>
+      runExchange<SendResult>(async (client) => {
+        const { data, response } = await withTimeout(postSubmission(client, submission));
+        // A 200 without the receipt comes from an intermediary, such as a captive portal.
+        if (data?.localId === submission.localId) return 'accepted';
+        return response.status >= 400 && response.status < 500 ? 'rejected' : 'unavailable';
+      }).catch(() => 'unavailable'),
+
+    listenForUpdates: ({ onVersion, onClose }) =>
+      transport.openSocket(
+        `${transport.baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/updates`,
+        {
+          onMessage(text) {
+            const announcement = announcementSchema.safeParse(parseJson(text));
+            if (announcement.success) onVersion(announcement.data.version);
+          },
+          onClose,
+        },
+      ),
+  };
+}
