@@ -1,0 +1,76 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { createFeedClient } from '../api/feedClient';
+import type { Services, Unsubscribe } from '../services/services';
+import { createClockStore, startClock, type ClockState } from './clockStore';
+import { createDatasetStore, type DatasetState } from './datasetStore';
+import { createE20Store, type E20State } from './e20Store';
+import { createFilterStore, type FilterStoreState } from './filterStore';
+import { createLocationStore, type LocationState } from './locationStore';
+import { createNetworkStore, type NetworkState } from './networkStore';
+import { createOutboxStore, type OutboxState } from './outboxStore';
+import { createE20Cache } from './persistence/e20Cache';
+import { createFeedCache } from './persistence/feedCache';
+import { createPlacesStore, type PlacesState } from './placesStore';
+import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import { createSavedStore, type SavedState } from './savedStore';
+import { createStationIndexStore, type StationIndexState } from './stationIndexStore';
+import { startDeviceSync } from './sync/deviceSync';
+import { startOutboxRetries } from './sync/outboxRetries';
+import { startSecondaryData } from './sync/secondaryData';
+
+export interface AppStores {
+  preferences: StoreApi<PreferencesState>;
+  filter: StoreApi<FilterStoreState>;
+  clock: StoreApi<ClockState>;
+  network: StoreApi<NetworkState>;
+  dataset: StoreApi<DatasetState>;
+  e20: StoreApi<E20State>;
+  stationIndex: StoreApi<StationIndexState>;
+  places: StoreApi<PlacesState>;
+  location: StoreApi<LocationState>;
+  outbox: StoreApi<OutboxState>;
+  saved: StoreApi<SavedState>;
+}
+
+/** Performs no I/O and starts no timer. */
+export function createAppStores(services: Services): AppStores {
+  const client = createFeedClient(services.feedTransport);
+  const network = createNetworkStore();
+  const dataset = createDatasetStore(client, createFeedCache(services), network);
+  const e20 = createE20Store(client, createE20Cache(services, client));
+  return {
+    preferences: createPreferencesStore(services.storage),
+    filter: createFilterStore(services.storage),
+    clock: createClockStore(),
+    network,
+    dataset,
+    e20,
+    stationIndex: createStationIndexStore(dataset, e20),
+    places: createPlacesStore(services, client),
+    location: createLocationStore(services.location),
+    outbox: createOutboxStore(services, client, network),
+    saved: createSavedStore(services.storage),
+  };
+}
+
+/** Reads the small values that the first screen depends on. Never rejects. */
+export async function loadAppStores(stores: AppStores): Promise<void> {
+  await Promise.all([
+    stores.preferences.getState().load(),
+    stores.filter.getState().load(),
+    stores.outbox.getState().load(),
+    stores.saved.getState().load(),
+    stores.e20.getState().loadManifest(),
+  ]);
+}
+
+/** Starts all background work. Call it after `loadAppStores` has resolved. */
+export function startAppStores(stores: AppStores, services: Services): Unsubscribe {
+  const subscriptions = [
+    startClock(stores.clock, services.lifecycle),
+    startOutboxRetries(stores.outbox),
+    startSecondaryData(stores),
+    startDeviceSync(stores, services),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

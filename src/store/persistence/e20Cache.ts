@@ -1,0 +1,115 @@
+import * as z from 'zod/mini';
+import type { FeedClient } from '../../api/feedClient';
+import { parseE20Block, parseE20Header, type E20Header } from '../../domain/e20Parser';
+import type { StationBlock } from '../../domain/stationBlock';
+import type { Services } from '../../services/services';
+import { yieldToEventLoop } from '../concurrency';
+import { createPartitionedCache } from './partitionedCache';
+
+const metadataSchema = z.object({
+  version: z.string(),
+  generatedAt: z.string(),
+  stationCount: z.int(),
+  sizeBytes: z.int(),
+  checkedAtMs: z.number(),
+});
+
+export type E20Metadata = z.infer<typeof metadataSchema>;
+
+export interface E20Data {
+  metadata: E20Metadata;
+  blocks: StationBlock[];
+}
+
+export interface E20Cache {
+  readMetadata(): Promise<E20Metadata | null>;
+  /** Rejects when the data is absent, unreadable or corrupt. */
+  read(): Promise<E20Data>;
+  /** Commits only a complete, valid payload. Rejects with `CacheWriteError` when storage fails. */
+  download(onProgress: (receivedBytes: number) => void, signal: AbortSignal): Promise<E20Data>;
+  recordCheck(): Promise<void>;
+  clear(): Promise<void>;
+}
+
+interface LineParser {
+  parseLine(line: string): Promise<void>;
+  /** Throws unless the lines parsed so far are a complete payload. */
+  finish(): { header: E20Header; blocks: StationBlock[] };
+}
+
+function createLineParser(): LineParser {
+  let header: E20Header | null = null;
+  const blocks: StationBlock[] = [];
+  return {
+    async parseLine(line) {
+      if (!header) {
+        header = parseE20Header(line);
+        return;
+      }
+      blocks.push(parseE20Block(line, header));
+      await yieldToEventLoop();
+    },
+    finish() {
+      const stationCount = blocks.reduce((total, block) => total + block.count, 0);
+      const isComplete =
+        blocks.length === header?.blockCount && stationCount === header.stationCount;
+      if (!header || !isComplete || stationCount === 0) {
+        throw new Error(`E20 payload is incomplete: ${stationCount} stations`);
+      }
+      return { header, blocks };
+    },
+  };
+}
+
+/** The body of `GET /stations/e20`, one file per line. */
+export function createE20Cache(services: Services, client: FeedClient): E20Cache {
+  const { storage, files, createUuid } = services;
+  const cache = createPartitionedCache({
+    name: 'e20',
+    storage,
+    partStorage: files,
+    metadataSchema,
+    createUuid,
+  });
+
+  return {
+    readMetadata: async () => (await cache.readManifest())?.metadata ?? null,
+
+    async read() {
+      const manifest = await cache.readManifest();
+      if (!manifest) throw new Error('E20 manifest is absent');
+      const parser = createLineParser();
+      for (let partIndex = 0; partIndex < manifest.partCount; partIndex++) {
+        await parser.parseLine(await cache.readPart(manifest, partIndex));
+      }
+      return { metadata: manifest.metadata, blocks: parser.finish().blocks };
+    },
+
+    async download(onProgress, signal) {
+      const parser = createLineParser();
+      let sizeBytes = 0;
+      const metadata = await cache.replace(async (appendPart) => {
+        await client.streamE20Lines(
+          {
+            async onLine(line) {
+              await parser.parseLine(line);
+              await appendPart(line);
+              if (signal.aborted) throw new Error('E20 download was aborted');
+            },
+            onProgress(receivedBytes) {
+              sizeBytes = receivedBytes;
+              onProgress(receivedBytes);
+            },
+          },
+          signal,
+        );
+        const { version, generatedAt, stationCount } = parser.finish().header;
+        return { version, generatedAt, stationCount, sizeBytes, checkedAtMs: Date.now() };
+      });
+      return { metadata, blocks: parser.finish().blocks };
+    },
+
+    recordCheck: () => cache.updateMetadata({ checkedAtMs: Date.now() }),
+    clear: cache.clear,
+  };
+}

@@ -1,0 +1,118 @@
+import * as z from 'zod/mini';
+import type { FileStorage, KeyValueStorage } from '../../services/services';
+import { attemptStorage, createStoredValue } from './storedValue';
+
+const FORMAT_VERSION = 1;
+
+/** Tells a failed write apart from a failure of the download that feeds it. */
+export class CacheWriteError extends Error {}
+
+export interface Manifest<Metadata> {
+  /** Part of each part's name, so that a new version never overwrites the committed one. */
+  generation: string;
+  partCount: number;
+  metadata: Metadata;
+}
+
+interface PartitionedCacheOptions<Metadata> {
+  name: string;
+  storage: KeyValueStorage;
+  partStorage: FileStorage;
+  metadataSchema: z.ZodMiniType<Metadata>;
+  createUuid(): string;
+}
+
+/**
+ * A download stored as numbered parts and committed by one manifest write. The caller runs one
+ * `replace` or `clear` at a time.
+ */
+export interface PartitionedCache<Metadata> {
+  /** Resolves to null when nothing is committed or the manifest is unreadable. */
+  readManifest(): Promise<Manifest<Metadata> | null>;
+  readPart(manifest: Manifest<Metadata>, partIndex: number): Promise<string>;
+  /** Commits the parts that `write` appends. If it rejects, the committed version is unchanged. */
+  replace(
+    write: (appendPart: (text: string) => Promise<void>) => Promise<Metadata>,
+  ): Promise<Metadata>;
+  updateMetadata(changes: Partial<Metadata>): Promise<void>;
+  clear(): Promise<void>;
+}
+
+function throwWriteError(cause: unknown): never {
+  throw new CacheWriteError('Cache write failed', { cause });
+}
+
+export function createPartitionedCache<Metadata>(
+  options: PartitionedCacheOptions<Metadata>,
+): PartitionedCache<Metadata> {
+  const { name, storage, partStorage, metadataSchema, createUuid } = options;
+  const partPrefix = `${name}.part.`;
+  const storedManifest = createStoredValue<Manifest<Metadata> | null>({
+    storage,
+    key: `${name}.manifest`,
+    formatVersion: FORMAT_VERSION,
+    schema: z.nullable(
+      z.object({
+        generation: z.string(),
+        partCount: z.int().check(z.positive()),
+        metadata: metadataSchema,
+      }),
+    ) as z.ZodMiniType<Manifest<Metadata> | null>,
+    defaultValue: null,
+  });
+
+  function getPartName(generation: string, partIndex: number): string {
+    return `${partPrefix}${generation}.${partIndex}`;
+  }
+
+  async function deleteUncommittedParts(): Promise<void> {
+    const manifest = await storedManifest.read();
+    for (const partName of await partStorage.listFileNames()) {
+      const isCommitted = manifest && partName.startsWith(`${partPrefix}${manifest.generation}.`);
+      if (partName.startsWith(partPrefix) && !isCommitted) await partStorage.deleteFile(partName);
+    }
+  }
+
+  return {
+    readManifest: () => storedManifest.read().catch(() => null),
+
+    readPart: (manifest, partIndex) =>
+      partStorage.readText(getPartName(manifest.generation, partIndex)),
+
+    async replace(write) {
+      // Frees the space of a write that was cut short by process termination.
+      await attemptStorage(deleteUncommittedParts());
+      const generation = createUuid();
+      let partCount = 0;
+      try {
+        const metadata = await write((text) =>
+          partStorage.writeText(getPartName(generation, partCount++), text).catch(throwWriteError),
+        );
+        await storedManifest
+          .update(() => ({ generation, partCount, metadata }))
+          .catch(throwWriteError);
+        return metadata;
+      } finally {
+        await attemptStorage(deleteUncommittedParts());
+      }
+    },
+
+    async updateMetadata(changes) {
+      await storedManifest.update(
+        (manifest) => manifest && { ...manifest, metadata: { ...manifest.metadata, ...changes } },
+      );
+    },
+
+    async clear() {
+      await storedManifest.update(() => null);
+      await attemptStorage(deleteUncommittedParts());
+    },
+  };
+}
+
+const REVALIDATION_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Uses the absolute difference, so a `checkedAtMs` from a wrong future clock expires too. */
+export function isWeeklyCheckDue(checkedAtMs: number): boolean {
+  return Math.abs(Date.now() - checkedAtMs) >= REVALIDATION_INTERVAL_MS;
+}

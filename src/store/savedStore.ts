@@ -1,0 +1,71 @@
+import * as z from 'zod/mini';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { GRADES } from '../domain/grade';
+import { createSavedStation, type SavedStation } from '../domain/savedStation';
+import type { Station } from '../domain/station';
+import type { KeyValueStorage } from '../services/services';
+import { attemptStorage, createListSchema, createStoredValue } from './persistence/storedValue';
+
+/** An action that resolves to false or null changed nothing, because storage failed. */
+export interface SavedState {
+  /** Newest first. */
+  stations: SavedStation[];
+  load(): Promise<void>;
+  save(station: Station): Promise<boolean>;
+  /** `undo` restores the entry at its former index. */
+  remove(id: string): Promise<{ undo(): Promise<boolean> } | null>;
+}
+
+const savedStationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  brand: z.string(),
+  city: z.string(),
+  state: z.string(),
+  products: z.array(z.object({ grade: z.enum(GRADES), productName: z.string() })),
+});
+
+/** Returns `stations` itself when it already holds `entry.id`. */
+function insertEntry(stations: SavedStation[], entry: SavedStation, index: number): SavedStation[] {
+  if (stations.some(({ id }) => id === entry.id)) return stations;
+  return [...stations.slice(0, index), entry, ...stations.slice(index)];
+}
+
+export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState> {
+  return createStore<SavedState>()((set) => {
+    const stored = createStoredValue<SavedStation[]>({
+      storage,
+      key: 'saved',
+      formatVersion: 1,
+      schema: createListSchema(savedStationSchema),
+      defaultValue: [],
+      onCommit: (stations) => set({ stations }),
+    });
+
+    return {
+      stations: [],
+
+      async load() {
+        await attemptStorage(stored.read());
+      },
+
+      save: (station) =>
+        attemptStorage(
+          stored.update((stations) => insertEntry(stations, createSavedStation(station), 0)),
+        ),
+
+      async remove(id) {
+        let restoreEntry = (stations: SavedStation[]): SavedStation[] => stations;
+        const isRemoved = await attemptStorage(
+          stored.update((stations) => {
+            const index = stations.findIndex((entry) => entry.id === id);
+            if (index === -1) return stations;
+            restoreEntry = (current) => insertEntry(current, stations[index], index);
+            return stations.filter((entry) => entry.id !== id);
+          }),
+        );
+        return isRemoved ? { undo: () => attemptStorage(stored.update(restoreEntry)) } : null;
+      },
+    };
+  });
+}
