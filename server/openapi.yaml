@@ -380,36 +380,55 @@ components:
       type: object
       required: [localId, stationId, reason, createdAt]
       properties:
-        localId: { type: string, format: uuid }
-        stationId: { type: string, maxLength: 64 }
-        reason: { $ref: '#/components/schemas/ReportReason' }
-        grade: { type: string, nullable: true, enum: [E0, E20, E85, E100, null] }
+        localId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: 'required,uuid_rfc4122' }
+        stationId:
+          type: string
+          maxLength: 64
+          x-oapi-codegen-extra-tags: { validate: 'required,max=64' }
+        reason:
+          allOf: [{ $ref: '#/components/schemas/ReportReason' }]
+          x-oapi-codegen-extra-tags: { validate: 'required,enum' }
+        grade:
+          type: string
+          nullable: true
+          enum: [E0, E20, E85, E100, null]
+          x-go-type: Grade
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
         note:
-          {
-            type: string,
-            nullable: true,
-            maxLength: 300,
-            description: Counted in Unicode code points.,
-          }
+          type: string
+          nullable: true
+          maxLength: 300
+          description: Counted in Unicode code points.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=300' }
         createdAt:
-          {
-            type: string,
-            format: date-time,
-            description: The phone's clock. Any value is accepted.,
-          }
+          type: string
+          format: date-time
+          description: The phone's clock. Any time is accepted.
+          x-oapi-codegen-extra-tags: { validate: 'required,datetime=2006-01-02T15:04:05Z07:00' }
     ConfirmationRequest:
       type: object
       required: [localId, stationId, grade, createdAt]
       properties:
-        localId: { type: string, format: uuid }
-        stationId: { type: string, maxLength: 64 }
-        grade: { type: string, enum: [E0, E85, E100] }
+        localId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: 'required,uuid_rfc4122' }
+        stationId:
+          type: string
+          maxLength: 64
+          x-oapi-codegen-extra-tags: { validate: 'required,max=64' }
+        grade:
+          type: string
+          enum: [E0, E85, E100]
+          x-oapi-codegen-extra-tags: { validate: 'required,enum' }
         createdAt:
-          {
-            type: string,
-            format: date-time,
-            description: A later value counts as the time of receipt.,
-          }
+          type: string
+          format: date-time
+          description: A time later than the receipt counts as the time of receipt.
+          x-oapi-codegen-extra-tags: { validate: 'required,datetime=2006-01-02T15:04:05Z07:00' }
     Receipt:
       type: object
       required: [localId]

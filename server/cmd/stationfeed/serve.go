@@ -1,11 +1,58 @@
 package main
 
 import (
-	"errors"
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"time"
 
+	"github.com/gin-gonic/gin"
 	"github.com/spf13/cobra"
+
+	"sahifuel/server/internal/config"
+	"sahifuel/server/internal/feed"
+	"sahifuel/server/internal/httpapi"
 )
 
+type serveSettings struct {
+	HTTP config.HTTP
+	Feed config.Feed
+}
+
 func newServeCommand() *cobra.Command {
-	return &cobra.Command{Use: "serve", RunE: func(*cobra.Command, []string) error { return errors.New("not implemented") }}
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Serve the HTTP API at LISTEN_ADDRESS from the database at MYSQL_DSN",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			return serveAPI(command.Context(), newLogger(command))
+		},
+	}
+}
+
+func serveAPI(ctx context.Context, logger *slog.Logger) error {
+	settings, err := config.Load[serveSettings]()
+	if err != nil {
+		return err
+	}
+	store, err := openStore(ctx)
+	if err != nil {
+		return err
+	}
+	defer store.Close()
+
+	gin.SetMode(gin.ReleaseMode)
+	publisher := feed.NewPublisher(store, settings.Feed, logger, time.Now)
+	router, err := httpapi.NewRouter(ctx, settings.HTTP, store, publisher, logger)
+	if err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTP.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("LISTEN_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	go publisher.Run(ctx)
+	return httpapi.Serve(ctx, listener, router)
 }

@@ -5,8 +5,10 @@ import (
 	"context"
 	"fmt"
 	"reflect"
+	"runtime"
 	"slices"
 	"strings"
+	"sync"
 	"time"
 	"unicode/utf8"
 
@@ -42,6 +44,7 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 	}
 	summary := Summary{Dropped: map[normalize.DropReason]int{}, UnknownProducts: map[string]int{}}
 	captures := cleanOutlets(run.Outlets, now, &summary)
+	run.Outlets = nil // Lets the garbage collector free the raw records.
 
 	err := store.UpdateDataset(ctx, func(tx *storage.Store) (bool, error) {
 		stored, err := tx.ListStations(ctx)
@@ -78,17 +81,30 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 
 // cleanOutlets returns the valid captures, oldest first.
 func cleanOutlets(outlets []source.Outlet, now time.Time, summary *Summary) []*normalize.Capture {
+	cleaned := make([]normalize.Capture, len(outlets))
+	dropReasons := make([]normalize.DropReason, len(outlets))
+	// Cleaning text is half of an import's CPU time.
+	workerCount := runtime.GOMAXPROCS(0)
+	var workers sync.WaitGroup
+	for worker := range workerCount {
+		workers.Go(func() {
+			for i := worker; i < len(outlets); i += workerCount {
+				cleaned[i], dropReasons[i] = normalize.CleanOutlet(outlets[i], now)
+			}
+		})
+	}
+	workers.Wait()
+
 	captures := make([]*normalize.Capture, 0, len(outlets))
-	for _, outlet := range outlets {
-		capture, dropReason := normalize.CleanOutlet(outlet, now)
+	for i, dropReason := range dropReasons {
 		if dropReason != "" {
 			summary.Dropped[dropReason]++
 			continue
 		}
-		for _, name := range capture.UnknownProductNames {
+		for _, name := range cleaned[i].UnknownProductNames {
 			summary.UnknownProducts[name]++
 		}
-		captures = append(captures, &capture)
+		captures = append(captures, &cleaned[i])
 	}
 	slices.SortStableFunc(captures, func(a, b *normalize.Capture) int { return a.CapturedAt.Compare(b.CapturedAt) })
 	return captures

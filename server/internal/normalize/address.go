@@ -14,8 +14,8 @@ const partSeparator = ", "
 
 var (
 	pincodePattern         = regexp.MustCompile(`^[1-8]\d{5}$`)
-	trailingPincodePattern = regexp.MustCompile(`(?i)(?:^|[ .:-]|\bPIN[ -]?(?:CODE)?)[ .:-]*([1-8]\d{5})$`)
-	fillerPartPattern      = regexp.MustCompile(`(?i)^(|India|N/?A|Nil|0|(Lock|L)\.? ?No\b.*)$`)
+	trailingPincodePattern = regexp.MustCompile(`(?i)(?:^|[ .:-]|\bPIN[ -]?(?:CODE)?)[ .:-]*([1-8]\d\d ?\d{3})$`)
+	fillerPartPattern      = regexp.MustCompile(`(?i)^(|India|N/?A|Nil|0|(Lock|L|Tin|Contact|Mobile)\.? ?No\b.*|.*\w@\w.*)$`)
 	groundFloorPattern     = regexp.MustCompile(`(?i)\bGround Floor\b`)
 	labelPattern           = regexp.MustCompile(` ?:[ -]*`)
 )
@@ -44,14 +44,23 @@ func splitAddress(raw string) (parts []string, pincode string) {
 	for part := range strings.SplitSeq(text, ",") {
 		part = trimPunctuation(part)
 		if match := trailingPincodePattern.FindStringSubmatch(part); match != nil {
-			pincode = match[1]
+			pincode = strings.ReplaceAll(match[1], " ", "")
 			part = trimPunctuation(strings.TrimSuffix(part, match[0]))
 		}
 		if !fillerPartPattern.MatchString(part) {
-			parts = append(parts, toTitleCase(labelPattern.ReplaceAllString(part, " ")))
+			parts = append(parts, formatText(removeRepeatedEnding(labelPattern.ReplaceAllString(part, " "))))
 		}
 	}
 	return parts, pincode
+}
+
+// removeRepeatedEnding shortens "Tadola Bidar Bidar", where the source appended a town and its district.
+func removeRepeatedEnding(part string) string {
+	words := strings.Fields(part)
+	for len(words) > 2 && strings.EqualFold(words[len(words)-1], words[len(words)-2]) {
+		words = words[:len(words)-1]
+	}
+	return strings.Join(words, " ")
 }
 
 // joinAddress leaves out repeated parts and those that only name the city or state.

@@ -14,7 +14,7 @@ var cityVariants = map[string][]string{
 	"Ayodhya":            {"Faizabad"},
 	"Ballari":            {"Bellary"},
 	"Belagavi":           {"Belgaum"},
-	"Bengaluru":          {"Bangalore", "Banglore", "Bangaluru", "Banglaore", "Bengalore"},
+	"Bengaluru":          {"Bangalore", "Banglore", "Bangaluru", "Banglaore", "Bangtalore"},
 	"Chennai":            {"Madras"},
 	"Chikkamagaluru":     {"Chikmagalur", "Chickmagalur"},
 	"Coimbatore":         nil,
@@ -66,7 +66,7 @@ var (
 	citiesByKey           = indexVariants(cityVariants)
 	divisionPrefixPattern = regexp.MustCompile(`(?i)^((` + divisionWords + `)\b[ .:&-]*)+`)
 	divisionSuffixPattern = regexp.MustCompile(`(?i)([ .&-]+(` + divisionWords + `|urban|urb))+$`)
-	citySeparatorPattern  = regexp.MustCompile(`[,(/;]|[ -]+\d+$`)
+	citySeparatorPattern  = regexp.MustCompile(`(?i)[,(/;]|[ -]+\d+$| (?:` + divisionWords + `)\b`)
 )
 
 // cleanCity reduces a free-text town field, such as "Koramangala, Bangalore" or

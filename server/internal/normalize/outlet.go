@@ -91,7 +91,7 @@ func (c *Capture) addProduct(listed source.Product) {
 	c.HasProductList = true
 	fuel, known := station.LookUpFuel(listed.Name)
 	if !known {
-		c.UnknownProductNames = append(c.UnknownProductNames, cleanText(listed.Name))
+		c.UnknownProductNames = append(c.UnknownProductNames, strings.TrimSpace(listed.Name))
 	}
 	if !fuel.IsPublished() {
 		return

@@ -17,12 +17,17 @@ const (
 var (
 	letterRunPattern   = regexp.MustCompile(`[A-Za-z]+`)
 	punctuationSpacing = strings.NewReplacer("( ", "(", " )", ")", " ,", ",", " .", ".", " :", ":")
+	// Sources truncate and re-case the entity, so html.UnescapeString does not match it.
+	ampersandPattern = regexp.MustCompile(`(?i)&amp\b;?`)
+	separatorSpacing = strings.NewReplacer(
+		" - ", " - ", " -", " - ", "- ", " - ", " / ", " / ", " /", " / ", "/ ", "/", ", ", ", ", ",", ", ",
+	)
 
-	acronyms = newWordSet(`abs apmc apsrtc bhel bpcl coco crpf gidc iffco ibp iii ioc iocl iti kiadb ksrtc
-		midc mida nes nhai ntpc odr omr ongc orr ecr pacs riico rto sez sidco sipcot tsrtc vip vpo`)
+	acronyms = newWordSet(`abs apmc apsrtc bhel bpcl coco crpf gidc iffco ibp iii ioc iocl ipcl iti kiadb ksrtc
+		midc mida nes nhai ntpc odr omr ongc orr ecr pacs riico rto sez sidco sipcot secl tgsrtc tsiic tsrtc vip vpo`)
 	// Words that would otherwise pass for initials.
-	shortWords = newWordSet(`al at bldg blk by ch co da de dr dt flg go hi hwy in ji jn ka ke ki ltd ma mkt
-		mr mrs my no nr of om on pvt rd smt st stn sy to tq vlg`)
+	shortWords = newWordSet(`al at bldg blk by ch co da de dr dt ex flg go hi hwy in ji jn ka ke ki ltd ma mkt
+		mr mrs my no nr of om on op pvt rd smt st stn sy to tq vlg`)
 	minorWords      = newWordSet(`and at by in of on to`)
 	ordinalSuffixes = newWordSet(`st nd rd th`)
 )
@@ -47,7 +52,7 @@ func cleanText(text string) string {
 			return -1
 		}
 		return r
-	}, text)
+	}, ampersandPattern.ReplaceAllString(text, "&"))
 	return punctuationSpacing.Replace(strings.Join(strings.Fields(visible), " "))
 }
 
@@ -60,6 +65,11 @@ func truncateText(text string, maxLength int) string {
 		return text
 	}
 	return string([]rune(text)[:maxLength])
+}
+
+// formatText prepares a name or an address part for display.
+func formatText(text string) string {
+	return toTitleCase(separatorSpacing.Replace(text))
 }
 
 // toTitleCase capitalises words, and keeps initials and acronyms in upper case.

@@ -1,0 +1,173 @@
+package feed
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"sync/atomic"
+	"time"
+
+	"sahifuel/server/internal/api"
+	"sahifuel/server/internal/config"
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+)
+
+const (
+	pollTimeout = 5 * time.Second
+	loadTimeout = 5 * time.Minute
+)
+
+// E20Payload is the E20 payload with its header line.
+type E20Payload struct {
+	*Payload
+	Header api.E20Header
+}
+
+// Publisher keeps the current payloads in memory. Each getter returns nil until
+// its payload is first built, and keeps returning the last one while MySQL is down.
+type Publisher struct {
+	store    *storage.Store
+	settings config.Feed
+	logger   *slog.Logger
+	getTime  func() time.Time
+
+	stations   watchedPayload
+	e20        atomic.Pointer[E20Payload]
+	places     atomic.Pointer[Payload]
+	databaseUp atomic.Bool
+
+	// pendingDataset hands the newest dataset to the goroutine that builds the large payloads.
+	pendingDataset chan *Dataset
+	// inputs belongs to the polling goroutine.
+	inputs stationInputs
+}
+
+// stationInputs is what GET /stations is built from.
+type stationInputs struct {
+	revision      int64
+	specialty     []*station.Station
+	hasStations   bool
+	cutoff        time.Time
+	confirmations Confirmations
+	// builtOn is the day of the last build, and zero after the other fields change.
+	builtOn station.Day
+}
+
+// NewPublisher returns a publisher that reads the clock through getTime. Call Run to start it.
+func NewPublisher(store *storage.Store, settings config.Feed, logger *slog.Logger, getTime func() time.Time) *Publisher {
+	return &Publisher{
+		store:          store,
+		settings:       settings,
+		logger:         logger,
+		getTime:        getTime,
+		stations:       watchedPayload{changed: make(chan struct{})},
+		pendingDataset: make(chan *Dataset, 1),
+	}
+}
+
+// WatchStations returns the payload of GET /stations, and a channel that closes when it is replaced.
+func (p *Publisher) WatchStations() (*Payload, <-chan struct{}) { return p.stations.watch() }
+
+// GetStations returns the payload of GET /stations.
+func (p *Publisher) GetStations() *Payload {
+	payload, _ := p.stations.watch()
+	return payload
+}
+
+// GetE20 returns the payload of GET /stations/e20.
+func (p *Publisher) GetE20() *E20Payload { return p.e20.Load() }
+
+// GetPlaces returns the payload of GET /places.
+func (p *Publisher) GetPlaces() *Payload { return p.places.Load() }
+
+// IsDatabaseUp reports whether the latest poll succeeded.
+func (p *Publisher) IsDatabaseUp() bool { return p.databaseUp.Load() }
+
+// Run polls the database and rebuilds the payloads until ctx ends.
+func (p *Publisher) Run(ctx context.Context) {
+	go p.publishLargePayloads()
+	defer close(p.pendingDataset)
+
+	ticker := time.NewTicker(p.settings.PollInterval)
+	defer ticker.Stop()
+	for {
+		now := p.getTime()
+		loadErr := p.loadInputs(ctx, now)
+		if ctx.Err() != nil {
+			return
+		}
+		p.databaseUp.Store(loadErr == nil)
+		// Confidence labels roll over at midnight even while the database is down.
+		if err := errors.Join(loadErr, p.publishStations(station.DayOf(now))); err != nil {
+			p.logger.Error("refresh feed", "error", err)
+		}
+		select {
+		case <-ticker.C:
+		case <-ctx.Done():
+			return
+		}
+	}
+}
+
+// loadInputs reloads what changed. After an error, p.inputs is as it was.
+func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
+	pollCtx, cancelPoll := context.WithTimeout(ctx, pollTimeout)
+	defer cancelPoll()
+	revision, err := p.store.GetRevision(pollCtx)
+	if err != nil {
+		return err
+	}
+	next := p.inputs
+	next.cutoff, next.builtOn = GetConfirmationCutoff(now, p.settings.ConfirmationInterval), 0
+	if revision == p.inputs.revision && next.cutoff.Equal(p.inputs.cutoff) {
+		return nil
+	}
+
+	loadCtx, cancelLoad := context.WithTimeout(ctx, loadTimeout)
+	defer cancelLoad()
+	if revision != p.inputs.revision {
+		dataset, err := LoadDataset(loadCtx, p.store)
+		if err != nil {
+			return err
+		}
+		next.revision, next.specialty, next.hasStations = dataset.Revision, dataset.Specialty, !dataset.IsEmpty()
+		if next.hasStations {
+			p.queueLargePayloads(dataset)
+		}
+	}
+	if next.confirmations, err = LoadConfirmations(loadCtx, p.store, next.cutoff); err != nil {
+		return err
+	}
+	p.inputs = next
+	return nil
+}
+
+func (p *Publisher) publishStations(today station.Day) error {
+	if !p.inputs.hasStations || p.inputs.builtOn == today {
+		return nil
+	}
+	document, err := BuildStations(p.inputs.specialty, p.inputs.confirmations, today)
+	if err != nil {
+		return err
+	}
+	if err := p.publishIfChanged("stations", document, p.GetStations(), p.stations.replace); err != nil {
+		return err
+	}
+	p.inputs.builtOn = today
+	return nil
+}
+
+// publishIfChanged compresses document and passes it to publish, unless current has its version.
+func (p *Publisher) publishIfChanged(name string, document Document, current *Payload, publish func(*Payload)) error {
+	if current != nil && current.Version == document.Version {
+		return nil
+	}
+	payload, err := document.Compress()
+	if err != nil {
+		return err
+	}
+	publish(payload)
+	p.logger.Info("published", "payload", name, "version", payload.Version, "brotli_bytes", len(payload.Brotli))
+	return nil
+}

@@ -1,0 +1,98 @@
+package feed
+
+import (
+	"context"
+	"math"
+	"time"
+
+	"sahifuel/server/internal/api"
+	"sahifuel/server/internal/report"
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+)
+
+const (
+	confirmationLifetimeDays = 14
+	// maxCommitDelay exceeds the time from receiving a confirmation to committing it.
+	maxCommitDelay = 10 * time.Second
+	// coordinateScale keeps five decimals, about one metre.
+	coordinateScale = 1e5
+)
+
+// Confirmations holds the day of each listing's latest rider confirmation.
+type Confirmations map[report.Listing]station.Day
+
+// GetConfirmationCutoff returns the time before which received confirmations are
+// published. It advances once per interval, at the same moment on every instance,
+// and trails now so that no confirmation before it is still being committed.
+func GetConfirmationCutoff(now time.Time, interval time.Duration) time.Time {
+	return now.Add(-min(maxCommitDelay, interval)).Truncate(interval)
+}
+
+// LoadConfirmations reads the confirmations received before cutoff that had not expired by then.
+func LoadConfirmations(ctx context.Context, store *storage.Store, cutoff time.Time) (Confirmations, error) {
+	return store.GetLatestConfirmations(ctx, (station.DayOf(cutoff) - confirmationLifetimeDays).Start(), cutoff)
+}
+
+// BuildStations returns the body of GET /stations as of today.
+func BuildStations(specialty []*station.Station, confirmations Confirmations, today station.Day) (Document, error) {
+	content := api.StationFeed{
+		Meta:     api.DatasetMeta{GeneratedAt: formatNewestCapture(specialty), StationCount: len(specialty)},
+		Stations: make([]api.Station, 0, len(specialty)),
+		Products: []api.StationProduct{},
+	}
+	for _, s := range specialty {
+		content.Stations = append(content.Stations, convertStation(s, today))
+		for _, product := range s.Products {
+			converted := convertProduct(s.ID, product)
+			day, confirmed := confirmations[report.Listing{StationID: s.ID, Grade: product.Grade}]
+			if confirmed && today-day <= confirmationLifetimeDays {
+				converted.RiderConfirmedAt = new(day.String())
+			}
+			content.Products = append(content.Products, converted)
+		}
+	}
+	return encodeDocument(contentTypeJSON, &content.Meta.Version, &content)
+}
+
+func convertStation(s *station.Station, today station.Day) api.Station {
+	// The best grade decides, so that fresh petrol data never makes an old E0 listing look fresh.
+	confidence := station.RateConfidence(station.DayOf(s.Products[0].VerifiedAt), today)
+	return api.Station{
+		ID:                s.ID,
+		Name:              s.Name,
+		Brand:             s.Brand.DisplayName(),
+		Lat:               math.Round(s.Position.Lat*coordinateScale) / coordinateScale,
+		Lng:               math.Round(s.Position.Lng*coordinateScale) / coordinateScale,
+		Address:           s.Address,
+		City:              s.City,
+		State:             s.State,
+		Pincode:           nilIfEmpty(s.Pincode),
+		Phone:             nilIfEmpty(s.Phone),
+		SourceName:        s.SourceName,
+		SourceConfirmedAt: station.DayOf(s.ConfirmedAt()).String(),
+		Confidence:        api.Confidence(confidence),
+	}
+}
+
+func convertProduct(stationID string, product station.Product) api.StationProduct {
+	converted := api.StationProduct{
+		StationID:      stationID,
+		Grade:          api.Grade(product.Grade),
+		ProductName:    product.Name,
+		EthanolFree:    product.Grade == station.GradeE0,
+		LastVerifiedAt: station.DayOf(product.VerifiedAt).String(),
+	}
+	if product.Price != 0 {
+		converted.PricePerLitre = new(product.Price.Rupees())
+		converted.PriceUpdatedAt = new(station.DayOf(product.PriceUpdatedAt).String())
+	}
+	return converted
+}
+
+func nilIfEmpty(text string) *string {
+	if text == "" {
+		return nil
+	}
+	return &text
+}

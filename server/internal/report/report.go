@@ -1,0 +1,56 @@
+// Package report defines what riders submit. Nothing in it identifies a rider or a device.
+package report
+
+import (
+	"errors"
+	"strings"
+	"time"
+
+	"sahifuel/server/internal/station"
+)
+
+// ErrUnknownStation rejects a submission for a station ID that was never stored.
+var ErrUnknownStation = errors.New("unknown station")
+
+// Reason is one of the values of ReportReason in openapi.yaml.
+type Reason string
+
+// Submission is the part that reports and confirmations share.
+type Submission struct {
+	// LocalID is the phone's lower-case UUID for this submission, and its idempotency key.
+	LocalID   string
+	StationID string
+	// CreatedAt is the phone's clock, limited to the range from 1970 to ReceivedAt.
+	CreatedAt  time.Time
+	ReceivedAt time.Time
+}
+
+// NewSubmission limits createdAt, so that a wrong phone clock causes no rejection and no future date.
+func NewSubmission(localID, stationID string, createdAt, receivedAt time.Time) Submission {
+	return Submission{
+		LocalID:    strings.ToLower(localID),
+		StationID:  stationID,
+		CreatedAt:  time.UnixMilli(min(max(createdAt.UnixMilli(), 0), receivedAt.UnixMilli())).UTC(),
+		ReceivedAt: time.UnixMilli(receivedAt.UnixMilli()).UTC(),
+	}
+}
+
+// Report states that a station's listing is wrong.
+type Report struct {
+	Submission
+	Reason Reason
+	Grade  *station.Grade
+	Note   *string
+}
+
+// Confirmation states that a rider found a grade at a station.
+type Confirmation struct {
+	Submission
+	Grade station.Grade
+}
+
+// Listing identifies what a confirmation is about.
+type Listing struct {
+	StationID string
+	Grade     station.Grade
+}
