@@ -83,20 +83,21 @@ function MapLayers({ map, viewport, frame }: MapLayersProps): ReactElement {
         if (!isInFrame(point, frame)) return null;
         const isSelected = marker.key === map.selectedMarkerKey;
         return (
-          <button
+          <div
             key={marker.key}
-            type="button"
-            data-testid="map-marker"
-            aria-label={map.getMarkerLabel(marker)}
-            aria-current={isSelected}
-            style={{
-              ...BUTTON_STYLE,
-              ...getPositionStyle(point, getMarkerZIndex(marker, isSelected)),
-            }}
-            onClick={() => map.onMarkerPress(marker)}
+            style={getPositionStyle(point, getMarkerZIndex(marker, isSelected))}
           >
-            {map.renderMarker(marker, isSelected)}
-          </button>
+            {/* As on a native map, the marker is a picture: its "1.2k" is not the button's text. */}
+            <div aria-hidden>{map.renderMarker(marker, isSelected)}</div>
+            <button
+              type="button"
+              data-testid="map-marker"
+              aria-label={map.getMarkerLabel(marker)}
+              aria-current={isSelected}
+              style={BUTTON_STYLE}
+              onClick={() => map.onMarkerPress(marker)}
+            />
+          </div>
         );
       })}
     </>
@@ -134,7 +135,8 @@ const SURFACE_STYLE: CSSProperties = {
 };
 
 const BUTTON_STYLE: CSSProperties = {
-  padding: 0,
+  position: 'absolute',
+  inset: 0,
   border: 0,
   borderRadius: '50%',
   background: 'none',
