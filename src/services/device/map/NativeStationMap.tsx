@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type MapViewProps, type Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Viewport } from '../../../domain/geo';
 import type { MapMarker } from '../../../domain/mapMarker';
@@ -66,7 +65,6 @@ function SizedMap({
   const mapRef = useRef<MapView>(null);
   const [initialProps] = useState(() => provider.getInitialProps(props.initialViewport, frame));
   const [isReady, setIsReady] = useState(false);
-  const isAnimated = !useReducedMotion();
 
   // Android attaches its idle listener after the initial camera is set.
   const reportInitialRegion = useEffectEvent(() =>
@@ -77,10 +75,11 @@ function SizedMap({
   }, [isReady]);
 
   useEffect(() => {
-    if (isReady && target && mapRef.current) {
-      provider.moveCamera(mapRef.current, target, frame, isAnimated);
-    }
-  }, [isReady, target, provider, frame, isAnimated]);
+    if (!isReady || !target) return;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (mapRef.current) provider.moveCamera(mapRef.current, target, frame, !isMotionReduced);
+    });
+  }, [isReady, target, provider, frame]);
 
   function handleCameraIdle(region: Region): void {
     const viewport = toViewport(region, frame);

@@ -11,5 +11,5 @@ export const MAP_COLORS: Record<ColorScheme, Record<MapFeature, string>> = {
     road: '#FFFFFF',
     highway: '#F6E7BF',
   },
-  dark: { land: '#131C1B', water: '#0A1A26', park: '#15261B', road: '#27332F', highway: '#44524D' },
+  dark: { land: '#131C1B', water: '#0F2838', park: '#15261B', road: '#27332F', highway: '#44524D' },
 };

@@ -1,0 +1,42 @@
+import { Text } from 'react-native';
+
+import type { ClusterMarker, StationMarker } from '../../src/domain/mapMarker';
+import type { StationMapProps } from '../../src/services/stationMap';
+
+export const STATION_MARKER: StationMarker = {
+  kind: 'station',
+  key: 'station',
+  name: 'Lakeview Service Station',
+  stationIds: ['iocl-1'],
+  category: 'ethanolFree',
+  coordinates: { lat: 12.97, lng: 77.59 },
+};
+
+export const CLUSTER_MARKER: ClusterMarker = {
+  kind: 'cluster',
+  key: 'cluster',
+  stationCount: 24,
+  category: 'flex',
+  coordinates: { lat: 19, lng: 73 },
+  bounds: { south: 18, west: 72, north: 20, east: 74 },
+};
+
+export function createMapProps(overrides: Partial<StationMapProps> = {}): StationMapProps {
+  return {
+    initialViewport: { lat: 22, lng: 80, zoom: 4 },
+    markers: [STATION_MARKER],
+    selectedMarkerKey: null,
+    userPosition: null,
+    waypoints: [],
+    padding: { top: 100, bottom: 100 },
+    colorScheme: 'light',
+    renderMarker: (marker, isSelected) => (
+      <Text>{`${marker.category}${isSelected ? ' selected' : ''}`}</Text>
+    ),
+    getMarkerLabel: (marker) => `Marker ${marker.key}`,
+    onMarkerPress: jest.fn(),
+    onBackgroundPress: jest.fn(),
+    onRegionChange: jest.fn(),
+    ...overrides,
+  };
+}
