@@ -9,8 +9,8 @@ const ACCENT_COLOR = '#0B4F4A';
 const DARK_CANVAS_COLOR = '#0C1514';
 
 const LOCATION_PURPOSE = {
-  en: 'Your location is used only to find pumps near you. It never leaves your phone.',
-  hi: 'आपकी लोकेशन सिर्फ़ आपके पास के पंप ढूँढने के लिए इस्तेमाल होती है। यह आपके फ़ोन से बाहर नहीं जाती।',
+  en: 'Your location is used only to find pumps near you. It is never sent to us.',
+  hi: 'आपकी लोकेशन सिर्फ़ आपके पास के पंप ढूँढने के लिए इस्तेमाल होती है। यह हमें कभी नहीं भेजी जाती।',
 };
 
 /** Android and iOS refuse cleartext requests in a release, so such a build could load no data. */
