@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.join(__dirname, '../..');
 
 const PLATFORMS = ['android', 'ios'];
+/** Metro caches modules with the API address inlined, so a real build must not share this cache. */
+const CACHE_DIRECTORY = path.join(PROJECT_ROOT, 'node_modules/.cache/bundle-export');
 
 export interface Bundle {
   platform: string;
@@ -40,11 +42,13 @@ function runExport(outputDirectory: string): void {
     '--output-dir',
     outputDirectory,
   ];
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   execFileSync(process.execPath, cliArguments, {
     cwd: PROJECT_ROOT,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
+      TMPDIR: CACHE_DIRECTORY,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',
