@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { background: 'bg-accent', color: 'on-accent' },
+  tonal: { background: 'bg-accent-tint', color: 'accent' },
+  plain: { background: 'bg-transparent', color: 'accent' },
+  destructive: { background: 'bg-transparent', color: 'error' },
+  disabled: { background: 'bg-regular-tint', color: 'regular' },
+} as const;
+
+interface Props {
+  label: string;
+  /** The button is disabled without this handler. */
+  onPress?(): void;
+  variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
+  icon?: LucideIcon;
+  isBusy?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  accessibilityLabel,
+  className = '',
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const { background, color } = VARIANTS[onPress ? variant : 'disabled'];
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={!onPress || isBusy}
+      onPress={onPress}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-button px-4 py-2 active:opacity-70 ${background} ${className}`}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !isBusy && <Icon icon={icon} color={color} size={18} />}
+      <Text variant="button" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,54 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useServices } from '../../hooks/useAppContext';
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/layout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  /** The background class of a leading dot, which becomes a tick when selected. */
+  dotClassName?: string;
+  isFloating?: boolean;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  dotClassName,
+  isFloating,
+}: Props): ReactElement {
+  const { haptics } = useServices();
+  const restingClasses = `bg-surface ${isFloating ? 'border-outline' : 'border-border'}`;
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => {
+        haptics.signalSelection();
+        onPress();
+      }}
+      className="min-h-12 justify-center active:opacity-70"
+    >
+      <View
+        className={`min-h-9 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-accent bg-accent' : restingClasses}`}
+        style={isFloating ? FLOATING_SHADOW : undefined}
+      >
+        {dotClassName && isSelected && <Icon icon={Check} color="on-accent" size={14} />}
+        {dotClassName && !isSelected && <View className={`h-2 w-2 rounded-full ${dotClassName}`} />}
+        <Text
+          variant="emphasis"
+          color={isSelected ? 'on-accent' : 'ink'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../../hooks/useTheme';
+import type { ColorName } from '../../theme/colors';
+
+interface Props {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+  isFilled?: boolean;
+}
+
+export function Icon({ icon: Glyph, color = 'ink', size = 20, isFilled }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Glyph
+      aria-hidden
+      color={colors[color]}
+      fill={isFilled ? colors[color] : 'none'}
+      size={size}
+      style={{ flexShrink: 0 }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/layout';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldHandle } from './TextField';
+
+const MAX_QUERY_LENGTH = 80;
+
+interface Props {
+  ref?: Ref<TextFieldHandle>;
+  placeholder: string;
+  query: string;
+  onQueryChange(query: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({
+  ref,
+  placeholder,
+  query,
+  onQueryChange,
+  autoFocus,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      className="h-12 flex-1 flex-row items-center rounded-full border border-outline bg-surface pl-3.5"
+      style={FLOATING_SHADOW}
+    >
+      <Icon icon={Search} color="muted" />
+      <TextField
+        ref={ref}
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={query}
+        onChangeText={onQueryChange}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        className="h-12 min-w-0 flex-1 py-0 pl-2 pr-1"
+      />
+      {query !== '' && (
+        <IconButton
+          icon={X}
+          color="muted"
+          label={t('search.clear')}
+          onPress={() => onQueryChange('')}
+        />
+      )}
+    </View>
+  );
+}

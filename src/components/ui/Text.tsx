@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/layout';
+import { getFontStyle, type TextVariant } from '../../theme/typography';
+
+const COLOR_CLASSES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  'on-accent': 'text-on-accent',
+  'ethanol-free': 'text-ethanol-free',
+  flex: 'text-flex',
+  regular: 'text-regular',
+  warning: 'text-warning',
+  error: 'text-error',
+};
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+const SCALE_LIMITED_VARIANTS: TextVariant[] = ['display', 'title', 'tab'];
+
+interface Props extends Omit<TextProps, 'style'> {
+  variant?: TextVariant;
+  color?: TextColor;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  className = '',
+  ...props
+}: Props): ReactElement {
+  const { i18n } = useTranslation();
+  return (
+    <NativeText
+      className={`${COLOR_CLASSES[color]} ${className}`}
+      style={{
+        ...getFontStyle(variant, i18n.language),
+        fontVariant: variant === 'price' ? ['tabular-nums'] : undefined,
+      }}
+      maxFontSizeMultiplier={
+        SCALE_LIMITED_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE_LIMIT : undefined
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { Place } from '../domain/places';
+import type { UserPosition } from '../services/services';
+import { useStoreValue } from './useAppContext';
+
+export type Origin = Place | UserPosition;
+
+/** The point that distances are measured from: the chosen place, else the user's position. */
+export function useOrigin(): Origin | null {
+  const place = useStoreValue('origin', (state) => state.place);
+  const position = useStoreValue('location', (state) => state.position);
+  return place ?? position;
+}
+
+export function isPlace(origin: Origin): origin is Place {
+  return 'kind' in origin;
+}

@@ -1,0 +1,9 @@
+import { useCallback } from 'react';
+
+import type { ToastMessage } from '../store/interfaceStores';
+import { useStores } from './useAppContext';
+
+export function useShowToast(): (toast: ToastMessage) => void {
+  const { overlay } = useStores();
+  return useCallback((toast) => overlay.setState({ toast }), [overlay]);
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Station } from '../domain/station';
+import { getShareText } from '../i18n/labels';
+import { useServices } from './useAppContext';
+import { useShowToast } from './useShowToast';
+
+interface StationActions {
+  /** Undefined when the station has no phone number. */
+  callStation?(): void;
+  openDirections(): void;
+  shareStation(): void;
+}
+
+/** Actions that open another app. When that fails, a toast offers the value to copy. */
+export function useStationActions(station: Station): StationActions {
+  const { t } = useTranslation();
+  const { linking, copyText } = useServices();
+  const showToast = useShowToast();
+
+  function offerCopy(text: string, value: string): void {
+    const copyValue = (): void =>
+      void copyText(value).then(
+        () => showToast({ text: t('common.copied') }),
+        () => showToast({ text: t('common.copyFailed', { value }) }),
+      );
+    showToast({ text, action: { label: t('common.copy'), onPress: copyValue } });
+  }
+
+  function callPhone(phone: string): void {
+    linking.openDialler(phone).catch(() => offerCopy(t('station.noDialler', { phone }), phone));
+  }
+
+  function openDirections(): void {
+    const { lat, lng, name } = station;
+    const coordinates = `${lat}, ${lng}`;
+    linking
+      .openDirections({ lat, lng }, name)
+      .catch(() => offerCopy(t('station.noMaps', { coordinates }), coordinates));
+  }
+
+  function shareStation(): void {
+    const text = getShareText(station, t);
+    linking.shareText(text).catch(() => offerCopy(t('share.unavailable'), text));
+  }
+
+  const { phone } = station;
+  return { callStation: phone ? () => callPhone(phone) : undefined, openDirections, shareStation };
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+
+import { type Bounds, type Coordinates, getBounds } from '../domain/geo';
+import type { Place } from '../domain/places';
+import {
+  NEAR_ME_RADIUS_KM,
+  type StationMatch,
+  type StationSelection,
+} from '../domain/stationIndex';
+import type { LocationFailure } from '../services/services';
+import { useStores } from './useAppContext';
+
+/** The stations on the preview card. `reason` says why the first one was chosen. */
+export interface Preview {
+  stationIds: string[];
+  reason: 'marker' | 'nearest' | 'nearestBeyondRadius';
+}
+
+export type NearMeFailure = LocationFailure | 'noMatch';
+
+export interface StationFinder {
+  preview: Preview | null;
+  setPreview(preview: Preview | null): void;
+  /** A new object for every requested camera move. */
+  cameraBounds: Bounds | null;
+  setCameraBounds(bounds: Bounds | null): void;
+  failure: NearMeFailure | null;
+  /** Closes the preview card and the failure message. */
+  clearResult(): void;
+  /** Resolves to the reason for a failure, or to null. */
+  findNearUser(): Promise<NearMeFailure | null>;
+  findNearPlace(place: Place): void;
+}
+
+/** Near Me, and its counterpart for a chosen town or PIN code. */
+export function useStationFinder(): StationFinder {
+  const stores = useStores();
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const [cameraBounds, setCameraBounds] = useState<Bounds | null>(null);
+  const [failure, setFailure] = useState<NearMeFailure | null>(null);
+
+  // Reads the stores at call time: the filter and data can change while the position is awaited.
+  function selectStations(): StationSelection {
+    const { index } = stores.stationIndex.getState();
+    return index.select({ ...stores.filter.getState(), query: '' }, stores.clock.getState().today);
+  }
+
+  function showNearest(origin: Coordinates, match: StationMatch | null): void {
+    const isBeyondRadius = (match?.distanceKm ?? 0) > NEAR_ME_RADIUS_KM;
+    const reason = isBeyondRadius ? 'nearestBeyondRadius' : 'nearest';
+    setPreview(match && { stationIds: [match.station.id], reason });
+    setCameraBounds(getCentredBounds(origin, match?.station ?? origin));
+  }
+
+  function clearResult(): void {
+    setPreview(null);
+    setFailure(null);
+  }
+
+  function resetSearch(): void {
+    stores.filter.getState().setQuery('');
+    setFailure(null);
+  }
+
+  async function findNearUser(): Promise<NearMeFailure | null> {
+    resetSearch();
+    const result = await stores.location.getState().locate();
+    if (result.status !== 'found') {
+      setFailure(result.status);
+      return result.status;
+    }
+    stores.origin.setState({ place: null });
+    const match = selectStations().findNearest(result.position);
+    showNearest(result.position, match);
+    const matchFailure = match ? null : 'noMatch';
+    setFailure(matchFailure);
+    return matchFailure;
+  }
+
+  function findNearPlace(place: Place): void {
+    resetSearch();
+    stores.origin.setState({ place });
+    showNearest(place, selectStations().listStations(place, 1)[0] ?? null);
+  }
+
+  return {
+    preview,
+    setPreview,
+    cameraBounds,
+    setCameraBounds,
+    failure,
+    clearResult,
+    findNearUser,
+    findNearPlace,
+  };
+}
+
+/** The smallest bounds that are centred on `centre` and contain `target`. */
+function getCentredBounds(centre: Coordinates, target: Coordinates): Bounds {
+  const mirroredTarget = { lat: 2 * centre.lat - target.lat, lng: 2 * centre.lng - target.lng };
+  return getBounds([target, mirroredTarget]);
+}

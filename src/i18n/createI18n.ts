@@ -1,0 +1,42 @@
+// Hermes has no Intl.PluralRules, and i18next reads it while initialising.
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+
+import en from './locales/en.json';
+import hi from './locales/hi.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const LANGUAGES = ['en', 'hi'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** `system` selects the first of `deviceLanguages` that the app supports, or English. */
+export function resolveLanguage(
+  preference: Language | 'system',
+  deviceLanguages: string[],
+): Language {
+  if (preference !== 'system') return preference;
+  return deviceLanguages.find(isLanguage) ?? 'en';
+}
+
+function isLanguage(code: string): code is Language {
+  return LANGUAGES.some((language) => language === code);
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, hi: { translation: hi } },
+    initAsync: false,
+    // React Native renders strings as text, never as markup.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,54 @@
+import type { TFunction } from 'i18next';
+
+import { toIndianDate } from '../domain/calendar';
+import type { IsoDate, Station } from '../domain/station';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export function formatPrice(pricePerLitre: number): string {
+  return `₹${pricePerLitre.toFixed(2)}`;
+}
+
+/** Formats in UTC, because the `Asia/Kolkata` time zone can throw on Hermes for iOS. */
+export function formatDate(date: IsoDate, language: string): string {
+  return new Intl.DateTimeFormat(`${language}-IN`, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }).format(new Date(date));
+}
+
+/** The Indian calendar day of an ISO date-time. */
+export function formatTimestamp(timestamp: string, language: string): string {
+  return formatDate(toIndianDate(Date.parse(timestamp)), language);
+}
+
+export function formatDistance(distanceKm: number, t: TFunction): string {
+  const scale = distanceKm < 10 ? 10 : 1;
+  return t('units.km', { value: Math.round(distanceKm * scale) / scale });
+}
+
+export function formatSize(byteCount: number, t: TFunction): string {
+  return t('units.megabytes', { value: Math.max(byteCount / BYTES_PER_MEGABYTE, 0.1).toFixed(1) });
+}
+
+export function formatAge(ageDays: number, t: TFunction): string {
+  if (ageDays === 0) return t('age.today');
+  if (ageDays === 1) return t('age.yesterday');
+  return t('age.days', { count: ageDays });
+}
+
+/** Joins the non-empty `parts` with middle dots. */
+export function joinPhrases(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatLocality({ city, state }: Pick<Station, 'city' | 'state'>): string {
+  return [...new Set([city, state])].filter(Boolean).join(', ');
+}
+
+export function formatAddress(station: Station): string {
+  const address = [station.address, formatLocality(station)].filter(Boolean).join(', ');
+  return [address, station.pincode].filter(Boolean).join(' ');
+}

@@ -1,0 +1,57 @@
+import type { TFunction } from 'i18next';
+
+import { type FilterGrade, getFilterGradeCategory } from '../domain/filter';
+import { getFuelCategory } from '../domain/grade';
+import type { MapMarker } from '../domain/mapMarker';
+import type { Place } from '../domain/places';
+import type { Product, Station } from '../domain/station';
+import type { Waypoint } from '../domain/waypoint';
+import { formatAddress, formatLocality, joinPhrases } from './format';
+
+/** A flex-fuel product always carries its warning. E20 products are named by their grade. */
+export function getProductLabel(
+  product: Pick<Product, 'grade' | 'productName'>,
+  t: TFunction,
+): string {
+  switch (getFuelCategory(product.grade)) {
+    case 'ethanolFree':
+      return product.productName;
+    case 'flex':
+      return joinPhrases(product.grade, t('fuel.flexOnly'));
+    case 'regular':
+      return product.grade;
+  }
+}
+
+export function getFilterGradeLabel(grade: FilterGrade, t: TFunction): string {
+  return joinPhrases(grade, getFilterGradeCategory(grade) === 'flex' && t('fuel.flexOnly'));
+}
+
+export function getPlaceLabel(place: Place): string {
+  return formatLocality({ city: place.name, state: place.state });
+}
+
+export function getWaypointLabel(waypoint: Waypoint, t: TFunction): string {
+  return waypoint.kind === 'userPosition' ? t('trip.myLocation') : getPlaceLabel(waypoint);
+}
+
+export function getMarkerLabel(marker: MapMarker, t: TFunction): string {
+  const category = t(`fuel.category.${marker.category}`);
+  if (marker.kind === 'cluster') {
+    return `${t('stations.count', { count: marker.stationCount })}, ${category}`;
+  }
+  return `${marker.name}, ${category}`;
+}
+
+export function getShareText(station: Station, t: TFunction): string {
+  const fuels = new Set(station.products.map((product) => getProductLabel(product, t)));
+  return [
+    `${station.name} (${station.brand})`,
+    formatAddress(station),
+    t('share.fuels', { fuels: [...fuels].join(', ') }),
+    `https://www.google.com/maps/search/?api=1&query=${station.lat},${station.lng}`,
+    t('share.footer'),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

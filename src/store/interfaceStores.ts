@@ -1,0 +1,34 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Place } from '../domain/places';
+import { createTripStore, type TripState } from './tripStore';
+
+export interface ToastMessage {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+interface OverlayState {
+  toast: ToastMessage | null;
+  openSheetCount: number;
+}
+
+interface OriginState {
+  /** The town or PIN code that distances are measured from, in place of the user's position. */
+  place: Place | null;
+}
+
+/** State that several screens share and that is never persisted. */
+export interface InterfaceStores {
+  overlay: StoreApi<OverlayState>;
+  origin: StoreApi<OriginState>;
+  trip: StoreApi<TripState>;
+}
+
+export function createInterfaceStores(): InterfaceStores {
+  return {
+    overlay: createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0 })),
+    origin: createStore<OriginState>(() => ({ place: null })),
+    trip: createTripStore(),
+  };
+}

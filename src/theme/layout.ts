@@ -1,0 +1,8 @@
+export const SCREEN_MARGIN = 16;
+export const TAB_BAR_HEIGHT = 60;
+export const TAB_BAR_MARGIN = 14;
+
+export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(12, 21, 20, 0.16)' };
+
+/** The font scale limit for text in controls of a fixed size, and for text that is large already. */
+export const COMPACT_FONT_SCALE_LIMIT = 1.3;
