@@ -1,0 +1,1 @@
+export { CaveatsScreen as default } from '../src/components/info/CaveatsScreen';

@@ -1,0 +1,1 @@
+export { FuelGuideScreen as default } from '../src/components/info/FuelGuideScreen';

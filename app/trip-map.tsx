@@ -1,0 +1,1 @@
+export { TripMapScreen as default } from '../src/components/trip/TripMapScreen';

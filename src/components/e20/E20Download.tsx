@@ -1,0 +1,95 @@
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useStoreValue } from '../../hooks/useAppContext';
+import { useShowToast } from '../../hooks/useShowToast';
+import { formatSize } from '../../i18n/format';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+/** The offer, progress and failure of the E20 download, with the control that each needs. */
+export function E20Download(): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { offer, stored, transfer, fetchOffer, download, cancel } = useStoreValue(
+    'e20',
+    (state) => state,
+  );
+
+  async function startDownload(): Promise<void> {
+    const outcome = await download();
+    if (outcome === 'updated' || outcome === 'current') {
+      showToast({ text: t(`e20.outcome.${outcome}`) });
+    }
+  }
+
+  if (transfer.kind === 'downloading') {
+    return <DownloadProgress progress={transfer.progress} onCancel={cancel} />;
+  }
+
+  // A first download starts only after its size has been shown.
+  const runNextStep = (): void => void (offer || stored ? startDownload() : fetchOffer());
+  if (transfer.kind === 'failed') {
+    return (
+      <View className="gap-2">
+        <Text role="alert" variant="secondary" color="error">
+          {t(`e20.failure.${transfer.cause}`)}
+        </Text>
+        <Button variant="tonal" label={t('common.retry')} onPress={runNextStep} />
+      </View>
+    );
+  }
+
+  const offerLabel = offer
+    ? t('e20.download', { size: formatSize(offer.downloadBytes, t) })
+    : t('e20.checkSize');
+  return (
+    <View className="gap-2">
+      {offer && !stored && (
+        <Text variant="secondary" color="muted">
+          {t('e20.offer', { count: offer.stationCount })}
+        </Text>
+      )}
+      <Button
+        icon={Download}
+        label={stored ? t('e20.update') : offerLabel}
+        isBusy={transfer.kind === 'checking'}
+        onPress={runNextStep}
+      />
+    </View>
+  );
+}
+
+interface ProgressProps {
+  progress: number;
+  onCancel(): void;
+}
+
+function DownloadProgress({ progress, onCancel }: ProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const percent = Math.round(progress * 100);
+  const label = t('e20.downloading', { percent });
+  return (
+    <View className="flex-row items-center gap-2">
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="flex-1 gap-2"
+      >
+        <Text variant="secondary" color="muted">
+          {label}
+        </Text>
+        <View className="h-1.5 overflow-hidden rounded-full bg-border">
+          <View className="h-1.5 rounded-full bg-accent" style={{ width: `${percent}%` }} />
+        </View>
+      </View>
+      <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
+    </View>
+  );
+}

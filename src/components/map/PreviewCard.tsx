@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { NEAR_ME_RADIUS_KM } from '../../domain/stationIndex';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import type { PreviewMatch } from '../../hooks/usePreviewMatches';
+import type { Preview } from '../../hooks/useStationFinder';
+import { useTheme } from '../../hooks/useTheme';
+import { FLOATING_SHADOW, TAB_BAR_MARGIN } from '../../theme/layout';
+import { ContactButtons } from '../station/ContactButtons';
+import { StationLink } from '../station/StationLink';
+import { StationSummary } from '../station/StationSummary';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { SHEET_ACCESSIBILITY_PROPS } from '../ui/Sheet';
+
+/** The card's usual height. The map's padding uses it, because each change moves the camera. */
+export const PREVIEW_CARD_HEIGHT = 210;
+
+const MAX_WINDOW_FRACTION = 0.48;
+
+interface Props {
+  /** One station, or several at the same coordinates. */
+  matches: PreviewMatch[];
+  reason: Preview['reason'];
+  bottomInset: number;
+  onHeightChange?(height: number): void;
+  onClose(): void;
+}
+
+export function PreviewCard({
+  matches,
+  reason,
+  bottomInset,
+  onHeightChange,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+  const [pageCount, setPageCount] = useState(0);
+  const matchIndex = pageCount % matches.length;
+  const { station, product } = matches[matchIndex];
+  const distanceLabel = useDistanceLabel(station);
+  useBackButton(useIsFocused(), onClose);
+
+  return (
+    <BottomSheet
+      detached
+      enablePanDownToClose
+      bottomInset={bottomInset}
+      maxDynamicContentSize={maxHeight}
+      onClose={onClose}
+      {...SHEET_ACCESSIBILITY_PROPS}
+      handleComponent={null}
+      backgroundComponent={null}
+      style={{ marginHorizontal: TAB_BAR_MARGIN }}
+    >
+      <BottomSheetScrollView
+        style={{
+          ...FLOATING_SHADOW,
+          backgroundColor: colors.surface,
+          borderColor: colors.outline,
+          borderWidth: 1,
+          borderRadius: 24,
+        }}
+      >
+        <View
+          aria-live="polite"
+          className="gap-3 p-4"
+          onAccessibilityEscape={onClose}
+          onLayout={(event) =>
+            onHeightChange?.(Math.min(event.nativeEvent.layout.height, maxHeight))
+          }
+        >
+          {reason === 'nearestBeyondRadius' && (
+            <Banner
+              icon={TriangleAlert}
+              message={t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM })}
+            />
+          )}
+          <StationLink stationId={station.id}>
+            <StationSummary
+              station={station}
+              product={product}
+              distanceLabel={distanceLabel}
+              qualifier={reason === 'marker' ? undefined : t('nearMe.nearest')}
+            />
+          </StationLink>
+          <ContactButtons station={station} />
+          {matches.length > 1 && (
+            <Button
+              variant="plain"
+              label={t('stations.nextAtSpot', { position: matchIndex + 1, total: matches.length })}
+              onPress={() => setPageCount(pageCount + 1)}
+              className="-my-2"
+            />
+          )}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}

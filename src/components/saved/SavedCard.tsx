@@ -1,0 +1,115 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Navigation from 'lucide-react-native/icons/navigation';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getSavedStatus, type SavedStation } from '../../domain/savedStation';
+import type { Station } from '../../domain/station';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import { useSavedActions } from '../../hooks/useSavedActions';
+import { useStationActions } from '../../hooks/useStationActions';
+import { formatLocality, joinPhrases } from '../../i18n/format';
+import { StationLink } from '../station/StationLink';
+import { StationSummary } from '../station/StationSummary';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface Props {
+  saved: SavedStation;
+  /** Undefined when the station is no longer in the data on this phone. */
+  station: Station | undefined;
+}
+
+export function SavedCard({ saved, station }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { removeStation } = useSavedActions();
+  const removeButton = (
+    <IconButton
+      variant="tonal"
+      icon={Bookmark}
+      color="accent"
+      isFilled
+      label={t('saved.removeNamed', { name: saved.name })}
+      onPress={() => void removeStation(saved.id)}
+    />
+  );
+  return (
+    <View className="mb-2.5 gap-3 rounded-card bg-surface p-4">
+      {station ? (
+        <ListedContent saved={saved} station={station} removeButton={removeButton} />
+      ) : (
+        <MissingContent saved={saved} removeButton={removeButton} />
+      )}
+    </View>
+  );
+}
+
+interface ContentProps {
+  saved: SavedStation;
+  removeButton: ReactElement;
+}
+
+function ListedContent({
+  saved,
+  station,
+  removeButton,
+}: ContentProps & { station: Station }): ReactElement {
+  const { t } = useTranslation();
+  const { openDirections } = useStationActions(station);
+  const distanceLabel = useDistanceLabel(station);
+  const status = getSavedStatus(saved, station);
+  return (
+    <>
+      <StationLink stationId={station.id}>
+        <StationSummary
+          station={station}
+          product={station.products[0]}
+          distanceLabel={distanceLabel}
+        />
+      </StationLink>
+      {status.kind === 'fuelRemoved' && (
+        <Banner
+          icon={TriangleAlert}
+          message={t('saved.fuelRemoved', { fuels: status.productNames.join(', ') })}
+        />
+      )}
+      <View className="flex-row items-center gap-2">
+        <Button
+          variant="tonal"
+          icon={Navigation}
+          label={t('station.directions')}
+          onPress={openDirections}
+          className="flex-1"
+        />
+        {removeButton}
+      </View>
+    </>
+  );
+}
+
+function MissingContent({ saved, removeButton }: ContentProps): ReactElement {
+  const { t } = useTranslation();
+  const fuels = saved.products.map(({ productName }) => productName).join(', ');
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="name">{saved.name}</Text>
+          <Text variant="secondary" color="muted">
+            {joinPhrases(saved.brand, formatLocality(saved))}
+          </Text>
+        </View>
+        {removeButton}
+      </View>
+      <Banner
+        icon={TriangleAlert}
+        message={t('saved.missing')}
+        detail={fuels ? t('saved.missingFuel', { fuels }) : t('saved.missingRegular')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, useEffect } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStores, useStoreValue } from '../../hooks/useAppContext';
+import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import type { ToastMessage } from '../../store/interfaceStores';
+import { FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/layout';
+import { Text } from '../ui/Text';
+
+const TOAST_DURATION_MS = 4_000;
+const ACTION_TOAST_DURATION_MS = 10_000;
+
+export function ToastHost(): ReactElement | null {
+  const toast = useStoreValue('overlay', (state) => state.toast);
+  return toast && <Toast toast={toast} />;
+}
+
+function Toast({ toast }: { toast: ToastMessage }): ReactElement {
+  const { overlay } = useStores();
+  const { clearance } = useTabBarLayout();
+  const { text, action } = toast;
+  useAnnouncement(text);
+
+  useEffect(() => {
+    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => overlay.setState({ toast: null }), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, overlay]);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom: clearance }}
+    >
+      <View
+        role="alert"
+        className="min-h-12 flex-row items-center rounded-button bg-ink"
+        style={FLOATING_SHADOW}
+      >
+        <Text variant="emphasis" color="on-accent" className="flex-1 px-4 py-3">
+          {text}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => {
+              overlay.setState({ toast: null });
+              action.onPress();
+            }}
+            className="min-h-12 justify-center px-4 active:opacity-70"
+          >
+            <Text variant="button" color="on-accent" className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}

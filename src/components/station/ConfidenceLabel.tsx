@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Confidence } from '../../domain/station';
+import { Text } from '../ui/Text';
+
+const LEVEL_STYLES = {
+  high: { color: 'accent', fill: 'bg-accent', barCount: 3 },
+  medium: { color: 'warning', fill: 'bg-warning', barCount: 2 },
+  low: { color: 'error', fill: 'bg-error', barCount: 1 },
+} as const;
+
+const BAR_HEIGHTS = ['h-1.5', 'h-[9px]', 'h-3'];
+
+interface Props {
+  confidence: Confidence;
+  detail: string;
+}
+
+export function ConfidenceLabel({ confidence, detail }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { color, fill, barCount } = LEVEL_STYLES[confidence];
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View
+        role="img"
+        aria-label={t('confidence.name')}
+        className="w-4 flex-row items-end justify-between"
+      >
+        {BAR_HEIGHTS.map((height, index) => (
+          <View
+            key={height}
+            className={`w-1 rounded-bar ${height} ${index < barCount ? fill : 'bg-border'}`}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="muted" className="flex-1">
+        <Text variant="badge" color={color}>
+          {t(`confidence.${confidence}`)}
+        </Text>
+        {` · ${detail}`}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStoreValue } from '../../hooks/useAppContext';
+import { formatTimestamp } from '../../i18n/format';
+import { Banner } from '../ui/Banner';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t, i18n } = useTranslation();
+  const isOffline = useStoreValue('dataset', (state) => state.isOffline);
+  const meta = useStoreValue('dataset', (state) => state.meta);
+  if (!isOffline || !meta) return null;
+  const date = formatTimestamp(meta.generatedAt, i18n.language);
+  return <Banner icon={WifiOff} message={t('dataset.offline', { date })} />;
+}

@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Station } from '../../domain/station';
+import { useStoreValue } from '../../hooks/useAppContext';
+import { useStationLookup } from '../../hooks/useStationLookup';
+import { Button } from '../ui/Button';
+import { Page } from '../ui/Page';
+import { Skeleton } from '../ui/Skeleton';
+import { StatusMessage } from '../ui/StatusMessage';
+import { NoDataMessage } from './NoDataMessage';
+
+interface Props {
+  Screen: ComponentType<{ station: Station }>;
+}
+
+/** Renders `Screen` for the station in the route's `id`, or the reason why it is absent. */
+export function StationRoute({ Screen }: Props): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { stations, isLoading } = useStationLookup([id]);
+  const [station] = stations;
+  if (station) return <Screen station={station} />;
+  return (
+    <Page>
+      <AbsentStationMessage isLoading={isLoading} />
+    </Page>
+  );
+}
+
+function AbsentStationMessage({ isLoading }: { isLoading: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const datasetStatus = useStoreValue('dataset', (state) => state.status);
+  if (isLoading) return <Skeleton label={t('dataset.loading')} />;
+  if (datasetStatus === 'unavailable') return <NoDataMessage />;
+  return (
+    <StatusMessage icon={MapPinOff} title={t('station.gone')} detail={t('station.goneDetail')}>
+      <Button label={t('common.backToStations')} onPress={() => router.dismissTo('/')} />
+    </StatusMessage>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getAgeDays, getConfidence } from '../../domain/confidence';
+import { getFuelCategory } from '../../domain/grade';
+import type { Product, Station } from '../../domain/station';
+import { useStoreValue } from '../../hooks/useAppContext';
+import { formatAge, formatLocality, joinPhrases } from '../../i18n/format';
+import { getProductLabel } from '../../i18n/labels';
+import { Text } from '../ui/Text';
+import { ConfidenceLabel } from './ConfidenceLabel';
+import { GradeBadge } from './GradeBadge';
+import { Price } from './Price';
+import { RiderConfirmationNote } from './RiderConfirmationNote';
+
+interface Props {
+  station: Station;
+  /** The product whose price and confidence are shown. Its badge comes first. */
+  product: Product;
+  distanceLabel: string | null;
+  /** A word that precedes the brand, such as "Nearest". */
+  qualifier?: string;
+}
+
+/** The content shared by list rows, the preview card, the trip timeline and saved stations. */
+export function StationSummary({
+  station,
+  product,
+  distanceLabel,
+  qualifier,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useStoreValue('clock', (state) => state.today);
+  const categoriesByLabel = new Map(
+    [product, ...station.products].map((listedProduct) => [
+      getProductLabel(listedProduct, t),
+      getFuelCategory(listedProduct.grade),
+    ]),
+  );
+  const age = formatAge(getAgeDays(product.lastVerifiedAt, today), t);
+
+  return (
+    <View className="gap-2">
+      <View>
+        <View className="flex-row items-baseline gap-3">
+          <Text variant="name" className="flex-1">
+            {station.name}
+          </Text>
+          {distanceLabel && <Text variant="emphasis">{distanceLabel}</Text>}
+        </View>
+        <Text variant="secondary" color="muted">
+          {joinPhrases(qualifier, station.brand, formatLocality(station))}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
+          {[...categoriesByLabel].map(([label, category]) => (
+            <GradeBadge key={label} category={category} label={label} />
+          ))}
+        </View>
+        <Price pricePerLitre={product.pricePerLitre} />
+      </View>
+      <ConfidenceLabel
+        confidence={getConfidence(product.lastVerifiedAt, today)}
+        detail={t('confidence.verified', { age })}
+      />
+      <RiderConfirmationNote product={product} />
+    </View>
+  );
+}

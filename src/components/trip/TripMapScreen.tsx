@@ -1,0 +1,70 @@
+import { Redirect } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getBounds, INDIA_VIEWPORT } from '../../domain/geo';
+import { usePreviewMatches } from '../../hooks/usePreviewMatches';
+import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/layout';
+import { MapPane } from '../map/MapPane';
+import { PREVIEW_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
+import { BackButton } from '../ui/BackButton';
+import { Text } from '../ui/Text';
+
+const HEADER_HEIGHT = 72;
+
+export function TripMapScreen(): ReactElement {
+  const trip = useTripPlan();
+  return trip ? <TripMap trip={trip} /> : <Redirect href="/trip" />;
+}
+
+function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [cameraBounds] = useState(() => getBounds(waypoints));
+  const [stationIds, setStationIds] = useState<string[]>([]);
+  const matches = usePreviewMatches(stationIds);
+  const hasPreview = matches.length > 0;
+  const bottomInset = insets.bottom + SCREEN_MARGIN;
+
+  return (
+    <View className="flex-1 bg-canvas">
+      <MapPane
+        selection={plan.selection}
+        selectedStation={matches.at(0)?.station}
+        onSelect={setStationIds}
+        initialViewport={INDIA_VIEWPORT}
+        cameraBounds={cameraBounds}
+        waypoints={waypoints}
+        padding={{
+          top: insets.top + HEADER_HEIGHT,
+          bottom: bottomInset + (hasPreview ? PREVIEW_CARD_HEIGHT : 0),
+        }}
+      />
+      <View className="absolute inset-x-4 flex-row gap-2" style={{ top: insets.top + 8 }}>
+        <BackButton isFloating />
+        <View
+          className="min-h-12 flex-1 justify-center rounded-sheet border border-outline bg-surface px-4 py-1"
+          style={FLOATING_SHADOW}
+        >
+          <Text role="heading" variant="emphasis" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            {t('trip.pumpCount', { count: plan.pumpCount })}
+          </Text>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            {t('trip.straightLinesShort')}
+          </Text>
+        </View>
+      </View>
+      {hasPreview && (
+        <PreviewCard
+          matches={matches}
+          reason="marker"
+          bottomInset={bottomInset}
+          onClose={() => setStationIds([])}
+        />
+      )}
+    </View>
+  );
+}
