@@ -15,6 +15,8 @@ import (
 // CollectionFormatVersion changes with the encoding of task targets or of source.Outlet.
 const CollectionFormatVersion = 1
 
+const maxCollectionErrorLength = 1000
+
 // CollectionKind is the scope of a run.
 type CollectionKind string
 
@@ -38,10 +40,9 @@ const (
 	OutcomeFailed   CollectionOutcome = "failed"
 )
 
-// CollectionRequest describes what a run collects.
-type CollectionRequest struct {
-	Brand station.Brand
-	Kind  CollectionKind
+// CollectionOptions describes what a run collects.
+type CollectionOptions struct {
+	Kind CollectionKind
 	// OutletLimit ends the run after this number of outlets. Zero means no limit.
 	OutletLimit int
 	// DryRun leaves the stations unchanged.
@@ -50,8 +51,9 @@ type CollectionRequest struct {
 
 // CollectionRun is the record of one run of a collector.
 type CollectionRun struct {
-	ID int64
-	CollectionRequest
+	ID    int64
+	Brand station.Brand
+	CollectionOptions
 	FormatVersion int
 	Outcome       CollectionOutcome
 	StartedAt     time.Time
@@ -67,24 +69,31 @@ type CollectionRun struct {
 	OutletCount int
 	// EmptyOutletCount counts the outlets whose reply had no products. It is set when the run finishes.
 	EmptyOutletCount int
-	// Blocked is true once the locator has refused a request.
+	// Blocked is true once the locator has refused a options.
 	Blocked bool
 	// LastError describes the latest failure. It can contain text from the locator.
 	LastError string
 }
 
-// StartCollectionRun stores a run with its first tasks. When a run of an equal request is
+// BeforeSave is a GORM hook that fits LastError to its column.
+func (r *CollectionRun) BeforeSave(*gorm.DB) error {
+	runes := []rune(r.LastError) // The conversion also replaces invalid UTF-8.
+	r.LastError = string(runes[:min(len(runes), maxCollectionErrorLength)])
+	return nil
+}
+
+// StartCollectionRun stores a run with its first tasks. When a run with equal options is
 // unfinished, it returns that run instead.
-func (s *Store) StartCollectionRun(ctx context.Context, request CollectionRequest, tasks []crawl.Task) (CollectionRun, error) {
+func (s *Store) StartCollectionRun(ctx context.Context, brand station.Brand, options CollectionOptions, tasks []crawl.Task) (CollectionRun, error) {
 	var run CollectionRun
 	err := s.WithLock(ctx, "start-collection", func() error {
 		return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 			err := tx.Where("brand = ? AND kind = ? AND outlet_limit = ? AND dry_run = ? AND outcome = ?",
-				request.Brand, request.Kind, request.OutletLimit, request.DryRun, OutcomeRunning).Take(&run).Error
+				brand, options.Kind, options.OutletLimit, options.DryRun, OutcomeRunning).Take(&run).Error
 			if !errors.Is(err, gorm.ErrRecordNotFound) {
 				return err
 			}
-			run = CollectionRun{CollectionRequest: request, FormatVersion: CollectionFormatVersion, Outcome: OutcomeRunning, StartedAt: time.Now()}
+			run = CollectionRun{Brand: brand, CollectionOptions: options, FormatVersion: CollectionFormatVersion, Outcome: OutcomeRunning, StartedAt: time.Now()}
 			if err := tx.Create(&run).Error; err != nil {
 				return err
 			}
@@ -95,7 +104,7 @@ func (s *Store) StartCollectionRun(ctx context.Context, request CollectionReques
 		})
 	})
 	if err != nil {
-		return CollectionRun{}, fmt.Errorf("start %s of %s: %w", request.Kind, request.Brand, err)
+		return CollectionRun{}, fmt.Errorf("start %s of %s: %w", options.Kind, brand, err)
 	}
 	return run, nil
 }

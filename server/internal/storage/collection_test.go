@@ -2,6 +2,7 @@ package storage_test
 
 import (
 	"context"
+	"strings"
 	"testing"
 	"time"
 
@@ -15,10 +16,10 @@ import (
 	"sahifuel/server/internal/storage/storagetest"
 )
 
-var ioclSweepRequest = storage.CollectionRequest{Brand: station.BrandIOCL, Kind: storage.CollectionSweep}
+var sweepOptions = storage.CollectionOptions{Kind: storage.CollectionSweep}
 
-func startCollectionRun(t *testing.T, store *storage.Store, request storage.CollectionRequest) storage.CollectionRun {
-	run, err := store.StartCollectionRun(t.Context(), request, []crawl.Task{{Kind: crawl.TaskSitemap, Target: "/sitemap.xml"}})
+func startCollectionRun(t *testing.T, store *storage.Store, options storage.CollectionOptions) storage.CollectionRun {
+	run, err := store.StartCollectionRun(t.Context(), station.BrandIOCL, options, []crawl.Task{{Kind: crawl.TaskSitemap, Target: "/sitemap.xml"}})
 	require.NoError(t, err)
 	return run
 }
@@ -26,8 +27,8 @@ func startCollectionRun(t *testing.T, store *storage.Store, request storage.Coll
 func TestStartingAnUnfinishedRunAgainReturnsIt(t *testing.T) {
 	store := storagetest.Open(t)
 
-	first := startCollectionRun(t, store, ioclSweepRequest)
-	second := startCollectionRun(t, store, ioclSweepRequest)
+	first := startCollectionRun(t, store, sweepOptions)
+	second := startCollectionRun(t, store, sweepOptions)
 
 	assert.Equal(t, first.ID, second.ID)
 	assert.Equal(t, 1, second.TaskCount)
@@ -35,7 +36,7 @@ func TestStartingAnUnfinishedRunAgainReturnsIt(t *testing.T) {
 
 func TestFinishingATaskTwiceCountsItsDistinctResultsOnce(t *testing.T) {
 	store := storagetest.Open(t)
-	run := startCollectionRun(t, store, ioclSweepRequest)
+	run := startCollectionRun(t, store, sweepOptions)
 	task, err := store.FindNextCollectionTask(t.Context(), run.ID)
 	require.NoError(t, err)
 	result := crawl.Result{
@@ -55,12 +56,12 @@ func TestFinishingATaskTwiceCountsItsDistinctResultsOnce(t *testing.T) {
 
 func TestLatestCollectionRunsOmitTrialRuns(t *testing.T) {
 	store := storagetest.Open(t)
-	earlier := startCollectionRun(t, store, ioclSweepRequest)
+	earlier := startCollectionRun(t, store, sweepOptions)
 	earlier.Outcome = storage.OutcomeComplete
 	require.NoError(t, store.FinishCollectionRun(t.Context(), earlier))
-	latest := startCollectionRun(t, store, ioclSweepRequest)
-	startCollectionRun(t, store, storage.CollectionRequest{Brand: station.BrandIOCL, Kind: storage.CollectionSweep, DryRun: true})
-	startCollectionRun(t, store, storage.CollectionRequest{Brand: station.BrandIOCL, Kind: storage.CollectionSweep, OutletLimit: 5})
+	latest := startCollectionRun(t, store, sweepOptions)
+	startCollectionRun(t, store, storage.CollectionOptions{Kind: storage.CollectionSweep, DryRun: true})
+	startCollectionRun(t, store, storage.CollectionOptions{Kind: storage.CollectionSweep, OutletLimit: 5})
 
 	runs, err := store.ListLatestCollectionRuns(t.Context())
 
@@ -102,4 +103,16 @@ func TestHostPauseAppliesToOneHost(t *testing.T) {
 
 	assert.Equal(t, 24*time.Hour, pause.Round(time.Hour))
 	assert.Zero(t, otherPause)
+}
+
+func TestLongCollectionErrorIsTruncated(t *testing.T) {
+	store := storagetest.Open(t)
+	run := startCollectionRun(t, store, sweepOptions)
+	run.LastError = "\xff" + strings.Repeat("₹", 2000)
+
+	require.NoError(t, store.FinishCollectionRun(t.Context(), run))
+
+	stored, err := store.GetCollectionRun(t.Context(), run.ID)
+	require.NoError(t, err)
+	assert.Equal(t, "\uFFFD"+strings.Repeat("₹", 999), stored.LastError)
 }

@@ -16,15 +16,14 @@ func (s *Store) ListKnownOutlets(ctx context.Context, brand station.Brand) (craw
 		ID                string
 		Lat, Lng          float64
 		DetailsCapturedAt time.Time
-		HasProducts       bool
+		ProductCount      int
 		HasSpecialty      bool
 	}
-	db := s.db.WithContext(ctx)
-	specialtyProducts := db.Table("station_products").Select("1").
-		Where("station_id = stations.id AND origin = ? AND grade <> ?", station.OriginLocator, station.GradeE20)
-	err := db.Table("stations").
-		Select("id, lat, lng, details_captured_at, products_captured_at IS NOT NULL AS has_products, EXISTS (?) AS has_specialty", specialtyProducts).
-		Where("id LIKE ? AND origin = ? AND NOT retired", brand.IDPrefix()+"%", station.OriginLocator).
+	err := s.db.WithContext(ctx).Table("stations s").
+		Select("s.id, s.lat, s.lng, s.details_captured_at, COUNT(p.name) AS product_count, COALESCE(MAX(p.grade <> ?), FALSE) AS has_specialty", station.GradeE20).
+		Joins("LEFT JOIN station_products p ON p.station_id = s.id AND p.origin = s.origin").
+		Where("s.id LIKE ? AND s.origin = ? AND NOT s.retired", brand.IDPrefix()+"%", station.OriginLocator).
+		Group("s.id, s.lat, s.lng, s.details_captured_at").
 		Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list outlets of %s: %w", brand, err)
@@ -37,7 +36,7 @@ func (s *Store) ListKnownOutlets(ctx context.Context, brand station.Brand) (craw
 			OutletID:          outletID,
 			Position:          station.Position{Lat: row.Lat, Lng: row.Lng},
 			DetailsCapturedAt: row.DetailsCapturedAt,
-			HasProducts:       row.HasProducts,
+			ProductCount:      row.ProductCount,
 			HasSpecialty:      row.HasSpecialty,
 		}
 	}

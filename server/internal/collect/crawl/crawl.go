@@ -66,8 +66,8 @@ type KnownOutlet struct {
 	OutletID          string
 	Position          station.Position
 	DetailsCapturedAt time.Time
-	// HasProducts is true once the locator has listed any product at the outlet.
-	HasProducts bool
+	// ProductCount counts the petrol products that the locator lists at the outlet.
+	ProductCount int
 	// HasSpecialty is true while the locator lists an E0, E85 or E100 product at the outlet.
 	HasSpecialty bool
 }

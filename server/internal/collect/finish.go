@@ -1,0 +1,80 @@
+package collect
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/storage"
+)
+
+// A national run always has a few broken pages, and about 8% of IndianOil's replies are empty.
+const (
+	maxFailedTaskPercent    = 1
+	maxEmptyOutletPercent   = 20
+	minSweepCoveragePercent = 80
+)
+
+// finishRun ingests what the run has read, whatever its outcome, since each reply is evidence for
+// its own outlet. It lets ingest retire outlets only when each missing one is really absent.
+// After a crash between its two writes it runs again, and ingest then changes nothing.
+func (r *Runner) finishRun(ctx context.Context, run storage.CollectionRun, known crawl.KnownOutlets) (Progress, error) {
+	staged, err := r.store.ListStagedOutlets(ctx, run.ID)
+	if err != nil {
+		return Progress{}, err
+	}
+	if run.OutletLimit > 0 {
+		staged = staged[:min(len(staged), run.OutletLimit)]
+	}
+	screened := screenOutlets(staged, known, time.Now())
+	run.OutletCount, run.EmptyOutletCount = len(staged), screened.emptyCount
+	run.Outcome, run.LastError = assessRun(run, screened, len(known))
+
+	provesAbsence := run.Kind == storage.CollectionSweep && run.Outcome == storage.OutcomeComplete &&
+		run.FailedTaskCount == 0 && !screened.hasRetirableOutlet
+	summary, err := ingest.Apply(ctx, r.store, ingest.Run{Outlets: screened.outlets, Complete: provesAbsence, DryRun: run.DryRun}, time.Now())
+	if err != nil {
+		return Progress{}, fmt.Errorf("ingest collection run %d: %w", run.ID, err)
+	}
+	if len(summary.UnknownProducts) > 0 || len(summary.Dropped) > 0 {
+		r.logger.WarnContext(ctx, "run has unusable values", "run", run.ID, "unknownProducts", summary.UnknownProducts, "dropped", summary.Dropped)
+	}
+	return r.saveOutcome(ctx, run, &summary)
+}
+
+func (r *Runner) saveOutcome(ctx context.Context, run storage.CollectionRun, summary *ingest.Summary) (Progress, error) {
+	run.FinishedAt = new(time.Now())
+	if err := r.store.FinishCollectionRun(ctx, run); err != nil {
+		return Progress{}, err
+	}
+	return Progress{Run: run, Summary: summary}, nil
+}
+
+// assessRun returns the outcome and the error that explains it.
+func assessRun(run storage.CollectionRun, screened screening, knownCount int) (storage.CollectionOutcome, string) {
+	hasFailedTasks := run.FailedDiscoveryCount > 0 || run.FailedTaskCount*100 > run.TaskCount*maxFailedTaskPercent
+	degradedOutcome := storage.OutcomePartial
+	if screened.confirmedCount == 0 {
+		degradedOutcome = storage.OutcomeFailed
+	}
+	switch {
+	case run.Blocked:
+		return storage.OutcomeBlocked, run.LastError
+	case run.ConsecutiveFailureCount >= maxConsecutiveFailures:
+		return storage.OutcomeFailed, run.LastError
+	case hasFailedTasks:
+		return degradedOutcome, run.LastError
+	case screened.ambiguity != "":
+		return degradedOutcome, screened.ambiguity
+	case screened.confirmedCount == 0 || run.EmptyOutletCount*100 > run.OutletCount*maxEmptyOutletPercent:
+		return degradedOutcome, fmt.Sprintf("%d of %d outlets had usable products", screened.confirmedCount, run.OutletCount)
+	case run.OutletLimit > 0:
+		return storage.OutcomePartial, run.LastError
+	case run.Kind == storage.CollectionSweep && run.OutletCount*100 < knownCount*minSweepCoveragePercent:
+		return storage.OutcomePartial, fmt.Sprintf("the locator listed %d outlets, and %d are stored", run.OutletCount, knownCount)
+	default:
+		return storage.OutcomeComplete, run.LastError
+	}
+}

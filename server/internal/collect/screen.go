@@ -1,0 +1,57 @@
+package collect
+
+import (
+	"fmt"
+	"time"
+
+	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/normalize"
+	"sahifuel/server/internal/source"
+)
+
+// retirementAge is the age at which ingest retires an outlet that a complete run did not capture.
+const retirementAge = 90 * 24 * time.Hour
+
+// screening is the staged outlets without the replies that would distort a stored station.
+type screening struct {
+	outlets []source.Outlet
+	// confirmedCount counts the accepted outlets that have products.
+	confirmedCount int
+	emptyCount     int
+	// ambiguity describes the last reply in which an unknown product name replaced a stored product.
+	ambiguity string
+	// hasRetirableOutlet is true when ingest could retire an outlet that the locator still lists,
+	// because its reply was unusable and its stored capture is old.
+	hasRetirableOutlet bool
+}
+
+func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Time) screening {
+	var result screening
+	for _, outlet := range staged {
+		stored, isStored := known[outlet.OutletID]
+		capture, dropReason := normalize.CleanOutlet(outlet, now)
+		switch {
+		case dropReason != "":
+			// ingest drops the record and counts it under its reason.
+			result.outlets = append(result.outlets, outlet)
+		case !capture.HasProductList:
+			result.emptyCount++
+			// The details alone would renew the date shown beside products that were not confirmed.
+			if stored.ProductCount == 0 {
+				result.outlets = append(result.outlets, outlet)
+				continue
+			}
+		case len(capture.UnknownProductNames) > 0 && len(capture.Products) < stored.ProductCount:
+			// The locator may have renamed a product, which must not read as its removal.
+			result.ambiguity = fmt.Sprintf("%s lists unknown products %q instead of stored ones", capture.StationID, capture.UnknownProductNames)
+		default:
+			result.confirmedCount++
+			result.outlets = append(result.outlets, outlet)
+			continue
+		}
+		if isStored && now.Sub(stored.DetailsCapturedAt) > retirementAge {
+			result.hasRetirableOutlet = true
+		}
+	}
+	return result
+}
