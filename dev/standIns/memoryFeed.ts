@@ -19,7 +19,7 @@ interface MemoryFeedOptions {
   isConnected?(): boolean;
 }
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   headers: Record<string, string>;

@@ -7,7 +7,7 @@ const FORMAT_VERSION = 1;
 /** Tells a failed write apart from a failure of the download that feeds it. */
 export class CacheWriteError extends Error {}
 
-export interface Manifest<Metadata> {
+interface Manifest<Metadata> {
   /** Part of each part's name, so that a new version never overwrites the committed one. */
   generation: string;
   partCount: number;

@@ -1,0 +1,146 @@
+import { createStandInServices } from '../../dev/standIns/standInServices';
+import {
+  STATIONS,
+  advanceTime,
+  findKey,
+  getSecondVersionBody,
+  installFakeTimers,
+  launchApp,
+  launchOfflineApp,
+  listRequests,
+  relaunchApp,
+  relaunchOffline,
+  resumeAfter,
+  setConnected,
+} from './harness';
+
+installFakeTimers();
+
+const getVersion = (app) => app.dataset.getState().meta?.version;
+
+test('a first launch downloads the feed and indexes it', async () => {
+  const app = await launchApp();
+  expect(app.dataset.getState()).toMatchObject({
+    status: 'ready',
+    isOffline: false,
+    isRefreshing: false,
+    stations: STATIONS.slice(0, 13),
+  });
+  expect(app.stationIndex.getState().index.getStation('iocl-900001').name).toBe('Kaveri Fuels');
+});
+
+test('without a cache or a link the dataset is unavailable until a reconnect', async () => {
+  const app = await launchOfflineApp();
+  expect(app.dataset.getState()).toMatchObject({ status: 'unavailable', isOffline: true });
+  await setConnected(app, true);
+  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isOffline: false });
+});
+
+test('an offline relaunch shows the cache', async () => {
+  const app = await relaunchOffline(await launchApp());
+  expect(app.dataset.getState()).toMatchObject({
+    status: 'ready',
+    isOffline: true,
+    stations: STATIONS.slice(0, 13),
+  });
+});
+
+test('the cache is shown before a slow server responds', async () => {
+  const firstRun = await launchApp();
+  firstRun.feed.delayMs = 20_000;
+  const app = await relaunchApp(firstRun);
+  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isRefreshing: true });
+});
+
+test('a relaunch revalidates with the cached ETag', async () => {
+  const app = await relaunchApp(await launchApp());
+  const etags = listRequests(app.services, '/stations').map(
+    ({ headers }) => headers['if-none-match'],
+  );
+  expect(etags).toEqual([undefined, 'W/"v1"']);
+});
+
+test('a 200 with the current version keeps the same stations array', async () => {
+  const app = await launchApp();
+  app.feed.publish(STATIONS);
+  expect(await app.dataset.getState().refresh()).toBe('updated');
+  const { stations } = app.dataset.getState();
+  const body = await getSecondVersionBody('/stations');
+  app.feed.overrides.set('/stations', () => new Response(body, { headers: { ETag: 'W/"v2"' } }));
+  expect(await app.dataset.getState().refresh()).toBe('current');
+  expect(app.dataset.getState().stations).toBe(stations);
+});
+
+test('simultaneous refreshes share one request', async () => {
+  const app = await launchApp();
+  const { refresh } = app.dataset.getState();
+  expect(await Promise.all([refresh(), refresh()])).toEqual(['current', 'current']);
+  expect(listRequests(app.services, '/stations')).toHaveLength(2);
+});
+
+test('malformed records are dropped and counted, also from the cache', async () => {
+  const payload = JSON.parse(await getSecondVersionBody('/stations'));
+  delete payload.stations[9].lat;
+  const services = createStandInServices();
+  services.feedTransport.overrides.set('/stations', () => Response.json(payload));
+  const { stations, droppedCount } = (
+    await relaunchOffline(await launchApp(services))
+  ).dataset.getState();
+  expect([stations.length, droppedCount]).toEqual([12, 1]);
+});
+
+test.each([
+  ['a 500', () => new Response(null, { status: 500 })],
+  ['an empty body', () => new Response('')],
+  ['an HTML page', () => new Response('<html></html>')],
+  ['a truncated body', (body) => new Response(body.slice(0, -10))],
+  ['a feed without stations', (body) => Response.json({ ...JSON.parse(body), stations: [] })],
+])('%s leaves the cache in place and counts as offline', async (_, createResponse) => {
+  const app = await launchApp();
+  const body = await getSecondVersionBody('/stations');
+  app.feed.overrides.set('/stations', () => createResponse(body));
+  expect(await app.dataset.getState().refresh()).toBe('failed');
+  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isOffline: true });
+  expect(getVersion(await relaunchOffline(app))).toBe('v1');
+});
+
+test.each([/^stations\.manifest$/, /^stations\.part\./])(
+  'a corrupt %s is downloaded again and costs no preference',
+  async (keyPattern) => {
+    const firstRun = await launchApp();
+    firstRun.preferences.getState().setLanguage('hi');
+    await advanceTime();
+    const { entries } = firstRun.services.storage;
+    entries.set(findKey(entries, keyPattern), '{"corrupt');
+    const app = await relaunchOffline(await relaunchApp(firstRun));
+    expect([getVersion(app), app.preferences.getState().language]).toEqual(['v1', 'hi']);
+  },
+);
+
+test('after a failed cache write the data is shown, and the next refresh caches it', async () => {
+  const app = await launchApp();
+  app.feed.publish(STATIONS);
+  app.services.storage.failWrites = true;
+  expect(await app.dataset.getState().refresh()).toBe('updated');
+  app.services.storage.failWrites = false;
+  expect(await app.dataset.getState().refresh()).toBe('current');
+  expect(getVersion(await relaunchOffline(app))).toBe('v2');
+});
+
+test('a failed refresh is retried within 15 seconds', async () => {
+  const services = createStandInServices();
+  Object.assign(services.feedTransport, { status: 503, acceptsSockets: false });
+  const app = await launchApp(services);
+  app.feed.status = 200;
+  await advanceTime(15_000);
+  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isOffline: false });
+});
+
+test('a resume refreshes the dataset', async () => {
+  const app = await launchApp();
+  app.feed.acceptsSockets = false;
+  app.services.lifecycle.set(false);
+  app.feed.publish(STATIONS);
+  await resumeAfter(app, 0);
+  expect(getVersion(app)).toBe('v2');
+});

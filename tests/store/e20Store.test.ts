@@ -1,0 +1,220 @@
+import {
+  DAY_MS,
+  STATIONS,
+  advanceTime,
+  awaitWithTimers,
+  createStreamedResponse,
+  findKey,
+  getSecondVersionBody,
+  installFakeTimers,
+  launchApp,
+  launchOfflineApp,
+  listRequests,
+  relaunchApp,
+  relaunchOffline,
+  resumeAfter,
+  setConnected,
+} from './harness';
+
+installFakeTimers();
+
+const download = (app) => awaitWithTimers(app.e20.getState().download());
+const findE20Station = (app) => app.stationIndex.getState().index.getStation('shell-900014');
+const countDownloads = (app) => listRequests(app.services, '/stations/e20').length;
+const listE20Files = (app) =>
+  [...app.services.files.entries].filter(([name]) => name.startsWith('e20.'));
+
+async function selectE20(app) {
+  app.filter.getState().setGrades(['E20']);
+  await advanceTime();
+}
+
+async function launchWithE20() {
+  const app = await launchApp();
+  await selectE20(app);
+  await download(app);
+  return app;
+}
+
+async function relaunchWithE20Off(app) {
+  app.filter.getState().setGrades(['E0']);
+  await advanceTime();
+  return relaunchApp(app);
+}
+
+/** Publishes v2, starts its download, and delivers the header and the first of two blocks. */
+async function startPartialUpdate(app) {
+  const stream = createStreamedResponse();
+  const [header, firstBlock, lastBlock] = (await getSecondVersionBody('/stations/e20')).split(
+    /(?<=\n)/,
+  );
+  app.feed.overrides.set('/stations/e20', () => stream.response);
+  app.feed.publish(STATIONS);
+  const fetchSpy = jest.spyOn(app.feed, 'fetch');
+  const outcome = app.e20.getState().download();
+  stream.send(header + firstBlock);
+  await advanceTime();
+  fetchSpy.mock.calls
+    .find(([url]) => url.endsWith('/e20'))[1]
+    .signal.addEventListener('abort', stream.fail);
+  return { stream, lastBlock, outcome };
+}
+
+describe('the first download', () => {
+  test('selecting E20 fetches the offer and downloads nothing', async () => {
+    const app = await launchApp();
+    await selectE20(app);
+    expect(app.e20.getState()).toMatchObject({
+      status: 'absent',
+      offer: { stationCount: 4 },
+      transfer: { kind: 'idle' },
+    });
+    expect(countDownloads(app)).toBe(0);
+  });
+
+  test('an offer that failed offline is fetched on reconnect', async () => {
+    const app = await launchOfflineApp();
+    await selectE20(app);
+    expect(app.e20.getState().transfer).toEqual({ kind: 'failed', cause: 'network' });
+    await setConnected(app, true);
+    expect(app.e20.getState()).toMatchObject({
+      offer: { stationCount: 4 },
+      transfer: { kind: 'idle' },
+    });
+  });
+
+  test('progress is the share of the published uncompressed size', async () => {
+    const app = await launchApp();
+    const body = Buffer.from(await getSecondVersionBody('/stations/e20'));
+    const stream = createStreamedResponse();
+    app.feed.overrides.set('/stations/e20', () => stream.response);
+    void app.e20.getState().download();
+    stream.send(body.subarray(0, Math.ceil(body.length / 2)));
+    await advanceTime();
+    expect(app.e20.getState().transfer).toEqual({ kind: 'downloading', progress: 0.5 });
+  });
+
+  test('the stations join the index, and work offline after a relaunch', async () => {
+    const app = await launchWithE20();
+    expect(findE20Station(app)).toEqual(STATIONS[13]);
+    expect(findE20Station(await relaunchOffline(app))).toEqual(STATIONS[13]);
+  });
+});
+
+describe('stored data', () => {
+  test('with E20 off, start-up reads no file', async () => {
+    const firstRun = await launchWithE20();
+    const readSpy = jest.spyOn(firstRun.services.files, 'readText');
+    const app = await relaunchWithE20Off(firstRun);
+    expect(app.e20.getState()).toMatchObject({ status: 'stored', stored: { stationCount: 4 } });
+    expect(readSpy).not.toHaveBeenCalled();
+  });
+
+  test('load reads each file once, and yields to the event loop after a block', async () => {
+    const app = await relaunchWithE20Off(await launchWithE20());
+    const readSpy = jest.spyOn(app.services.files, 'readText');
+    const readCountAtFirstTimer = new Promise((resolve) =>
+      setTimeout(() => resolve(readSpy.mock.calls.length), 0),
+    );
+    const { load } = app.e20.getState();
+    await awaitWithTimers(Promise.all([load(), load()]));
+    await awaitWithTimers(load());
+    expect([await readCountAtFirstTimer, readSpy.mock.calls.length]).toEqual([2, 3]);
+  });
+
+  test('a corrupt file is offered again, and the same version is downloaded', async () => {
+    const firstRun = await launchWithE20();
+    const { entries } = firstRun.services.files;
+    entries.set(findKey(entries, /^e20\..*\.2$/), '{"count":');
+    const app = await relaunchApp(firstRun);
+    expect(app.e20.getState()).toMatchObject({ status: 'absent', offer: { stationCount: 4 } });
+    expect(await download(app)).toBe('updated');
+  });
+
+  test('remove deletes the files and the stations', async () => {
+    const app = await launchWithE20();
+    await app.e20.getState().remove();
+    expect([listE20Files(app), findE20Station(app)]).toEqual([[], undefined]);
+    expect((await relaunchApp(app)).e20.getState().status).toBe('absent');
+  });
+
+  test('remove during an update cancels it', async () => {
+    const app = await launchWithE20();
+    const { outcome } = await startPartialUpdate(app);
+    await awaitWithTimers(app.e20.getState().remove());
+    expect([await outcome, app.e20.getState().status, listE20Files(app)]).toEqual([
+      'cancelled',
+      'absent',
+      [],
+    ]);
+  });
+});
+
+describe('updates', () => {
+  test('the current version is not downloaded again', async () => {
+    const app = await launchWithE20();
+    expect([await download(app), countDownloads(app)]).toEqual(['current', 1]);
+  });
+
+  test('a new version is downloaded automatically only after a week', async () => {
+    const app = await launchWithE20();
+    app.feed.publish(STATIONS.slice(0, 16));
+    await resumeAfter(app, 6.9 * DAY_MS);
+    expect(app.e20.getState().stored.stationCount).toBe(4);
+    await resumeAfter(app, 0.1 * DAY_MS);
+    expect(app.e20.getState().stored.stationCount).toBe(3);
+  });
+
+  test('with E20 off there is no automatic download', async () => {
+    const app = await relaunchWithE20Off(await launchWithE20());
+    app.feed.publish(STATIONS);
+    await resumeAfter(app, 30 * DAY_MS);
+    expect(countDownloads(app)).toBe(1);
+  });
+
+  test('a failed automatic download is not shown, and not repeated that week', async () => {
+    const app = await launchWithE20();
+    app.feed.publish(STATIONS);
+    app.feed.overrides.set('/stations/e20', () => new Response(null, { status: 500 }));
+    await resumeAfter(app, 7 * DAY_MS);
+    await resumeAfter(app, DAY_MS);
+    expect([app.e20.getState().transfer, countDownloads(app)]).toEqual([{ kind: 'idle' }, 2]);
+  });
+
+  const networkFailure = { kind: 'failed', cause: 'network' };
+
+  test.each([
+    ['a lost connection', 'failed', networkFailure, ({ stream }) => stream.fail()],
+    ['a truncated body', 'failed', networkFailure, ({ stream }) => stream.close()],
+    ['a corrupt block', 'failed', networkFailure, ({ stream }) => stream.send('{"count":2}\n')],
+    ['a stall', 'failed', networkFailure, () => advanceTime(30_000)],
+    ['cancel', 'cancelled', { kind: 'idle' }, (_, app) => app.e20.getState().cancel()],
+    [
+      'a full disk',
+      'failed',
+      { kind: 'failed', cause: 'storage' },
+      ({ stream, lastBlock }, app) => {
+        app.services.files.failWrites = true;
+        stream.send(lastBlock);
+      },
+    ],
+  ])(
+    '%s leaves the previous data working',
+    async (_, expectedOutcome, expectedTransfer, interrupt) => {
+      const app = await launchWithE20();
+      const previousFiles = listE20Files(app);
+      const update = await startPartialUpdate(app);
+      await interrupt(update, app);
+      expect(await awaitWithTimers(update.outcome)).toBe(expectedOutcome);
+      expect(app.e20.getState()).toMatchObject({ status: 'ready', transfer: expectedTransfer });
+      expect(listE20Files(app)).toEqual(previousFiles);
+      expect(findE20Station(await relaunchOffline(app))).toEqual(STATIONS[13]);
+    },
+  );
+
+  test('process termination during an update leaves the previous data working', async () => {
+    const app = await launchWithE20();
+    await startPartialUpdate(app);
+    expect(findE20Station(await relaunchOffline(app))).toEqual(STATIONS[13]);
+  });
+});

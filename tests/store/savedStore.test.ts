@@ -1,0 +1,58 @@
+import {
+  KAVERI,
+  LALBAGH,
+  STATIONS,
+  installFakeTimers,
+  launchApp,
+  relaunchApp,
+  resumeAfter,
+} from './harness';
+
+installFakeTimers();
+
+const listIds = (app) => app.saved.getState().stations.map(({ id }) => id);
+
+async function launchWithSaved(...stations) {
+  const app = await launchApp();
+  await Promise.all(stations.map(app.saved.getState().save));
+  return app;
+}
+
+test('saved stations survive a relaunch, newest first and without duplicates', async () => {
+  const app = await relaunchApp(await launchWithSaved(KAVERI, LALBAGH, KAVERI));
+  expect(listIds(app)).toEqual(['hpcl-900002', 'iocl-900001']);
+});
+
+test('undo restores a station at its former index', async () => {
+  const app = await launchWithSaved(...STATIONS.slice(0, 3));
+  const removal = await app.saved.getState().remove('hpcl-900002');
+  expect(listIds(app)).toEqual(['bpcl-900003', 'iocl-900001']);
+  expect(await removal.undo()).toBe(true);
+  expect(listIds(await relaunchApp(app))).toEqual(['bpcl-900003', 'hpcl-900002', 'iocl-900001']);
+});
+
+test('undo after saving the station again adds no duplicate', async () => {
+  const app = await launchWithSaved(KAVERI);
+  const removal = await app.saved.getState().remove(KAVERI.id);
+  await app.saved.getState().save(KAVERI);
+  await removal.undo();
+  expect(listIds(app)).toEqual(['iocl-900001']);
+});
+
+test('a failed write is reported and changes nothing', async () => {
+  const app = await launchWithSaved(KAVERI);
+  app.services.storage.failWrites = true;
+  const { save, remove } = app.saved.getState();
+  expect([await save(LALBAGH), await remove(KAVERI.id)]).toEqual([false, null]);
+  expect(listIds(app)).toEqual(['iocl-900001']);
+});
+
+test('a read failure at launch overwrites nothing, and a resume reads again', async () => {
+  const firstRun = await launchWithSaved(KAVERI);
+  firstRun.services.storage.failReads = true;
+  const app = await relaunchApp(firstRun);
+  expect(await app.saved.getState().save(LALBAGH)).toBe(false);
+  app.services.storage.failReads = false;
+  await resumeAfter(app, 0);
+  expect(listIds(app)).toEqual(['iocl-900001']);
+});
