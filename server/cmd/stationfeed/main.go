@@ -35,6 +35,8 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newImportCommand(),
 		newServeCommand(),
+		newCollectCommand(),
+		newWorkerCommand(),
 	)
 	return root
 }

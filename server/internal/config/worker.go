@@ -1,6 +1,10 @@
 package config
 
-import "sahifuel/server/internal/station"
+import (
+	"time"
+
+	"sahifuel/server/internal/station"
+)
 
 // Worker holds the settings of the background worker.
 type Worker struct {
@@ -8,6 +12,8 @@ type Worker struct {
 	// Queue separates deployments that share a Redis database.
 	Queue   string          `env:"WORKER_QUEUE" envDefault:"stationfeed"`
 	Sources []station.Brand `env:"WORKER_SOURCES" envDefault:"iocl,hpcl,bpcl"`
+	// JobInterval is how often the worker looks for due runs, mail and uploads.
+	JobInterval time.Duration `env:"WORKER_JOB_INTERVAL" envDefault:"1m" validate:"gte=1s"`
 }
 
 // Mail holds the SMTP settings. Mail is off while Host is empty.
