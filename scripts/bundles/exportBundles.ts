@@ -20,6 +20,10 @@ interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string }>;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Exports the release bundles, without network access, and lists their contents. */
 export function exportBundles(): Bundle[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sahi-fuel-export-'));
@@ -37,7 +41,7 @@ function runExport(outputDirectory: string): void {
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
-    // The Hermes compiler has no Linux Arm binary.
+    // The Hermes compiler does not run on Linux for Arm, and adds no modules.
     '--no-bytecode',
     '--output-dir',
     outputDirectory,
@@ -62,10 +66,12 @@ function readBundle(outputDirectory: string, platform: string): Bundle {
     readFileSync(path.join(outputDirectory, filePath), 'utf8');
   const metadata: ExportMetadata = JSON.parse(readOutput('metadata.json'));
   const bundlePath = metadata.fileMetadata[platform].bundle;
-  const sourceMap: { sources: string[] } = JSON.parse(readOutput(`${bundlePath}.map`));
+  const sourceMap: IndexSourceMap = JSON.parse(readOutput(`${bundlePath}.map`));
   return {
     platform,
     sizeBytes: Buffer.byteLength(readOutput(bundlePath)),
-    sourcePaths: sourceMap.sources.map((source) => source.replace(/^\//, '')),
+    sourcePaths: sourceMap.sections
+      .flatMap(({ map }) => map.sources)
+      .map((source) => source.replace(/^\//, '')),
   };
 }
