@@ -12,6 +12,8 @@ const (
 	e20FormatVersion = 1
 	e20BlockSize     = 2048
 	indiaCallingCode = "+91"
+	// coordinateScale keeps five decimals, about one metre.
+	coordinateScale = 1e5
 )
 
 // e20Dictionaries collects the header's lists while the blocks are built.

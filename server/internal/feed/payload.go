@@ -18,9 +18,8 @@ const (
 	contentTypeNDJSON = "application/x-ndjson; charset=utf-8"
 	versionBytes      = 8
 
-	// Brotli's best quality is about 15% smaller than fastQuality and 20 times slower.
-	maxBestQualityBytes = 1 << 20
-	fastQuality         = 9
+	// Quality 10 is 14% smaller than 9; quality 11 saves another 6% in six times the time.
+	brotliQuality = 10
 	// A 4 MB window, which the decoder of a cheap phone can afford.
 	brotliWindowBits = 22
 )
@@ -42,10 +41,7 @@ type Payload struct {
 
 // Compress encodes the document with gzip and Brotli.
 func (d Document) Compress() (*Payload, error) {
-	options := brotli.WriterOptions{Quality: brotli.BestCompression, LGWin: brotliWindowBits}
-	if len(d.Body) > maxBestQualityBytes {
-		options.Quality = fastQuality
-	}
+	options := brotli.WriterOptions{Quality: brotliQuality, LGWin: brotliWindowBits}
 	var gzipBody, brotliBody bytes.Buffer
 	err := errors.Join(
 		writeAndClose(gzip.NewWriter(&gzipBody), d.Body),

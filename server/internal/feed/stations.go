@@ -2,7 +2,6 @@ package feed
 
 import (
 	"context"
-	"math"
 	"time"
 
 	"sahifuel/server/internal/api"
@@ -15,8 +14,6 @@ const (
 	confirmationLifetimeDays = 14
 	// maxCommitDelay exceeds the time from receiving a confirmation to committing it.
 	maxCommitDelay = 10 * time.Second
-	// coordinateScale keeps five decimals, about one metre.
-	coordinateScale = 1e5
 )
 
 // Confirmations holds the day of each listing's latest rider confirmation.
@@ -62,8 +59,8 @@ func convertStation(s *station.Station, today station.Day) api.Station {
 		ID:                s.ID,
 		Name:              s.Name,
 		Brand:             s.Brand.DisplayName(),
-		Lat:               math.Round(s.Position.Lat*coordinateScale) / coordinateScale,
-		Lng:               math.Round(s.Position.Lng*coordinateScale) / coordinateScale,
+		Lat:               s.Position.Lat,
+		Lng:               s.Position.Lng,
 		Address:           s.Address,
 		City:              s.City,
 		State:             s.State,

@@ -1,0 +1,53 @@
+package feed_test
+
+import (
+	"encoding/json"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/api"
+	"sahifuel/server/internal/feed"
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/source"
+	"sahifuel/server/internal/source/sourcetest"
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+	"sahifuel/server/internal/storage/storagetest"
+)
+
+var (
+	newOutlet  = sourcetest.NewOutlet
+	newOutlets = sourcetest.NewOutlets
+)
+
+func importOutlets(t *testing.T, store *storage.Store, outlets ...source.Outlet) ingest.Summary {
+	summary, err := ingest.Apply(t.Context(), store, ingest.Run{Outlets: outlets, Complete: true}, time.Now())
+	require.NoError(t, err)
+	return summary
+}
+
+func loadDataset(t *testing.T, store *storage.Store) *feed.Dataset {
+	dataset, err := feed.LoadDataset(t.Context(), store)
+	require.NoError(t, err)
+	return dataset
+}
+
+func createDataset(t *testing.T, outlets ...source.Outlet) *feed.Dataset {
+	store := storagetest.Open(t)
+	importOutlets(t, store, outlets...)
+	return loadDataset(t, store)
+}
+
+func buildStations(t *testing.T, dataset *feed.Dataset, confirmations feed.Confirmations, dayOffset int) feed.Document {
+	document, err := feed.BuildStations(dataset.Specialty, confirmations, station.DayOf(sourcetest.GetTime(dayOffset)))
+	require.NoError(t, err)
+	return document
+}
+
+func decodeStations(t *testing.T, document feed.Document) api.StationFeed {
+	var content api.StationFeed
+	require.NoError(t, json.Unmarshal(document.Body, &content))
+	return content
+}

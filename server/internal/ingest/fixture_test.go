@@ -1,0 +1,87 @@
+package ingest_test
+
+import (
+	"fmt"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/source"
+	"sahifuel/server/internal/source/sourcetest"
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+	"sahifuel/server/internal/storage/storagetest"
+)
+
+var (
+	now        = sourcetest.GetTime(365)
+	newOutlet  = sourcetest.NewOutlet
+	newOutlets = sourcetest.NewOutlets
+)
+
+type fixture struct {
+	t     *testing.T
+	store *storage.Store
+}
+
+func newFixture(t *testing.T) fixture {
+	t.Parallel()
+	return fixture{t, storagetest.Open(t)}
+}
+
+func (f fixture) applyRun(run ingest.Run) ingest.Summary {
+	summary, err := ingest.Apply(f.t.Context(), f.store, run, now)
+	require.NoError(f.t, err)
+	return summary
+}
+
+func (f fixture) applyComplete(outlets ...source.Outlet) ingest.Summary {
+	return f.applyRun(ingest.Run{Outlets: outlets, Complete: true})
+}
+
+func (f fixture) applyPartial(outlets ...source.Outlet) ingest.Summary {
+	return f.applyRun(ingest.Run{Outlets: outlets})
+}
+
+func (f fixture) listStations() []station.Station {
+	stations, err := f.store.ListStations(f.t.Context())
+	require.NoError(f.t, err)
+	return stations
+}
+
+func (f fixture) getStation(id string) *station.Station {
+	stations := f.listStations()
+	index := slices.IndexFunc(stations, func(s station.Station) bool { return s.ID == id })
+	require.NotEqual(f.t, -1, index, "station %s is not stored", id)
+	return &stations[index]
+}
+
+func (f fixture) saveStation(s *station.Station) {
+	require.NoError(f.t, f.store.SaveStations(f.t.Context(), []*station.Station{s}, func(int, int) {}))
+}
+
+// describeProducts returns "<name> <verified day>" for each product, followed by " withheld" if it is.
+func (f fixture) describeProducts(id string) []string {
+	var descriptions []string
+	for _, product := range f.getStation(id).Products {
+		description := fmt.Sprint(product.Name, " ", station.DayOf(product.VerifiedAt))
+		if product.Withheld {
+			description += " withheld"
+		}
+		descriptions = append(descriptions, description)
+	}
+	return descriptions
+}
+
+func (f fixture) getRevision() int64 {
+	revision, err := f.store.GetRevision(f.t.Context())
+	require.NoError(f.t, err)
+	return revision
+}
+
+func removeDetails(outlet source.Outlet) source.Outlet {
+	outlet.Details = nil
+	return outlet
+}

@@ -1,0 +1,54 @@
+package station
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestDayChangesAtIndianMidnight(t *testing.T) {
+	midnight := time.Date(2026, time.March, 1, 18, 30, 0, 0, time.UTC)
+
+	assert.Equal(t, "2026-03-01", DayOf(midnight.Add(-time.Millisecond)).String())
+	assert.Equal(t, "2026-03-02", DayOf(midnight).String())
+	assert.Equal(t, midnight, DayOf(midnight.Add(time.Hour)).Start())
+}
+
+func TestConfidenceFallsAfter7And30Days(t *testing.T) {
+	for ageDays, expected := range map[Day]Confidence{0: "high", 7: "high", 8: "medium", 30: "medium", 31: "low"} {
+		assert.Equal(t, expected, RateConfidence(20000, 20000+ageDays), "age %d", ageDays)
+	}
+}
+
+func TestPriceOutside40To400IsNotListed(t *testing.T) {
+	for rupees, expected := range map[float64]Paise{0: 0, -102: 0, 39.99: 0, 40: 4000, 167.35: 16735, 400: 40000, 400.01: 0} {
+		assert.Equal(t, expected, ConvertPrice(rupees), "price %v", rupees)
+	}
+}
+
+func TestFuelIsClassifiedByExactName(t *testing.T) {
+	for name, expected := range map[string]Fuel{
+		"poWer100":        {"Power 100", GradeE0},
+		"SPEED 100 BS IV": {"Speed 100", GradeE0},
+		"SPEED":           {"Speed", GradeE20},
+		"XP95":            {"XP95", GradeE20},
+		"ETHANOL 100":     {"Ethanol 100", GradeE100},
+		"Power 99":        {},
+		"Hi-SPEED DIESEL": {},
+	} {
+		fuel, known := LookUpFuel(name)
+		assert.True(t, known, name)
+		assert.Equal(t, expected, fuel, name)
+	}
+}
+
+func TestSimilarFuelNameIsUnknown(t *testing.T) {
+	_, known := LookUpFuel("XP100 Diesel")
+
+	assert.False(t, known)
+}
+
+func TestOneDegreeOfLatitudeIs111Km(t *testing.T) {
+	assert.InDelta(t, 111.195, Position{12, 77}.DistanceKm(Position{13, 77}), 0.001)
+}
