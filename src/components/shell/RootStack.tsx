@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useTheme } from '../../hooks/useTheme';
+import { WelcomeScreen } from '../info/WelcomeScreen';
 import { ErrorScreen } from './ErrorScreen';
 
 export function RootStack(): ReactElement {
@@ -12,6 +13,8 @@ export function RootStack(): ReactElement {
   const isAcknowledged = useStoreValue('preferences', (state) => state.caveatsAcknowledged);
   const isSheetOpen = useStoreValue('overlay', (state) => state.openSheetCount > 0);
   const isMotionReduced = useReducedMotion();
+  // Not a route, so that a deep link opens its own screen once the caveats are acknowledged.
+  if (!isAcknowledged) return <WelcomeScreen />;
   return (
     <View
       className="flex-1 bg-canvas"
@@ -26,14 +29,7 @@ export function RootStack(): ReactElement {
           animation: isMotionReduced ? 'none' : 'default',
           contentStyle: { backgroundColor: colors.canvas },
         }}
-      >
-        <Stack.Protected guard={isAcknowledged}>
-          <Stack.Screen name="(tabs)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isAcknowledged}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
+      />
     </View>
   );
 }
