@@ -10,6 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    actionTimeout: 15_000,
     hasTouch: true,
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',

@@ -87,17 +87,17 @@ async function runServers(
   const metro = startMetro({ port: metroPort, lanAddress, apiUrl });
   const children = [stationfeed, metro];
   const stopRequest = waitForStopRequest(children);
-  const metroStart = waitUntilServing(`http://localhost:${metroPort}/status`, metro);
+  const metroStart = waitUntilServing(`http://localhost:${metroPort}/status`, metro).then(() =>
+    printAddresses(metroPort, lanAddress, apiUrl),
+  );
   try {
-    await Promise.race([stopRequest, metroStart]);
-    printAddresses(metroPort, lanAddress, apiUrl);
-    await stopRequest;
+    await Promise.race([stopRequest, metroStart.then(() => stopRequest)]);
   } finally {
     await Promise.all(children.map(stopProcess));
   }
 }
 
-/** In a terminal, Metro reads Ctrl-C as a key and exits, so this process gets no signal. */
+/** Resolves on a signal, or when a child exits: its exit code then becomes this process's. */
 async function waitForStopRequest(children: ChildProcess[]): Promise<void> {
   const signals = ['SIGINT', 'SIGTERM', 'SIGHUP'].map(
     (signal) => new Promise<null>((resolve) => process.on(signal, () => resolve(null))),

@@ -10,7 +10,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
-export function isRunning(child: ChildProcess): boolean {
+function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
 

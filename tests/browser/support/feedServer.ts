@@ -13,6 +13,14 @@ import {
   startStationfeed,
 } from '../../../dev/stack/stationfeed';
 
+/** Names a database that does not exist yet, on the configured MySQL server. */
+export function createUniqueDsn() {
+  return replaceDatabaseName(
+    getConfiguredDsn(),
+    `sahifuel_browser_${randomBytes(8).toString('hex')}`,
+  );
+}
+
 /** The real Go server on its own port and its own database. */
 export class FeedServer {
   private child: ChildProcess | null = null;
@@ -20,9 +28,8 @@ export class FeedServer {
   private constructor(readonly settings: ServerSettings) {}
 
   static async create(previewOrigin: string) {
-    const databaseName = `sahifuel_browser_${randomBytes(8).toString('hex')}`;
     return new FeedServer({
-      dsn: replaceDatabaseName(getConfiguredDsn(), databaseName),
+      dsn: createUniqueDsn(),
       listenHost: LOOPBACK_HOST,
       port: await findFreePort(),
       previewOrigins: [previewOrigin],
