@@ -130,3 +130,20 @@ func TestToleratedFailureRetiresNothing(t *testing.T) {
 	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
 	assert.Equal(t, before[3], listStations(t, f.store)[3])
 }
+
+func TestStaleSlugOfANewOutletIsSkipped(t *testing.T) {
+	f := newFixture(t, station.BrandIOCL, 3)
+	f.mock.SetFault(locatormock.RespondWithStatus("500001/Home", http.StatusNotFound))
+
+	run := f.collectOutlets(sweep)
+
+	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
+	assert.Len(t, listStations(t, f.store), 2)
+}
+
+func TestFirstSweepWithOnlyStaleSlugsFails(t *testing.T) {
+	f := newFixture(t, station.BrandIOCL, 3)
+	f.mock.SetFault(locatormock.RespondWithStatus("/Home", http.StatusNotFound))
+
+	assert.Equal(t, storage.OutcomeFailed, f.collectOutlets(sweep).Outcome)
+}

@@ -31,7 +31,7 @@ func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Ti
 		stored, isStored := known[outlet.OutletID]
 		capture, dropReason := normalize.CleanOutlet(outlet, now)
 		switch {
-		case dropReason != "":
+		case dropReason != "" || (outlet.Details == nil && !isStored):
 			// ingest drops the record and counts it under its reason.
 			result.outlets = append(result.outlets, outlet)
 		case !capture.HasProductList:

@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	productToken     = "SahiFuelBot"
+	botName          = "SahiFuelBot"
 	maxRedirectCount = 5
 	maxBodyBytes     = 8 << 20
 )
@@ -141,7 +141,7 @@ func (c *Client) sendRequest(ctx context.Context, target *url.URL, header http.H
 	if header != nil {
 		request.Header = header.Clone()
 	}
-	request.Header.Set("User-Agent", fmt.Sprintf("%s/1.0 (+mailto:%s)", productToken, c.options.ContactAddress))
+	request.Header.Set("User-Agent", fmt.Sprintf("%s/1.0 (+mailto:%s)", botName, c.options.ContactAddress))
 
 	response, err := c.httpClient.Do(request)
 	if err != nil {

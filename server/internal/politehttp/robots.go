@@ -37,7 +37,7 @@ func (c *Client) loadRobotsRules(ctx context.Context) (*robotstxt.Group, error) 
 	if err != nil {
 		return nil, fmt.Errorf("parse %s: %w", target, err)
 	}
-	c.robots.rules = robots.FindGroup(productToken)
+	c.robots.rules = robots.FindGroup(botName)
 	c.robots.expiresAt = time.Now().Add(robotsLifetime)
 	return c.robots.rules, nil
 }

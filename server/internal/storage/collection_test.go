@@ -75,7 +75,7 @@ func TestNamedLockExcludesOnlyTheSameDatabase(t *testing.T) {
 	doNothing := func() error { return nil }
 
 	err := store.WithLock(t.Context(), "name", func() error {
-		assert.ErrorIs(t, store.TryWithLock(t.Context(), "name", doNothing), storage.ErrLockHeld)
+		require.ErrorIs(t, store.TryWithLock(t.Context(), "name", doNothing), storage.ErrLockHeld)
 		return otherDatabase.TryWithLock(t.Context(), "name", doNothing)
 	})
 

@@ -43,10 +43,10 @@ func TestNationalCollectionPublishesTheSameFeedAsAnImport(t *testing.T) {
 	t.Logf("%d outlets, %d requests, %d published stations, %s, worker CPU time %s, worker maxrss %d",
 		len(outlets), len(d.mock.TakeRequests()), len(actual), duration.Round(time.Second),
 		command.ProcessState.UserTime()+command.ProcessState.SystemTime(), command.ProcessState.SysUsage().(*syscall.Rusage).Maxrss)
-	require.Equal(t, len(expected), len(actual))
-	for index := range expected {
+	for index := range min(len(expected), len(actual)) {
 		require.Equal(t, expected[index], actual[index])
 	}
+	require.Len(t, actual, len(expected))
 }
 
 // readLatestCaptures returns one capture of each outlet of the brands that have a collector.

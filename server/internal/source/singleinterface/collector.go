@@ -6,7 +6,6 @@ package singleinterface
 import (
 	"context"
 	"errors"
-	"fmt"
 	"hash/crc32"
 	"net/http"
 	"net/url"
@@ -78,13 +77,12 @@ func (c *Collector) fetchSitemap(ctx context.Context, reference string) ([]crawl
 
 func (c *Collector) fetchOutlet(ctx context.Context, pageURL string, known crawl.KnownOutlets) (crawl.Result, error) {
 	outletID := findOutletID(pageURL)
-	stored, isStored := known[outletID]
-	if isStored && !areDetailsDue(stored, time.Now()) {
+	if stored, isStored := known[outletID]; isStored && !areDetailsDue(stored, time.Now()) {
 		return c.fetchPrices(ctx, outletID, nil)
 	}
 	details, err := c.fetchDetails(ctx, pageURL, outletID)
-	// A rename changes the slug and keeps the ID, so a stored outlet's prices remain readable.
-	if err != nil && (!isStored || !errors.Is(err, errStaleSlug)) {
+	// A rename changes the slug and keeps the ID, so the prices remain readable.
+	if err != nil && !errors.Is(err, errStaleSlug) {
 		return crawl.Result{}, err
 	}
 	return c.fetchPrices(ctx, outletID, details)
@@ -100,7 +98,7 @@ func areDetailsDue(outlet crawl.KnownOutlet, now time.Time) bool {
 func (c *Collector) fetchDetails(ctx context.Context, pageURL, outletID string) (*source.Details, error) {
 	response, err := c.client.Get(ctx, pageURL, nil)
 	if errors.Is(err, politehttp.ErrRedirectRefused) {
-		return nil, fmt.Errorf("%w: %w", errStaleSlug, err)
+		return nil, errStaleSlug
 	}
 	if err != nil {
 		return nil, err
