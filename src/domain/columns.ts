@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+const MAX_ARGUMENT_COUNT = 8192;
+
 /** Checks a whole column at once: `z.array(z.int())` is too slow for a million values. */
 export const integerColumnSchema = z.custom<number[]>(
   (value) => Array.isArray(value) && value.every(Number.isInteger),
@@ -32,18 +34,26 @@ export class TextColumn {
     return this.text.slice(this.offsets[row], this.offsets[row + 1] - 1);
   }
 
-  /** The rows, ascending, whose value contains `substring`, which must not be empty. */
-  findRows(substring: string): number[] {
+  getValues(): string[] {
+    return this.text.split('\n');
+  }
+
+  /** The first row that equals `value`. */
+  findRow(value: string): number | undefined {
+    const offset = value.includes('\n') ? -1 : `\n${this.text}\n`.indexOf(`\n${value}\n`);
+    return offset === -1 ? undefined : this.offsets.indexOf(offset);
+  }
+
+  /** Sets `marks[row]` to 1 for each row that contains `substring`, which must not be empty. */
+  markRows(substring: string, marks: Uint8Array): void {
     const { text, offsets } = this;
-    const rows: number[] = [];
-    let row = 0;
+    let nextRow = 1;
     let offset = text.indexOf(substring);
     while (offset !== -1) {
-      while (offsets[row + 1] <= offset) row++;
-      rows.push(row);
-      offset = text.indexOf(substring, offsets[row + 1]);
+      while (offsets[nextRow] <= offset) nextRow++;
+      marks[nextRow - 1] = 1;
+      offset = text.indexOf(substring, offsets[nextRow]);
     }
-    return rows;
   }
 }
 
@@ -86,15 +96,16 @@ export function decodeDeltas(deltas: number[], divisor: number): Float64Array {
 
 /** Whether `column` has `length` values, each from `min` to `max`. */
 export function isValidColumn(
-  column: ArrayLike<number>,
+  column: number[] | Float64Array,
   length: number,
   min: number,
   max: number,
 ): boolean {
   if (column.length !== length) return false;
-  for (let row = 0; row < length; row++) {
-    const value = column[row];
-    if (value < min || value > max) return false;
+  // The native functions are far faster than a loop, but take a limited number of arguments.
+  for (let start = 0; start < length; start += MAX_ARGUMENT_COUNT) {
+    const values = column.slice(start, start + MAX_ARGUMENT_COUNT) as number[];
+    if (Math.min.apply(null, values) < min || Math.max.apply(null, values) > max) return false;
   }
   return true;
 }

@@ -3,31 +3,34 @@ import { decodeDeltas, isValidColumn, TextColumn } from './columns';
 import type { E20BlockRecord, E20Header } from './e20Format';
 import type { Product, Station } from './station';
 
+type IntegerColumnName = {
+  [Name in keyof E20BlockRecord]: E20BlockRecord[Name] extends number[] ? Name : never;
+}[keyof E20BlockRecord];
+
 const UNITS_PER_DEGREE = 1e5;
+const MAX_INT16 = 2 ** 15 - 1;
+const MAX_UINT16 = 2 ** 16 - 1;
 const MAX_INT32 = 2 ** 31 - 1;
-/** In the year 2243: keeps every date at four year digits. */
-const MAX_DAY = 100_000;
-const MAX_PRODUCTS_PER_STATION = 255;
 
 /** The validated columns of one E20 block. A `Station` is built only when a screen needs it. */
 export class E20Columns {
+  readonly ids: TextColumn;
   readonly lats: Float64Array;
   readonly lngs: Float64Array;
-  readonly stateIndexes: Int32Array;
-  private readonly sourceIndexes: Int32Array;
-  private readonly confirmedDays: Int32Array;
-  private readonly outletIds: TextColumn;
+  readonly stateIndexes: Uint16Array;
+  private readonly sourceIndexes: Uint16Array;
+  private readonly confirmedDays: Uint16Array;
   private readonly names: TextColumn;
   private readonly addresses: TextColumn;
   private readonly cities: TextColumn;
   private readonly pincodes: TextColumn;
   private readonly phones: TextColumn;
   /** Row `r` owns the product columns from `productOffsets[r]` up to `productOffsets[r + 1]`. */
-  private readonly productOffsets: Float64Array;
-  private readonly productNameIndexes: Int32Array;
+  private readonly productOffsets: Int32Array;
+  private readonly productNameIndexes: Uint16Array;
   private readonly pricesPaise: Int32Array;
-  private readonly verifiedDayOffsets: Int32Array;
-  private readonly priceDayOffsets: Int32Array;
+  private readonly verifiedDayOffsets: Int16Array;
+  private readonly priceDayOffsets: Int16Array;
   private readonly stationsByRow = new Map<number, Station>();
 
   /** Throws when a column of `record` has the wrong length or a value out of range. */
@@ -36,59 +39,35 @@ export class E20Columns {
     private readonly header: E20Header,
   ) {
     const { count } = record;
-    const readColumn = (
-      name: IntegerColumnName,
-      length: number,
-      min: number,
-      max: number,
-    ): Int32Array => new Int32Array(checkColumn(name, record[name], length, min, max));
+    const { sources, states, productNames } = header;
+    const read = (name: IntegerColumnName, length: number, min: number, max: number): number[] =>
+      checkColumn(name, record[name], length, min, max);
+    const readDegrees = (name: IntegerColumnName, max: number): Float64Array =>
+      checkColumn(name, decodeDeltas(record[name], UNITS_PER_DEGREE), count, -max, max);
 
-    this.lats = checkColumn(
-      'latDeltas',
-      decodeDeltas(record.latDeltas, UNITS_PER_DEGREE),
-      count,
-      -90,
-      90,
-    );
-    this.lngs = checkColumn(
-      'lngDeltas',
-      decodeDeltas(record.lngDeltas, UNITS_PER_DEGREE),
-      count,
-      -180,
-      180,
-    );
-    this.stateIndexes = readColumn('stateIndexes', count, 0, header.states.length - 1);
-    this.sourceIndexes = readColumn('sourceIndexes', count, 0, header.sources.length - 1);
-    this.confirmedDays = readColumn('confirmedDays', count, 0, MAX_DAY);
-    this.outletIds = new TextColumn(record.outletIds, count);
+    this.lats = readDegrees('latDeltas', 90);
+    this.lngs = readDegrees('lngDeltas', 180);
+    this.stateIndexes = new Uint16Array(read('stateIndexes', count, 0, states.length - 1));
+    this.sourceIndexes = new Uint16Array(read('sourceIndexes', count, 0, sources.length - 1));
+    this.confirmedDays = new Uint16Array(read('confirmedDays', count, 0, MAX_UINT16));
+    this.ids = new TextColumn(joinIds(record, header), count);
     this.names = new TextColumn(record.names, count);
     this.addresses = new TextColumn(record.addresses, count);
     this.cities = new TextColumn(record.cities, count);
     this.pincodes = new TextColumn(record.pincodes, count);
     this.phones = new TextColumn(record.phones, count);
 
-    checkColumn('productCounts', record.productCounts, count, 1, MAX_PRODUCTS_PER_STATION);
-    this.productOffsets = decodeDeltas([0].concat(record.productCounts), 1);
-    const productCount = this.productOffsets[count];
-    const maxNameIndex = header.productNames.length - 1;
-    this.productNameIndexes = readColumn('productNameIndexes', productCount, 0, maxNameIndex);
-    this.pricesPaise = readColumn('pricesPaise', productCount, 0, MAX_INT32);
-    this.verifiedDayOffsets = readColumn('verifiedDayOffsets', productCount, -MAX_DAY, MAX_DAY);
-    this.priceDayOffsets = readColumn('priceDayOffsets', productCount, -MAX_DAY, MAX_DAY);
-  }
-
-  getId(row: number): string {
-    return this.header.sources[this.sourceIndexes[row]].idPrefix + this.outletIds.getValue(row);
-  }
-
-  findStation(id: string): Station | undefined {
-    for (const { idPrefix } of this.header.sources) {
-      if (!id.startsWith(idPrefix) || id === idPrefix) continue;
-      const rows = this.outletIds.findRows(id.slice(idPrefix.length));
-      const row = rows.find((candidate) => this.getId(candidate) === id);
-      if (row !== undefined) return this.getStation(row);
-    }
-    return undefined;
+    const productCounts = read('productCounts', count, 1, MAX_UINT16);
+    this.productOffsets = new Int32Array(decodeDeltas([0].concat(productCounts), 1));
+    const total = this.productOffsets[count];
+    this.productNameIndexes = new Uint16Array(
+      read('productNameIndexes', total, 0, productNames.length - 1),
+    );
+    this.pricesPaise = new Int32Array(read('pricesPaise', total, 0, MAX_INT32));
+    this.verifiedDayOffsets = new Int16Array(
+      read('verifiedDayOffsets', total, -MAX_INT16, MAX_INT16),
+    );
+    this.priceDayOffsets = new Int16Array(read('priceDayOffsets', total, -MAX_INT16, MAX_INT16));
   }
 
   getStation(row: number): Station {
@@ -100,13 +79,15 @@ export class E20Columns {
   /** For each row, the latest day on which one of its products was verified. */
   getLatestVerifiedDays(): Int32Array {
     const { productOffsets, verifiedDayOffsets } = this;
-    return this.confirmedDays.map((confirmedDay, row) => {
-      let minOffset = MAX_DAY;
-      for (let index = productOffsets[row]; index < productOffsets[row + 1]; index++) {
+    const days = new Int32Array(this.confirmedDays);
+    for (let row = 0, index = 0; row < days.length; row++) {
+      let minOffset = MAX_INT16;
+      for (const end = productOffsets[row + 1]; index < end; index++) {
         if (verifiedDayOffsets[index] < minOffset) minOffset = verifiedDayOffsets[index];
       }
-      return confirmedDay - minOffset;
-    });
+      days[row] -= minOffset;
+    }
+    return days;
   }
 
   private createStation(row: number): Station {
@@ -117,7 +98,7 @@ export class E20Columns {
       products.push(this.createProduct(index, this.confirmedDays[row]));
     }
     return {
-      id: this.getId(row),
+      id: this.ids.getValue(row),
       name: this.names.getValue(row),
       brand,
       lat: this.lats[row],
@@ -147,11 +128,15 @@ export class E20Columns {
   }
 }
 
-type IntegerColumnName = {
-  [Name in keyof E20BlockRecord]: E20BlockRecord[Name] extends number[] ? Name : never;
-}[keyof E20BlockRecord];
+function joinIds({ outletIds, sourceIndexes, count }: E20BlockRecord, header: E20Header): string {
+  const prefixes = header.sources.map(({ idPrefix }) => idPrefix);
+  const ids = outletIds.split('\n');
+  if (ids.length !== count)
+    throw new Error(`outletIds has ${ids.length} values, expected ${count}`);
+  return ids.map((outletId, row) => prefixes[sourceIndexes[row]] + outletId).join('\n');
+}
 
-function checkColumn<T extends ArrayLike<number>>(
+function checkColumn<T extends number[] | Float64Array>(
   name: IntegerColumnName,
   column: T,
   length: number,

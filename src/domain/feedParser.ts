@@ -1,5 +1,11 @@
 import * as z from 'zod/mini';
 
+import {
+  isProductRecord,
+  isStationRecord,
+  type ProductRecord,
+  type StationRecord,
+} from './feedRecords';
 import { GRADES } from './grade';
 import type { DatasetMeta, Product, Station } from './station';
 
@@ -16,34 +22,8 @@ const feedSchema = z.object({
     generatedAt: z.iso.datetime({ offset: true }),
     stationCount: z.number(),
   }),
-  stations: z.array(z.unknown()),
-  products: z.array(z.unknown()),
-});
-
-const stationSchema = z.object({
-  id: z.string().check(z.minLength(1)),
-  name: z.string(),
-  brand: z.string(),
-  lat: z.number().check(z.gte(-90), z.lte(90)),
-  lng: z.number().check(z.gte(-180), z.lte(180)),
-  address: z.string(),
-  city: z.string(),
-  state: z.string(),
-  pincode: z.nullish(z.string()),
-  phone: z.nullish(z.string()),
-  sourceName: z.string(),
-  sourceConfirmedAt: z.iso.date(),
-});
-
-const productSchema = z.object({
-  stationId: z.string(),
-  grade: z.enum(GRADES),
-  productName: z.string(),
-  ethanolFree: z.boolean(),
-  pricePerLitre: z.nullish(z.number()),
-  priceUpdatedAt: z.nullish(z.iso.date()),
-  lastVerifiedAt: z.iso.date(),
-  riderConfirmedAt: z.nullish(z.iso.date()),
+  stations: z.custom<unknown[]>(Array.isArray),
+  products: z.custom<unknown[]>(Array.isArray),
 });
 
 /** Reads the body of `GET /stations`. Null when `payload` is unusable or has no valid station. */
@@ -54,14 +34,12 @@ export function parseStationFeed(payload: unknown): ParsedFeed | null {
   let droppedCount = 0;
   const stationsById = new Map<string, Station>();
   for (const record of feed.stations) {
-    const station = stationSchema.safeParse(record).data;
-    if (!station || stationsById.has(station.id)) droppedCount += 1;
-    else stationsById.set(station.id, toStation(station));
+    if (!isStationRecord(record) || stationsById.has(record.id)) droppedCount += 1;
+    else stationsById.set(record.id, toStation(record));
   }
   for (const record of feed.products) {
-    const product = productSchema.safeParse(record).data;
-    if (!product) droppedCount += 1;
-    else stationsById.get(product.stationId)?.products.push(toProduct(product));
+    if (!isProductRecord(record)) droppedCount += 1;
+    else stationsById.get(record.stationId)?.products.push(toProduct(record));
   }
 
   const stations = [...stationsById.values()].filter(({ products }) => products.length > 0);
@@ -71,11 +49,25 @@ export function parseStationFeed(payload: unknown): ParsedFeed | null {
   return stations.length > 0 ? { meta: feed.meta, stations, droppedCount } : null;
 }
 
-function toStation(record: z.infer<typeof stationSchema>): Station {
-  return { ...record, pincode: record.pincode || null, phone: record.phone || null, products: [] };
+function toStation(record: StationRecord): Station {
+  return {
+    id: record.id,
+    name: record.name,
+    brand: record.brand,
+    lat: record.lat,
+    lng: record.lng,
+    address: record.address,
+    city: record.city,
+    state: record.state,
+    pincode: record.pincode || null,
+    phone: record.phone || null,
+    sourceName: record.sourceName,
+    sourceConfirmedAt: record.sourceConfirmedAt,
+    products: [],
+  };
 }
 
-function toProduct(record: z.infer<typeof productSchema>): Product {
+function toProduct(record: ProductRecord): Product {
   const price = record.pricePerLitre ?? 0;
   return {
     grade: record.grade,

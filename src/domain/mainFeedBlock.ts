@@ -1,22 +1,23 @@
-import { createDictionaryColumn } from './columns';
+import { createDictionaryColumn, TextColumn } from './columns';
 import type { Station } from './station';
 import { createStationBlock, type StationBlock } from './stationBlock';
 
 /** `stations` must not be empty. */
 export function createMainFeedBlock(stations: Station[]): StationBlock {
-  const stationsById = new Map(stations.map((station) => [station.id, station]));
   const joinColumn = (getValue: (station: Station) => string): string =>
     stations.map((station) => getValue(station).replaceAll('\n', ' ')).join('\n');
 
   return createStationBlock(
     {
       count: stations.length,
+      ids: new TextColumn(
+        joinColumn(({ id }) => id),
+        stations.length,
+      ),
       lats: Float64Array.from(stations, ({ lat }) => lat),
       lngs: Float64Array.from(stations, ({ lng }) => lng),
       listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
-      getId: (row) => stations[row].id,
       getStation: (row) => stations[row],
-      findStation: (id) => stationsById.get(id),
     },
     {
       names: joinColumn(({ name }) => name),

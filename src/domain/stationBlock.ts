@@ -5,19 +5,18 @@ import { createPlaceName, type PlaceName } from './search/placeName';
 import type { Station } from './station';
 import { foldText } from './text';
 
-const GROUP_SIZE = 64;
+const GROUP_SIZE = 32;
 
 /** What a payload supplies to the index, one row per station. */
 interface StationRows {
   count: number;
+  ids: TextColumn;
   lats: Float64Array;
   lngs: Float64Array;
   /** Rows that every filter treats alike share one value. */
   listings: DictionaryColumn<{ products: Listing[] }>;
-  getId(row: number): string;
   /** Returns the same object on every call for a row. */
   getStation(row: number): Station;
-  findStation(id: string): Station | undefined;
 }
 
 interface SearchSource {
@@ -25,7 +24,7 @@ interface SearchSource {
   names: string;
   /** Joined by line feeds. */
   cities: string;
-  states: DictionaryColumn<string>;
+  states: { values: string[]; indexes: ArrayLike<number> };
 }
 
 /** Stations in the columnar form that the index queries, for the main feed and E20 alike. */

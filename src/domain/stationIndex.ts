@@ -28,15 +28,18 @@ export function createStationIndex(stations: Station[], e20Blocks: StationBlock[
     ...mainBlocks.flatMap((block) => block.groups),
     ...filterGroups(
       e20Blocks.flatMap((block) => block.groups),
-      (block) => (row) => !mainIds.has(block.getId(row)),
+      (block) => {
+        const ids = block.ids.getValues();
+        return ids.some((id) => mainIds.has(id)) ? (row) => !mainIds.has(ids[row]) : 'all';
+      },
     ),
   ];
 
   return {
     getStation(id) {
       for (const block of [...mainBlocks, ...e20Blocks]) {
-        const station = block.findStation(id);
-        if (station) return station;
+        const row = block.ids.findRow(id);
+        if (row !== undefined) return block.getStation(row);
       }
       return undefined;
     },

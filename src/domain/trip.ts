@@ -7,6 +7,8 @@ import { TripLeg } from './tripLeg';
 export const CORRIDOR_KM = 25;
 
 export interface TripPump {
+  /** Unique within a plan, unlike the station's ID. */
+  key: string;
   readonly station: Station;
   readonly product: Product;
   /** Along the legs, from the start to the point nearest the pump. */
@@ -83,6 +85,7 @@ function createPump(
   rangeKm: number,
 ): TripPump {
   return {
+    key: `${visit.legIndex}:${visit.block.ids.getValue(visit.row)}`,
     routeKm: visit.routeKm,
     offsetKm: visit.offsetKm,
     gapKm,

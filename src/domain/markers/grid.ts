@@ -82,16 +82,27 @@ export class Grid {
         appendValue(groupsByCell, firstCellId, group);
         continue;
       }
-      const { block, rows, minName } = group;
-      const rowsByCell = new Map<number, number[]>();
-      for (const row of rows) {
-        appendValue(rowsByCell, this.getCellId(block.lats[row], block.lngs[row]), row);
-      }
-      rowsByCell.forEach((cellRows, cellId) =>
-        appendValue(groupsByCell, cellId, createRowGroup(block, cellRows, minName)),
-      );
+      this.splitGroup(group, groupsByCell);
     }
     return groupsByCell;
+  }
+
+  /** Adds one group for each run of rows in a cell. Adjacent rows usually share their cell. */
+  private splitGroup(
+    { block, rows, minName }: RowGroup,
+    groupsByCell: Map<number, RowGroup[]>,
+  ): void {
+    const { lats, lngs } = block;
+    for (let start = 0, end = 1; start < rows.length; start = end++) {
+      const cellId = this.getCellId(lats[rows[start]], lngs[rows[start]]);
+      const { south, west, north, east } = this.getCellBounds(cellId);
+      for (; end < rows.length; end++) {
+        const lat = lats[rows[end]];
+        const lng = lngs[rows[end]];
+        if (lat <= south || lat >= north || lng <= west || lng >= east) break;
+      }
+      appendValue(groupsByCell, cellId, createRowGroup(block, rows.slice(start, end), minName));
+    }
   }
 }
 

@@ -3,7 +3,7 @@ import type { RowGroup } from '../rowGroup';
 import { getCentroid, getGroupBounds, MARKER_SIZE_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
-const CELL_SIZE_POINTS = 2 * MARKER_SIZE_POINTS;
+const CELL_SIZE_POINTS = 100;
 
 /**
  * One cluster of E20 stations for each grid cell that has some in `bounds`. There are too many to

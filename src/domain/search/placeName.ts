@@ -1,4 +1,4 @@
-import { foldText, splitWords } from '../text';
+import { foldText } from '../text';
 import { CITY_NAMES } from './cityNames';
 import { STATE_NAMES } from './stateNames';
 
@@ -12,10 +12,11 @@ export interface PlaceName {
 
 const ALIASES_BY_NAME = indexAliases([...STATE_NAMES, ...CITY_NAMES]);
 
-/** "mumbai suburban" takes the aliases of "mumbai". */
+/** "mumbai suburban" also takes the aliases of "mumbai". */
 export function createPlaceName(foldedName: string): PlaceName {
-  const aliases = ALIASES_BY_NAME.get(foldedName) ?? splitWords(foldedName).flatMap(getAliases);
-  return { text: foldedName, aliasText: aliases.length > 0 ? ` ${aliases.join(' ')}` : '' };
+  let aliasText = joinAliases(foldedName);
+  if (foldedName.includes(' ')) aliasText += foldedName.split(' ').map(joinAliases).join('');
+  return { text: foldedName, aliasText };
 }
 
 /** The other names of the place called `foldedName`, folded. */
@@ -26,6 +27,11 @@ export function getAliases(foldedName: string): string[] {
 /** An alias is not on screen, so a match in the middle of one would look like a wrong result. */
 export function hasAliasPrefix(name: PlaceName, word: string): boolean {
   return name.aliasText !== '' && name.aliasText.includes(` ${word}`);
+}
+
+function joinAliases(foldedName: string): string {
+  const aliases = ALIASES_BY_NAME.get(foldedName);
+  return aliases ? ` ${aliases.join(' ')}` : '';
 }
 
 function indexAliases(nameGroups: string[][]): Map<string, string[]> {

@@ -1,3 +1,4 @@
+import type { DictionaryColumn } from '../columns';
 import { filterGroups, type RowGroup, type RowPredicate } from '../rowGroup';
 import type { StationBlock } from '../stationBlock';
 import { hasAliasPrefix, type PlaceName } from './placeName';
@@ -23,33 +24,32 @@ function matchState({ states }: StationBlock, state: string): RowPredicate | nul
 }
 
 function matchWords(block: StationBlock, words: string[]): RowPredicate | null {
-  let matchesAll: RowPredicate | null = null;
+  const wordMarks: Uint8Array[] = [];
   for (const word of words) {
-    const matchesWord = matchWord(block, word);
-    if (!matchesWord) return null;
-    matchesAll = matchesAll ? combinePredicates(matchesAll, matchesWord) : matchesWord;
+    const marks = new Uint8Array(block.count);
+    block.foldedNames.markRows(word, marks);
+    markPlaceRows(block.cities, word, marks);
+    markPlaceRows(block.states, word, marks);
+    if (!marks.includes(1)) return null;
+    wordMarks.push(marks);
   }
-  return matchesAll;
+  const allMarks = wordMarks.reduce(intersectMarks);
+  return (row) => allMarks[row] === 1;
 }
 
-function matchWord(block: StationBlock, word: string): RowPredicate | null {
-  const matchesPlace = (name: PlaceName): boolean =>
-    name.text.includes(word) || hasAliasPrefix(name, word);
-  const cityMatches = block.cities.values.map(matchesPlace);
-  const stateMatches = block.states.values.map(matchesPlace);
-  const nameRows = block.foldedNames.findRows(word);
-  if (nameRows.length === 0 && !cityMatches.includes(true) && !stateMatches.includes(true)) {
-    return null;
+function markPlaceRows(
+  { values, indexes }: DictionaryColumn<PlaceName>,
+  word: string,
+  marks: Uint8Array,
+): void {
+  const matches = values.map((name) => name.text.includes(word) || hasAliasPrefix(name, word));
+  if (!matches.includes(true)) return;
+  for (let row = 0, rowCount = marks.length; row < rowCount; row++) {
+    if (matches[indexes[row]]) marks[row] = 1;
   }
-
-  const nameMatches = new Uint8Array(block.count);
-  for (const row of nameRows) nameMatches[row] = 1;
-  const cityIndexes = block.cities.indexes;
-  const stateIndexes = block.states.indexes;
-  return (row) =>
-    nameMatches[row] === 1 || cityMatches[cityIndexes[row]] || stateMatches[stateIndexes[row]];
 }
 
-function combinePredicates(first: RowPredicate, second: RowPredicate): RowPredicate {
-  return (row) => first(row) && second(row);
+function intersectMarks(target: Uint8Array, marks: Uint8Array): Uint8Array {
+  for (let row = 0, rowCount = marks.length; row < rowCount; row++) target[row] &= marks[row];
+  return target;
 }
