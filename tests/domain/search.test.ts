@@ -1,0 +1,75 @@
+import { STATE_NAMES } from '../../src/domain/search/stateNames';
+import type { Station } from '../../src/domain/station';
+import { createE20Station, createStation, selectStations } from './support/fixtures';
+
+const RECORDS = [
+  { name: 'Café Fuels', city: 'Bengaluru', state: 'Karnataka' },
+  { name: 'Goalpara Auto', city: 'Goalpara', state: 'Assam' },
+  { name: 'H.P. Harbour Point', city: 'Panaji', state: 'Goa' },
+  { name: 'Punjab Service Station', city: 'Navi Mumbai', state: 'Maharashtra' },
+  { name: 'Ring Road Fuels', city: 'New Delhi', state: 'Delhi' },
+  { name: 'Temple Motors', city: 'Puri', state: 'Odisha' },
+  { name: 'Wheatfield Fuels', city: 'Patiala', state: 'Punjab' },
+];
+
+function searchCities(stations: Station[], query: string) {
+  return selectStations(stations, { query })
+    .listStations(null, 50)
+    .map(({ station }) => station.city);
+}
+
+describe.each([
+  ['main-feed', createStation],
+  ['E20', createE20Station],
+])('among %s stations', (_, create) => {
+  const stations = RECORDS.map((record, index) => create(`iocl-${index}`, record));
+
+  test.each([
+    ['ignores case and accents', 'CAFE', ['Bengaluru']],
+    ['ignores accents in the query', 'témple', ['Puri']],
+    ['ignores full stops', 'hp', ['Panaji']],
+    ['matches inside a word', 'field', ['Patiala']],
+    ['needs every word, in any order', 'karnataka, fuels beng', ['Bengaluru']],
+    ['finds nothing when one word fails', 'fuels panaji', []],
+    ['does not match across two stations', 'fuelsgoal', []],
+    ['takes punctuation literally', '.*', []],
+    ['accepts an old city name', 'Bangalore', ['Bengaluru']],
+    ['accepts a partly typed old name', 'banga', ['Bengaluru']],
+    ['accepts an old name of one word of the city', 'bombay', ['Navi Mumbai']],
+    ['does not match the middle of an old name', 'galore', []],
+    ['accepts an old state name', 'orissa', ['Puri']],
+    ['keeps only the state for Goa', 'Goa', ['Panaji']],
+    ['keeps only the state for Punjab', ' punjab ', ['Patiala']],
+    ['treats a state name among other words as text', 'punjab service', ['Navi Mumbai']],
+    ['accepts a city in Devanagari', 'नई दिल्ली', ['New Delhi']],
+    ['accepts a partly typed Devanagari name', 'बेंग', ['Bengaluru']],
+    ['accepts either spelling of a nasal', 'मुम्बई', ['Navi Mumbai']],
+    ['accepts a mix of scripts', 'fuels पंजाब', ['Patiala']],
+  ])('search %s', (_, query, expectedCities) => {
+    expect(searchCities(stations, query)).toEqual(expectedCities);
+  });
+
+  test('search starts at two characters', () => {
+    expect(searchCities(stations, 'z ')).toHaveLength(7);
+    expect(searchCities(stations, 'zz')).toHaveLength(0);
+  });
+});
+
+test('each of the 36 states and territories is found by its Devanagari name', () => {
+  const stations = STATE_NAMES.map(([state], index) =>
+    createStation(`iocl-${index}`, { city: state, state }),
+  );
+  const results = STATE_NAMES.map((names) =>
+    searchCities(stations, names.find((name) => /\p{Script=Devanagari}/u.test(name)) ?? ''),
+  );
+  expect(results).toHaveLength(36);
+  expect(results).toEqual(STATE_NAMES.map(([state]) => [state]));
+});
+
+test('a line feed in a main-feed name does not shift later rows', () => {
+  const stations = [
+    createStation('iocl-1', { name: 'Two\nLines' }),
+    createStation('iocl-2', { name: 'Temple Motors', city: 'Puri' }),
+  ];
+  expect(searchCities(stations, 'temple')).toEqual(['Puri']);
+});
