@@ -12,7 +12,6 @@ import { createInterfaceStores } from '../store/interfaceStores';
 import { FONT_ASSETS } from '../theme/typography';
 import { LanguageProvider } from './shell/LanguageProvider';
 import { ThemeProvider } from './shell/ThemeProvider';
-import { ToastHost } from './shell/ToastHost';
 
 interface Props {
   services: Services;
@@ -49,7 +48,6 @@ export function AppProviders({ services, children }: Props): ReactElement | null
           <LanguageProvider>
             <ThemeProvider>
               <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-              <ToastHost />
             </ThemeProvider>
           </LanguageProvider>
         </SafeAreaProvider>

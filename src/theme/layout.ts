@@ -1,6 +1,7 @@
 export const SCREEN_MARGIN = 16;
 export const TAB_BAR_HEIGHT = 60;
 export const TAB_BAR_MARGIN = 14;
+export const NEAR_ME_BUTTON_HEIGHT = 56;
 
 export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(12, 21, 20, 0.16)' };
 

@@ -42,10 +42,12 @@ interface FontStyle {
   lineHeight: number;
 }
 
-/** Devanagari needs taller lines than Latin, or Android clips its vowel signs. */
-export function getFontStyle(variant: TextVariant, language: string): FontStyle {
+const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
+
+/** Selects the font by the script of `text`. Devanagari needs taller lines for its vowel signs. */
+export function getFontStyle(variant: TextVariant, text: string): FontStyle {
   const { fontSize, weight } = VARIANTS[variant];
-  if (language === 'hi') {
+  if (DEVANAGARI_PATTERN.test(text)) {
     const lineHeight = Math.round(fontSize * 1.5);
     return { fontFamily: `NotoSansDevanagari_${weight}`, fontSize, lineHeight };
   }

@@ -7,7 +7,7 @@ import { ConfidenceLabel } from '../station/ConfidenceLabel';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-const SHEET_HEIGHT = 380;
+const SHEET_HEIGHT = 360;
 const LEVELS: Confidence[] = ['high', 'medium', 'low'];
 
 export function ConfidenceSheet({ onClose }: { onClose(): void }): ReactElement {

@@ -19,7 +19,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { Divided } from '../ui/Divided';
 import { type DismissSheet, Sheet } from '../ui/Sheet';
 
-const SHEET_HEIGHT = 684;
+const SHEET_HEIGHT = 636;
 
 /** Edits a draft of the filter, which takes effect only when applied. */
 export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {

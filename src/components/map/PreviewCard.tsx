@@ -89,6 +89,7 @@ export function PreviewCard({
               station={station}
               product={product}
               distanceLabel={distanceLabel}
+              isEthanolStated
               qualifier={reason === 'marker' ? undefined : t('nearMe.nearest')}
             />
           </StationLink>

@@ -7,6 +7,7 @@ import { useStoreValue } from '../../hooks/useAppContext';
 import { useTheme } from '../../hooks/useTheme';
 import { WelcomeScreen } from '../info/WelcomeScreen';
 import { ErrorScreen } from './ErrorScreen';
+import { ToastHost } from './ToastHost';
 
 export function RootStack(): ReactElement {
   const { colors } = useTheme();
@@ -30,6 +31,7 @@ export function RootStack(): ReactElement {
           contentStyle: { backgroundColor: colors.canvas },
         }}
       />
+      <ToastHost />
     </View>
   );
 }

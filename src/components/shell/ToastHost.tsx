@@ -1,12 +1,14 @@
+import { usePathname, useSegments } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { ToastMessage } from '../../store/interfaceStores';
-import { FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/layout';
+import { FLOATING_SHADOW, NEAR_ME_BUTTON_HEIGHT, SCREEN_MARGIN } from '../../theme/layout';
 import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 4_000;
@@ -17,9 +19,19 @@ export function ToastHost(): ReactElement | null {
   return toast && <Toast toast={toast} />;
 }
 
+/** Keeps the toast above the tab bar and the Near Me button, on the screens that have them. */
+function useToastBottom(): number {
+  const insets = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const isStationsTab = usePathname() === '/';
+  const hasTabBar = useSegments()[0] === '(tabs)';
+  if (isStationsTab) return clearance + NEAR_ME_BUTTON_HEIGHT + 12;
+  return hasTabBar ? clearance : insets.bottom + SCREEN_MARGIN;
+}
+
 function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const { overlay } = useStores();
-  const { clearance } = useTabBarLayout();
+  const bottom = useToastBottom();
   const { text, action } = toast;
   useAnnouncement(text);
 
@@ -32,7 +44,7 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
-      style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom: clearance }}
+      style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom }}
     >
       <View
         role="alert"

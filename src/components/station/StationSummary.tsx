@@ -21,6 +21,8 @@ interface Props {
   distanceLabel: string | null;
   /** A word that precedes the brand, such as "Nearest". */
   qualifier?: string;
+  /** Adds "no ethanol" to the badges of ethanol-free products. */
+  isEthanolStated?: boolean;
 }
 
 /** The content shared by list rows, the preview card, the trip timeline and saved stations. */
@@ -29,6 +31,7 @@ export function StationSummary({
   product,
   distanceLabel,
   qualifier,
+  isEthanolStated,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useStoreValue('clock', (state) => state.today);
@@ -53,10 +56,17 @@ export function StationSummary({
           {joinPhrases(qualifier, station.brand, formatLocality(station))}
         </Text>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="max-w-full flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+        <View className="min-w-[55%] flex-1 flex-row flex-wrap gap-1.5">
           {[...categoriesByLabel].map(([label, category]) => (
-            <GradeBadge key={label} category={category} label={label} />
+            <GradeBadge
+              key={label}
+              category={category}
+              label={joinPhrases(
+                label,
+                isEthanolStated && category === 'ethanolFree' && t('fuel.noEthanol'),
+              )}
+            />
           ))}
         </View>
         <Price pricePerLitre={product.pricePerLitre} />

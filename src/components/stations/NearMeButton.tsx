@@ -5,11 +5,13 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useTheme } from '../../hooks/useTheme';
-import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/layout';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  FLOATING_SHADOW,
+  NEAR_ME_BUTTON_HEIGHT,
+} from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-
-export const NEAR_ME_BUTTON_HEIGHT = 56;
 
 interface Props {
   bottom: number;

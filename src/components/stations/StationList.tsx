@@ -11,13 +11,14 @@ import { useEmptyReason } from '../../hooks/useEmptyReason';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { joinPhrases } from '../../i18n/format';
+import { NEAR_ME_BUTTON_HEIGHT } from '../../theme/layout';
 import { StationLink } from '../station/StationLink';
 import { StationSummary } from '../station/StationSummary';
 import { List } from '../ui/List';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
 import type { SearchResultProps } from './MapSearchPanel';
-import { NEAR_ME_BUTTON_HEIGHT } from './NearMeButton';
+
 import { ResetFiltersButton } from './ResetFiltersButton';
 import { SearchSuggestions } from './SearchSuggestions';
 

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/layout';
@@ -32,12 +31,14 @@ export function Text({
   className = '',
   ...props
 }: Props): ReactElement {
-  const { i18n } = useTranslation();
+  const text = Children.toArray(props.children)
+    .filter((child) => typeof child === 'string')
+    .join('');
   return (
     <NativeText
       className={`${COLOR_CLASSES[color]} ${className}`}
       style={{
-        ...getFontStyle(variant, i18n.language),
+        ...getFontStyle(variant, text),
         fontVariant: variant === 'price' ? ['tabular-nums'] : undefined,
       }}
       maxFontSizeMultiplier={
