@@ -28,6 +28,9 @@ linters:
   settings:
     exhaustive:
       default-signifies-exhaustive: true
+    misspell:
+      # An abbreviation of "tehsil".
+      ignore-rules: [teh]
     nolintlint:
       require-explanation: true
       require-specific: true
@@ -38,8 +41,11 @@ linters:
       # Files and commands whose names come from the operator.
       - common-false-positives
     rules:
-      - path: _test\.go
+      - path: (_test\.go|/storagetest/)
         linters: [gosec, noctx]
+      # The benchmarks exist to run other programs, and nginx must be able to read their files.
+      - path: ^benchmarks/
+        linters: [gosec]
 formatters:
   enable: [gofmt, goimports]
   settings:

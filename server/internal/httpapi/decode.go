@@ -25,7 +25,7 @@ func newValidator() (*validator.Validate, error) {
 		return jsonName
 	})
 	err := validate.RegisterValidation("enum", func(field validator.FieldLevel) bool {
-		value, isEnum := field.Field().Interface().(interface{ Valid() bool })
+		value, isEnum := reflect.TypeAssert[interface{ Valid() bool }](field.Field())
 		return isEnum && value.Valid()
 	})
 	return validate, err

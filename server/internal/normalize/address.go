@@ -15,7 +15,7 @@ const partSeparator = ", "
 var (
 	pincodePattern         = regexp.MustCompile(`^[1-8]\d{5}$`)
 	trailingPincodePattern = regexp.MustCompile(`(?i)(?:^|[ .:-]|\bPIN[ -]?(?:CODE)?)[ .:-]*([1-8]\d\d ?\d{3})$`)
-	fillerPartPattern      = regexp.MustCompile(`(?i)^(|India|N/?A|Nil|0|(Lock|L|Tin|Contact|Mobile)\.? ?No\b.*|.*\w@\w.*)$`)
+	fillerPartPattern      = regexp.MustCompile(`(?i)^(|India|N/?A|Nil|0|(Bharat Petroleum|BPCL?) Dealers?|(Lock|L|Tin|Contact|Mobile)\.? ?No\b.*|.*\w@\w.*)$`)
 	groundFloorPattern     = regexp.MustCompile(`(?i)\bGround Floor\b`)
 	labelPattern           = regexp.MustCompile(` ?:[ -]*`)
 )

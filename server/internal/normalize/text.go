@@ -23,11 +23,11 @@ var (
 		" - ", " - ", " -", " - ", "- ", " - ", " / ", " / ", " /", " / ", "/ ", "/", ", ", ", ", ",", ", ",
 	)
 
-	acronyms = newWordSet(`abs apmc apsrtc bhel bpcl coco crpf gidc iffco ibp iii ioc iocl ipcl iti kiadb ksrtc
+	acronyms = newWordSet(`abs apmc apsrtc bhel bpcl coco crpf drdo gidc iffco ibp iii ioc iocl ipcl iti kiadb ksrtc
 		midc mida nes nhai ntpc odr omr ongc orr ecr pacs riico rto sez sidco sipcot secl tgsrtc tsiic tsrtc vip vpo`)
 	// Words that would otherwise pass for initials.
 	shortWords = newWordSet(`al at bldg blk by ch co da de dr dt ex flg go hi hwy in ji jn ka ke ki ltd ma mkt
-		mr mrs my no nr of om on op pvt rd smt st stn sy to tq vlg`)
+		mr mrs my no nr of om on op pvt rd ri smt st stn sy to tq vlg`)
 	minorWords      = newWordSet(`and at by in of on to`)
 	ordinalSuffixes = newWordSet(`st nd rd th`)
 )
