@@ -72,7 +72,7 @@ function DownloadProgress({ progress, onCancel }: ProgressProps): ReactElement {
   const percent = Math.round(progress * 100);
   const label = t('e20.downloading', { percent });
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       <View
         accessible
         role="progressbar"
@@ -80,7 +80,7 @@ function DownloadProgress({ progress, onCancel }: ProgressProps): ReactElement {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        className="flex-1 gap-2"
+        className="min-w-[55%] flex-1 gap-2"
       >
         <Text variant="secondary" color="muted">
           {label}

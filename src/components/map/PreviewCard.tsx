@@ -19,8 +19,8 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { SHEET_ACCESSIBILITY_PROPS } from '../ui/Sheet';
 
-/** The card's usual height. The map's padding uses it, because each change moves the camera. */
-export const PREVIEW_CARD_HEIGHT = 210;
+/** The card's usual height, for the layout around it until it is measured. */
+export const ESTIMATED_CARD_HEIGHT = 196;
 
 const MAX_WINDOW_FRACTION = 0.48;
 
@@ -29,7 +29,7 @@ interface Props {
   matches: PreviewMatch[];
   reason: Preview['reason'];
   bottomInset: number;
-  onHeightChange?(height: number): void;
+  onHeightChange(height: number): void;
   onClose(): void;
 }
 
@@ -74,9 +74,7 @@ export function PreviewCard({
           aria-live="polite"
           className="gap-3 p-4"
           onAccessibilityEscape={onClose}
-          onLayout={(event) =>
-            onHeightChange?.(Math.min(event.nativeEvent.layout.height, maxHeight))
-          }
+          onLayout={(event) => onHeightChange(Math.min(event.nativeEvent.layout.height, maxHeight))}
         >
           {reason === 'nearestBeyondRadius' && (
             <Banner

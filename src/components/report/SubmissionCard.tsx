@@ -56,7 +56,7 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
           </Text>
         </View>
         {status !== 'sent' && (
-          <View className="-mb-2 -mr-2 max-w-full flex-row flex-wrap">
+          <View className="-mb-2 -mr-2 ml-auto max-w-full flex-row flex-wrap">
             <Button
               variant="destructive"
               icon={Trash}

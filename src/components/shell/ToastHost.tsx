@@ -48,10 +48,10 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
     >
       <View
         role="alert"
-        className="min-h-12 flex-row items-center rounded-button bg-ink"
+        className="min-h-12 flex-row flex-wrap items-center justify-end rounded-button bg-ink"
         style={FLOATING_SHADOW}
       >
-        <Text variant="emphasis" color="on-accent" className="flex-1 px-4 py-3">
+        <Text variant="emphasis" color="on-accent" className="min-w-[65%] flex-1 px-4 py-3">
           {text}
         </Text>
         {action && (

@@ -21,7 +21,7 @@ interface Props {
   distanceLabel: string | null;
   /** A word that precedes the brand, such as "Nearest". */
   qualifier?: string;
-  /** Adds "no ethanol" to the badges of ethanol-free products. */
+  /** Spells out "no ethanol" in the badges, in place of the badge for regular petrol. */
   isEthanolStated?: boolean;
 }
 
@@ -35,8 +35,9 @@ export function StationSummary({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useStoreValue('clock', (state) => state.today);
+  const otherProducts = station.products.filter(({ grade }) => !isEthanolStated || grade !== 'E20');
   const categoriesByLabel = new Map(
-    [product, ...station.products].map((listedProduct) => [
+    [product, ...otherProducts].map((listedProduct) => [
       getProductLabel(listedProduct, t),
       getFuelCategory(listedProduct.grade),
     ]),
@@ -46,8 +47,9 @@ export function StationSummary({
   return (
     <View className="gap-2">
       <View>
-        <View className="flex-row items-baseline gap-3">
-          <Text variant="name" className="flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          {' '}
+          <Text variant="name" className="min-w-[65%] flex-1">
             {station.name}
           </Text>
           {distanceLabel && <Text variant="emphasis">{distanceLabel}</Text>}

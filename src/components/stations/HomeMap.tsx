@@ -7,9 +7,8 @@ import type { Station } from '../../domain/station';
 import type { StationSelection } from '../../domain/stationIndex';
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import type { StationFinder } from '../../hooks/useStationFinder';
-import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+
 import { MapPane } from '../map/MapPane';
-import { PREVIEW_CARD_HEIGHT } from '../map/PreviewCard';
 
 const SEARCH_CONTROLS_HEIGHT = 112;
 
@@ -18,11 +17,13 @@ interface Props {
   selection: StationSelection | null;
   selectedStation: Station | undefined;
   finder: StationFinder;
+  /** The height that the tab bar and the preview card cover. */
+  bottomInset: number;
 }
 
-export function HomeMap({ selection, selectedStation, finder }: Props): ReactElement {
+export function HomeMap({ selection, selectedStation, finder, bottomInset }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { clearance } = useTabBarLayout();
+
   const { preferences } = useStores();
   const place = useStoreValue('origin', (state) => state.place);
   const waypoints = useMemo(() => (place ? [place] : []), [place]);
@@ -42,7 +43,7 @@ export function HomeMap({ selection, selectedStation, finder }: Props): ReactEle
         waypoints={waypoints}
         padding={{
           top: insets.top + SEARCH_CONTROLS_HEIGHT,
-          bottom: clearance + (selectedStation ? PREVIEW_CARD_HEIGHT : 0),
+          bottom: bottomInset,
         }}
         onViewportChange={preferences.getState().saveViewport}
       />

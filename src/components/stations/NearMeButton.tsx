@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 
 interface Props {
   bottom: number;
-  /** Shows only the icon, to cover less of the list. */
+  /** Shows only the icon, to cover less of the list or of a small map. */
   isCompact: boolean;
   onPress(): void;
 }

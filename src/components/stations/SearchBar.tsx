@@ -3,7 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useIsFilterActive } from '../../hooks/useIsFilterActive';
@@ -11,6 +11,8 @@ import { FilterSheet } from '../filter/FilterSheet';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import type { TextFieldHandle } from '../ui/TextField';
+
+const MIN_FULL_LABEL_WIDTH = 350;
 
 export type ViewMode = 'map' | 'list';
 
@@ -33,13 +35,15 @@ export function SearchBar({
   const setQuery = useStoreValue('filter', (state) => state.setQuery);
   const isFilterActive = useIsFilterActive();
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const isMapVisible = viewMode === 'map';
 
   return (
     <View className="flex-row gap-2 px-4">
       <SearchField
         ref={fieldRef}
-        placeholder={t('search.placeholder')}
+        label={t('search.label')}
+        placeholder={width / fontScale < MIN_FULL_LABEL_WIDTH ? t('search.shortLabel') : undefined}
         query={query}
         onQueryChange={(nextQuery) => {
           setQuery(nextQuery);

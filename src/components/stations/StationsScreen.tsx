@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getQueryWords } from '../../domain/search/searchQuery';
@@ -17,7 +17,7 @@ import { useStationFinder } from '../../hooks/useStationFinder';
 import { useStationSelection } from '../../hooks/useStationSelection';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { GradeChips } from '../filter/GradeChips';
-import { PREVIEW_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
+import { ESTIMATED_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
 import { NoDataMessage } from '../station/NoDataMessage';
 import { Skeleton } from '../ui/Skeleton';
 import type { TextFieldHandle } from '../ui/TextField';
@@ -29,6 +29,7 @@ import { StationList } from './StationList';
 import { StationNotices } from './StationNotices';
 
 const CAMERA_FIT_DELAY_MS = 400;
+const SHORT_SCREEN_HEIGHT = 720;
 
 export function StationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ function StationBrowser(): ReactElement {
   const { clearance } = useTabBarLayout();
   const hasMap = useServices().StationMap !== null;
   const [viewMode, setViewMode] = useState<ViewMode>(hasMap ? 'map' : 'list');
-  const [cardHeight, setCardHeight] = useState(PREVIEW_CARD_HEIGHT);
+  const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const searchFieldRef = useRef<TextFieldHandle>(null);
   // Deferring the query keeps typing responsive while all stations are searched.
   const query = useDeferredValue(useStoreValue('filter', (state) => state.query));
@@ -59,6 +60,9 @@ function StationBrowser(): ReactElement {
   const isMapVisible = viewMode === 'map';
   const previewMatches = usePreviewMatches(finder.preview?.stationIds);
   const preview = previewMatches.length > 0 && (isMapVisible || !hasMap) ? finder.preview : null;
+
+  const bottomInset = clearance + (preview ? cardHeight + 12 : 0);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 
   const fitSearchResults = useEffectEvent(() => finder.setCameraBounds(selection.getBounds()));
   useEffect(() => {
@@ -80,6 +84,7 @@ function StationBrowser(): ReactElement {
         selection={isMapVisible ? selection : null}
         selectedStation={preview ? previewMatches[0].station : undefined}
         finder={finder}
+        bottomInset={bottomInset}
       />
       <View
         pointerEvents="box-none"
@@ -105,8 +110,8 @@ function StationBrowser(): ReactElement {
         )}
       </View>
       <NearMeButton
-        bottom={clearance + (preview ? cardHeight + 12 : 0)}
-        isCompact={!isMapVisible}
+        bottom={bottomInset}
+        isCompact={!isMapVisible || (preview !== null && isShortScreen)}
         onPress={() => void findNearUser()}
       />
       {preview && (

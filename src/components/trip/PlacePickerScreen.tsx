@@ -45,7 +45,7 @@ export function PlacePickerScreen(): ReactElement {
       actions={
         <SearchField
           autoFocus
-          placeholder={t(`trip.choose.${role}`)}
+          label={t(`trip.choose.${role}`)}
           query={query}
           onQueryChange={setQuery}
         />

@@ -9,7 +9,7 @@ import { usePreviewMatches } from '../../hooks/usePreviewMatches';
 import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/layout';
 import { MapPane } from '../map/MapPane';
-import { PREVIEW_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
+import { ESTIMATED_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
 import { BackButton } from '../ui/BackButton';
 import { Text } from '../ui/Text';
 
@@ -25,6 +25,7 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
   const insets = useSafeAreaInsets();
   const [cameraBounds] = useState(() => getBounds(waypoints));
   const [stationIds, setStationIds] = useState<string[]>([]);
+  const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const matches = usePreviewMatches(stationIds);
   const hasPreview = matches.length > 0;
   const bottomInset = insets.bottom + SCREEN_MARGIN;
@@ -40,7 +41,7 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
         waypoints={waypoints}
         padding={{
           top: insets.top + HEADER_HEIGHT,
-          bottom: bottomInset + (hasPreview ? PREVIEW_CARD_HEIGHT : 0),
+          bottom: bottomInset + (hasPreview ? cardHeight : 0),
         }}
       />
       <View className="absolute inset-x-4 flex-row gap-2" style={{ top: insets.top + 8 }}>
@@ -62,6 +63,7 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
           matches={matches}
           reason="marker"
           bottomInset={bottomInset}
+          onHeightChange={setCardHeight}
           onClose={() => setStationIds([])}
         />
       )}

@@ -13,7 +13,9 @@ const MAX_QUERY_LENGTH = 80;
 
 interface Props {
   ref?: Ref<TextFieldHandle>;
-  placeholder: string;
+  label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   query: string;
   onQueryChange(query: string): void;
   autoFocus?: boolean;
@@ -21,7 +23,8 @@ interface Props {
 
 export function SearchField({
   ref,
-  placeholder,
+  label,
+  placeholder = label,
   query,
   onQueryChange,
   autoFocus,
@@ -36,7 +39,7 @@ export function SearchField({
       <TextField
         ref={ref}
         role="searchbox"
-        aria-label={placeholder}
+        aria-label={label}
         placeholder={placeholder}
         value={query}
         onChangeText={onQueryChange}

@@ -18,7 +18,7 @@ const COLOR_CLASSES = {
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-const SCALE_LIMITED_VARIANTS: TextVariant[] = ['display', 'title', 'tab'];
+const SCALE_LIMITED_VARIANTS: TextVariant[] = ['display', 'title', 'heading', 'tab'];
 
 interface Props extends Omit<TextProps, 'style'> {
   variant?: TextVariant;

@@ -127,6 +127,7 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await page.getByRole('radio', { name: t('report.reason.grade_not_available') }).click();
     await page.getByRole('checkbox', { name: 'XP100' }).last().click();
     await page.getByRole('textbox').fill('Dry since Tuesday, says the attendant.');
+    await expect(page.getByRole('alert')).toBeHidden();
     await capture('report');
     await press(t('common.back'));
     await capture('report-discard');
