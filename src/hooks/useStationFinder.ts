@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type Bounds, type Coordinates, getBounds } from '../domain/geo';
 import type { Place } from '../domain/places';
@@ -38,6 +38,19 @@ export function useStationFinder(): StationFinder {
   const [preview, setPreview] = useState<Preview | null>(null);
   const [cameraBounds, setCameraBounds] = useState<Bounds | null>(null);
   const [failure, setFailure] = useState<NearMeFailure | null>(null);
+
+  // "Nearest" and "no match" hold only for the filter that produced them.
+  useEffect(
+    () =>
+      stores.filter.subscribe((filter, previousFilter) => {
+        if (filter.grades === previousFilter.grades && filter.hideLow === previousFilter.hideLow) {
+          return;
+        }
+        setPreview((current) => (current?.reason === 'marker' ? current : null));
+        setFailure((current) => (current === 'noMatch' ? null : current));
+      }),
+    [stores],
+  );
 
   // Reads the stores at call time: the filter and data can change while the position is awaited.
   function selectStations(): StationSelection {

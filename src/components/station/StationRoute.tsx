@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Station } from '../../domain/station';
@@ -14,13 +14,17 @@ import { NoDataMessage } from './NoDataMessage';
 
 interface Props {
   Screen: ComponentType<{ station: Station }>;
+  /** Keeps `Screen` mounted when an update removes the station, so that typed text survives. */
+  retainsStation?: boolean;
 }
 
 /** Renders `Screen` for the station in the route's `id`, or the reason why it is absent. */
-export function StationRoute({ Screen }: Props): ReactElement {
+export function StationRoute({ Screen, retainsStation }: Props): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { stations, isLoading } = useStationLookup([id]);
-  const [station] = stations;
+  const [initialStation, setInitialStation] = useState<Station>();
+  if (retainsStation && stations[0] && !initialStation) setInitialStation(stations[0]);
+  const station = stations[0] ?? initialStation;
   if (station) return <Screen station={station} />;
   return (
     <Page>
