@@ -149,7 +149,7 @@ function groupStations(
   return [...groups].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, group]) => group);
 }
 
-export function getMedianPosition(points: Coordinates[]): Coordinates {
+function getMedianPosition(points: Coordinates[]): Coordinates {
   return {
     lat: getMedian(points.map(({ lat }) => lat)),
     lng: getMedian(points.map(({ lng }) => lng)),

@@ -1,4 +1,4 @@
-import type { Bounds } from './geo';
+import type { Bounds, Coordinates } from './geo';
 import type { StationBlock } from './stationBlock';
 
 /** One station of the index. */
@@ -16,8 +16,7 @@ export interface RowGroup {
   /** Not empty. */
   rows: number[];
   bounds: Bounds;
-  latSum: number;
-  lngSum: number;
+  centroid: Coordinates;
   /** No folded name of `rows` sorts before this. */
   minName: string;
 }
@@ -43,7 +42,8 @@ export function createRowGroup(block: StationBlock, rows: number[], minName: str
     latSum += lat;
     lngSum += lng;
   }
-  return { block, rows, bounds: { south, west, north, east }, latSum, lngSum, minName };
+  const centroid = { lat: latSum / rows.length, lng: lngSum / rows.length };
+  return { block, rows, bounds: { south, west, north, east }, centroid, minName };
 }
 
 /**

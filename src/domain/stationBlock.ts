@@ -5,7 +5,7 @@ import { createPlaceName, type PlaceName } from './search/placeName';
 import type { Station } from './station';
 import { foldText } from './text';
 
-const GROUP_SIZE = 32;
+const GROUP_SIZE = 64;
 
 /** What a payload supplies to the index, one row per station. */
 interface StationRows {

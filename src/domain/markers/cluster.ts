@@ -23,10 +23,10 @@ export function getCentroid(groups: RowGroup[]): Coordinates {
   let rowCount = 0;
   let latSum = 0;
   let lngSum = 0;
-  for (const group of groups) {
-    rowCount += group.rows.length;
-    latSum += group.latSum;
-    lngSum += group.lngSum;
+  for (const { rows, centroid } of groups) {
+    rowCount += rows.length;
+    latSum += centroid.lat * rows.length;
+    lngSum += centroid.lng * rows.length;
   }
   return { lat: latSum / rowCount, lng: lngSum / rowCount };
 }

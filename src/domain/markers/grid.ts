@@ -2,6 +2,7 @@ import { RADIANS_PER_DEGREE, type Bounds, type Coordinates } from '../geo';
 import { createRowGroup, type RowGroup } from '../rowGroup';
 
 const TILE_SIZE_POINTS = 256;
+const MAX_OVERHANG_CELLS = 0.5;
 
 /**
  * Cells of equal size in degrees, fixed to the globe, so that panning never changes a cell's rows.
@@ -18,7 +19,7 @@ export class Grid {
     this.columnCount = Math.floor(360 / this.cellSize) + 1;
   }
 
-  getCellId(lat: number, lng: number): number {
+  private getCellId(lat: number, lng: number): number {
     const { cellSize } = this;
     return (
       Math.floor((lat + 90) / cellSize) * this.columnCount + Math.floor((lng + 180) / cellSize)
@@ -37,8 +38,9 @@ export class Grid {
     return [below - 1, below, below + 1, cellId - 1, cellId + 1, above - 1, above, above + 1];
   }
 
-  /** Grows `bounds` to the edges of the cells that it touches. */
-  alignBounds({ south, west, north, east }: Bounds): Bounds {
+  /** The area of all the cells that can have a row inside `bounds`. */
+  getCoveringBounds(bounds: Bounds): Bounds {
+    const { south, west, north, east } = this.expandBounds(bounds, MAX_OVERHANG_CELLS);
     const { cellSize } = this;
     const roundDown = (degrees: number, origin: number): number =>
       Math.floor((degrees - origin) / cellSize) * cellSize + origin;
@@ -72,17 +74,20 @@ export class Grid {
     return degrees / this.degreesPerPoint;
   }
 
-  /** The rows of `groups` by cell ID. Reads a group's rows only when it spans several cells. */
+  /**
+   * The rows of `groups` by cell ID. A small group goes whole to the cell of its centroid, without
+   * a read of its rows, so a cell's rows can lie up to `MAX_OVERHANG_CELLS` outside it.
+   */
   partitionGroups(groups: RowGroup[]): Map<number, RowGroup[]> {
+    const maxSize = MAX_OVERHANG_CELLS * this.cellSize;
     const groupsByCell = new Map<number, RowGroup[]>();
     for (const group of groups) {
-      const { south, west, north, east } = group.bounds;
-      const firstCellId = this.getCellId(south, west);
-      if (firstCellId === this.getCellId(north, east)) {
-        appendValue(groupsByCell, firstCellId, group);
-        continue;
+      const { bounds, centroid } = group;
+      if (bounds.north - bounds.south > maxSize || bounds.east - bounds.west > maxSize) {
+        this.splitGroup(group, groupsByCell);
+      } else {
+        appendValue(groupsByCell, this.getCellId(centroid.lat, centroid.lng), group);
       }
-      this.splitGroup(group, groupsByCell);
     }
     return groupsByCell;
   }

@@ -1,9 +1,10 @@
 import { containsPoint, intersectsBounds, type Bounds, type Coordinates } from '../geo';
-import type { RowGroup } from '../rowGroup';
+import { countRows, type RowGroup } from '../rowGroup';
 import { getCentroid, getGroupBounds, MARKER_SIZE_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
 const CELL_SIZE_POINTS = 100;
+const MAX_CANDIDATE_COUNT = 24;
 
 /**
  * One cluster of E20 stations for each grid cell that has some in `bounds`. There are too many to
@@ -17,7 +18,7 @@ export function clusterRegularStations(
   findObstacles: (bounds: Bounds) => Coordinates[],
 ): Cluster[] {
   const grid = new Grid(zoom, CELL_SIZE_POINTS);
-  const cellBounds = grid.alignBounds(bounds);
+  const cellBounds = grid.getCoveringBounds(bounds);
   const nearbyGroups = regular.filter((group) => intersectsBounds(group.bounds, cellBounds));
   if (nearbyGroups.length === 0) return [];
   const obstacles = findObstacles(grid.expandBounds(cellBounds, 0.5));
@@ -38,7 +39,7 @@ export function clusterRegularStations(
 
 /**
  * The cell's centroid when a marker there touches neither an obstacle nor the cell's edge.
- * Otherwise the centroid of the group with the most clearance, which is still among stations.
+ * Otherwise the candidate with the most clearance.
  */
 function choosePosition(
   grid: Grid,
@@ -60,9 +61,8 @@ function choosePosition(
 
   let best = getCentroid(groups);
   let bestClearance = getClearance(best);
-  for (const group of groups) {
+  for (const candidate of listCandidates(groups)) {
     if (bestClearance === MARKER_SIZE_POINTS) break;
-    const candidate = getCentroid([group]);
     const clearance = getClearance(candidate);
     if (clearance > bestClearance) {
       best = candidate;
@@ -70,4 +70,12 @@ function choosePosition(
     }
   }
   return best;
+}
+
+/** Centroids of a sample of the fuller `groups`: positions among many stations, not on an islet. */
+function listCandidates(groups: RowGroup[]): Coordinates[] {
+  const meanRowCount = countRows(groups) / groups.length;
+  const fullerGroups = groups.filter(({ rows }) => rows.length >= meanRowCount / 2);
+  const step = Math.ceil(fullerGroups.length / MAX_CANDIDATE_COUNT);
+  return fullerGroups.filter((_, index) => index % step === 0).map(({ centroid }) => centroid);
 }

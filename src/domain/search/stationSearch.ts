@@ -12,7 +12,8 @@ export function searchGroups(groups: RowGroup[], query: string): RowGroup[] {
   const state = findNamedState(query);
   if (state !== undefined) return filterGroups(groups, (block) => matchState(block, state));
 
-  const words = getQueryWords(query);
+  // The longest word usually matches the fewest rows.
+  const words = getQueryWords(query).sort((a, b) => b.length - a.length);
   if (words.length === 0) return groups;
   return filterGroups(groups, (block) => matchWords(block, words));
 }
@@ -23,18 +24,18 @@ function matchState({ states }: StationBlock, state: string): RowPredicate | nul
   return stateIndex === -1 ? null : (row) => indexes[row] === stateIndex;
 }
 
-function matchWords(block: StationBlock, words: string[]): RowPredicate | null {
-  const wordMarks: Uint8Array[] = [];
-  for (const word of words) {
-    const marks = new Uint8Array(block.count);
-    block.foldedNames.markRows(word, marks);
-    markPlaceRows(block.cities, word, marks);
-    markPlaceRows(block.states, word, marks);
-    if (!marks.includes(1)) return null;
-    wordMarks.push(marks);
-  }
-  const allMarks = wordMarks.reduce(intersectMarks);
-  return (row) => allMarks[row] === 1;
+/** Scans whole columns for the first of `words`, and tests only the rows found for the others. */
+function matchWords(
+  block: StationBlock,
+  [firstWord, ...otherWords]: string[],
+): RowPredicate | null {
+  const marks = new Uint8Array(block.count);
+  block.foldedNames.markRows(firstWord, marks);
+  markPlaceRows(block.cities, firstWord, marks);
+  markPlaceRows(block.states, firstWord, marks);
+  if (!marks.includes(1)) return null;
+  if (otherWords.length === 0) return (row) => marks[row] === 1;
+  return (row) => marks[row] === 1 && matchesRow(block, row, otherWords);
 }
 
 function markPlaceRows(
@@ -42,14 +43,27 @@ function markPlaceRows(
   word: string,
   marks: Uint8Array,
 ): void {
-  const matches = values.map((name) => name.text.includes(word) || hasAliasPrefix(name, word));
+  const matches = values.map((name) => matchesPlace(name, word));
   if (!matches.includes(true)) return;
   for (let row = 0, rowCount = marks.length; row < rowCount; row++) {
     if (matches[indexes[row]]) marks[row] = 1;
   }
 }
 
-function intersectMarks(target: Uint8Array, marks: Uint8Array): Uint8Array {
-  for (let row = 0, rowCount = marks.length; row < rowCount; row++) target[row] &= marks[row];
-  return target;
+function matchesRow(
+  { foldedNames, cities, states }: StationBlock,
+  row: number,
+  words: string[],
+): boolean {
+  const name = foldedNames.getValue(row);
+  return words.every(
+    (word) =>
+      name.includes(word) ||
+      matchesPlace(cities.values[cities.indexes[row]], word) ||
+      matchesPlace(states.values[states.indexes[row]], word),
+  );
+}
+
+function matchesPlace(name: PlaceName, word: string): boolean {
+  return name.text.includes(word) || hasAliasPrefix(name, word);
 }
