@@ -56,12 +56,15 @@ function matchesRow(
   words: string[],
 ): boolean {
   const name = foldedNames.getValue(row);
-  return words.every(
-    (word) =>
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index];
+    const isMatch =
       name.includes(word) ||
       matchesPlace(cities.values[cities.indexes[row]], word) ||
-      matchesPlace(states.values[states.indexes[row]], word),
-  );
+      matchesPlace(states.values[states.indexes[row]], word);
+    if (!isMatch) return false;
+  }
+  return true;
 }
 
 function matchesPlace(name: PlaceName, word: string): boolean {
