@@ -23,7 +23,6 @@ export interface VisibleRegion {
 export const EARTH_RADIUS_KM = 6371;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export const INDIA_BOUNDS: Bounds = { south: 6, west: 68, north: 37.6, east: 97.6 };
 export const INDIA_VIEWPORT: Viewport = { lat: 22, lng: 82, zoom: 4 };
 
 const MAX_COARSE_ZOOM = 10;

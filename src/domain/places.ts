@@ -54,12 +54,11 @@ export function parsePlaces(payload: unknown): PlaceIndex | null {
 
   return {
     search(query, limit) {
-      const words = getQueryWords(query);
       // A PIN code is often written in two halves: "560 042".
       const digits = foldText(query).replace(/\s/g, '');
       return PINCODE_PATTERN.test(digits)
         ? findPincode(digits).slice(0, limit)
-        : findTowns(words, limit);
+        : findTowns(getQueryWords(query), limit);
     },
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeE20Payload } from '../../dev/feedEncoding';
 import { parseE20Block, parseE20Header } from '../../src/domain/e20Parser';

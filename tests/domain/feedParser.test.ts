@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeStationFeed } from '../../dev/feedEncoding';
 import { FILTER_GRADES } from '../../src/domain/filter';

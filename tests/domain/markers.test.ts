@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPhoneRegion } from '../../benchmarks/phoneRegion';
 import { containsPoint, type Coordinates } from '../../src/domain/geo';

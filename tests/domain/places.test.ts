@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodePlaces } from '../../dev/feedEncoding';
 import { parsePlaces } from '../../src/domain/places';
@@ -39,6 +39,8 @@ const TOWNS = [
     lat: 13.2,
     lng: 77.7,
   },
+  { outletCount: 1, city: 'Kochi', state: 'Kerala', pincode: '682001', lat: 9.96, lng: 76.24 },
+  { outletCount: 2, city: 'Ernakulam', state: 'Kerala', pincode: '682011', lat: 9.98, lng: 76.28 },
 ];
 const PAYLOAD = encodePlaces(
   TOWNS.flatMap(({ outletCount, ...town }) =>
@@ -66,11 +68,12 @@ test.each([
   ['accepts the state first, partly typed', 'har hassanpur', ['Hassanpur, Haryana']],
   ['matches a later word of the name', 'rural', ['Bengaluru Rural, Karnataka']],
   [
-    'treats an old name as exact',
+    'puts an old name before a prefix match',
     'bangalore',
     ['Bengaluru, Karnataka', 'Bengaluru Rural, Karnataka'],
   ],
   ['accepts Devanagari', 'बेंगलुरु कर्नाटक', ['Bengaluru, Karnataka', 'Bengaluru Rural, Karnataka']],
+  ['puts a name before an alias', 'kochi', ['Kochi, Kerala', 'Ernakulam, Kerala']],
   ['does not match inside a word', 'pur', []],
   ['offers no town for a state alone', 'karnataka', []],
   ['starts at two characters', 'h', []],

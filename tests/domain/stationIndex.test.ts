@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createEntries, filterEntries, sortEntries } from '../../benchmarks/baseline/stations';
 import { findMatchingProduct } from '../../src/domain/filter';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findPumpsByBruteForce } from '../../benchmarks/baseline/trip';
 import type { Coordinates } from '../../src/domain/geo';

@@ -15,6 +15,7 @@ import { createStationMarkers, fitsMarkerLimit, iterateRows } from './stationMar
 
 const MAX_MARKER_COUNT = 150;
 const MIN_UNCLUSTERED_ZOOM = 10;
+const MAX_ZOOM = 22;
 /** Clusters change only at multiples of this zoom step. */
 const ZOOM_STEP = 0.5;
 /** A map derives its zoom from its bounds, so a pan at zoom 10 can report 9.9999. */
@@ -36,7 +37,8 @@ export class MarkerSource {
 
   /** The most detailed set of at most 150 markers, in key order. */
   getMarkers({ viewport, bounds }: VisibleRegion): MapMarker[] {
-    let zoom = Math.floor((viewport.zoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP;
+    const viewportZoom = Math.min(viewport.zoom, MAX_ZOOM);
+    let zoom = Math.floor((viewportZoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP;
     let markers = zoom >= MIN_UNCLUSTERED_ZOOM ? this.getDetailedMarkers(bounds, zoom) : null;
     while (markers === null || markers.length > MAX_MARKER_COUNT) {
       markers = this.getClusteredMarkers(bounds, zoom);

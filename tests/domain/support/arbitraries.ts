@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FILTER_GRADES } from '../../../src/domain/filter';
 import { createStation, E85, PETROL, POWER_100, TODAY, XP100 } from './fixtures';
