@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { type Bounds, type Coordinates, getBounds } from '../domain/geo';
 import type { Place } from '../domain/places';
@@ -16,7 +16,9 @@ export interface Preview {
   reason: 'marker' | 'nearest' | 'nearestBeyondRadius';
 }
 
-export type NearMeFailure = LocationFailure | 'noMatch';
+type NearMeFailure = LocationFailure | 'noMatch';
+
+type NearMeOutcome = NearMeFailure | 'found' | 'superseded';
 
 export interface StationFinder {
   preview: Preview | null;
@@ -27,8 +29,8 @@ export interface StationFinder {
   failure: NearMeFailure | null;
   /** Closes the preview card and the failure message. */
   clearResult(): void;
-  /** Resolves to the reason for a failure, or to null. */
-  findNearUser(): Promise<NearMeFailure | null>;
+  /** Resolves to `superseded` if the user started a search while the position was awaited. */
+  findNearUser(): Promise<NearMeOutcome>;
   findNearPlace(place: Place): void;
 }
 
@@ -38,6 +40,8 @@ export function useStationFinder(): StationFinder {
   const [preview, setPreview] = useState<Preview | null>(null);
   const [cameraBounds, setCameraBounds] = useState<Bounds | null>(null);
   const [failure, setFailure] = useState<NearMeFailure | null>(null);
+
+  const latestSearchId = useRef(0);
 
   // "Nearest" and "no match" hold only for the filter that produced them.
   useEffect(
@@ -66,18 +70,22 @@ export function useStationFinder(): StationFinder {
   }
 
   function clearResult(): void {
+    latestSearchId.current += 1;
     setPreview(null);
     setFailure(null);
   }
 
   function resetSearch(): void {
+    latestSearchId.current += 1;
     stores.filter.getState().setQuery('');
     setFailure(null);
   }
 
-  async function findNearUser(): Promise<NearMeFailure | null> {
+  async function findNearUser(): Promise<NearMeOutcome> {
     resetSearch();
+    const searchId = latestSearchId.current;
     const result = await stores.location.getState().locate();
+    if (searchId !== latestSearchId.current) return 'superseded';
     if (result.status !== 'found') {
       setFailure(result.status);
       return result.status;
@@ -85,9 +93,9 @@ export function useStationFinder(): StationFinder {
     stores.origin.setState({ place: null });
     const match = selectStations().findNearest(result.position);
     showNearest(result.position, match);
-    const matchFailure = match ? null : 'noMatch';
-    setFailure(matchFailure);
-    return matchFailure;
+    if (match) return 'found';
+    setFailure('noMatch');
+    return 'noMatch';
   }
 
   function findNearPlace(place: Place): void {

@@ -48,7 +48,6 @@ export function StationSummary({
     <View className="gap-2">
       <View>
         <View className="flex-row flex-wrap items-baseline gap-x-3">
-          {' '}
           <Text variant="name" className="min-w-[65%] flex-1">
             {station.name}
           </Text>

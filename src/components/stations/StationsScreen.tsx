@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import {
   type ReactElement,
   useDeferredValue,
@@ -49,6 +50,7 @@ export function StationsScreen(): ReactElement {
 function StationBrowser(): ReactElement {
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
+  const navigation = useNavigation();
   const hasMap = useServices().StationMap !== null;
   const [viewMode, setViewMode] = useState<ViewMode>(hasMap ? 'map' : 'list');
   const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
@@ -73,9 +75,11 @@ function StationBrowser(): ReactElement {
 
   async function findNearUser(): Promise<void> {
     Keyboard.dismiss();
-    const failure = await finder.findNearUser();
-    if (failure === null && hasMap) setViewMode('map');
-    if (failure !== null && failure !== 'noMatch') searchFieldRef.current?.focus();
+    const outcome = await finder.findNearUser();
+    if (outcome === 'superseded' || outcome === 'noMatch') return;
+    if (outcome === 'found') setViewMode(hasMap ? 'map' : 'list');
+    // The user may have opened another screen while the position was awaited.
+    else if (navigation.isFocused()) searchFieldRef.current?.focus();
   }
 
   return (
