@@ -41,6 +41,8 @@ module.exports = {
         // The entry that Metro uses. In the CommonJS build, worklets capture all of react-native.
         '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       },
+      // renderRouter installs fake timers. Response streams stall unless microtasks stay real.
+      fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
       setupFilesAfterEnv: ['<rootDir>/tests/support/jestNativeSetup.js'],
     },
   ],

@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+
+import { createServices, launchApp, resumeAfterDays, setConnected } from '../support/renderApp';
+import {
+  expectNoText,
+  expectText,
+  getButton,
+  openMyReports,
+  openSheet,
+  openStation,
+  press,
+  search,
+} from '../support/userActions';
+
+const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
+
+test('the detail shows the address, each product’s price and date, the source and the caveat', async () => {
+  await launchOnKaveri();
+
+  expectText('1 Main Road, Bengaluru, Karnataka 560042');
+  ['₹167.35/L', '₹110.40/L', '₹102.92/L'].forEach(expectText);
+  expect(screen.getAllByText('Verified 8 Jan 2027')).toHaveLength(3);
+  expectText('Source: Sample data');
+  expectText('Last confirmed 8 Jan 2027');
+  expectText('Availability is not guaranteed. Confirm at the pump.');
+});
+
+test('a flex-fuel product carries its warning', async () => {
+  await launchApp(createServices(), '/station/iocl-900012');
+
+  expectText('Flex-fuel vehicles only');
+});
+
+test('the confidence label has an explainer', async () => {
+  await launchOnKaveri();
+
+  await openSheet('What does this mean?');
+
+  expectText('Medium · verified 8 to 30 days ago');
+});
+
+test('the detail links to the fuel guide', async () => {
+  await launchOnKaveri();
+
+  await press('Fuel guide');
+
+  expectText('“Premium” is not ethanol-free');
+});
+
+describe('other apps', () => {
+  test('Call opens the dialler', async () => {
+    const { linking } = await launchOnKaveri();
+
+    await press('Call');
+
+    expect(linking.calls).toEqual([{ kind: 'dialler', phone: '+915550900001' }]);
+  });
+
+  test.each([
+    ['Call', 'Couldn’t open the dialler. Call +915550900001', '+915550900001'],
+    [
+      'Directions',
+      'Couldn’t open a maps app. The station is at 12.9784, 77.6192',
+      '12.9784, 77.6192',
+    ],
+  ])('%s without its app offers the value to copy', async (action, message, value) => {
+    const { linking, copiedTexts } = await launchOnKaveri();
+    linking.isAvailable = false;
+
+    await press(action);
+    expectText(message);
+    await press('Copy');
+
+    expect(copiedTexts).toEqual([value]);
+    expectText('Copied');
+  });
+
+  test('Share sends the station as text with a map link', async () => {
+    const { linking } = await launchApp(createServices(), '/station/bpcl-900003');
+
+    await press('Share');
+
+    expect(linking.calls.map(({ text }) => text.split('\n'))).toEqual([
+      [
+        'Hebbal Auto Centre (Bharat Petroleum)',
+        '3 Main Road, Bengaluru, Karnataka 560042',
+        'Listed: Speed 100, E85 · flex-fuel vehicles only, E20',
+        'https://www.google.com/maps/search/?api=1&query=13.0358,77.597',
+        'Found with Sahi Fuel. Confirm at the pump.',
+      ],
+    ]);
+  });
+});
+
+describe('riders’ confirmations', () => {
+  test('one press sends a confirmation, and only E0 and flex grades offer one', async () => {
+    const { feedTransport } = await launchOnKaveri();
+
+    await press(/^I got it here/);
+
+    expectText('Thanks');
+    expect([...feedTransport.submissions.values()]).toEqual([
+      {
+        localId: expect.any(String),
+        stationId: 'iocl-900001',
+        grade: 'E0',
+        createdAt: expect.stringMatching(/^2027-01-10T06:30/),
+      },
+    ]);
+  });
+
+  test('a grade is confirmed once a day', async () => {
+    const services = await launchOnKaveri();
+    await press('I got it here: E0');
+    expect(getButton('You got it here today')).toBeDisabled();
+
+    await resumeAfterDays(services, 1);
+
+    expect(getButton('I got it here: E0')).toBeEnabled();
+  });
+
+  test('an offline confirmation waits in My reports', async () => {
+    await setConnected(await launchOnKaveri(), false);
+
+    await press('I got it here: E0');
+
+    expectText('Saved, will send when online');
+    await openMyReports();
+    expectText('I got it here · E0 · 10 Jan 2027');
+    expectText('Queued');
+  });
+
+  test('row and detail label a confirmation as unverified, and keep the confidence', async () => {
+    await launchApp();
+    await press('Show list');
+    await search('Lalbagh');
+    expectText('A rider found it here yesterday · unverified');
+    expectText('Medium · verified 12 days ago');
+
+    await openStation('Lalbagh Service Station');
+
+    expectText('A rider found it here yesterday · unverified');
+  });
+
+  test('a confirmation is shown for 14 days', async () => {
+    const services = await launchApp(createServices(), '/station/hpcl-900002');
+
+    await resumeAfterDays(services, 13);
+    expectText('A rider found it here 14 days ago · unverified');
+
+    await resumeAfterDays(services, 1);
+    expectNoText(/A rider found it/);
+  });
+});

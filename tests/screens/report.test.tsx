@@ -1,0 +1,243 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeLocation } from '../../dev/standIns/fakeLocation';
+import {
+  advanceTime,
+  createServices,
+  launchApp,
+  omitStation,
+  publishStations,
+  relaunchApp,
+  resumeAfterDays,
+  setConnected,
+} from '../support/renderApp';
+import {
+  chooseOption,
+  chooseWaypoint,
+  closeSheet,
+  enterNote,
+  expectNoText,
+  expectText,
+  getButton,
+  installBackButton,
+  navigateTo,
+  openMyReports,
+  openSheet,
+  openTab,
+  press,
+  submitReport,
+  toggleCheckbox,
+} from '../support/userActions';
+
+const MINUTE_MS = 60_000;
+
+const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
+const getNoteField = () => screen.getByLabelText('Note (optional)');
+
+async function launchOnForm() {
+  const services = await launchOnKaveri();
+  await press('Report a problem');
+  return services;
+}
+
+describe('the form', () => {
+  test('offers five reasons, states the limit, and needs a reason', async () => {
+    await launchOnForm();
+
+    expect(screen.getAllByRole('radio')).toHaveLength(5);
+    expectText('You can report each problem at a station once in 24 hours.');
+    expect(getButton('Submit')).toBeDisabled();
+  });
+
+  test('sends the reason, grade and note, and returns to the detail with thanks', async () => {
+    const { feedTransport } = await launchOnForm();
+    await chooseOption('Grade not available');
+    await toggleCheckbox('XP100');
+    await enterNote(' टंकी खाली है ⛽ ');
+
+    await press('Submit');
+
+    expectText('Thanks');
+    expectText('Fuel listed here');
+    expect([...feedTransport.submissions.values()]).toEqual([
+      {
+        localId: expect.any(String),
+        stationId: 'iocl-900001',
+        reason: 'grade_not_available',
+        grade: 'E0',
+        note: 'टंकी खाली है ⛽',
+        createdAt: expect.stringMatching(/^2027-01-10T06:30/),
+      },
+    ]);
+  });
+
+  test('disables a reason for 24 hours, and says why before anything is typed', async () => {
+    const services = await launchOnKaveri();
+    await submitReport('Wrong price');
+
+    await press('Report a problem');
+    expectText('Already reported in the last 24 hours');
+    expect(screen.getByRole('radio', { disabled: true })).toHaveTextContent(/^Wrong price/);
+
+    await press('Back');
+    await resumeAfterDays(services, 1);
+    await press('Report a problem');
+    expect(screen.getByRole('radio', { name: 'Wrong price' })).toBeEnabled();
+  });
+
+  test('accepts 300 code points and refuses 301 without cutting the note', async () => {
+    await launchOnForm();
+    await chooseOption('Other');
+
+    await enterNote('🛵'.repeat(300));
+    expectText('300/300');
+    expect(getButton('Submit')).toBeEnabled();
+
+    await enterNote('🛵'.repeat(301));
+    expectText('Remove 1 character to send');
+    expect(getButton('Submit')).toBeDisabled();
+    expect(getNoteField()).toHaveDisplayValue('🛵'.repeat(301));
+  });
+
+  test('asks before leaving with a note, and "Keep editing" keeps it', async () => {
+    await launchOnForm();
+    await enterNote('Pump is dry');
+
+    await openSheet('Back');
+    expectText('Discard this report?');
+    await closeSheet(() => press('Keep editing'));
+
+    expect(getNoteField()).toHaveDisplayValue('Pump is dry');
+  });
+
+  test('asks on Android’s back button too', async () => {
+    const pressBackButton = installBackButton();
+    await launchOnForm();
+    await enterNote('Pump is dry');
+
+    await pressBackButton();
+
+    expectText('Discard this report?');
+  });
+
+  test('"Discard" returns to the detail and sends nothing', async () => {
+    const { feedTransport } = await launchOnForm();
+    await enterNote('Pump is dry');
+    await openSheet('Back');
+
+    await closeSheet(() => press('Discard'));
+
+    expectText('Fuel listed here');
+    expectNoText('Discard this report?');
+    expect(feedTransport.submissions.size).toBe(0);
+  });
+
+  test('keeps the note when storage fails, and submits once it works', async () => {
+    const { storage, feedTransport } = await launchOnForm();
+    await chooseOption('Other');
+    await enterNote('Pump is dry');
+    storage.failWrites = true;
+
+    await press('Submit');
+    expectText('Couldn’t save this. Free some space on your phone and try again.');
+    expect(getNoteField()).toHaveDisplayValue('Pump is dry');
+
+    storage.failWrites = false;
+    await press('Submit');
+    expect(feedTransport.submissions.size).toBe(1);
+  });
+
+  test('keeps the note when an update removes the station', async () => {
+    const services = await launchOnForm();
+    await enterNote('Pump is dry');
+
+    await publishStations(services, omitStation('Kaveri Fuels'));
+
+    expect(getNoteField()).toHaveDisplayValue('Pump is dry');
+  });
+});
+
+describe('My reports', () => {
+  test('says how to report when it is empty', async () => {
+    await launchApp(createServices(), '/my-reports');
+
+    expectText('If a listing looks wrong, open the station and tap “Report a problem”.');
+  });
+
+  test('keeps a queued report across a relaunch', async () => {
+    const services = await launchOnKaveri();
+    await setConnected(services, false);
+    await submitReport('Wrong location', 'Across the road');
+
+    await relaunchApp(services, '/settings');
+    await press(/^My reports.*1 queued/);
+
+    expectText('Wrong location · 10 Jan 2027');
+    expectText('Across the road');
+  });
+
+  test('never sends a deleted report', async () => {
+    const services = await launchOnKaveri();
+    await setConnected(services, false);
+    await submitReport('Wrong price');
+    await openMyReports();
+
+    await press('Delete');
+    await setConnected(services, true);
+
+    expectText('No reports yet');
+    expect(services.feedTransport.submissions.size).toBe(0);
+  });
+
+  test('shows a report as failed after five attempts, and Retry sends it', async () => {
+    const { feedTransport } = await launchOnKaveri();
+    feedTransport.overrides.set('/reports', () => new Response(null, { status: 503 }));
+    await submitReport('Wrong price');
+    await openMyReports();
+
+    await advanceTime(65 * MINUTE_MS);
+    expectText('Queued');
+    await advanceTime(2 * MINUTE_MS);
+    expectText('Failed');
+
+    feedTransport.overrides.clear();
+    await press('Retry');
+    expectText('Sent');
+    expectNoText('Delete');
+  });
+});
+
+test('after Near Me, a trip from the user’s position and a report, no position or device identifier is stored or sent', async () => {
+  const position = { lat: 12.86431, lng: 77.43729, isApproximate: false };
+  const location = createFakeLocation({ status: 'found', position });
+  const { storage, files, feedTransport } = await launchApp(createServices({ location }));
+
+  await press('Near Me');
+  await openTab('Trip');
+  await press(/Choose a start/);
+  await press('Use my location');
+  await chooseWaypoint(/Choose a destination/, 'Hyderabad');
+  await press('Show on map');
+  await navigateTo('/station/iocl-900001');
+  await submitReport('Wrong price');
+  await submitReport('Other');
+  await press('I got it here: E0');
+
+  const { requests } = feedTransport;
+  expect(JSON.stringify([...storage.entries, ...files.entries, ...requests])).not.toMatch(
+    /\b12\.8[67]|\b77\.4[34]/,
+  );
+  expect(JSON.parse(storage.entries.get('preferences')!)).toMatchObject({
+    value: { lastViewport: { lat: 12.9, lng: 77.4, zoom: 10 } },
+  });
+  expect(new Set(requests.map(({ path }) => path))).toEqual(
+    new Set(['/stations', '/places', '/reports', '/confirmations']),
+  );
+  expect(new Set(requests.flatMap(({ headers }) => Object.keys(headers)))).toEqual(
+    new Set(['content-type']),
+  );
+  expect(new Set(requests.flatMap(({ body }) => Object.keys(body ?? {})))).toEqual(
+    new Set(['localId', 'stationId', 'reason', 'grade', 'note', 'createdAt']),
+  );
+  expect(feedTransport.submissions.size).toBe(3);
+});

@@ -1,0 +1,217 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
+import {
+  advanceTime,
+  createServices,
+  launchApp,
+  omitStation,
+  relaunchApp,
+  setConnected,
+} from '../support/renderApp';
+import {
+  expectNoText,
+  expectText,
+  getCamera,
+  getCheckbox,
+  installBackButton,
+  listMarkerLabels,
+  listStationNames,
+  openStation,
+  press,
+  pressElement,
+  search,
+  toggleCheckbox,
+} from '../support/userActions';
+
+const EMPTY_MESSAGE = 'No stations match. Try fewer grades or a wider search.';
+
+async function searchList(query: string, services = createServices()) {
+  await launchApp(services);
+  await press('Show list');
+  await search(query);
+  return services;
+}
+
+describe('the list', () => {
+  test.each([
+    ['ignores case and accents', 'CAFE lumiere', ['Café Lumière Fuels']],
+    ['takes words in any order', 'bengaluru kaveri', ['Kaveri Fuels']],
+    ['accepts an old city name', 'Bombay', ['Punjab Service Station']],
+    ['accepts a city in Devanagari', 'पुणे', ['Sahyadri Flex Point']],
+    ['does not return Goalpara for Goa', 'Goa', ['Mandovi Motors']],
+    ['does not return a station named after the state', 'Punjab', []],
+  ])('search %s', async (_, query, expectedNames) => {
+    await searchList(query);
+
+    expect(listStationNames()).toEqual(expectedNames);
+  });
+
+  test('scrolling reaches stations beyond the first page', async () => {
+    const [template] = omitStation('Kaveri Fuels');
+    const stations = Array.from({ length: 40 }, (_, index) => ({
+      ...template,
+      id: `hpcl-${index}`,
+      name: `Pump ${index + 10}`,
+    }));
+    await searchList('Pump', createServices({ feedTransport: createMemoryFeed({ stations }) }));
+
+    for (const y of [2_000, 3_100]) {
+      await fireEvent.scroll(screen.getByText('40 stations · by name'), {
+        nativeEvent: { contentOffset: { x: 0, y } },
+      });
+      await advanceTime(500);
+    }
+
+    expect(listStationNames().at(-1)).toBe('Pump 49');
+  });
+
+  test('one character filters nothing', async () => {
+    await searchList('q');
+
+    expectText('13 stations · by name');
+  });
+
+  test('an empty result offers all stations', async () => {
+    await searchList('qzxv');
+
+    await press('Show all stations');
+
+    expectText('13 stations · by name');
+  });
+
+  test.each([
+    ['xp 100', 'XP100'],
+    ['eo', 'E0'],
+  ])('"%s" offers the %s filter', async (query, grade) => {
+    await searchList(query);
+
+    await press(`Show only ${grade}`);
+
+    expect(getCheckbox(grade)).toBeChecked();
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+});
+
+describe('towns and PIN codes', () => {
+  test('a town without a pump shows the empty message, then sorts by distance from there', async () => {
+    await searchList('Hassan');
+    expectText(EMPTY_MESSAGE);
+
+    await press('Near Hassan, Karnataka');
+
+    expectText('Distances from Hassan, Karnataka');
+    expect(listStationNames().slice(0, 2)).toEqual([
+      'Chamundi Petroleum',
+      'Lalbagh Service Station',
+    ]);
+    await openStation('Chamundi Petroleum');
+    expectText('IndianOil · 99 km from Hassan in a straight line');
+  });
+
+  test('a PIN code is found offline after a relaunch', async () => {
+    const services = await launchApp();
+    await setConnected(services, false);
+    await relaunchApp(services);
+    await search('573201');
+
+    await press('Near 573201');
+
+    expect(listStationNames()).toEqual(['Chamundi Petroleum']);
+  });
+
+  test('dismissing the town returns to the order by name', async () => {
+    await searchList('Hassan');
+    await press('Near Hassan, Karnataka');
+
+    await press('Dismiss');
+
+    expectText('13 stations · by name');
+  });
+
+  test('Near Me replaces the town with the user’s position', async () => {
+    await searchList('Hassan');
+    await press('Near Hassan, Karnataka');
+
+    await press('Near Me');
+
+    expectNoText(/^Distances from/);
+    expectText('1.5 km');
+  });
+});
+
+describe('the map', () => {
+  test('the camera fits the results', async () => {
+    await launchApp();
+
+    await search('Bengaluru');
+
+    expect(getCamera().center).toBe('12.9933,77.6020');
+    expect(listMarkerLabels()).toEqual([
+      'Hebbal Auto Centre, No ethanol',
+      'Kaveri Fuels, No ethanol',
+      'Lalbagh Service Station, No ethanol',
+    ]);
+  });
+
+  test('an empty result shows the message and leaves the camera alone', async () => {
+    await launchApp();
+    const initialCamera = getCamera();
+
+    await search('qzxv');
+
+    expectText(EMPTY_MESSAGE);
+    expect(getCamera()).toEqual(initialCamera);
+  });
+
+  test('a cluster zooms in to its stations', async () => {
+    await launchApp();
+    await toggleCheckbox('Power 100');
+    await toggleCheckbox(/^E85/);
+
+    await press('2 stations, No ethanol');
+
+    expect(getCamera().zoom).toBeGreaterThanOrEqual(10);
+    expect(listMarkerLabels()).toEqual([
+      'Hebbal Auto Centre, Flex-fuel vehicles only',
+      'Lalbagh Service Station, No ethanol',
+    ]);
+  });
+
+  test('both stations at one point are reachable', async () => {
+    await launchApp();
+    await search('Delhi');
+
+    await press(/^Ridge Road/);
+    const [firstName] = listStationNames();
+    await press('1 of 2 at this spot · Next');
+
+    expect([firstName, ...listStationNames()].sort()).toEqual([
+      'Ridge Road North',
+      'Ridge Road South',
+    ]);
+  });
+
+  test('a marker opens its card, and the empty map closes it', async () => {
+    await launchApp();
+
+    await press('Brahmaputra Fuel Stop, No ethanol');
+    expect(listStationNames()).toEqual(['Brahmaputra Fuel Stop']);
+
+    await pressElement(screen.getByTestId('map-background'));
+    expect(listStationNames()).toEqual([]);
+  });
+
+  test('Android’s back button leaves the detail first, then closes the card', async () => {
+    const pressBackButton = installBackButton();
+    await launchApp();
+    await press('Near Me');
+    await openStation('Kaveri Fuels');
+
+    await pressBackButton();
+    expect(listStationNames()).toEqual(['Kaveri Fuels']);
+
+    await pressBackButton();
+    expect(listStationNames()).toEqual([]);
+  });
+});
