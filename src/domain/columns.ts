@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-const MAX_ARGUMENT_COUNT = 8192;
+/** Well below any engine's limit on the arguments of one call. */
+const MAX_ARGUMENT_COUNT = 20_000;
 
 /** Checks a whole column at once: `z.array(z.int())` is too slow for a million values. */
 export const integerColumnSchema = z.custom<number[]>(
@@ -10,38 +11,52 @@ export const integerColumnSchema = z.custom<number[]>(
 
 /** One string per row, held as one string: 100,000 separate strings cost far more memory. */
 export class TextColumn {
-  /** The offset of each row in `text`, then the offset at which a further row would start. */
-  private readonly offsets: Int32Array;
+  private cachedOffsets: Int32Array | undefined;
 
   /** Throws unless `text` holds `rowCount` values joined by line feeds. */
   constructor(
     private readonly text: string,
-    rowCount: number,
+    private readonly rowCount: number,
   ) {
-    const offsets = new Int32Array(rowCount + 1);
-    let row = 0;
-    for (let end = text.indexOf('\n'); end !== -1; end = text.indexOf('\n', end + 1)) {
-      offsets[++row] = end + 1;
+    const valueCount = text.length - text.replaceAll('\n', '').length + 1;
+    if (valueCount !== rowCount) {
+      throw new Error(`text column has ${valueCount} values, expected ${rowCount}`);
     }
-    if (row + 1 !== rowCount) {
-      throw new Error(`text column has ${row + 1} values, expected ${rowCount}`);
-    }
-    offsets[rowCount] = text.length + 1;
-    this.offsets = offsets;
+  }
+
+  /** Where each row starts, then where a further row would. Most columns are never read. */
+  private get offsets(): Int32Array {
+    return (this.cachedOffsets ??= findRowOffsets(this.text, this.rowCount));
   }
 
   getValue(row: number): string {
-    return this.text.slice(this.offsets[row], this.offsets[row + 1] - 1);
+    const { text, offsets } = this;
+    return text.slice(offsets[row], offsets[row + 1] - 1);
   }
 
   getValues(): string[] {
     return this.text.split('\n');
   }
 
-  /** The first row that equals `value`. */
-  findRow(value: string): number | undefined {
-    const offset = value.includes('\n') ? -1 : `\n${this.text}\n`.indexOf(`\n${value}\n`);
-    return offset === -1 ? undefined : this.offsets.indexOf(offset);
+  /** The value that sorts first among the rows from `start` up to `end`. */
+  getMinValue(start: number, end: number): string {
+    const { text, offsets } = this;
+    let minValue = this.getValue(start);
+    let minCode = text.charCodeAt(offsets[start]);
+    for (let row = start + 1; row < end; row++) {
+      // The first character rules out most rows without a substring.
+      const code = text.charCodeAt(offsets[row]);
+      if (code > minCode || this.getValue(row) >= minValue) continue;
+      minValue = this.getValue(row);
+      minCode = code;
+    }
+    return minValue;
+  }
+
+  /** The rows that equal `value`. */
+  findRows(value: string): number[] {
+    if (!`\n${this.text}\n`.includes(`\n${value}\n`)) return [];
+    return this.getValues().flatMap((candidate, row) => (candidate === value ? [row] : []));
   }
 
   /** Sets `marks[row]` to 1 for each row that contains `substring`, which must not be empty. */
@@ -57,6 +72,16 @@ export class TextColumn {
   }
 }
 
+function findRowOffsets(text: string, rowCount: number): Int32Array {
+  const offsets = new Int32Array(rowCount + 1);
+  for (let row = 1, offset = 0; row < rowCount; row++) {
+    offset = text.indexOf('\n', offset) + 1;
+    offsets[row] = offset;
+  }
+  offsets[rowCount] = text.length + 1;
+  return offsets;
+}
+
 /** A column with few distinct values: row `r` holds `values[indexes[r]]`. */
 export interface DictionaryColumn<T> {
   values: T[];
@@ -64,19 +89,22 @@ export interface DictionaryColumn<T> {
 }
 
 /** Calls `createValue` once for each distinct key, with the first row that has it. */
-export function createDictionaryColumn<K, T>(
+export function createDictionaryColumn<K extends number | string, T>(
   keys: ArrayLike<K>,
   createValue: (key: K, row: number) => T,
 ): DictionaryColumn<T> {
   const values: T[] = [];
   const indexes = new Int32Array(keys.length);
   const indexByKey = new Map<K, number>();
-  for (let row = 0; row < keys.length; row++) {
+  let previousKey: K | undefined;
+  let index = 0;
+  for (let row = 0, rowCount = keys.length; row < rowCount; row++) {
     const key = keys[row];
-    let index = indexByKey.get(key);
-    if (index === undefined) {
-      index = values.push(createValue(key, row)) - 1;
+    // Adjacent rows usually share their key, which saves the lookup.
+    if (key !== previousKey) {
+      index = indexByKey.get(key) ?? values.push(createValue(key, row)) - 1;
       indexByKey.set(key, index);
+      previousKey = key;
     }
     indexes[row] = index;
   }
@@ -87,7 +115,7 @@ export function createDictionaryColumn<K, T>(
 export function decodeDeltas(deltas: number[], divisor: number): Float64Array {
   const values = new Float64Array(deltas.length);
   let sum = 0;
-  for (let row = 0; row < deltas.length; row++) {
+  for (let row = 0, rowCount = deltas.length; row < rowCount; row++) {
     sum += deltas[row];
     values[row] = sum / divisor;
   }
@@ -102,10 +130,8 @@ export function isValidColumn(
   max: number,
 ): boolean {
   if (column.length !== length) return false;
-  // The native functions are far faster than a loop, but take a limited number of arguments.
-  for (let start = 0; start < length; start += MAX_ARGUMENT_COUNT) {
-    const values = column.slice(start, start + MAX_ARGUMENT_COUNT) as number[];
-    if (Math.min.apply(null, values) < min || Math.max.apply(null, values) > max) return false;
-  }
-  return true;
+  if (length > MAX_ARGUMENT_COUNT) return column.every((value) => value >= min && value <= max);
+  // Far faster than a loop without a JIT.
+  const values = column as number[];
+  return Math.min.apply(null, values) >= min && Math.max.apply(null, values) <= max;
 }

@@ -14,7 +14,7 @@ const MAX_INT32 = 2 ** 31 - 1;
 
 /** The validated columns of one E20 block. A `Station` is built only when a screen needs it. */
 export class E20Columns {
-  readonly ids: TextColumn;
+  readonly outletIds: TextColumn;
   readonly lats: Float64Array;
   readonly lngs: Float64Array;
   readonly stateIndexes: Uint16Array;
@@ -50,7 +50,7 @@ export class E20Columns {
     this.stateIndexes = new Uint16Array(read('stateIndexes', count, 0, states.length - 1));
     this.sourceIndexes = new Uint16Array(read('sourceIndexes', count, 0, sources.length - 1));
     this.confirmedDays = new Uint16Array(read('confirmedDays', count, 0, MAX_UINT16));
-    this.ids = new TextColumn(joinIds(record, header), count);
+    this.outletIds = new TextColumn(record.outletIds, count);
     this.names = new TextColumn(record.names, count);
     this.addresses = new TextColumn(record.addresses, count);
     this.cities = new TextColumn(record.cities, count);
@@ -70,6 +70,10 @@ export class E20Columns {
     this.priceDayOffsets = new Int16Array(read('priceDayOffsets', total, -MAX_INT16, MAX_INT16));
   }
 
+  getId(row: number): string {
+    return this.header.sources[this.sourceIndexes[row]].idPrefix + this.outletIds.getValue(row);
+  }
+
   getStation(row: number): Station {
     const station = this.stationsByRow.get(row) ?? this.createStation(row);
     this.stationsByRow.set(row, station);
@@ -80,6 +84,7 @@ export class E20Columns {
   getLatestVerifiedDays(): Int32Array {
     const { productOffsets, verifiedDayOffsets } = this;
     const days = new Int32Array(this.confirmedDays);
+    if (!verifiedDayOffsets.some(Boolean)) return days;
     for (let row = 0, index = 0; row < days.length; row++) {
       let minOffset = MAX_INT16;
       for (const end = productOffsets[row + 1]; index < end; index++) {
@@ -98,7 +103,7 @@ export class E20Columns {
       products.push(this.createProduct(index, this.confirmedDays[row]));
     }
     return {
-      id: this.ids.getValue(row),
+      id: this.getId(row),
       name: this.names.getValue(row),
       brand,
       lat: this.lats[row],
@@ -126,14 +131,6 @@ export class E20Columns {
       riderConfirmedAt: null,
     };
   }
-}
-
-function joinIds({ outletIds, sourceIndexes, count }: E20BlockRecord, header: E20Header): string {
-  const prefixes = header.sources.map(({ idPrefix }) => idPrefix);
-  const ids = outletIds.split('\n');
-  if (ids.length !== count)
-    throw new Error(`outletIds has ${ids.length} values, expected ${count}`);
-  return ids.map((outletId, row) => prefixes[sourceIndexes[row]] + outletId).join('\n');
 }
 
 function checkColumn<T extends number[] | Float64Array>(

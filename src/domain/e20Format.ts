@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 import { integerColumnSchema } from './columns';
 
 const MAX_BLOCK_SIZE = 2048;
+/** A brand code and its hyphen, which `getOutletId` relies on. */
+const ID_PREFIX_PATTERN = /^([^-]*-)?$/;
 
 /** `E20Header` in server/openapi.yaml. */
 export const e20HeaderSchema = z.object({
@@ -11,7 +13,13 @@ export const e20HeaderSchema = z.object({
   generatedAt: z.iso.datetime({ offset: true }),
   stationCount: z.int().check(z.nonnegative()),
   blockCount: z.int().check(z.nonnegative()),
-  sources: z.array(z.object({ idPrefix: z.string(), brand: z.string(), sourceName: z.string() })),
+  sources: z.array(
+    z.object({
+      idPrefix: z.string().check(z.regex(ID_PREFIX_PATTERN)),
+      brand: z.string(),
+      sourceName: z.string(),
+    }),
+  ),
   states: z.array(z.string()),
   productNames: z.array(z.string()),
 });

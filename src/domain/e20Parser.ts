@@ -19,10 +19,11 @@ export function parseE20Block(line: string, header: E20Header): StationBlock {
   return createStationBlock(
     {
       count: record.count,
-      ids: columns.ids,
+      outletIds: columns.outletIds,
       lats: columns.lats,
       lngs: columns.lngs,
       listings: createDictionaryColumn(columns.getLatestVerifiedDays(), createListing),
+      getId: (row) => columns.getId(row),
       getStation: (row) => columns.getStation(row),
     },
     {

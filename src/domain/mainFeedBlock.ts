@@ -1,6 +1,6 @@
 import { createDictionaryColumn, TextColumn } from './columns';
 import type { Station } from './station';
-import { createStationBlock, type StationBlock } from './stationBlock';
+import { createStationBlock, getOutletId, type StationBlock } from './stationBlock';
 
 /** `stations` must not be empty. */
 export function createMainFeedBlock(stations: Station[]): StationBlock {
@@ -10,13 +10,14 @@ export function createMainFeedBlock(stations: Station[]): StationBlock {
   return createStationBlock(
     {
       count: stations.length,
-      ids: new TextColumn(
-        joinColumn(({ id }) => id),
+      outletIds: new TextColumn(
+        joinColumn(({ id }) => getOutletId(id)),
         stations.length,
       ),
       lats: Float64Array.from(stations, ({ lat }) => lat),
       lngs: Float64Array.from(stations, ({ lng }) => lng),
       listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
+      getId: (row) => stations[row].id,
       getStation: (row) => stations[row],
     },
     {

@@ -32,7 +32,7 @@ export function rankByDistance(
 
 /** The tie-breaker of every ordering, so that a longer page starts with the shorter one. */
 export function compareIds(a: RowReference, b: RowReference): number {
-  return compareKeys(a.block.ids.getValue(a.row), b.block.ids.getValue(b.row));
+  return compareKeys(a.block.getId(a.row), b.block.getId(b.row));
 }
 
 /**

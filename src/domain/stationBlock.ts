@@ -10,11 +10,13 @@ const GROUP_SIZE = 64;
 /** What a payload supplies to the index, one row per station. */
 interface StationRows {
   count: number;
-  ids: TextColumn;
+  /** Unique only within a brand. */
+  outletIds: TextColumn;
   lats: Float64Array;
   lngs: Float64Array;
   /** Rows that every filter treats alike share one value. */
   listings: DictionaryColumn<{ products: Listing[] }>;
+  getId(row: number): string;
   /** Returns the same object on every call for a row. */
   getStation(row: number): Station;
 }
@@ -35,29 +37,28 @@ export interface StationBlock extends StationRows {
   groups: RowGroup[];
 }
 
+/** The part of a station ID after its brand code and hyphen. */
+export function getOutletId(stationId: string): string {
+  return stationId.slice(stationId.indexOf('-') + 1);
+}
+
 export function createStationBlock(rows: StationRows, source: SearchSource): StationBlock {
-  const foldedNames = foldText(source.names);
   const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
     createPlaceName(foldText(source.states.values[stateIndex])),
   );
   const block: StationBlock = {
     ...rows,
-    foldedNames: new TextColumn(foldedNames, rows.count),
+    foldedNames: new TextColumn(foldText(source.names), rows.count),
     cities: createDictionaryColumn(foldText(source.cities).split('\n'), createPlaceName),
     states,
     groups: [],
   };
 
-  const names = foldedNames.split('\n');
   for (let start = 0; start < rows.count; start += GROUP_SIZE) {
     const end = Math.min(start + GROUP_SIZE, rows.count);
     const groupRows: number[] = [];
-    let minName = names[start];
-    for (let row = start; row < end; row++) {
-      groupRows.push(row);
-      if (names[row] < minName) minName = names[row];
-    }
-    block.groups.push(createRowGroup(block, groupRows, minName));
+    for (let row = start; row < end; row++) groupRows.push(row);
+    block.groups.push(createRowGroup(block, groupRows, block.foldedNames.getMinValue(start, end)));
   }
   return block;
 }

@@ -1,9 +1,9 @@
 import { findMatchingProduct, type FilterState } from './filter';
 import { createMainFeedBlock } from './mainFeedBlock';
-import { filterGroups } from './rowGroup';
+import { filterGroups, type RowGroup } from './rowGroup';
 import { searchGroups } from './search/stationSearch';
 import type { IsoDate, Station } from './station';
-import type { StationBlock } from './stationBlock';
+import { getOutletId, type StationBlock } from './stationBlock';
 import {
   createStationSelection,
   filterByListing,
@@ -23,22 +23,20 @@ export interface StationIndex {
 /** A station that is in both `stations` and `e20Blocks` appears once, from `stations`. */
 export function createStationIndex(stations: Station[], e20Blocks: StationBlock[]): StationIndex {
   const mainBlocks = stations.length > 0 ? [createMainFeedBlock(stations)] : [];
-  const mainIds = new Set(stations.map(({ id }) => id));
   const groups = [
     ...mainBlocks.flatMap((block) => block.groups),
-    ...filterGroups(
+    ...excludeStations(
       e20Blocks.flatMap((block) => block.groups),
-      (block) => {
-        const ids = block.ids.getValues();
-        return ids.some((id) => mainIds.has(id)) ? (row) => !mainIds.has(ids[row]) : 'all';
-      },
+      stations,
     ),
   ];
 
   return {
     getStation(id) {
       for (const block of [...mainBlocks, ...e20Blocks]) {
-        const row = block.ids.findRow(id);
+        const row = block.outletIds
+          .findRows(getOutletId(id))
+          .find((candidate) => block.getId(candidate) === id);
         if (row !== undefined) return block.getStation(row);
       }
       return undefined;
@@ -51,4 +49,16 @@ export function createStationIndex(stations: Station[], e20Blocks: StationBlock[
       return createStationSelection(searchGroups(matchingGroups, filter.query), filter, today);
     },
   };
+}
+
+/** Compares outlet IDs first, which saves building a full ID for every row. */
+function excludeStations(groups: RowGroup[], stations: Station[]): RowGroup[] {
+  if (groups.length === 0) return groups;
+  const ids = new Set(stations.map(({ id }) => id));
+  const outletIds = new Set(stations.map(({ id }) => getOutletId(id)));
+  return filterGroups(groups, (block) => {
+    const isCandidate = block.outletIds.getValues().map((outletId) => outletIds.has(outletId));
+    if (!isCandidate.includes(true)) return 'all';
+    return (row) => !(isCandidate[row] && ids.has(block.getId(row)));
+  });
 }

@@ -85,7 +85,7 @@ function createPump(
   rangeKm: number,
 ): TripPump {
   return {
-    key: `${visit.legIndex}:${visit.block.ids.getValue(visit.row)}`,
+    key: `${visit.legIndex}:${visit.block.getId(visit.row)}`,
     routeKm: visit.routeKm,
     offsetKm: visit.offsetKm,
     gapKm,
