@@ -46,6 +46,24 @@ async function startSlowNearMe() {
   };
 }
 
+describe('with only E20 selected', () => {
+  test('the card says that it skips stations without ethanol-free or flex fuel', async () => {
+    await launchApp();
+    await toggleCheckbox('E20');
+    await press('Near Me');
+
+    expectText(/^Nearest with ethanol-free or flex fuel · IndianOil/);
+  });
+
+  test('the card names the fuel whose price it shows', async () => {
+    await launchApp();
+    await toggleCheckbox('E20');
+    await press('Near Me');
+
+    expect(getStationLink('Kaveri Fuels')).toHaveTextContent(/₹110\.40\/LXP95/);
+  });
+});
+
 describe('with a position', () => {
   test('the location permission is not requested before the first press', async () => {
     const { location } = await launchApp();

@@ -49,6 +49,10 @@ export function PreviewCard({
   const distanceLabel = useDistanceLabel(station);
   useBackButton(useIsFocused(), onClose);
 
+  // Near Me skips E20-only stations, even when the filter matches a station by its E20 product.
+  const isNearestOverall = product.grade !== 'E20' || station.products[0].grade === 'E20';
+  const nearestLabel = t(isNearestOverall ? 'nearMe.nearest' : 'nearMe.nearestSpecial');
+
   return (
     <BottomSheet
       detached
@@ -88,7 +92,7 @@ export function PreviewCard({
               product={product}
               distanceLabel={distanceLabel}
               isEthanolStated
-              qualifier={reason === 'marker' ? undefined : t('nearMe.nearest')}
+              qualifier={reason === 'marker' ? undefined : nearestLabel}
             />
           </StationLink>
           <ContactButtons station={station} />

@@ -42,6 +42,8 @@ export function StationSummary({
       getFuelCategory(listedProduct.grade),
     ]),
   );
+  // Beside the badge of a better grade, an unnamed price would be read as that grade's.
+  const isPriceAmbiguous = product.grade !== station.products[0].grade;
   const age = formatAge(getAgeDays(product.lastVerifiedAt, today), t);
 
   return (
@@ -70,7 +72,14 @@ export function StationSummary({
             />
           ))}
         </View>
-        <Price pricePerLitre={product.pricePerLitre} />
+        <View className="items-end">
+          <Price pricePerLitre={product.pricePerLitre} />
+          {isPriceAmbiguous && (
+            <Text variant="caption" color="muted">
+              {product.productName}
+            </Text>
+          )}
+        </View>
       </View>
       <ConfidenceLabel
         confidence={getConfidence(product.lastVerifiedAt, today)}
