@@ -31,7 +31,7 @@ export function createRowGroup(block: StationBlock, rows: number[], minName: str
   let east = -Infinity;
   let latSum = 0;
   let lngSum = 0;
-  for (let index = 0; index < rows.length; index++) {
+  for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
     const row = rows[index];
     const lat = lats[row];
     const lng = lngs[row];

@@ -54,11 +54,12 @@ export function createStationBlock(rows: StationRows, source: SearchSource): Sta
     groups: [],
   };
 
+  const allRows = Array.from(rows.lats.keys());
   for (let start = 0; start < rows.count; start += GROUP_SIZE) {
     const end = Math.min(start + GROUP_SIZE, rows.count);
-    const groupRows: number[] = [];
-    for (let row = start; row < end; row++) groupRows.push(row);
-    block.groups.push(createRowGroup(block, groupRows, block.foldedNames.getMinValue(start, end)));
+    block.groups.push(
+      createRowGroup(block, allRows.slice(start, end), block.foldedNames.getMinValue(start, end)),
+    );
   }
   return block;
 }

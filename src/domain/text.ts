@@ -1,5 +1,5 @@
-/** Latin accents, the Devanagari nukta, zero-width joiners, full stops and apostrophes. */
-const IGNORED_CHARACTERS = /[\u0300-\u036f]|\u093c|\u200c|\u200d|[.'\u2019]/g;
+/** Latin accents, the Devanagari nukta, zero-width joiners and the typographic apostrophe. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|\u093c|\u200c|\u200d|\u2019/g;
 /** The chandrabindu, and a half nasal before a stop: मुम्बई is also spelled मुंबई. */
 const NASAL_SPELLINGS = /\u0901|[ङञणनम]\u094d(?=[क-घच-झट-ढत-धप-भ])/g;
 const ANUSVARA = '\u0902';
@@ -16,7 +16,9 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
-    .replace(/&/g, 'and')
+    .replaceAll('.', '')
+    .replaceAll("'", '')
+    .replaceAll('&', 'and')
     .replace(NASAL_SPELLINGS, ANUSVARA)
     .replace(DEVANAGARI_DIGITS, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 }
