@@ -120,15 +120,18 @@ func TestRunOfAnotherFormatVersionFailsWithoutRequests(t *testing.T) {
 	assert.Empty(t, f.mock.TakeRequests())
 }
 
-func TestToleratedFailureRetiresNothing(t *testing.T) {
+func TestSweepRetiresAnAbsentOutletButNoUnreadableOne(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 120)
 	before := f.importOutlets(100)
+	f.mock.SetOutlets(f.outlets[1:])
 	f.mock.SetFault(locatormock.RespondWithStatus("outlet_id=500003", http.StatusInternalServerError))
 
 	run := f.collectOutlets(sweep)
 
+	after := listStations(t, f.store)
 	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
-	assert.Equal(t, before[3], listStations(t, f.store)[3])
+	assert.True(t, after[0].Retired)
+	assert.Equal(t, before[3], after[3])
 }
 
 func TestStaleSlugOfANewOutletIsSkipped(t *testing.T) {

@@ -7,6 +7,8 @@ import (
 
 	"sahifuel/server/internal/collect/crawl"
 	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/source"
+	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
 
@@ -18,7 +20,7 @@ const (
 )
 
 // finishRun ingests what the run has read, whatever its outcome, since each reply is evidence for
-// its own outlet. It lets ingest retire outlets only when each missing one is really absent.
+// its own outlet. Only a complete sweep retires outlets, and none that the locator still lists.
 // After a crash between its two writes it runs again, and ingest then changes nothing.
 func (r *Runner) finishRun(ctx context.Context, run storage.CollectionRun, known crawl.KnownOutlets) (Progress, error) {
 	staged, err := r.store.ListStagedOutlets(ctx, run.ID)
@@ -32,9 +34,16 @@ func (r *Runner) finishRun(ctx context.Context, run storage.CollectionRun, known
 	run.OutletCount, run.EmptyOutletCount = len(staged), screened.emptyCount
 	run.Outcome, run.LastError = assessRun(run, screened, len(known))
 
-	provesAbsence := run.Kind == storage.CollectionSweep && run.Outcome == storage.OutcomeComplete &&
-		run.FailedTaskCount == 0 && !screened.hasRetirableOutlet
-	summary, err := ingest.Apply(ctx, r.store, ingest.Run{Outlets: screened.outlets, Complete: provesAbsence, DryRun: run.DryRun}, time.Now())
+	listedIDs, err := r.collectListedIDs(ctx, run.ID, staged)
+	if err != nil {
+		return Progress{}, err
+	}
+	summary, err := ingest.Apply(ctx, r.store, ingest.Run{
+		Outlets:   screened.outlets,
+		Complete:  run.Kind == storage.CollectionSweep && run.Outcome == storage.OutcomeComplete,
+		ListedIDs: listedIDs,
+		DryRun:    run.DryRun,
+	}, time.Now())
 	if err != nil {
 		return Progress{}, fmt.Errorf("ingest collection run %d: %w", run.ID, err)
 	}
@@ -42,6 +51,24 @@ func (r *Runner) finishRun(ctx context.Context, run storage.CollectionRun, known
 		r.logger.WarnContext(ctx, "run has unusable values", "run", run.ID, "unknownProducts", summary.UnknownProducts, "dropped", summary.Dropped)
 	}
 	return r.saveOutcome(ctx, run, &summary)
+}
+
+// collectListedIDs returns the station IDs that the locator listed, also where the task failed or the reply was unusable.
+func (r *Runner) collectListedIDs(ctx context.Context, runID int64, staged []source.Outlet) (map[string]bool, error) {
+	tasks, err := r.store.ListCollectionTasks(ctx, runID)
+	if err != nil {
+		return nil, err
+	}
+	listedIDs := make(map[string]bool, len(staged))
+	for _, outlet := range staged {
+		listedIDs[station.FormatID(r.brand, outlet.OutletID)] = true
+	}
+	for _, task := range tasks {
+		if outletID := r.collector.GetOutletID(task.Task); outletID != "" {
+			listedIDs[station.FormatID(r.brand, outletID)] = true
+		}
+	}
+	return listedIDs, nil
 }
 
 func (r *Runner) saveOutcome(ctx context.Context, run storage.CollectionRun, summary *ingest.Summary) (Progress, error) {

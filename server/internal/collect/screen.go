@@ -9,9 +9,6 @@ import (
 	"sahifuel/server/internal/source"
 )
 
-// retirementAge is the age at which ingest retires an outlet that a complete run did not capture.
-const retirementAge = 90 * 24 * time.Hour
-
 // screening is the staged outlets without the replies that would distort a stored station.
 type screening struct {
 	outlets []source.Outlet
@@ -20,9 +17,6 @@ type screening struct {
 	emptyCount     int
 	// ambiguity describes the last reply in which an unknown product name replaced a stored product.
 	ambiguity string
-	// hasRetirableOutlet is true when ingest could retire an outlet that the locator still lists,
-	// because its reply was unusable and its stored capture is old.
-	hasRetirableOutlet bool
 }
 
 func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Time) screening {
@@ -39,7 +33,6 @@ func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Ti
 			// The details alone would renew the date shown beside products that were not confirmed.
 			if stored.ProductCount == 0 {
 				result.outlets = append(result.outlets, outlet)
-				continue
 			}
 		case len(capture.UnknownProductNames) > 0 && len(capture.Products) < stored.ProductCount:
 			// The locator may have renamed a product, which must not read as its removal.
@@ -47,10 +40,6 @@ func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Ti
 		default:
 			result.confirmedCount++
 			result.outlets = append(result.outlets, outlet)
-			continue
-		}
-		if isStored && now.Sub(stored.DetailsCapturedAt) > retirementAge {
-			result.hasRetirableOutlet = true
 		}
 	}
 	return result

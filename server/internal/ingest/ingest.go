@@ -18,15 +18,16 @@ import (
 	"sahifuel/server/internal/storage"
 )
 
-const maxSourceNameLength = 100
-
 // Run is the output of one import or collection. It may mix brands.
 type Run struct {
 	Outlets []source.Outlet
 	// SourceName replaces the default label, such as "IndianOil outlet locator".
 	SourceName string
-	// Complete claims that Outlets holds every outlet of each brand in it.
+	// Complete claims that Outlets and ListedIDs hold every outlet of each brand in Outlets.
 	Complete bool
+	// ListedIDs holds station IDs that the source still lists, although it may not
+	// have been possible to read them. The run retires none of them.
+	ListedIDs map[string]bool
 	// DryRun computes the summary and writes nothing.
 	DryRun bool
 	// OnProgress, if set, receives the number of stations written and the total.
@@ -36,8 +37,8 @@ type Run struct {
 // Apply merges run into the stored stations in one transaction. Concurrent
 // calls, from any process, take effect one after another.
 func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (Summary, error) {
-	if length := utf8.RuneCountInString(run.SourceName); length > maxSourceNameLength {
-		return Summary{}, fmt.Errorf("source name has %d characters, limit %d", length, maxSourceNameLength)
+	if length := utf8.RuneCountInString(run.SourceName); length > station.MaxSourceNameLength {
+		return Summary{}, fmt.Errorf("source name has %d characters, limit %d", length, station.MaxSourceNameLength)
 	}
 	if run.OnProgress == nil {
 		run.OnProgress = func(int, int) {}
@@ -58,7 +59,7 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 
 		merged := mergeCaptures(stored, captures, run.SourceName)
 		brandRuns := assessBrands(stored, merged, run.Complete, now)
-		retireAbsent(merged.stations, completeCaptures, brandRuns)
+		retireAbsent(merged, completeCaptures, brandRuns, run.ListedIDs)
 		inferLocalities(merged.stations)
 		markSharedPhones(merged.stations)
 		publishListings(merged)

@@ -14,7 +14,8 @@ const maxMoveKm = 5
 // mergeResult is the stored stations with a run's captures applied.
 type mergeResult struct {
 	// stations holds the stored stations in their order, then the new ones.
-	stations []station.Station
+	stations    []station.Station
+	storedCount int
 	// captureTimes holds the run's newest capture time by index in stations.
 	captureTimes map[int]time.Time
 	// relisted holds the indexes of the stations whose product list the run
@@ -28,6 +29,7 @@ type mergeResult struct {
 func mergeCaptures(stored []station.Station, captures []*normalize.Capture, sourceName string) *mergeResult {
 	result := &mergeResult{
 		stations:     slices.Grow(slices.Clone(stored), max(0, len(captures)-len(stored))),
+		storedCount:  len(stored),
 		captureTimes: make(map[int]time.Time, len(captures)),
 		relisted:     make(map[int]bool, len(captures)),
 	}

@@ -56,16 +56,21 @@ func assessBrands(stored []station.Station, merged *mergeResult, claimsComplete 
 
 // retireAbsent retires the locator stations last captured more than retirementAge
 // before their brand's latest complete run, and restores those captured since.
-func retireAbsent(stations []station.Station, earlierCompleteCaptures map[station.Brand]time.Time, runs []storage.IngestRun) {
+// Only that latest complete run retires a stored station, so that no later
+// partial run overrides an exemption through listedIDs.
+func retireAbsent(merged *mergeResult, earlierCompleteCaptures map[station.Brand]time.Time, runs []storage.IngestRun, listedIDs map[string]bool) {
 	completeCaptures := maps.Clone(earlierCompleteCaptures)
+	provesAbsence := map[station.Brand]bool{}
 	for _, run := range runs {
 		if run.Complete && run.NewestCaptureAt.After(completeCaptures[run.Brand]) {
-			completeCaptures[run.Brand] = run.NewestCaptureAt
+			completeCaptures[run.Brand], provesAbsence[run.Brand] = run.NewestCaptureAt, true
 		}
 	}
-	for i := range stations {
-		if s := &stations[i]; s.Origin == station.OriginLocator {
-			s.Retired = completeCaptures[s.Brand].After(s.ConfirmedAt().Add(retirementAge))
+	for i := range merged.stations {
+		if s := &merged.stations[i]; s.Origin == station.OriginLocator {
+			isOutdated := completeCaptures[s.Brand].After(s.ConfirmedAt().Add(retirementAge))
+			isAdded := i >= merged.storedCount
+			s.Retired = isOutdated && (s.Retired || isAdded || provesAbsence[s.Brand] && !listedIDs[s.ID])
 		}
 	}
 }

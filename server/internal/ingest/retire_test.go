@@ -60,3 +60,16 @@ func TestManualStationIsNeverRetired(t *testing.T) {
 
 	require.Zero(t, f.applyComplete(newOutlets(1, 9, 100)...).Retired)
 }
+
+func TestListedButUnreadStationIsNotRetiredUntilItIsAbsent(t *testing.T) {
+	f := newFixture(t)
+	f.applyComplete(newOutlets(1, 10, 0)...)
+
+	summary := f.applyRun(ingest.Run{Outlets: newOutlets(1, 8, 100), Complete: true, ListedIDs: map[string]bool{"iocl-10": true}})
+	f.applyPartial(newOutlet(1, 101))
+	require.Equal(t, 1, summary.Retired)
+	require.False(t, f.getStation("iocl-10").Retired)
+
+	f.applyComplete(newOutlets(1, 8, 107)...)
+	require.True(t, f.getStation("iocl-10").Retired)
+}

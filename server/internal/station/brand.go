@@ -22,6 +22,18 @@ var brandNames = map[Brand]string{
 	BrandShell:  "Shell",
 }
 
+// FindBrand returns the brand whose code or display name is text, ignoring case,
+// spaces and punctuation. The result is empty when there is none.
+func FindBrand(text string) Brand {
+	key := FoldKey(text)
+	for brand, name := range brandNames {
+		if key == string(brand) || key == FoldKey(name) {
+			return brand
+		}
+	}
+	return ""
+}
+
 // IsValid reports whether b is a supported brand.
 func (b Brand) IsValid() bool {
 	return brandNames[b] != ""

@@ -7,6 +7,9 @@ const (
 	indiaOffsetSeconds = (5*60 + 30) * 60
 )
 
+// IndiaZone is Indian Standard Time.
+var IndiaZone = time.FixedZone("IST", indiaOffsetSeconds)
+
 // Day is an Indian calendar day (UTC+05:30), counted from 1970-01-01.
 type Day int
 
@@ -23,6 +26,11 @@ func (d Day) Start() time.Time {
 // String formats d as YYYY-MM-DD.
 func (d Day) String() string {
 	return time.Unix(int64(d)*secondsPerDay, 0).UTC().Format(time.DateOnly)
+}
+
+// FormatLong formats d as in "25 Dec 2026".
+func (d Day) FormatLong() string {
+	return d.Start().In(IndiaZone).Format("2 Jan 2006")
 }
 
 // Confidence labels the age of a listing.

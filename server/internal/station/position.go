@@ -1,6 +1,9 @@
 package station
 
-import "math"
+import (
+	"fmt"
+	"math"
+)
 
 const earthRadiusKm = 6371.0088
 
@@ -8,6 +11,11 @@ const earthRadiusKm = 6371.0088
 type Position struct {
 	Lat float64
 	Lng float64
+}
+
+// String formats p as "latitude, longitude", to about one metre.
+func (p Position) String() string {
+	return fmt.Sprintf("%.5f, %.5f", p.Lat, p.Lng)
 }
 
 // IsInIndia reports whether p is inside India's bounding box.

@@ -2,6 +2,7 @@ package station
 
 import (
 	"cmp"
+	"fmt"
 	"math"
 	"slices"
 	"time"
@@ -41,12 +42,19 @@ func (p Paise) Rupees() float64 {
 	return float64(p) / 100
 }
 
+// String formats p as in "₹91.12".
+func (p Paise) String() string {
+	return fmt.Sprintf("₹%.2f", p.Rupees())
+}
+
 // Product is one petrol listing at a station, identified by Name and Origin.
 type Product struct {
 	Name   string
 	Grade  Grade
 	Origin Origin
-	Price  Paise
+	// SourceName is empty for a locator's product, which has its station's source.
+	SourceName string
+	Price      Paise
 	// PriceUpdatedAt is zero when Price is zero.
 	PriceUpdatedAt time.Time
 	VerifiedAt     time.Time

@@ -3,6 +3,9 @@ package station
 
 import "time"
 
+// MaxSourceNameLength limits a source label, in code points.
+const MaxSourceNameLength = 100
+
 // Origin tells which kind of source owns a station or product. A source only
 // ever changes, removes or retires records of its own origin.
 type Origin string

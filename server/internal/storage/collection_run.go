@@ -69,7 +69,7 @@ type CollectionRun struct {
 	OutletCount int
 	// EmptyOutletCount counts the outlets whose reply had no products. It is set when the run finishes.
 	EmptyOutletCount int
-	// Blocked is true once the locator has refused a options.
+	// Blocked is true once the locator has refused a request.
 	Blocked bool
 	// LastError describes the latest failure. It can contain text from the locator.
 	LastError string

@@ -74,6 +74,15 @@ func (s *Store) FinishCollectionTask(ctx context.Context, task CollectionTask, r
 	return run, nil
 }
 
+// ListCollectionTasks returns every task of a run.
+func (s *Store) ListCollectionTasks(ctx context.Context, runID int64) ([]CollectionTask, error) {
+	var tasks []CollectionTask
+	if err := s.db.WithContext(ctx).Where("run_id = ?", runID).Find(&tasks).Error; err != nil {
+		return nil, fmt.Errorf("list tasks of collection run %d: %w", runID, err)
+	}
+	return tasks, nil
+}
+
 // ListStagedOutlets returns the outlets that the tasks of a run have read, ordered by outlet ID.
 func (s *Store) ListStagedOutlets(ctx context.Context, runID int64) ([]source.Outlet, error) {
 	var records []collectionRecord

@@ -19,6 +19,8 @@ type Collector interface {
 	PlanSweep() []Task
 	// PlanRefresh returns the task that reads the products of one stored outlet.
 	PlanRefresh(outlet KnownOutlet) Task
+	// GetOutletID returns the ID of the one outlet that task reads, or the empty string.
+	GetOutletID(task Task) string
 	// ExecuteTask performs the task's requests. It stores nothing, so it can be repeated.
 	ExecuteTask(ctx context.Context, task Task, known KnownOutlets) (Result, error)
 }

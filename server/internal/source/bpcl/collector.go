@@ -40,6 +40,11 @@ func (c *Collector) PlanRefresh(outlet crawl.KnownOutlet) crawl.Task {
 	return cell{outlet.Position.Lat, outlet.Position.Lng, refreshDepth}.createTask()
 }
 
+// GetOutletID returns the empty string, because every task reads an area.
+func (c *Collector) GetOutletID(crawl.Task) string {
+	return ""
+}
+
 // ExecuteTask reads one cell, and splits it when the reply may be truncated.
 func (c *Collector) ExecuteTask(ctx context.Context, task crawl.Task, _ crawl.KnownOutlets) (crawl.Result, error) {
 	area, err := parseCell(task.Target)

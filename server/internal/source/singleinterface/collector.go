@@ -48,6 +48,18 @@ func (c *Collector) PlanRefresh(outlet crawl.KnownOutlet) crawl.Task {
 	return crawl.Task{Kind: crawl.TaskPrice, Target: outlet.OutletID}
 }
 
+// GetOutletID returns the empty string for a sitemap.
+func (c *Collector) GetOutletID(task crawl.Task) string {
+	switch task.Kind {
+	case crawl.TaskOutlet:
+		return findOutletID(task.Target)
+	case crawl.TaskPrice:
+		return task.Target
+	default:
+		return ""
+	}
+}
+
 // ExecuteTask reads a sitemap, or one outlet.
 func (c *Collector) ExecuteTask(ctx context.Context, task crawl.Task, known crawl.KnownOutlets) (crawl.Result, error) {
 	switch task.Kind {
