@@ -18,6 +18,7 @@ import {
   buildStationfeed,
   getServerUrl,
   importSampleOutlets,
+  issueSignInLink,
   runStationfeed,
   type ServerSettings,
   startStationfeed,
@@ -83,12 +84,13 @@ async function runServers(
   lanAddress: string | null,
 ): Promise<void> {
   const apiUrl = getServerUrl(server, lanAddress ?? LOOPBACK_HOST);
+  const reviewLink = await issueSignInLink(server, 'Developer', lanAddress ?? LOOPBACK_HOST);
   const stationfeed = await startStationfeed(server, ['ignore', 'inherit', 'inherit']);
   const metro = startMetro({ port: metroPort, lanAddress, apiUrl });
   const children = [stationfeed, metro];
   const stopRequest = waitForStopRequest(children);
   const metroStart = waitUntilServing(`http://localhost:${metroPort}/status`, metro).then(() =>
-    printAddresses(metroPort, lanAddress, apiUrl),
+    printAddresses(metroPort, lanAddress, apiUrl, reviewLink),
   );
   try {
     await Promise.race([stopRequest, metroStart.then(() => stopRequest)]);
@@ -107,7 +109,12 @@ async function waitForStopRequest(children: ChildProcess[]): Promise<void> {
   process.exitCode = exitCode ?? 0;
 }
 
-function printAddresses(metroPort: number, lanAddress: string | null, apiUrl: string): void {
+function printAddresses(
+  metroPort: number,
+  lanAddress: string | null,
+  apiUrl: string,
+  reviewLink: string,
+): void {
   const phoneAddress = lanAddress
     ? `http://${lanAddress}:${metroPort} in a development build, on the same network`
     : 'unreachable: listening on this computer only';
@@ -116,6 +123,7 @@ Sahi Fuel is running. Ctrl-C stops it.
   Browser  http://localhost:${metroPort}
   Phone    ${phoneAddress}
   API      ${apiUrl}
+  Review   ${reviewLink}
 `);
 }
 

@@ -5,6 +5,7 @@ import {
   spawnSync,
   type StdioOptions,
 } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -16,6 +17,8 @@ import { writeDataset } from '../sample/writeDataset';
 import { LOOPBACK_HOST, PROJECT_ROOT, waitUntilServing } from './processes';
 
 const BINARY_PATH = path.join(PROJECT_ROOT, 'build/stationfeed');
+/** New for each run: a fixed key would let anyone on the network sign in to the review page. */
+const REVIEW_SIGNING_KEY = randomBytes(32).toString('hex');
 
 export interface ServerSettings {
   dsn: string;
@@ -35,6 +38,8 @@ function createEnvironment(settings: ServerSettings): NodeJS.ProcessEnv {
     MYSQL_DSN: settings.dsn,
     LISTEN_ADDRESS: `${settings.listenHost}:${settings.port}`,
     CORS_ORIGINS: settings.previewOrigins.join(','),
+    REVIEW_SIGNING_KEY,
+    REVIEW_PUBLIC_URL: getServerUrl(settings),
   };
 }
 
@@ -61,6 +66,18 @@ export async function runStationfeed(
     env: createEnvironment(settings),
   });
   return stdout;
+}
+
+/** Resolves to a link that signs `maintainer` in to the review page at `host`. */
+export async function issueSignInLink(
+  settings: ServerSettings,
+  maintainer: string,
+  host = LOOPBACK_HOST,
+): Promise<string> {
+  const output = await runStationfeed(settings, ['issue-token', maintainer, '--lifetime=168h']);
+  const link = new URL(output);
+  link.hostname = host;
+  return link.href;
 }
 
 /** Loads `outlets` through the real importer, with capture times relative to today. */

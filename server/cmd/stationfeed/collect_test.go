@@ -2,7 +2,6 @@ package main
 
 import (
 	"net/http"
-	"strings"
 	"testing"
 	"time"
 
@@ -25,13 +24,7 @@ func prepareCollectCommand(t *testing.T) *locatormock.Mock {
 }
 
 func executeCollectCommand(t *testing.T, arguments ...string) (string, error) {
-	var output strings.Builder
-	root := newRootCommand()
-	root.SetArgs(append([]string{"collect"}, arguments...))
-	root.SetOut(&output)
-	root.SetErr(&output)
-	err := root.ExecuteContext(t.Context())
-	return output.String(), err
+	return executeCommand(t, append([]string{"collect"}, arguments...)...)
 }
 
 func TestCollectPrintsProgressAndCounts(t *testing.T) {

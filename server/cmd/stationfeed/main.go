@@ -34,9 +34,11 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newMigrateCommand(),
 		newImportCommand(),
+		newImportCSVCommand(),
 		newServeCommand(),
 		newCollectCommand(),
 		newWorkerCommand(),
+		newIssueTokenCommand(),
 	)
 	return root
 }

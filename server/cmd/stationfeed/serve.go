@@ -13,11 +13,13 @@ import (
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/feed"
 	"sahifuel/server/internal/httpapi"
+	"sahifuel/server/internal/review"
 )
 
 type serveSettings struct {
-	HTTP config.HTTP
-	Feed config.Feed
+	HTTP   config.HTTP
+	Feed   config.Feed
+	Review config.Review
 }
 
 func newServeCommand() *cobra.Command {
@@ -46,6 +48,9 @@ func serveAPI(ctx context.Context, logger *slog.Logger) error {
 	publisher := feed.NewPublisher(store, settings.Feed, logger, time.Now)
 	router, err := httpapi.NewRouter(ctx, settings.HTTP, store, publisher, logger)
 	if err != nil {
+		return err
+	}
+	if err := review.RegisterRoutes(router, settings.Review, store, logger); err != nil {
 		return err
 	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTP.ListenAddress)

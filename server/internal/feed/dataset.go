@@ -6,14 +6,15 @@ import (
 	"slices"
 	"time"
 
+	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/normalize"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
 
-// Dataset is the publishable view of the stored stations at one revision. Its
-// three lists are disjoint and in ID order, and hold no retired station, withheld
-// product or shared phone number.
+// Dataset is the publishable view of the stored stations at one revision, with their
+// corrections. Its three lists are disjoint and in ID order, and hold no retired or
+// closed station, withheld product or shared phone number.
 type Dataset struct {
 	Revision int64
 	// Specialty holds the stations with an E0, E85 or E100 product.
@@ -28,8 +29,12 @@ type Dataset struct {
 func LoadDataset(ctx context.Context, store *storage.Store) (*Dataset, error) {
 	dataset := &Dataset{}
 	var stations []station.Station
+	var corrections storage.CorrectionsByStation
 	err := store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
 		if dataset.Revision, err = tx.GetRevision(ctx); err != nil {
+			return err
+		}
+		if corrections, err = tx.GetFeedCorrections(ctx); err != nil {
 			return err
 		}
 		stations, err = tx.ListStations(ctx)
@@ -39,7 +44,9 @@ func LoadDataset(ctx context.Context, store *storage.Store) (*Dataset, error) {
 		return nil, err
 	}
 	for _, stored := range stations {
-		dataset.add(stored)
+		if corrected := correction.Apply(stored, corrections[stored.ID]); !corrected.Retired && !corrected.Closed {
+			dataset.add(corrected.Station)
+		}
 	}
 	return dataset, nil
 }
@@ -50,10 +57,8 @@ func (d *Dataset) IsEmpty() bool {
 }
 
 func (d *Dataset) add(s station.Station) {
-	if s.Retired {
-		return
-	}
 	s.Products = slices.DeleteFunc(s.Products, func(product station.Product) bool { return product.Withheld })
+	s.SourceName = describeSources(&s)
 	if s.PhoneShared {
 		s.Phone = ""
 	}

@@ -67,7 +67,7 @@ func convertStation(s *station.Station, today station.Day) api.Station {
 		Pincode:           nilIfEmpty(s.Pincode),
 		Phone:             nilIfEmpty(s.Phone),
 		SourceName:        s.SourceName,
-		SourceConfirmedAt: station.DayOf(s.ConfirmedAt()).String(),
+		SourceConfirmedAt: station.DayOf(getSourceConfirmedAt(s)).String(),
 		Confidence:        api.Confidence(confidence),
 	}
 }

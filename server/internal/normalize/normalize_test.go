@@ -22,6 +22,7 @@ func TestNamesReadAsTitles(t *testing.T) {
 		"LONG EXAMPLE NAME FILLING STATBHARAT PETROLEUM DEALERS": "Long Example Name Filling Station",
 		"EXAMPLE AUTO ADHOC BHARAT PETROLEUM DEALERS":            "Example Auto",
 		"M/s. Example Ksk":         "Example KSK",
+		"Zoë fuels":                "Zoë Fuels",
 		"COCO NH 44 HP CENTRE":     "COCO NH 44 HP Centre",
 		"P.Q.R & SONS PVT LTD":     "P.Q.R & Sons Pvt Ltd",
 		"RAMU'S FUEL AND SERVICE":  "Ramu's Fuel and Service",

@@ -85,13 +85,14 @@ func toTitleCase(text string) string {
 // caseWord returns the lower-case ASCII word in the case that its context requires.
 func caseWord(before, word, after string) string {
 	previous, _ := utf8.DecodeLastRuneInString(before)
+	next, _ := utf8.DecodeRuneInString(after)
 	switch {
 	case unicode.IsLetter(previous),
 		word == "s" && (previous == '\'' || previous == '’'),
 		unicode.IsDigit(previous) && ordinalSuffixes[word],
 		minorWords[word] && previous == ' ' && strings.HasPrefix(after, " "):
 		return word
-	case acronyms[word], isInitials(word):
+	case (acronyms[word] || isInitials(word)) && !unicode.IsLetter(next):
 		return strings.ToUpper(word)
 	}
 	return strings.ToUpper(word[:1]) + word[1:]

@@ -9,6 +9,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
 )
@@ -46,11 +47,14 @@ func (s *Store) saveSubmission(ctx context.Context, stationID string, row any) (
 
 // GetLatestConfirmations returns the day of each listing's latest confirmation,
 // among those created from createdFrom on and received before receivedBefore.
+// It skips those that a maintainer has cleared.
 func (s *Store) GetLatestConfirmations(ctx context.Context, createdFrom, receivedBefore time.Time) (map[report.Listing]station.Day, error) {
+	clearance := s.queryActiveCorrections(correction.KindClearConfirmation).
+		Where("c.station_id = confirmations.station_id AND c.grade = confirmations.grade AND c.created_at >= confirmations.received_at")
 	var latest []report.Confirmation
 	err := s.db.WithContext(ctx).
 		Select("station_id, grade, MAX(created_at) AS created_at").
-		Where("created_at >= ? AND received_at < ?", createdFrom, receivedBefore).
+		Where("created_at >= ? AND received_at < ? AND NOT EXISTS (?)", createdFrom, receivedBefore, clearance).
 		Group("station_id, grade").Find(&latest).Error
 	if err != nil {
 		return nil, fmt.Errorf("read confirmations: %w", err)

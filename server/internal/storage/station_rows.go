@@ -36,6 +36,7 @@ type productRow struct {
 	StationID      string
 	Name           string
 	Origin         string
+	SourceName     string
 	Grade          string
 	Price          sql.NullFloat64
 	PriceUpdatedAt sql.NullTime
@@ -105,6 +106,7 @@ func newProductRow(stationID string, p station.Product) productRow {
 		StationID:      stationID,
 		Name:           p.Name,
 		Origin:         string(p.Origin),
+		SourceName:     p.SourceName,
 		Grade:          string(p.Grade),
 		Price:          sql.NullFloat64{Float64: p.Price.Rupees(), Valid: p.Price != 0},
 		PriceUpdatedAt: toNullTime(p.PriceUpdatedAt),
@@ -117,6 +119,7 @@ func (r *productRow) toProduct() station.Product {
 	return station.Product{
 		Name:           r.Name,
 		Origin:         station.Origin(r.Origin),
+		SourceName:     r.SourceName,
 		Grade:          station.Grade(r.Grade),
 		Price:          station.ConvertPrice(r.Price.Float64),
 		PriceUpdatedAt: r.PriceUpdatedAt.Time,

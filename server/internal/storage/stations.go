@@ -23,7 +23,7 @@ func (s *Store) ListStations(ctx context.Context) ([]station.Station, error) {
 	var stations []station.Station
 	var rows []stationRow
 	err := s.db.WithContext(ctx).FindInBatches(&rows, readBatchSize, func(*gorm.DB, int) error {
-		batch, err := s.attachProducts(ctx, rows)
+		batch, err := attachProducts(rows, s.db.WithContext(ctx).Where("station_id BETWEEN ? AND ?", rows[0].ID, rows[len(rows)-1].ID))
 		stations = append(stations, batch...)
 		return err
 	}).Error
@@ -33,13 +33,10 @@ func (s *Store) ListStations(ctx context.Context) ([]station.Station, error) {
 	return stations, nil
 }
 
-// attachProducts converts rows, which must be non-empty and in ID order.
-func (s *Store) attachProducts(ctx context.Context, rows []stationRow) ([]station.Station, error) {
+// attachProducts converts rows, with the products that productQuery selects.
+func attachProducts(rows []stationRow, productQuery *gorm.DB) ([]station.Station, error) {
 	var productRows []productRow
-	err := s.db.WithContext(ctx).
-		Where("station_id BETWEEN ? AND ?", rows[0].ID, rows[len(rows)-1].ID).
-		Find(&productRows).Error
-	if err != nil {
+	if err := productQuery.Find(&productRows).Error; err != nil {
 		return nil, err
 	}
 	productsByStation := make(map[string][]station.Product, len(rows))

@@ -1,0 +1,29 @@
+package main
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+// executeCommand returns the command's standard output and standard error.
+func executeCommand(t *testing.T, arguments ...string) (string, error) {
+	var output strings.Builder
+	root := newRootCommand()
+	root.SetArgs(arguments)
+	root.SetOut(&output)
+	root.SetErr(&output)
+	err := root.ExecuteContext(t.Context())
+	return output.String(), err
+}
+
+func TestIssueTokenPrintsOnlyTheLink(t *testing.T) {
+	t.Setenv("REVIEW_SIGNING_KEY", strings.Repeat("k", 32))
+	t.Setenv("REVIEW_PUBLIC_URL", "https://example.com")
+
+	output, err := executeCommand(t, "issue-token", "Maintainer")
+
+	require.NoError(t, err)
+	require.Regexp(t, `^https://example\.com/review/sign-in\?token=[\w.-]+\n$`, output)
+}

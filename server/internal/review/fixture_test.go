@@ -1,0 +1,175 @@
+package review_test
+
+import (
+	"crypto/rand"
+	"encoding/json"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"net/http/httptest"
+	"net/url"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/PuerkitoBio/goquery"
+	"github.com/gin-gonic/gin"
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/access"
+	"sahifuel/server/internal/api"
+	"sahifuel/server/internal/config"
+	"sahifuel/server/internal/feed"
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/report"
+	"sahifuel/server/internal/review"
+	"sahifuel/server/internal/source"
+	"sahifuel/server/internal/source/sourcetest"
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+	"sahifuel/server/internal/storage/storagetest"
+)
+
+const stationPath = "/review/stations/iocl-1"
+
+var (
+	signingKey = strings.Repeat("k", 32)
+	newOutlet  = sourcetest.NewOutlet
+)
+
+// fixture is a maintainer's browser on a database in which iocl-1 lists XP100 and Petrol.
+type fixture struct {
+	t      *testing.T
+	store  *storage.Store
+	router *gin.Engine
+	token  string
+	log    strings.Builder
+}
+
+type response struct {
+	*httptest.ResponseRecorder
+	document *goquery.Document
+}
+
+func TestMain(m *testing.M) {
+	gin.SetMode(gin.TestMode)
+	m.Run()
+}
+
+func newFixture(t *testing.T) *fixture {
+	t.Parallel()
+	f := &fixture{t: t, store: storagetest.Open(t), router: gin.New(), token: issueToken(t, signingKey, time.Now())}
+	settings := config.Review{SigningKey: signingKey, PublicURL: "https://example.com"}
+	require.NoError(t, review.RegisterRoutes(f.router, settings, f.store, slog.New(slog.NewTextHandler(&f.log, nil))))
+	f.importOutlets(newOutlet(1, 0, "XP100", "Petrol"))
+	return f
+}
+
+func issueToken(t *testing.T, key string, now time.Time) string {
+	signer, err := access.NewSigner(key)
+	require.NoError(t, err)
+	token, err := signer.IssueToken("Maintainer", time.Hour, now)
+	require.NoError(t, err)
+	return token
+}
+
+func (f *fixture) importOutlets(outlets ...source.Outlet) {
+	_, err := ingest.Apply(f.t.Context(), f.store, ingest.Run{Outlets: outlets}, time.Now())
+	require.NoError(f.t, err)
+}
+
+func newSubmission(stationID string) report.Submission {
+	return report.NewSubmission(rand.Text(), stationID, time.Now(), time.Now())
+}
+
+func (f *fixture) saveReport(stationID string, reason report.Reason, grade station.Grade, note string) {
+	submitted := report.Report{Submission: newSubmission(stationID), Reason: reason}
+	if grade != "" {
+		submitted.Grade = &grade
+	}
+	if note != "" {
+		submitted.Note = &note
+	}
+	_, err := f.store.SaveReport(f.t.Context(), submitted)
+	require.NoError(f.t, err)
+}
+
+// send takes headers as alternating names and values.
+func (f *fixture) send(method, target, body string, headers ...string) response {
+	request := httptest.NewRequest(method, target, strings.NewReader(body))
+	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
+	for i := 0; i < len(headers); i += 2 {
+		request.Header.Set(headers[i], headers[i+1])
+	}
+	if f.token != "" {
+		request.AddCookie(&http.Cookie{Name: "review_session", Value: f.token})
+	}
+	recorder := httptest.NewRecorder()
+	f.router.ServeHTTP(recorder, request)
+	document, err := goquery.NewDocumentFromReader(strings.NewReader(recorder.Body.String()))
+	require.NoError(f.t, err)
+	return response{recorder, document}
+}
+
+func (f *fixture) get(target string) response {
+	received := f.send(http.MethodGet, target, "")
+	require.NotContains(f.t, f.log.String(), "level=ERROR")
+	return received
+}
+
+// press submits the form of the first button labelled label on shown, as a browser does, with value in its text field.
+func (f *fixture) press(shown response, label, value string) response {
+	button := shown.document.Find("button").FilterFunction(func(_ int, s *goquery.Selection) bool { return s.Text() == label }).First()
+	require.Equal(f.t, 1, button.Length(), "no button %q", label)
+	form, values := button.Closest("form"), url.Values{}
+	for _, control := range form.Find("input").AddSelection(button).EachIter() {
+		values.Set(control.AttrOr("name", ""), control.AttrOr("value", ""))
+	}
+	if value != "" {
+		values.Set("value", value)
+	}
+	received := f.send(http.MethodPost, form.AttrOr("action", ""), values.Encode())
+	if received.Code == http.StatusSeeOther {
+		return f.get(received.Header().Get("Location"))
+	}
+	return received
+}
+
+// listTexts returns the text of each match of selector, with white space collapsed.
+func (r response) listTexts(selector string) []string {
+	return r.document.Find(selector).Map(func(_ int, s *goquery.Selection) string { return strings.Join(strings.Fields(s.Text()), " ") })
+}
+
+// buildFeed returns the body of GET /stations.
+func (f *fixture) buildFeed() api.StationFeed {
+	dataset, err := feed.LoadDataset(f.t.Context(), f.store)
+	require.NoError(f.t, err)
+	confirmations, err := feed.LoadConfirmations(f.t.Context(), f.store, time.Now().Add(time.Second))
+	require.NoError(f.t, err)
+	document, err := feed.BuildStations(dataset.Specialty, confirmations, station.DayOf(time.Now()))
+	require.NoError(f.t, err)
+	var content api.StationFeed
+	require.NoError(f.t, json.Unmarshal(document.Body, &content))
+	return content
+}
+
+// describeFeed returns "<station ID> <product> <price>" for each product of GET /stations.
+func (f *fixture) describeFeed() []string {
+	var descriptions []string
+	for _, product := range f.buildFeed().Products {
+		descriptions = append(descriptions, fmt.Sprint(product.StationID, " ", product.ProductName, " ", *product.PricePerLitre))
+	}
+	return descriptions
+}
+
+func (f *fixture) countQueues() storage.QueueCounts {
+	counts, err := f.store.CountQueues(f.t.Context())
+	require.NoError(f.t, err)
+	return counts
+}
+
+func (f *fixture) getRevision() int64 {
+	revision, err := f.store.GetRevision(f.t.Context())
+	require.NoError(f.t, err)
+	return revision
+}

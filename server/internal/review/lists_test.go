@@ -1,0 +1,116 @@
+package review_test
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/report"
+	"sahifuel/server/internal/source/sourcetest"
+	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
+)
+
+func TestReportsAreGroupedByStationAndPaged(t *testing.T) {
+	f := newFixture(t)
+	f.importOutlets(sourcetest.NewOutlets(2, 21, 0, "Petrol")...)
+	for number := 1; number <= 21; number++ {
+		f.saveReport(fmt.Sprint("iocl-", number), report.ReasonOther, "", "")
+	}
+	f.saveReport("iocl-7", report.ReasonOther, "", "")
+
+	first := f.get("/review")
+
+	assert.Equal(t, []string{"iocl-7", "iocl-1"}, first.listTexts(".station-id")[:2])
+	assert.Equal(t, []string{"iocl-21"}, f.get(first.document.Find("[rel=next]").AttrOr("href", "")).listTexts(".station-id"))
+	assert.Equal(t, []string{"Page 2 of 2"}, f.get("/review?page=99").listTexts(".pager"))
+}
+
+func TestNoteIsShownAsText(t *testing.T) {
+	f := newFixture(t)
+	f.saveReport("iocl-1", report.ReasonOther, "", "<script>alert(1)</script>")
+
+	for _, target := range []string{"/review", stationPath} {
+		assert.Equal(t, []string{"<script>alert(1)</script>"}, f.get(target).listTexts("blockquote"))
+	}
+}
+
+func TestWithheldListingIsReleasedForOneStation(t *testing.T) {
+	f := newFixture(t)
+	f.importOutlets(sourcetest.NewOutlets(10, 39, 0, "XP100")...)
+	shown := f.get("/review/withheld")
+	require.Equal(t, []string{"XP100 · Karnataka 30"}, shown.listTexts(".chips a"))
+
+	released := f.press(shown, "Release", "")
+	f.importOutlets(sourcetest.NewOutlets(10, 39, 1, "XP100")...)
+
+	assert.Equal(t, []string{"iocl-1 XP100 110.5", "iocl-1 Petrol 110.5", "iocl-10 XP100 110.5"}, f.describeFeed())
+	assert.Equal(t, 29, f.countQueues().Withheld)
+	assert.Equal(t, []string{"XP100 · Karnataka 30"}, f.press(released, "Undo", "").listTexts(".chips a"))
+}
+
+func TestReviewedMoveLeavesTheQueueUntilTheSourceMovesAgain(t *testing.T) {
+	for label, expectedLat := range map[string]float64{"Accept move": 14, "Keep current": 13} {
+		t.Run(label, func(t *testing.T) {
+			f := newFixture(t)
+			moveTo := func(dayOffset int, lat float64) {
+				moved := newOutlet(1, dayOffset, "XP100")
+				moved.Details.Lat = lat
+				f.importOutlets(moved)
+			}
+			moveTo(1, 14.0000001)
+
+			f.press(f.get("/review/moved"), label, "")
+			moveTo(2, 14.0000001)
+
+			assert.InDelta(t, expectedLat, f.buildFeed().Stations[0].Lat, 0)
+			assert.Zero(t, f.countQueues().Moved)
+			moveTo(3, 15)
+			assert.Equal(t, 1, f.countQueues().Moved)
+		})
+	}
+}
+
+func TestHistoryTellsWhoAndWhen(t *testing.T) {
+	f := newFixture(t)
+	f.saveReport("iocl-1", report.ReasonWrongPrice, station.GradeE0, "")
+	f.press(f.press(f.get(stationPath), "Save price", "150"), "Undo", "")
+
+	const timePattern = `\d+ \w+ \d{4}, \d\d:\d\d IST`
+	assert.Regexp(t, `^Example Fuels 1, Hassan XP100 price set to ₹150.00 Undone Maintainer · `+timePattern+` · resolved 1 report Undone by Maintainer · `+timePattern+`$`,
+		f.get("/review/history").listTexts("main li")[0])
+}
+
+func TestSearchOpensAnIDAndListsOtherMatches(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Equal(t, stationPath, f.get("/review/stations?q=+iocl-1").Header().Get("Location"))
+	assert.Equal(t, []string{"iocl-1"}, f.get("/review/stations?q=HASSAN+example").listTexts(".station-id"))
+	assert.Empty(t, f.get("/review/stations?q=%25").listTexts(".station-id"))
+}
+
+func TestSourcesShowImportsAndCollectionRuns(t *testing.T) {
+	f := newFixture(t)
+	run, err := f.store.StartCollectionRun(t.Context(), station.BrandBPCL, storage.CollectionOptions{Kind: storage.CollectionSweep}, nil)
+	require.NoError(t, err)
+	run.Outcome, run.LastError = storage.OutcomeBlocked, "HTTP status 403"
+	require.NoError(t, f.store.FinishCollectionRun(t.Context(), run))
+
+	cards := f.get("/review/sources").listTexts("article")
+
+	assert.Regexp(t, `^IndianOil Last stored.* 1 outlet Newest capture1 Jan 2026, 12:00 IST`, cards[0])
+	assert.Regexp(t, `^Bharat Petroleum Weekly sweep blocked .* HTTP status 403$`, cards[1])
+}
+
+func TestDatabaseFailureGetsAnExplanation(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.store.Close())
+
+	received := f.send(http.MethodGet, "/review", "")
+
+	assert.Equal(t, http.StatusServiceUnavailable, received.Code)
+	assert.Equal(t, []string{"The database did not answer"}, received.listTexts("h1"))
+}

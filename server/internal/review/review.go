@@ -1,0 +1,102 @@
+// Package review serves the pages on which maintainers act on reports and correct stations.
+package review
+
+import (
+	"context"
+	"embed"
+	"html/template"
+	"io/fs"
+	"log/slog"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"sahifuel/server/internal/access"
+	"sahifuel/server/internal/config"
+	"sahifuel/server/internal/storage"
+)
+
+const (
+	basePath     = "/review"
+	maxFormBytes = 8 << 10
+	// requestTimeout lets a correction wait for a running import.
+	requestTimeout        = time.Minute
+	contentSecurityPolicy = "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; " +
+		"form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
+)
+
+//go:embed assets templates
+var files embed.FS
+
+type handlers struct {
+	store       *storage.Store
+	signer      *access.Signer
+	logger      *slog.Logger
+	templates   *template.Template
+	crossOrigin *http.CrossOriginProtection
+	usesHTTPS   bool
+}
+
+// RegisterRoutes adds the routes under /review, unless the signing key is missing or too short.
+func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.Store, logger *slog.Logger) error {
+	signer, err := access.NewSigner(settings.SigningKey)
+	if err != nil {
+		logger.Warn("review page is off", "cause", err)
+		return nil
+	}
+	templates, err := template.New("").Funcs(templateFunctions).ParseFS(files, "templates/*.gohtml")
+	if err != nil {
+		return err
+	}
+	assets, err := fs.Sub(files, "assets")
+	if err != nil {
+		return err
+	}
+	h := &handlers{
+		store:       store,
+		signer:      signer,
+		logger:      logger,
+		templates:   templates,
+		crossOrigin: http.NewCrossOriginProtection(),
+		usesHTTPS:   strings.HasPrefix(strings.ToLower(settings.PublicURL), "https:"),
+	}
+
+	public := router.Group(basePath, h.protectRequest)
+	public.GET("/assets/:name", func(c *gin.Context) {
+		c.Header("Cache-Control", "max-age=600")
+		http.ServeFileFS(c.Writer, c.Request, assets, c.Param("name"))
+	})
+	public.GET(signInPath, h.signIn)
+	public.POST("/sign-out", h.signOut)
+
+	private := public.Group("", h.requireSession)
+	private.GET("", h.handleErrors(h.showReports))
+	private.GET("/withheld", h.handleErrors(h.showWithheld))
+	private.GET("/moved", h.handleErrors(h.showMoved))
+	private.GET("/history", h.handleErrors(h.showHistory))
+	private.GET("/sources", h.handleErrors(h.showSources))
+	private.GET("/stations", h.handleErrors(h.showSearch))
+	private.GET("/stations/:id", h.handleErrors(h.showStation))
+	private.POST("/stations/:id", h.handleErrors(h.createCorrection))
+	private.POST("/corrections/:id/undo", h.handleErrors(h.undoCorrection))
+	return nil
+}
+
+func (h *handlers) protectRequest(c *gin.Context) {
+	c.Header("Content-Security-Policy", contentSecurityPolicy)
+	c.Header("X-Content-Type-Options", "nosniff")
+	c.Header("Cache-Control", "no-store")
+	// With no-referrer, browsers send "Origin: null", which the cross-origin check refuses over plain HTTP.
+	c.Header("Referrer-Policy", "same-origin")
+	if err := h.crossOrigin.Check(c.Request); err != nil {
+		h.renderNotice(c, noticeCrossOrigin)
+		return
+	}
+	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+	defer cancel()
+	c.Request = c.Request.WithContext(ctx)
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
+	c.Next()
+}

@@ -1,0 +1,112 @@
+package manual
+
+import (
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+)
+
+const (
+	maxHeaderRowNumber = 30
+	// minHeadingCount known headings tell the header from a title row.
+	minHeadingCount = 2
+)
+
+var lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
+// table reads the rows of a file.
+type table struct {
+	reader *csv.Reader
+	// columns holds the column of each field. It is empty where the header cell is.
+	columns         []Column
+	ignoredHeadings []string
+	// cellLineBreakCount counts the line breaks inside the cells read so far, which do not start a row.
+	cellLineBreakCount int
+}
+
+// openTable finds the separator and the header, and returns a table positioned below it.
+func openTable(content []byte) (*table, error) {
+	decoded, _, err := transform.Bytes(unicode.BOMOverride(unicode.UTF8.NewDecoder()), content)
+	if err != nil {
+		return nil, fmt.Errorf("decode the file: %w", err)
+	}
+	text := lineEndings.Replace(string(decoded))
+	for _, separator := range ",;\t" {
+		reader := csv.NewReader(strings.NewReader(text))
+		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = separator, -1, separator != '\t'
+		candidate := &table{reader: reader}
+		if headings, rowNumber := candidate.findHeader(); headings != nil {
+			return candidate, candidate.setColumns(headings, rowNumber)
+		}
+	}
+	return nil, fmt.Errorf(`no header with the columns %q in the first %d rows: start from "stationfeed import-csv --template" and save as "CSV UTF-8"`,
+		requiredColumns, maxHeaderRowNumber)
+}
+
+// findHeader returns nil when this separator yields no header.
+func (t *table) findHeader() (headings []string, rowNumber int) {
+	for range maxHeaderRowNumber {
+		// A title row need not be valid CSV, and the end of the file gives no cells.
+		cells, rowNumber, _ := t.readCells()
+		known := slices.DeleteFunc(slices.Clone(cells), func(cell string) bool { return findColumn(cell) == "" })
+		if len(known) >= minHeadingCount {
+			return cells, rowNumber
+		}
+	}
+	return nil, 0
+}
+
+func (t *table) setColumns(headings []string, rowNumber int) error {
+	for index, heading := range headings {
+		column := findColumn(heading)
+		if heading != "" && column == "" {
+			column, t.ignoredHeadings = ColumnNotes, append(t.ignoredHeadings, heading)
+		}
+		if column != "" && column != ColumnNotes && slices.Contains(t.columns, column) {
+			return CellError{rowNumber, getColumnLetters(index), fmt.Sprintf("heading %q appears twice: delete one of the columns", heading)}
+		}
+		t.columns = append(t.columns, column)
+	}
+	for _, column := range requiredColumns {
+		if !slices.Contains(t.columns, column) {
+			return CellError{rowNumber, column, "the header lacks this column: add it"}
+		}
+	}
+	return nil
+}
+
+// readRow returns the next row that is not blank, or io.EOF.
+func (t *table) readRow() (*row, error) {
+	for {
+		cells, rowNumber, err := t.readCells()
+		if err != nil {
+			return nil, err
+		}
+		if slices.ContainsFunc(cells, func(cell string) bool { return cell != "" }) {
+			return newRow(rowNumber, t.columns, cells), nil
+		}
+	}
+}
+
+func (t *table) readCells() (cells []string, rowNumber int, err error) {
+	cells, err = t.reader.Read()
+	if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
+		return nil, 0, CellError{parseError.StartLine - t.cellLineBreakCount, getColumnLetters(len(cells)),
+			`unmatched quotation mark: remove it, or enclose the cell in " and double each " inside it`}
+	}
+	if err != nil {
+		return nil, 0, err
+	}
+	lineNumber, _ := t.reader.FieldPos(0)
+	rowNumber = lineNumber - t.cellLineBreakCount
+	for index, cell := range cells {
+		t.cellLineBreakCount += strings.Count(cell, "\n")
+		cells[index] = cleanCell(cell)
+	}
+	return cells, rowNumber, nil
+}
