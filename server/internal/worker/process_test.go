@@ -74,9 +74,13 @@ func newDeployment(t *testing.T, outlets []source.Outlet) *deployment {
 	return d
 }
 
-// startWorker passes no inherited variable, so that no real locator, mail server or bucket is reached.
 func (d *deployment) startWorker() *exec.Cmd {
-	command := exec.CommandContext(d.t.Context(), binaryPath, "worker")
+	return d.startCommand("worker")
+}
+
+// startCommand passes no inherited variable, so that no real locator, mail server or bucket is reached.
+func (d *deployment) startCommand(name string) *exec.Cmd {
+	command := exec.CommandContext(d.t.Context(), binaryPath, name)
 	for name, value := range d.environment {
 		command.Env = append(command.Env, name+"="+value)
 	}

@@ -2,9 +2,7 @@ package worker_test
 
 import (
 	"log/slog"
-	"maps"
 	"net/http"
-	"net/http/httptest"
 	"os"
 	"os/exec"
 	"path"
@@ -13,8 +11,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -129,14 +125,7 @@ func TestBlockedSweepIsNotRestartedBeforeItsNextDueTime(t *testing.T) {
 
 func TestWorkerUploadsEveryPayload(t *testing.T) {
 	d := newIOCLDeployment(t, 3)
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket("feed"))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	maps.Copy(d.environment, map[string]string{
-		"S3_ENDPOINT": server.URL, "S3_BUCKET": "feed", "S3_PATH_STYLE": "true", "S3_ACCESS_KEY_ID": "key", "S3_SECRET_ACCESS_KEY": "secret",
-		"FEED_POLL_INTERVAL": "100ms",
-	})
+	backend := d.startBucket()
 
 	d.startWorker()
 
