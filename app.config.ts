@@ -71,7 +71,9 @@ export default function createConfig(): ExpoConfig {
       },
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
+      // The bar's buttons follow the app's appearance setting only without the system's scrim.
+      ['expo-navigation-bar', { enforceContrast: false }],
       ['expo-localization', { supportedLocales: ['en', 'hi'], supportsRTL: false }],
       [
         'expo-location',

@@ -5,7 +5,6 @@ import type { MapMarker } from '../domain/mapMarker';
 
 /** Camera commands. A command issued before the map is ready runs once it is. */
 export interface StationMapHandle {
-  moveTo(viewport: Viewport): void;
   /** Shows all of `bounds` inside the padding, at no more than `maxZoom`. */
   fitBounds(bounds: Bounds, maxZoom: number): void;
 }
@@ -13,6 +12,8 @@ export interface StationMapHandle {
 export interface StationMapProps {
   ref?: Ref<StationMapHandle>;
   initialViewport: Viewport;
+  /** False while another screen covers the map's screen. */
+  isScreenFocused: boolean;
   markers: MapMarker[];
   selectedMarkerKey: string | null;
   userPosition: Coordinates | null;

@@ -20,8 +20,6 @@ const light = {
   warning: '#8A5200',
   'warning-tint': '#FDF1DC',
   error: '#B3261E',
-  /** The outline of a floating surface: invisible in light, where a shadow separates it. */
-  outline: '#FFFFFF',
 };
 
 export type ColorName = keyof typeof light;
@@ -44,7 +42,6 @@ const dark: Record<ColorName, string> = {
   warning: '#F3BE5E',
   'warning-tint': '#382A10',
   error: '#FF8A80',
-  outline: '#344744',
 };
 
 export const COLORS: Record<ColorScheme, Record<ColorName, string>> = { light, dark };

@@ -6,6 +6,7 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_500Medium } from '@expo-google-fonts/noto-sans-devanagari/500Medium';
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
+import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = {
   Inter_400Regular,
@@ -36,21 +37,32 @@ const VARIANTS = {
 
 export type TextVariant = keyof typeof VARIANTS;
 
-interface FontStyle {
-  fontFamily: keyof typeof FONT_ASSETS;
-  fontSize: number;
-  lineHeight: number;
+type FontStyle = Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight' | 'fontVariant'>;
+
+function createFontStyles(variant: TextVariant): Record<'latin' | 'devanagari', FontStyle> {
+  const { fontSize, weight } = VARIANTS[variant];
+  const fontVariant: FontStyle['fontVariant'] = variant === 'price' ? ['tabular-nums'] : undefined;
+  const createStyle = (family: string, lineSpacing: number): FontStyle => ({
+    fontFamily: `${family}_${weight}`,
+    fontSize,
+    fontVariant,
+    lineHeight: Math.round(fontSize * lineSpacing),
+  });
+  return {
+    latin: createStyle('Inter', fontSize > 20 ? 1.2 : 1.35),
+    // Taller lines keep Android from clipping the vowel signs.
+    devanagari: createStyle('NotoSansDevanagari', 1.5),
+  };
 }
+
+// Built once, because NativeWind renders a component twice when its style is a new object.
+const FONT_STYLES = Object.fromEntries(
+  (Object.keys(VARIANTS) as TextVariant[]).map((variant) => [variant, createFontStyles(variant)]),
+);
 
 const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
 
-/** Selects the font by the script of `text`. Devanagari needs taller lines for its vowel signs. */
+/** Selects the font by the script of `text`. */
 export function getFontStyle(variant: TextVariant, text: string): FontStyle {
-  const { fontSize, weight } = VARIANTS[variant];
-  if (DEVANAGARI_PATTERN.test(text)) {
-    const lineHeight = Math.round(fontSize * 1.5);
-    return { fontFamily: `NotoSansDevanagari_${weight}`, fontSize, lineHeight };
-  }
-  const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.2 : 1.35));
-  return { fontFamily: `Inter_${weight}`, fontSize, lineHeight };
+  return FONT_STYLES[variant][DEVANAGARI_PATTERN.test(text) ? 'devanagari' : 'latin'];
 }

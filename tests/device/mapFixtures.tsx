@@ -21,9 +21,15 @@ export const CLUSTER_MARKER: ClusterMarker = {
   bounds: { south: 18, west: 72, north: 20, east: 74 },
 };
 
+/** Fitting these bounds centres the camera on one point, at the maximum zoom. */
+export function createPointBounds(lat: number, lng: number) {
+  return { south: lat, west: lng, north: lat, east: lng };
+}
+
 export function createMapProps(overrides: Partial<StationMapProps> = {}): StationMapProps {
   return {
     initialViewport: { lat: 22, lng: 80, zoom: 4 },
+    isScreenFocused: true,
     markers: [STATION_MARKER],
     selectedMarkerKey: null,
     userPosition: null,

@@ -1,6 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createPointBounds } from './mapFixtures';
 import {
   configureBuild,
   emitMapEvent,
@@ -14,7 +15,12 @@ import {
 const isReduceMotionEnabled = jest.mocked(AccessibilityInfo.isReduceMotionEnabled);
 
 const VIEWPORT = { lat: 13, lng: 77, zoom: 12 };
-const CAMERA = { center: { latitude: 13, longitude: 77 }, zoom: 12, heading: 0, pitch: 0 };
+const CAMERA = {
+  center: { latitude: expect.closeTo(13), longitude: expect.closeTo(77) },
+  zoom: 12,
+  heading: 0,
+  pitch: 0,
+};
 const CARD_PADDING = { top: 100, bottom: 300 };
 
 beforeEach(() => {
@@ -59,7 +65,7 @@ test('an idle camera reports the zoom of its longitude span', async () => {
 
 test('a command waits until the map is ready', async () => {
   const { camera } = await renderMap();
-  await act(() => camera.moveTo(VIEWPORT));
+  await act(() => camera.fitBounds(createPointBounds(13, 77), 12));
   expect(mockCamera.animateCamera).not.toHaveBeenCalled();
 
   await emitMapEvent('onMapReady');
@@ -68,15 +74,15 @@ test('a command waits until the map is ready', async () => {
 
 test('repeating a command moves the camera again', async () => {
   const { camera } = await renderReadyMap();
-  await act(() => camera.moveTo(VIEWPORT));
-  await act(() => camera.moveTo(VIEWPORT));
+  await act(() => camera.fitBounds(createPointBounds(13, 77), 12));
+  await act(() => camera.fitBounds(createPointBounds(13, 77), 12));
   expect(mockCamera.animateCamera).toHaveBeenCalledTimes(2);
 });
 
 test('with reduced motion the camera moves without animation', async () => {
   isReduceMotionEnabled.mockResolvedValue(true);
   const { camera } = await renderReadyMap();
-  await act(() => camera.moveTo(VIEWPORT));
+  await act(() => camera.fitBounds(createPointBounds(13, 77), 12));
   expect(mockCamera.setCamera).toHaveBeenCalledWith(CAMERA);
   expect(mockCamera.animateCamera).not.toHaveBeenCalled();
 });
@@ -95,7 +101,7 @@ test('bounds are fitted again when a card changes the padding', async () => {
 
 test('a render with equal padding does not move the camera', async () => {
   const { camera, updateProps } = await renderReadyMap();
-  await act(() => camera.moveTo(VIEWPORT));
+  await act(() => camera.fitBounds(createPointBounds(13, 77), 12));
   await updateProps({ padding: { top: 100, bottom: 100 } });
   expect(mockCamera.animateCamera).toHaveBeenCalledTimes(1);
 });
@@ -106,7 +112,7 @@ test.each([
   ['a marker press', () => fireEvent.press(getAll('native-marker')[0])],
 ])('after %s, a change of padding does not repeat the command', async (_name, interact) => {
   const { camera, updateProps } = await renderReadyMap();
-  await act(() => camera.moveTo(VIEWPORT));
+  await act(() => camera.fitBounds(createPointBounds(13, 77), 12));
   await interact();
   await updateProps({ padding: CARD_PADDING });
   expect(mockCamera.animateCamera).toHaveBeenCalledTimes(1);
@@ -119,15 +125,31 @@ test.each([
   isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
   configureBuild('ios', { ios: false });
   const { camera } = await renderReadyMap();
-  await act(() => camera.moveTo({ lat: 0, lng: 77, zoom: 10 }));
+  await act(() => camera.fitBounds(createPointBounds(0, 77), 10));
 
   expect(mockCamera.animateToRegion).toHaveBeenCalledWith(
     {
       latitude: expect.closeTo(0),
-      longitude: 77,
+      longitude: expect.closeTo(77),
       latitudeDelta: expect.closeTo(0.824),
       longitudeDelta: expect.closeTo(0.494),
     },
     durationMs,
   );
+});
+
+test('on Android, the map is unmounted while another screen covers it', async () => {
+  const { updateProps } = await renderReadyMap();
+  await updateProps({ isScreenFocused: false });
+  expect(getAll('native-map')).toEqual([]);
+});
+
+test('on Android, an uncovered map starts at its last camera position', async () => {
+  const { updateProps } = await renderReadyMap();
+  const region = { latitude: 0, longitude: 77, latitudeDelta: 0.8, longitudeDelta: 0.494385 };
+  await emitMapEvent('onRegionChangeComplete', region, { isGesture: true });
+  await updateProps({ isScreenFocused: false });
+  await updateProps({ isScreenFocused: true });
+
+  expect(getNativeMap().props.initialCamera).toMatchObject({ center: { longitude: 77 }, zoom: 10 });
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -42,6 +43,7 @@ export function MapPane({
   const { StationMap, haptics } = useServices();
   const { scheme } = useTheme();
   const userPosition = useStoreValue('location', (state) => state.position);
+  const isScreenFocused = useIsFocused();
   const mapRef = useRef<StationMapHandle>(null);
   const [region, setRegion] = useState<VisibleRegion | null>(null);
 
@@ -68,6 +70,7 @@ export function MapPane({
     <StationMap
       {...mapProps}
       ref={mapRef}
+      isScreenFocused={isScreenFocused}
       markers={markers}
       selectedMarkerKey={selectedMarkerKey}
       userPosition={userPosition}

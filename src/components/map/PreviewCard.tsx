@@ -6,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { NEAR_ME_RADIUS_KM } from '../../domain/stationIndex';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import type { PreviewMatch } from '../../hooks/usePreviewMatches';
 import type { Preview } from '../../hooks/useStationFinder';
 import { useTheme } from '../../hooks/useTheme';
+import { joinPhrases } from '../../i18n/format';
 import { FLOATING_SHADOW, TAB_BAR_MARGIN } from '../../theme/layout';
 import { ContactButtons } from '../station/ContactButtons';
 import { StationLink } from '../station/StationLink';
@@ -47,6 +49,9 @@ export function PreviewCard({
   const matchIndex = pageCount % matches.length;
   const { station, product } = matches[matchIndex];
   const distanceLabel = useDistanceLabel(station);
+  const radiusWarning =
+    reason === 'nearestBeyondRadius' && t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM });
+  useAnnouncement(joinPhrases(radiusWarning, station.name, distanceLabel));
   useBackButton(useIsFocused(), onClose);
 
   // Near Me skips E20-only stations, even when the filter matches a station by its E20 product.
@@ -69,23 +74,17 @@ export function PreviewCard({
         style={{
           ...FLOATING_SHADOW,
           backgroundColor: colors.surface,
-          borderColor: colors.outline,
+          borderColor: colors.border,
           borderWidth: 1,
           borderRadius: 24,
         }}
       >
         <View
-          aria-live="polite"
           className="gap-3 p-4"
           onAccessibilityEscape={onClose}
           onLayout={(event) => onHeightChange(Math.min(event.nativeEvent.layout.height, maxHeight))}
         >
-          {reason === 'nearestBeyondRadius' && (
-            <Banner
-              icon={TriangleAlert}
-              message={t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM })}
-            />
-          )}
+          {radiusWarning && <Banner isSilent icon={TriangleAlert} message={radiusWarning} />}
           <StationLink stationId={station.id}>
             <StationSummary
               station={station}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countNoteCharacters, NOTE_MAX_LENGTH } from '../../domain/report';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SectionTitle } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
@@ -18,6 +19,8 @@ export function NoteField({ note, onChange }: Props): ReactElement {
   const characterCount = countNoteCharacters(note);
   const excessCount = characterCount - NOTE_MAX_LENGTH;
   const isTooLong = excessCount > 0;
+  const error = isTooLong ? t('report.noteTooLong', { count: excessCount }) : null;
+  useAnnouncement(error);
   return (
     <View className="gap-2">
       <SectionTitle title={t('report.noteTitle')} />
@@ -31,8 +34,8 @@ export function NoteField({ note, onChange }: Props): ReactElement {
         className={`max-h-40 min-h-24 rounded-card border bg-surface px-4 py-3 ${isTooLong ? 'border-error' : 'border-border'}`}
       />
       <View className="flex-row gap-3 px-1">
-        <Text aria-live="polite" variant="caption" color="error" className="flex-1">
-          {isTooLong ? t('report.noteTooLong', { count: excessCount }) : ''}
+        <Text variant="caption" color="error" className="flex-1">
+          {error}
         </Text>
         <Text variant="caption" color={isTooLong ? 'error' : 'muted'}>
           {`${characterCount}/${NOTE_MAX_LENGTH}`}

@@ -73,6 +73,7 @@ function ListedContent({
       </StationLink>
       {status.kind === 'fuelRemoved' && (
         <Banner
+          isSilent
           icon={TriangleAlert}
           message={t('saved.fuelRemoved', { fuels: status.productNames.join(', ') })}
         />
@@ -106,6 +107,7 @@ function MissingContent({ saved, removeButton }: ContentProps): ReactElement {
         {removeButton}
       </View>
       <Banner
+        isSilent
         icon={TriangleAlert}
         message={t('saved.missing')}
         detail={fuels ? t('saved.missingFuel', { fuels }) : t('saved.missingRegular')}

@@ -28,7 +28,7 @@ export function TabLayout(): ReactElement {
       <TabSlot style={{ flex: 1 }} />
       <View
         role="tablist"
-        className="absolute flex-row rounded-full border border-outline bg-surface p-1"
+        className="absolute flex-row rounded-full border border-border bg-surface p-1"
         style={{
           ...FLOATING_SHADOW,
           bottom,

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
@@ -16,13 +17,16 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
+
   useEffect(() => {
     void setBackgroundColorAsync(COLORS[scheme].canvas);
   }, [scheme]);
 
   return (
     <ColorSchemeContext value={scheme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <View className="flex-1" style={COLOR_VARIABLES[scheme]}>
         {children}
       </View>

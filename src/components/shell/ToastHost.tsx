@@ -1,10 +1,9 @@
 import { usePathname, useSegments } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { ToastMessage } from '../../store/interfaceStores';
@@ -33,9 +32,9 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const { overlay } = useStores();
   const bottom = useToastBottom();
   const { text, action } = toast;
-  useAnnouncement(text);
 
   useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
     const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => overlay.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useServices, useStoreValue } from '../../hooks/useAppContext';
 import { formatDistance } from '../../i18n/format';
@@ -24,12 +24,13 @@ export function RangeStepper(): ReactElement {
   function changeRange(changeKm: number): void {
     haptics.signalSelection();
     setRangeKm(rangeKm + changeKm);
+    AccessibilityInfo.announceForAccessibility(formatDistance(rangeKm + changeKm, t));
   }
 
   return (
     <View className="-mr-2 min-h-14 flex-row items-center">
       <Icon icon={Gauge} color="accent" />
-      <View accessible aria-live="polite" className="flex-1 py-2 pl-3">
+      <View accessible className="flex-1 py-2 pl-3">
         <Text variant="caption" color="muted">
           {t('trip.range')}
         </Text>

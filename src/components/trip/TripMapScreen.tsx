@@ -47,7 +47,7 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
       <View className="absolute inset-x-4 flex-row gap-2" style={{ top: insets.top + 8 }}>
         <BackButton isFloating />
         <View
-          className="min-h-12 flex-1 justify-center rounded-sheet border border-outline bg-surface px-4 py-1"
+          className="min-h-12 flex-1 justify-center rounded-sheet border border-border bg-surface px-4 py-1"
           style={FLOATING_SHADOW}
         >
           <Text role="heading" variant="emphasis" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>

@@ -18,6 +18,8 @@ interface Props {
   tone?: keyof typeof TONE_CLASSES;
   action?: { label: string; onPress(): void };
   onDismiss?(): void;
+  /** For a banner that is part of a card's content, not news. */
+  isSilent?: boolean;
 }
 
 /** A notice that the screen reader announces when it appears. */
@@ -28,9 +30,10 @@ export function Banner({
   tone = 'warning',
   action,
   onDismiss,
+  isSilent,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  useAnnouncement(message);
+  useAnnouncement(isSilent ? null : message);
   return (
     <View className={`flex-row items-center gap-2 rounded-button pl-3 ${TONE_CLASSES[tone]}`}>
       <Icon icon={icon} color={tone} size={16} />

@@ -24,7 +24,7 @@ export function Chip({
   isFloating,
 }: Props): ReactElement {
   const { haptics } = useServices();
-  const restingClasses = `bg-surface ${isFloating ? 'border-outline' : 'border-border'}`;
+
   return (
     <Pressable
       role="checkbox"
@@ -36,7 +36,7 @@ export function Chip({
       className="min-h-12 justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-accent bg-accent' : restingClasses}`}
+        className={`min-h-9 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-accent bg-accent' : 'border-border bg-surface'}`}
         style={isFloating ? FLOATING_SHADOW : undefined}
       >
         {dotClassName && isSelected && <Icon icon={Check} color="on-accent" size={14} />}

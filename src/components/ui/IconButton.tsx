@@ -10,7 +10,7 @@ const VARIANT_CLASSES = {
   plain: '',
   tonal: 'bg-accent-tint',
   surface: 'bg-surface',
-  floating: 'border border-outline bg-surface',
+  floating: 'border border-border bg-surface',
 };
 
 interface Props {

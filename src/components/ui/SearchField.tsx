@@ -32,7 +32,7 @@ export function SearchField({
   const { t } = useTranslation();
   return (
     <View
-      className="h-12 flex-1 flex-row items-center rounded-full border border-outline bg-surface pl-3.5"
+      className="h-12 flex-1 flex-row items-center rounded-full border border-border bg-surface pl-3.5"
       style={FLOATING_SHADOW}
     >
       <Icon icon={Search} color="muted" />

@@ -12,7 +12,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores } from '../../hooks/useAppContext';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useTheme } from '../../hooks/useTheme';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -32,7 +31,6 @@ interface Props {
 
 /** A modal bottom sheet. It opens when mounted; unmount it in `onClose`. */
 export function Sheet({ height, onClose, ...bodyProps }: Props): ReactElement {
-  const { colors } = useTheme();
   const { overlay } = useStores();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -60,8 +58,7 @@ export function Sheet({ height, onClose, ...bodyProps }: Props): ReactElement {
       {...SHEET_ACCESSIBILITY_PROPS}
       backdropComponent={Backdrop}
       handleComponent={Handle}
-      backgroundComponent={null}
-      style={{ backgroundColor: colors.surface, borderTopLeftRadius: 24, borderTopRightRadius: 24 }}
+      backgroundComponent={Background}
     >
       <SheetBody {...bodyProps} dismiss={dismiss} />
     </BottomSheetModal>
@@ -118,6 +115,10 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityLabel={t('common.dismiss')}
     />
   );
+}
+
+function Background(): ReactElement {
+  return <View pointerEvents="none" className="absolute inset-0 rounded-t-sheet bg-surface" />;
 }
 
 function Handle(): ReactElement {

@@ -37,10 +37,7 @@ export function Text({
   return (
     <NativeText
       className={`${COLOR_CLASSES[color]} ${className}`}
-      style={{
-        ...getFontStyle(variant, text),
-        fontVariant: variant === 'price' ? ['tabular-nums'] : undefined,
-      }}
+      style={getFontStyle(variant, text)}
       maxFontSizeMultiplier={
         SCALE_LIMITED_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE_LIMIT : undefined
       }

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type MapViewProps, type Region } from 'react-native-maps';
 
-import type { Viewport } from '../../../domain/geo';
+import type { Viewport, VisibleRegion } from '../../../domain/geo';
 import type { MapMarker } from '../../../domain/mapMarker';
 import type { StationMapProps } from '../../stationMap';
 import { getVisibleRegion, type MapFrame } from './camera';
@@ -33,6 +33,15 @@ interface NativeStationMapProps extends StationMapProps {
 export function NativeStationMap({ ref, ...props }: NativeStationMapProps): ReactElement {
   const { frame, handleLayout } = useMapFrame(props.padding);
   const { target, releaseTarget } = useCameraTarget(ref, frame);
+  const [viewport, setViewport] = useState(props.initialViewport);
+  // Android detaches a covered screen's views. react-native-maps then creates a second map on every
+  // return without destroying the first, and loses its markers if it was not yet ready.
+  const isMapMounted = props.isScreenFocused || Platform.OS !== 'android';
+
+  function handleRegionChange(region: VisibleRegion): void {
+    setViewport(region.viewport);
+    props.onRegionChange(region);
+  }
 
   return (
     <View
@@ -44,7 +53,16 @@ export function NativeStationMap({ ref, ...props }: NativeStationMapProps): Reac
       // Apple Maps does not say whether a camera move is a gesture.
       onTouchStart={releaseTarget}
     >
-      {frame && <SizedMap {...props} frame={frame} target={target} releaseTarget={releaseTarget} />}
+      {frame && isMapMounted && (
+        <SizedMap
+          {...props}
+          initialViewport={viewport}
+          onRegionChange={handleRegionChange}
+          frame={frame}
+          target={target}
+          releaseTarget={releaseTarget}
+        />
+      )}
     </View>
   );
 }

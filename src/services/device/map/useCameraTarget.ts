@@ -4,7 +4,10 @@ import type { Bounds, Viewport } from '../../../domain/geo';
 import type { StationMapHandle } from '../../stationMap';
 import { getFittingViewport, type MapFrame } from './camera';
 
-type CameraCommand = { viewport: Viewport } | { bounds: Bounds; maxZoom: number };
+interface CameraCommand {
+  bounds: Bounds;
+  maxZoom: number;
+}
 
 interface CameraTarget {
   /** A new object for every command, and for every change of `frame` until it is released. */
@@ -26,18 +29,15 @@ export function useCameraTarget(
   useImperativeHandle(
     ref,
     () => ({
-      moveTo: (viewport) => setCommand({ viewport }),
       fitBounds: (bounds, maxZoom) => setCommand({ bounds, maxZoom }),
     }),
     [],
   );
 
-  const target = useMemo(() => {
-    if (!command || !frame) return null;
-    return 'viewport' in command
-      ? { ...command.viewport }
-      : getFittingViewport(command.bounds, command.maxZoom, frame);
-  }, [command, frame]);
+  const target = useMemo(
+    () => command && frame && getFittingViewport(command.bounds, command.maxZoom, frame),
+    [command, frame],
+  );
 
   return { target, releaseTarget: useCallback(() => setCommand(null), []) };
 }
