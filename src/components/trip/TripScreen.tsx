@@ -35,7 +35,7 @@ export function TripScreen(): ReactElement {
     >
       <List
         data={trip?.plan.pumps ?? []}
-        keyExtractor={({ station }) => station.id}
+        keyExtractor={({ key }) => key}
         renderItem={({ item }) => <TimelinePump pump={item} />}
         bottomInset={clearance}
         ListHeaderComponent={<TripHeader trip={trip} />}

@@ -26,6 +26,7 @@ export function MapOverlays(props: MapOverlaysProps): ReactElement {
           coordinates={waypoints.map(toLatLng)}
           strokeColor={COLORS[colorScheme].accent}
           strokeWidth={3}
+          geodesic
           // With the default round cap, Android draws dots in place of dashes.
           lineCap="butt"
           lineDashPattern={props.dashPattern}
