@@ -41,6 +41,15 @@ async function launchOnForm() {
 }
 
 describe('the form', () => {
+  test('says that the report is saved for later while the server is unreachable', async () => {
+    const services = await launchOnKaveri();
+    services.feedTransport.status = 'noConnection';
+    await relaunchApp(services, '/station/iocl-900001');
+    await submitReport('Wrong price');
+
+    expectText('Saved, will send when online');
+  });
+
   test('offers five reasons, states the limit, and needs a reason', async () => {
     await launchOnForm();
 

@@ -185,6 +185,18 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await capture('saved');
   },
 
+  async error({ page, t, launch, openTab, expectText, capture }) {
+    await launch();
+    await page.evaluate(() => {
+      Intl.DateTimeFormat = function throwRangeError() {
+        throw new RangeError('simulated rendering failure');
+      } as never;
+    });
+    await openTab(t('tabs.settings'));
+    await expectText(t('error.title'));
+    await capture('error');
+  },
+
   async settings({ t, launch, press, openTab, capture }) {
     await launch();
     await openTab(t('tabs.settings'));
