@@ -70,6 +70,10 @@ export async function walkThroughReviewPages(
   await page.getByLabel('Price of XP100').fill('171.20');
   await press('Save price');
   await capture('station-saved', 'resolved 2 reports');
+  await press('Mark as closed');
+  await page.getByText('Correct the position').click();
+  await page.getByText('Marked as closed').last().scrollIntoViewIfNeeded();
+  await capture('station-closed', 'Riders do not see this station');
 
   await openLink(/^Withheld/);
   await openLink('Next page');

@@ -13,6 +13,14 @@
   unicode-range: U+100-24F, U+20B9;
 }
 
+/* For notes in Hindi. */
+@font-face {
+  font-family: 'Noto Sans Devanagari';
+  font-display: swap;
+  src: url(noto-sans-devanagari.woff2) format('woff2');
+  unicode-range: U+900-97F, U+200C-200D;
+}
+
 /* The app's colours. */
 :root {
   color-scheme: light dark;
@@ -48,6 +56,7 @@ body {
   color: var(--text);
   font:
     1rem/1.4 Inter,
+    'Noto Sans Devanagari',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -141,13 +150,15 @@ code {
   color: var(--accent);
   font-weight: 600;
 }
+.link.small {
+  font-size: 0.875rem;
+}
 .link .icon {
   margin-left: 4px;
   font-size: 0.75rem;
   vertical-align: -2px;
 }
 .station-id {
-  display: inline-block;
   user-select: all;
 }
 .icon {

@@ -179,15 +179,20 @@
   background: var(--accent);
   color: var(--on-accent);
 }
-summary.row {
+summary {
+  display: block;
+}
+summary > .line {
+  margin-left: 4rem;
+}
+summary .row {
   min-height: var(--touch-target);
   gap: 12px;
-  border-radius: 8px;
 }
 summary::-webkit-details-marker {
   display: none;
 }
-summary > .icon {
+summary .row > .icon {
   color: var(--accent);
   font-size: 0.875rem;
 }

@@ -140,12 +140,14 @@ main.notice {
 .row > form {
   flex: none;
 }
+.wrap {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 12px;
+}
 .grow {
   flex: 1;
-}
-.end {
-  flex: none;
-  margin-left: auto;
 }
 .label {
   margin: 4px 4px -4px;
