@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { STATE_NAMES } from '../../src/domain/search/stateNames';
 import type { Station } from '../../src/domain/station';
 import { createE20Station, createStation, selectStations } from './support/fixtures';
@@ -64,6 +67,27 @@ test('each of the 36 states and territories is found by its Devanagari name', ()
   );
   expect(results).toHaveLength(36);
   expect(results).toEqual(STATE_NAMES.map(([state]) => [state]));
+});
+
+describe('names that the server rewrites', () => {
+  const source = readFileSync(
+    path.join(__dirname, '../../server/internal/normalize/city.go'),
+    'utf8',
+  );
+  const rewrites = [...source.matchAll(/"([^"]+)": +\{(".*?")\}/g)]
+    .flatMap(([, city, variants]) => JSON.parse(`[${variants}]`).map((variant) => [variant, city]))
+    // "Greater Mumbai" is a district. As an alias, it would list all of Mumbai for "greater".
+    .filter(([variant, city]) => !variant.includes(city));
+
+  test('are read from both of its tables', () => {
+    expect(rewrites).toContainEqual(['Hospet', 'Hosapete']);
+    expect(rewrites).toContainEqual(['Osmanabad', 'Dharashiv']);
+  });
+
+  test.each(rewrites)('%s finds %s', (variant, city) => {
+    const state = city === 'Puducherry' ? city : 'Goa';
+    expect(searchCities([createStation('iocl-1', { city, state })], variant)).toEqual([city]);
+  });
 });
 
 test('a line feed in a main-feed name does not shift later rows', () => {
