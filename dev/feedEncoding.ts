@@ -1,9 +1,9 @@
 /** Encodes stations as the server's three payloads (server/openapi.yaml), for stand-ins and tests. */
 import type { components } from '../src/api/schema';
-import { countDaysBetween } from '../src/domain/calendar';
+import { countDaysBetween, toEpochDay } from '../src/domain/calendar';
 import { getConfidence } from '../src/domain/confidence';
 import type { Coordinates } from '../src/domain/geo';
-import type { DatasetMeta, IsoDate, Station } from '../src/domain/station';
+import type { DatasetMeta, Station } from '../src/domain/station';
 
 type Schemas = components['schemas'];
 type PayloadMeta = Pick<DatasetMeta, 'version' | 'generatedAt'>;
@@ -116,10 +116,6 @@ function getIdPrefix(stationId: string): string {
 
 function getSourceKey({ id, brand, sourceName }: Station): string {
   return JSON.stringify({ idPrefix: getIdPrefix(id), brand, sourceName });
-}
-
-function toEpochDay(date: IsoDate): number {
-  return countDaysBetween('1970-01-01', date);
 }
 
 function encodeCoordinates(

@@ -1,5 +1,5 @@
 /** Invented stations in real cities. */
-import { countDaysBetween, fromEpochDay } from '../../src/domain/calendar';
+import { fromEpochDay, toEpochDay } from '../../src/domain/calendar';
 import type { Grade, IsoDate, Station } from '../../src/domain/station';
 
 const BRANDS: Record<string, string> = {
@@ -78,7 +78,7 @@ const ROWS: Row[] = [
 ];
 
 function subtractDays(date: IsoDate, dayCount: number): IsoDate {
-  return fromEpochDay(countDaysBetween('1970-01-01', date) - dayCount);
+  return fromEpochDay(toEpochDay(date) - dayCount);
 }
 
 function createStation(row: Row, today: IsoDate): Station {

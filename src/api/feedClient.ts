@@ -1,7 +1,8 @@
 import createClient, { type Client } from 'openapi-fetch';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Submission } from '../domain/report';
 import type { SendResult } from '../domain/retry';
+import { positiveCountSchema } from '../domain/schemas';
 import type { FeedTransport, Unsubscribe } from '../services/services';
 import { parseJson } from './json';
 import { readBody, withTimeout } from './responseBody';
@@ -38,16 +39,16 @@ export interface FeedClient {
   listenForUpdates(listeners: UpdateListeners): Unsubscribe;
 }
 
-const e20MetaSchema = z.object({
-  formatVersion: z.literal(1),
-  version: z.string(),
-  generatedAt: z.string(),
-  stationCount: z.int().check(z.positive()),
-  downloadBytes: z.int().check(z.positive()),
-  uncompressedBytes: z.int().check(z.positive()),
+const e20MetaSchema = v.object({
+  formatVersion: v.literal(1),
+  version: v.string(),
+  generatedAt: v.string(),
+  stationCount: positiveCountSchema,
+  downloadBytes: positiveCountSchema,
+  uncompressedBytes: positiveCountSchema,
 });
 
-const announcementSchema = z.object({ version: z.string() });
+const announcementSchema = v.object({ version: v.string() });
 
 /** Lists the wire fields explicitly, so that local fields never leave the device. */
 function postSubmission(
@@ -114,7 +115,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
     getE20Meta: (signal) =>
       runExchange(async (client) => {
         const { data } = await withTimeout(client.GET('/stations/e20/meta'));
-        return e20MetaSchema.parse(data);
+        return v.parse(e20MetaSchema, data);
       }, signal),
 
     streamE20Lines: ({ onLine, onProgress }, signal) =>
@@ -146,8 +147,8 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
         `${transport.baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/updates`,
         {
           onMessage(text) {
-            const announcement = announcementSchema.safeParse(parseJson(text));
-            if (announcement.success) onVersion(announcement.data.version);
+            const announcement = parseJson(text);
+            if (v.is(announcementSchema, announcement)) onVersion(announcement.version);
           },
           onClose,
         },

@@ -1,6 +1,6 @@
 import type { IsoDate } from './station';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 const INDIAN_UTC_OFFSET_MS = 330 * 60 * 1000;
 
 export function toIndianDate(timestampMs: number): IsoDate {
@@ -9,10 +9,20 @@ export function toIndianDate(timestampMs: number): IsoDate {
 
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return toEpochDay(to) - toEpochDay(from);
 }
 
-/** `epochDay` counts days from 1970-01-01. */
+/** Whether `text` is `YYYY-MM-DD` and names a day that exists. */
+export function isIsoDate(text: string): boolean {
+  const epochDay = toEpochDay(text);
+  return Number.isInteger(epochDay) && fromEpochDay(epochDay) === text;
+}
+
+/** The number of days from 1970-01-01 to `date`. */
+export function toEpochDay(date: IsoDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
 export function fromEpochDay(epochDay: number): IsoDate {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,13 +1,5 @@
-import * as z from 'zod/mini';
-
 /** Well below any engine's limit on the arguments of one call. */
 const MAX_ARGUMENT_COUNT = 20_000;
-
-/** Checks a whole column at once: `z.array(z.int())` is too slow for a million values. */
-export const integerColumnSchema = z.custom<number[]>(
-  (value) => Array.isArray(value) && value.every(Number.isInteger),
-  'expected an array of integers',
-);
 
 /** One string per row, held as one string: 100,000 separate strings cost far more memory. */
 export class TextColumn {

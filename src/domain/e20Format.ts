@@ -1,40 +1,40 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-import { integerColumnSchema } from './columns';
+import { countSchema, integerColumnSchema, positiveCountSchema, timestampSchema } from './schemas';
 
 const MAX_BLOCK_SIZE = 2048;
 /** A brand code and its hyphen, which `getOutletId` relies on. */
 const ID_PREFIX_PATTERN = /^([^-]*-)?$/;
 
 /** `E20Header` in server/openapi.yaml. */
-export const e20HeaderSchema = z.object({
-  formatVersion: z.literal(1),
-  version: z.string(),
-  generatedAt: z.iso.datetime({ offset: true }),
-  stationCount: z.int().check(z.nonnegative()),
-  blockCount: z.int().check(z.nonnegative()),
-  sources: z.array(
-    z.object({
-      idPrefix: z.string().check(z.regex(ID_PREFIX_PATTERN)),
-      brand: z.string(),
-      sourceName: z.string(),
+export const e20HeaderSchema = v.object({
+  formatVersion: v.literal(1),
+  version: v.string(),
+  generatedAt: timestampSchema,
+  stationCount: countSchema,
+  blockCount: countSchema,
+  sources: v.array(
+    v.object({
+      idPrefix: v.pipe(v.string(), v.regex(ID_PREFIX_PATTERN)),
+      brand: v.string(),
+      sourceName: v.string(),
     }),
   ),
-  states: z.array(z.string()),
-  productNames: z.array(z.string()),
+  states: v.array(v.string()),
+  productNames: v.array(v.string()),
 });
 
 /** `E20Block` in server/openapi.yaml. */
-export const e20BlockSchema = z.object({
-  count: z.int().check(z.gte(1), z.lte(MAX_BLOCK_SIZE)),
+export const e20BlockSchema = v.object({
+  count: v.pipe(positiveCountSchema, v.maxValue(MAX_BLOCK_SIZE)),
   sourceIndexes: integerColumnSchema,
-  outletIds: z.string(),
-  names: z.string(),
-  addresses: z.string(),
-  cities: z.string(),
+  outletIds: v.string(),
+  names: v.string(),
+  addresses: v.string(),
+  cities: v.string(),
   stateIndexes: integerColumnSchema,
-  pincodes: z.string(),
-  phones: z.string(),
+  pincodes: v.string(),
+  phones: v.string(),
   latDeltas: integerColumnSchema,
   lngDeltas: integerColumnSchema,
   confirmedDays: integerColumnSchema,
@@ -45,5 +45,5 @@ export const e20BlockSchema = z.object({
   priceDayOffsets: integerColumnSchema,
 });
 
-export type E20Header = z.infer<typeof e20HeaderSchema>;
-export type E20BlockRecord = z.infer<typeof e20BlockSchema>;
+export type E20Header = v.InferOutput<typeof e20HeaderSchema>;
+export type E20BlockRecord = v.InferOutput<typeof e20BlockSchema>;

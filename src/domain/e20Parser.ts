@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { fromEpochDay } from './calendar';
 import { createDictionaryColumn } from './columns';
 import { E20Columns } from './e20Columns';
@@ -9,12 +11,12 @@ export type { E20Header };
 
 /** Reads the first line of `GET /stations/e20`. Throws on corrupt input or an unknown format. */
 export function parseE20Header(line: string): E20Header {
-  return e20HeaderSchema.parse(JSON.parse(line));
+  return parseLine(e20HeaderSchema, line);
 }
 
 /** Reads one later line of `GET /stations/e20`. Throws on corrupt input. */
 export function parseE20Block(line: string, header: E20Header): StationBlock {
-  const record = e20BlockSchema.parse(JSON.parse(line));
+  const record = parseLine(e20BlockSchema, line);
   const columns = new E20Columns(record, header);
   return createStationBlock(
     {
@@ -32,6 +34,13 @@ export function parseE20Block(line: string, header: E20Header): StationBlock {
       states: { values: header.states, indexes: columns.stateIndexes },
     },
   );
+}
+
+/** The message of `v.parse` does not name the invalid field. */
+function parseLine<Output>(schema: v.GenericSchema<unknown, Output>, line: string): Output {
+  const result = v.safeParse(schema, JSON.parse(line));
+  if (!result.success) throw new Error(`Invalid E20 line: ${v.summarize(result.issues)}`);
+  return result.output;
 }
 
 /** No filter reads an E20 product's name, so a station's latest product stands for all of them. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   isProductRecord,
@@ -7,6 +7,7 @@ import {
   type StationRecord,
 } from './feedRecords';
 import { GRADES } from './grade';
+import { timestampSchema } from './schemas';
 import type { DatasetMeta, Product, Station } from './station';
 
 export interface ParsedFeed {
@@ -16,20 +17,20 @@ export interface ParsedFeed {
   droppedCount: number;
 }
 
-const feedSchema = z.object({
-  meta: z.object({
-    version: z.string(),
-    generatedAt: z.iso.datetime({ offset: true }),
-    stationCount: z.number(),
+const feedSchema = v.object({
+  meta: v.object({
+    version: v.string(),
+    generatedAt: timestampSchema,
+    stationCount: v.number(),
   }),
-  stations: z.custom<unknown[]>(Array.isArray),
-  products: z.custom<unknown[]>(Array.isArray),
+  stations: v.custom<unknown[]>(Array.isArray),
+  products: v.custom<unknown[]>(Array.isArray),
 });
 
 /** Reads the body of `GET /stations`. Null when `payload` is unusable or has no valid station. */
 export function parseStationFeed(payload: unknown): ParsedFeed | null {
-  const feed = feedSchema.safeParse(payload).data;
-  if (!feed) return null;
+  const { success, output: feed } = v.safeParse(feedSchema, payload);
+  if (!success) return null;
 
   let droppedCount = 0;
   const stationsById = new Map<string, Station>();

@@ -1,6 +1,5 @@
-/** Type guards for the records of `GET /stations`. Without a JIT, zod takes ten times as long. */
-import * as z from 'zod/mini';
-
+/** Type guards for the records of `GET /stations`. Without a JIT, a schema is far slower. */
+import { isIsoDate } from './calendar';
 import { GRADES } from './grade';
 import type { Grade, Product, Station } from './station';
 
@@ -12,6 +11,9 @@ export type ProductRecord = WithOptional<
   Product & { stationId: string },
   'pricePerLitre' | 'priceUpdatedAt' | 'riderConfirmedAt'
 >;
+
+/** A feed repeats a few dates thousands of times. */
+const validDates = new Set<unknown>();
 
 export function isStationRecord(record: unknown): record is StationRecord {
   return (
@@ -55,7 +57,10 @@ function isAngle(value: unknown, maxDegrees: number): boolean {
 }
 
 function isDate(value: unknown): boolean {
-  return typeof value === 'string' && z.regexes.date.test(value);
+  if (validDates.has(value)) return true;
+  const isValid = typeof value === 'string' && isIsoDate(value);
+  if (isValid) validDates.add(value);
+  return isValid;
 }
 
 function isOptionalDate(value: unknown): boolean {

@@ -1,7 +1,8 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-import { decodeDeltas, integerColumnSchema, isValidColumn } from './columns';
+import { decodeDeltas, isValidColumn } from './columns';
 import type { Coordinates } from './geo';
+import { integerColumnSchema } from './schemas';
 import { createPlaceName } from './search/placeName';
 import { getQueryWords } from './search/searchQuery';
 import { searchTowns } from './search/townSearch';
@@ -25,31 +26,30 @@ const UNITS_PER_DEGREE = 1e3;
 const PINCODE_PATTERN = /^\d{6}$/;
 
 /** `Places` in server/openapi.yaml. */
-const placesSchema = z.object({
-  formatVersion: z.literal(1),
-  states: z.array(z.string()),
-  towns: z.object({
-    names: z.string(),
+const placesSchema = v.object({
+  formatVersion: v.literal(1),
+  states: v.array(v.string()),
+  towns: v.object({
+    names: v.string(),
     stateIndexes: integerColumnSchema,
     outletCounts: integerColumnSchema,
     latDeltas: integerColumnSchema,
     lngDeltas: integerColumnSchema,
   }),
-  pincodes: z.object({
+  pincodes: v.object({
     codeDeltas: integerColumnSchema,
     latDeltas: integerColumnSchema,
     lngDeltas: integerColumnSchema,
   }),
 });
 
-type PlacesRecord = z.infer<typeof placesSchema>;
+type PlacesRecord = v.InferOutput<typeof placesSchema>;
 
 /** Reads the body of `GET /places`. Null when `payload` is corrupt or has an unknown format. */
 export function parsePlaces(payload: unknown): PlaceIndex | null {
-  const record = placesSchema.safeParse(payload).data;
-  if (!record) return null;
-  const findTowns = parseTowns(record);
-  const findPincode = parsePincodes(record);
+  if (!v.is(placesSchema, payload)) return null;
+  const findTowns = parseTowns(payload);
+  const findPincode = parsePincodes(payload);
   if (!findTowns || !findPincode) return null;
 
   return {

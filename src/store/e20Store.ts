@@ -4,8 +4,9 @@ import type { StationBlock } from '../domain/stationBlock';
 import { coalesceCalls, createSerialQueue } from './concurrency';
 import type { RefreshOutcome } from './datasetStore';
 import type { E20Cache, E20Data, E20Metadata } from './persistence/e20Cache';
-import { CacheWriteError, isWeeklyCheckDue } from './persistence/partitionedCache';
+import { CacheWriteError } from './persistence/partitionedCache';
 import { attemptStorage } from './persistence/storedValue';
+import { isWeeklyCheckDue } from './weeklyCheck';
 
 export type E20Transfer =
   | { kind: 'idle' }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   DEFAULT_GRADES,
@@ -23,7 +23,7 @@ export function createFilterStore(storage: KeyValueStorage): StoreApi<FilterStor
     storage,
     key: 'filter',
     formatVersion: 1,
-    schema: z.object({ grades: z.array(z.enum(FILTER_GRADES)), hideLow: z.boolean() }),
+    schema: v.object({ grades: v.array(v.picklist(FILTER_GRADES)), hideLow: v.boolean() }),
     defaultValue,
   });
 

@@ -1,12 +1,13 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
 import { parseJson } from '../api/json';
 import { parsePlaces, type PlaceIndex } from '../domain/places';
 import type { Services } from '../services/services';
 import { coalesceCalls, createSerialQueue } from './concurrency';
-import { createPartitionedCache, isWeeklyCheckDue } from './persistence/partitionedCache';
+import { createPartitionedCache } from './persistence/partitionedCache';
 import { attemptStorage } from './persistence/storedValue';
+import { isWeeklyCheckDue } from './weeklyCheck';
 
 /** No action rejects. */
 export interface PlacesState {
@@ -23,7 +24,7 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
     name: 'places',
     storage: services.storage,
     partStorage: services.files,
-    metadataSchema: z.object({ etag: z.nullable(z.string()), checkedAtMs: z.number() }),
+    metadataSchema: v.object({ etag: v.nullable(v.string()), checkedAtMs: v.number() }),
     createUuid: services.createUuid,
   });
 
@@ -41,8 +42,10 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
 
     async function download(etag: string | null): Promise<void> {
       const document = await client.getDocument('/places', etag).catch(() => undefined);
-      if (document === null)
+      if (document === null) {
         await attemptStorage(cache.updateMetadata({ checkedAtMs: Date.now() }));
+        return;
+      }
       const index = document && parsePlaces(parseJson(document.text));
       if (!index) return;
       // Before the first `load`, the index served only to validate the download.

@@ -1,22 +1,22 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { coarsenViewport, type Viewport } from '../domain/geo';
 import type { KeyValueStorage } from '../services/services';
 import { attemptStorage, createStoredValue } from './persistence/storedValue';
 
-const preferencesSchema = z.object({
-  caveatsAcknowledged: z.catch(z.boolean(), false),
-  lastViewport: z.catch(
-    z.nullable(z.object({ lat: z.number(), lng: z.number(), zoom: z.number() })),
+const preferencesSchema = v.object({
+  caveatsAcknowledged: v.fallback(v.boolean(), false),
+  lastViewport: v.fallback(
+    v.nullable(v.object({ lat: v.number(), lng: v.number(), zoom: v.number() })),
     null,
   ),
-  appearance: z.catch(z.enum(['system', 'light', 'dark']), 'system'),
-  language: z.catch(z.enum(['system', 'en', 'hi']), 'system'),
-  rangeKm: z.catch(z.number().check(z.positive()), 250),
+  appearance: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
+  language: v.fallback(v.picklist(['system', 'en', 'hi']), 'system'),
+  rangeKm: v.fallback(v.pipe(v.number(), v.gtValue(0)), 250),
 });
 
-type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export type Appearance = Preferences['appearance'];
 export type LanguagePreference = Preferences['language'];
@@ -32,7 +32,7 @@ export interface PreferencesState extends Preferences {
 }
 
 export function createPreferencesStore(storage: KeyValueStorage): StoreApi<PreferencesState> {
-  const defaultValue = preferencesSchema.parse({});
+  const defaultValue = v.parse(preferencesSchema, {});
   const stored = createStoredValue({
     storage,
     key: 'preferences',

@@ -1,10 +1,11 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { GRADES } from '../domain/grade';
 import { createSavedStation, type SavedStation } from '../domain/savedStation';
+import { createListSchema } from '../domain/schemas';
 import type { Station } from '../domain/station';
 import type { KeyValueStorage } from '../services/services';
-import { attemptStorage, createListSchema, createStoredValue } from './persistence/storedValue';
+import { attemptStorage, createStoredValue } from './persistence/storedValue';
 
 /** An action that resolves to false or null changed nothing, because storage failed. */
 export interface SavedState {
@@ -16,13 +17,13 @@ export interface SavedState {
   remove(id: string): Promise<{ undo(): Promise<boolean> } | null>;
 }
 
-const savedStationSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  brand: z.string(),
-  city: z.string(),
-  state: z.string(),
-  products: z.array(z.object({ grade: z.enum(GRADES), productName: z.string() })),
+const savedStationSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  brand: v.string(),
+  city: v.string(),
+  state: v.string(),
+  products: v.array(v.object({ grade: v.picklist(GRADES), productName: v.string() })),
 });
 
 /** Returns `stations` itself when it already holds `entry.id`. */

@@ -44,15 +44,18 @@ test.each([{ lat: undefined }, { lng: null }, { lat: '13' }, { lat: 91 }, { id: 
   },
 );
 
-test.each([{ grade: 'E10' }, { lastVerifiedAt: '2026-13-01' }, { pricePerLitre: '167' }])(
-  'drops and counts a product with %p',
-  (overrides) => {
-    expect(parseWithFirstRecord('products', overrides)).toMatchObject({
-      stations: [{ products: [PETROL] }, { id: 'iocl-2' }],
-      droppedCount: 1,
-    });
-  },
-);
+test.each([
+  { grade: 'E10' },
+  { lastVerifiedAt: '2026-13-01' },
+  { lastVerifiedAt: '2026-02-30' },
+  { priceUpdatedAt: '2026-10' },
+  { pricePerLitre: '167' },
+])('drops and counts a product with %p', (overrides) => {
+  expect(parseWithFirstRecord('products', overrides)).toMatchObject({
+    stations: [{ products: [PETROL] }, { id: 'iocl-2' }],
+    droppedCount: 1,
+  });
+});
 
 test('drops and counts a repeated station ID', () => {
   const feed = { ...FEED, stations: [...FEED.stations, FEED.stations[0]] };
@@ -73,6 +76,10 @@ test.each([
   ['null', null],
   ['HTML', '<html>'],
   ['a feed without meta', { ...FEED, meta: undefined }],
+  [
+    'a generatedAt that Date cannot parse',
+    { ...FEED, meta: { ...FEED.meta, generatedAt: '2026-10-10T06:00:00+05' } },
+  ],
   ['a feed without stations', { ...FEED, stations: [] }],
 ])('returns null for %s', (_, payload) => {
   expect(parseStationFeed(payload)).toBeNull();

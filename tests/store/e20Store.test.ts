@@ -110,16 +110,23 @@ describe('stored data', () => {
     expect(readSpy).not.toHaveBeenCalled();
   });
 
-  test('load reads each file once, and yields to the event loop after a block', async () => {
+  test('repeated loads read each file once', async () => {
     const app = await relaunchWithE20Off(await launchWithE20());
     const readSpy = jest.spyOn(app.services.files, 'readText');
-    const readCountAtFirstTimer = new Promise((resolve) =>
-      setTimeout(() => resolve(readSpy.mock.calls.length), 0),
-    );
     const { load } = app.e20.getState();
     await awaitWithTimers(Promise.all([load(), load()]));
     await awaitWithTimers(load());
-    expect([await readCountAtFirstTimer, readSpy.mock.calls.length]).toEqual([2, 3]);
+    expect(readSpy).toHaveBeenCalledTimes(3);
+  });
+
+  test('load yields to the event loop after a block, with the next file already requested', async () => {
+    const app = await relaunchWithE20Off(await launchWithE20());
+    const readSpy = jest.spyOn(app.services.files, 'readText');
+    const stateAtFirstTimer = new Promise((resolve) =>
+      setTimeout(() => resolve([app.e20.getState().status, readSpy.mock.calls.length]), 0),
+    );
+    await awaitWithTimers(app.e20.getState().load());
+    expect(await stateAtFirstTimer).toEqual(['loading', 3]);
   });
 
   test('a corrupt file is offered again, and the same version is downloaded', async () => {

@@ -1,20 +1,21 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { FeedClient } from '../../api/feedClient';
 import { parseE20Block, parseE20Header, type E20Header } from '../../domain/e20Parser';
+import { countSchema } from '../../domain/schemas';
 import type { StationBlock } from '../../domain/stationBlock';
 import type { Services } from '../../services/services';
 import { yieldToEventLoop } from '../concurrency';
 import { createPartitionedCache } from './partitionedCache';
 
-const metadataSchema = z.object({
-  version: z.string(),
-  generatedAt: z.string(),
-  stationCount: z.int(),
-  sizeBytes: z.int(),
-  checkedAtMs: z.number(),
+const metadataSchema = v.object({
+  version: v.string(),
+  generatedAt: v.string(),
+  stationCount: countSchema,
+  sizeBytes: countSchema,
+  checkedAtMs: v.number(),
 });
 
-export type E20Metadata = z.infer<typeof metadataSchema>;
+export type E20Metadata = v.InferOutput<typeof metadataSchema>;
 
 export interface E20Data {
   metadata: E20Metadata;
@@ -79,9 +80,12 @@ export function createE20Cache(services: Services, client: FeedClient): E20Cache
       const manifest = await cache.readManifest();
       if (!manifest) throw new Error('E20 manifest is absent');
       const parser = createLineParser();
-      for (let partIndex = 0; partIndex < manifest.partCount; partIndex++) {
-        await parser.parseLine(await cache.readPart(manifest, partIndex));
+      let line = await cache.readPart(manifest, 0);
+      for (let partIndex = 1; partIndex < manifest.partCount; partIndex++) {
+        // The next part is read while the current one is parsed.
+        [line] = await Promise.all([cache.readPart(manifest, partIndex), parser.parseLine(line)]);
       }
+      await parser.parseLine(line);
       return { metadata: manifest.metadata, blocks: parser.finish().blocks };
     },
 

@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { FeedDocument } from '../../api/feedClient';
+import { countSchema } from '../../domain/schemas';
 import type { FileStorage, KeyValueStorage, Services } from '../../services/services';
 import { createPartitionedCache } from './partitionedCache';
 
@@ -46,7 +47,7 @@ export function createFeedCache({
     name: 'stations',
     storage,
     partStorage: createChunkStorage(storage),
-    metadataSchema: z.object({ etag: z.nullable(z.string()), textLength: z.int() }),
+    metadataSchema: v.object({ etag: v.nullable(v.string()), textLength: countSchema }),
     createUuid,
   });
 

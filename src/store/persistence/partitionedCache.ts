@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { positiveCountSchema } from '../../domain/schemas';
 import type { FileStorage, KeyValueStorage } from '../../services/services';
 import { attemptStorage, createStoredValue } from './storedValue';
 
@@ -18,7 +19,7 @@ interface PartitionedCacheOptions<Metadata> {
   name: string;
   storage: KeyValueStorage;
   partStorage: FileStorage;
-  metadataSchema: z.ZodMiniType<Metadata>;
+  metadataSchema: v.GenericSchema<unknown, Metadata>;
   createUuid(): string;
 }
 
@@ -51,13 +52,13 @@ export function createPartitionedCache<Metadata>(
     storage,
     key: `${name}.manifest`,
     formatVersion: FORMAT_VERSION,
-    schema: z.nullable(
-      z.object({
-        generation: z.string(),
-        partCount: z.int().check(z.positive()),
+    schema: v.nullable(
+      v.object({
+        generation: v.string(),
+        partCount: positiveCountSchema,
         metadata: metadataSchema,
       }),
-    ) as z.ZodMiniType<Manifest<Metadata> | null>,
+    ),
     defaultValue: null,
   });
 
@@ -108,11 +109,4 @@ export function createPartitionedCache<Metadata>(
       await attemptStorage(deleteUncommittedParts());
     },
   };
-}
-
-const REVALIDATION_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
-
-/** Uses the absolute difference, so a `checkedAtMs` from a wrong future clock expires too. */
-export function isWeeklyCheckDue(checkedAtMs: number): boolean {
-  return Math.abs(Date.now() - checkedAtMs) >= REVALIDATION_INTERVAL_MS;
 }

@@ -1,28 +1,29 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { GRADES } from '../../domain/grade';
 import { REPORT_REASONS, type Submission } from '../../domain/report';
+import { countSchema, createListSchema, timestampSchema } from '../../domain/schemas';
 import type { KeyValueStorage } from '../../services/services';
-import { createListSchema, createStoredValue, type StoredValue } from './storedValue';
+import { createStoredValue, type StoredValue } from './storedValue';
 
 const baseShape = {
-  localId: z.string(),
-  stationId: z.string(),
-  stationName: z.string(),
-  createdAt: z.iso.datetime(),
-  status: z.enum(['queued', 'sent', 'failed']),
-  attempts: z.int(),
-  backoffStartMs: z.nullable(z.number()),
+  localId: v.string(),
+  stationId: v.string(),
+  stationName: v.string(),
+  createdAt: timestampSchema,
+  status: v.picklist(['queued', 'sent', 'failed']),
+  attempts: countSchema,
+  backoffStartMs: v.nullable(v.number()),
 };
 
-const submissionSchema = z.discriminatedUnion('kind', [
-  z.object({
+const submissionSchema = v.variant('kind', [
+  v.object({
     ...baseShape,
-    kind: z.literal('report'),
-    reason: z.enum(REPORT_REASONS),
-    grade: z.nullable(z.enum(GRADES)),
-    note: z.nullable(z.string()),
+    kind: v.literal('report'),
+    reason: v.picklist(REPORT_REASONS),
+    grade: v.nullable(v.picklist(GRADES)),
+    note: v.nullable(v.string()),
   }),
-  z.object({ ...baseShape, kind: z.literal('confirmation'), grade: z.enum(GRADES) }),
+  v.object({ ...baseShape, kind: v.literal('confirmation'), grade: v.picklist(GRADES) }),
 ]);
 
 export function createStoredOutbox(

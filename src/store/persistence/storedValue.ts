@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { parseJson } from '../../api/json';
 import type { KeyValueStorage } from '../../services/services';
 import { createSerialQueue } from '../concurrency';
@@ -7,7 +7,7 @@ interface StoredValueOptions<Value> {
   storage: KeyValueStorage;
   key: string;
   formatVersion: number;
-  schema: z.ZodMiniType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
   /** Stands for a value that is missing, corrupt or of another `formatVersion`. */
   defaultValue: Value;
   /** Called with each value that was read from or written to `storage`. */
@@ -26,7 +26,7 @@ export interface StoredValue<Value> {
 
 export function createStoredValue<Value>(options: StoredValueOptions<Value>): StoredValue<Value> {
   const { storage, key, formatVersion, schema, defaultValue, onCommit } = options;
-  const envelopeSchema = z.object({ formatVersion: z.literal(formatVersion), value: z.unknown() });
+  const envelopeSchema = v.object({ formatVersion: v.literal(formatVersion), value: schema });
   const enqueue = createSerialQueue();
   let committed: { value: Value } | null = null;
 
@@ -38,9 +38,8 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
 
   async function readOnce(): Promise<Value> {
     if (committed) return committed.value;
-    const envelope = envelopeSchema.safeParse(parseJson((await storage.getItem(key)) ?? ''));
-    const parsed = envelope.success ? schema.safeParse(envelope.data.value) : null;
-    return commit(parsed?.success ? parsed.data : defaultValue);
+    const envelope = v.safeParse(envelopeSchema, parseJson((await storage.getItem(key)) ?? ''));
+    return commit(envelope.success ? envelope.output.value : defaultValue);
   }
 
   return {
@@ -56,14 +55,6 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
         return commit(value);
       }),
   };
-}
-
-/** An array schema that drops invalid items and keeps the others. */
-export function createListSchema<Item>(itemSchema: z.ZodMiniType<Item>): z.ZodMiniType<Item[]> {
-  return z.pipe(
-    z.array(z.catch(z.nullable(itemSchema), null)),
-    z.transform((items) => items.filter((item): item is Item => item !== null)),
-  );
 }
 
 /** Resolves to whether the storage `operation` succeeded. */

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+
+export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+export const positiveCountSchema = v.pipe(countSchema, v.minValue(1));
+
+/** `isoTimestamp` also accepts offsets that `Date` cannot parse, such as "+05". */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+);
+
+/** Checks a whole column at once: a schema for each item is too slow for a million values. */
+export const integerColumnSchema = v.custom<number[]>(
+  (value) => Array.isArray(value) && value.every(Number.isInteger),
+  'Expected an array of integers',
+);
+
+/** An array schema that drops invalid items and keeps the others. */
+export function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.array(v.fallback(v.nullable(itemSchema), null)),
+    v.transform((items) => items.filter((item): item is Item => item !== null)),
+  );
+}

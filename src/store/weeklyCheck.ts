@@ -1,0 +1,8 @@
+import { DAY_MS } from '../domain/calendar';
+
+const REVALIDATION_INTERVAL_MS = 7 * DAY_MS;
+
+/** Uses the absolute difference, so a `checkedAtMs` from a wrong future clock expires too. */
+export function isWeeklyCheckDue(checkedAtMs: number): boolean {
+  return Math.abs(Date.now() - checkedAtMs) >= REVALIDATION_INTERVAL_MS;
+}
