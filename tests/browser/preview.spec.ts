@@ -4,6 +4,8 @@ test('a deep link shows a sample station from the real server, also after a relo
   page,
 }) => {
   await page.goto('/station/iocl-900001');
+  await page.getByRole('button', { name: 'Got it' }).click();
+  await expect(page.getByText('Gulmohar Service Station').first()).toBeVisible();
   await page.reload();
 
   await expect(page.getByText('Gulmohar Service Station').first()).toBeVisible();
