@@ -41,11 +41,7 @@ func newCollectCommand() *cobra.Command {
 
 func collectSource(command *cobra.Command, brand station.Brand, options storage.CollectionOptions) error {
 	ctx := command.Context()
-	settings, err := config.Load[config.Collection]()
-	if err != nil {
-		return err
-	}
-	store, err := openStore(ctx)
+	settings, store, err := loadSettingsAndStore[config.Collection](ctx)
 	if err != nil {
 		return err
 	}

@@ -25,11 +25,12 @@ func main() {
 
 func newRootCommand() *cobra.Command {
 	root := &cobra.Command{
-		Use:               "stationfeed",
-		Short:             "Build and serve Sahi Fuel's station feed",
-		SilenceErrors:     true,
-		SilenceUsage:      true,
-		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
+		Use:                "stationfeed",
+		Short:              "Build and serve Sahi Fuel's station feed",
+		SilenceErrors:      true,
+		DisableSuggestions: true,
+		SilenceUsage:       true,
+		CompletionOptions:  cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
 		newMigrateCommand(),
@@ -40,7 +41,19 @@ func newRootCommand() *cobra.Command {
 		newWorkerCommand(),
 		newIssueTokenCommand(),
 	)
+	for _, command := range root.Commands() {
+		command.Args = appendUsageToError(command.Args)
+	}
 	return root
+}
+
+func appendUsageToError(validateArguments cobra.PositionalArgs) cobra.PositionalArgs {
+	return func(command *cobra.Command, arguments []string) error {
+		if err := validateArguments(command, arguments); err != nil {
+			return fmt.Errorf("%w; usage: %s", err, command.UseLine())
+		}
+		return nil
+	}
 }
 
 func newLogger(command *cobra.Command) *slog.Logger {

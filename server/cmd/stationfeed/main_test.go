@@ -27,3 +27,9 @@ func TestIssueTokenPrintsOnlyTheLink(t *testing.T) {
 	require.NoError(t, err)
 	require.Regexp(t, `^https://example\.com/review/sign-in\?token=[\w.-]+\n$`, output)
 }
+
+func TestMissingArgumentErrorHasUsage(t *testing.T) {
+	_, err := executeCommand(t, "issue-token")
+
+	require.EqualError(t, err, "accepts 1 arg(s), received 0; usage: stationfeed issue-token NAME [flags]")
+}

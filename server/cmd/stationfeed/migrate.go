@@ -11,9 +11,10 @@ import (
 
 func newMigrateCommand() *cobra.Command {
 	return &cobra.Command{
-		Use:   "migrate",
-		Short: "Create the database at MYSQL_DSN if it is missing, and update its schema",
-		Args:  cobra.NoArgs,
+		Use:     "migrate",
+		Short:   "Create the database at MYSQL_DSN if it is missing, and update its schema",
+		Example: "  MYSQL_DSN='user:password@tcp(127.0.0.1:3306)/sahifuel' stationfeed migrate",
+		Args:    cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			settings, err := config.Load[config.Database]()
 			if err != nil {

@@ -26,7 +26,9 @@ func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
 		Short: "Serve the HTTP API at LISTEN_ADDRESS from the database at MYSQL_DSN",
-		Args:  cobra.NoArgs,
+		Long: "Serve the HTTP API at LISTEN_ADDRESS (default 127.0.0.1:8080) from the database at MYSQL_DSN.\n" +
+			"REVIEW_SIGNING_KEY and REVIEW_PUBLIC_URL turn on the review page. docs/api.md lists the other settings.",
+		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			return serveAPI(command.Context(), newLogger(command))
 		},
@@ -34,11 +36,7 @@ func newServeCommand() *cobra.Command {
 }
 
 func serveAPI(ctx context.Context, logger *slog.Logger) error {
-	settings, err := config.Load[serveSettings]()
-	if err != nil {
-		return err
-	}
-	store, err := openStore(ctx)
+	settings, store, err := loadSettingsAndStore[serveSettings](ctx)
 	if err != nil {
 		return err
 	}

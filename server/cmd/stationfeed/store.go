@@ -23,3 +23,13 @@ func openStore(ctx context.Context) (*storage.Store, error) {
 	}
 	return store, nil
 }
+
+// loadSettingsAndStore reports an invalid setting before it connects to MySQL.
+func loadSettingsAndStore[Settings any](ctx context.Context) (Settings, *storage.Store, error) {
+	settings, err := config.Load[Settings]()
+	if err != nil {
+		return settings, nil, err
+	}
+	store, err := openStore(ctx)
+	return settings, store, err
+}

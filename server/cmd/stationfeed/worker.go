@@ -40,11 +40,7 @@ func newWorkerCommand() *cobra.Command {
 }
 
 func runWorker(ctx context.Context, logger *slog.Logger) error {
-	settings, err := config.Load[workerSettings]()
-	if err != nil {
-		return err
-	}
-	store, err := openStore(ctx)
+	settings, store, err := loadSettingsAndStore[workerSettings](ctx)
 	if err != nil {
 		return err
 	}

@@ -2,9 +2,7 @@
 package config
 
 import (
-	"fmt"
 	"reflect"
-	"strings"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/go-playground/validator/v10"
@@ -17,18 +15,16 @@ type Database struct {
 }
 
 // Load fills the settings struct T from its `env` tags and checks its `validate` tags.
+// Its error has one line for each invalid variable.
 func Load[T any]() (T, error) {
 	settings, err := env.ParseAs[T]()
 	if err != nil {
-		return settings, fmt.Errorf("read settings: %w", err)
+		return settings, describeParseErrors(err, reflect.TypeFor[T]())
 	}
 	validate := validator.New()
-	validate.RegisterTagNameFunc(func(field reflect.StructField) string {
-		variableName, _, _ := strings.Cut(field.Tag.Get("env"), ",")
-		return variableName
-	})
+	validate.RegisterTagNameFunc(getVariableName)
 	if err := validate.Struct(settings); err != nil {
-		return settings, fmt.Errorf("invalid settings: %w", err)
+		return settings, describeValidationErrors(err, reflect.TypeFor[T]())
 	}
 	return settings, nil
 }

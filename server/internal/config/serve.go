@@ -12,7 +12,7 @@ type Feed struct {
 // HTTP holds the settings of the HTTP server.
 type HTTP struct {
 	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
-	CORSOrigins    []string `env:"CORS_ORIGINS" validate:"dive,http_url"`
+	CORSOrigins    []string `env:"CORS_ORIGINS" validate:"dive,http_url,origin,lowercase"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES" validate:"dive,ip|cidr"`
 	// The rate limit applies to each client address. A carrier puts many phones behind one.
 	RateLimitPerMinute   int `env:"RATE_LIMIT_PER_MINUTE" envDefault:"120" validate:"gt=0"`

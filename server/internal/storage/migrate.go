@@ -5,20 +5,17 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/go-sql-driver/mysql"
 	"github.com/pressly/goose/v3"
 	"gorm.io/gorm/clause"
 
 	"sahifuel/server/migrations"
 )
 
-const unknownDatabaseErrorNumber = 1049
-
 // Migrate creates the database that dsn names if it is missing, applies the
 // pending migrations and returns their count.
 func Migrate(ctx context.Context, dsn string) (int, error) {
 	store, err := Open(ctx, dsn)
-	if errors.Is(err, &mysql.MySQLError{Number: unknownDatabaseErrorNumber}) {
+	if isUnknownDatabase(err) {
 		if err := createDatabase(ctx, dsn); err != nil {
 			return 0, err
 		}

@@ -1,6 +1,9 @@
 package storage_test
 
 import (
+	"context"
+	"net"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -23,4 +26,22 @@ func TestOpenRejectsDSNWithoutDatabase(t *testing.T) {
 	_, err := storage.Open(t.Context(), "root@tcp(127.0.0.1:3306)/")
 
 	require.ErrorContains(t, err, "MYSQL_DSN names no database")
+}
+
+func TestOpenOfMissingDatabaseSuggestsMigration(t *testing.T) {
+	dsn := strings.Replace(storagetest.CreateDatabase(t), "sahifuel_test_", "sahifuel_test_missing_", 1)
+
+	_, err := storage.Open(t.Context(), dsn)
+
+	require.ErrorContains(t, err, "run `stationfeed migrate`")
+}
+
+func TestOpenTimesOutOnServerThatNeverResponds(t *testing.T) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer listener.Close()
+
+	_, err = storage.Open(t.Context(), "root@tcp("+listener.Addr().String()+")/sahifuel?timeout=10ms")
+
+	require.ErrorIs(t, err, context.DeadlineExceeded)
 }

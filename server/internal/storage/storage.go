@@ -15,9 +15,11 @@ import (
 )
 
 const (
-	maxConnections        = 32
-	maxConnectionLifetime = 3 * time.Minute
-	dialTimeout           = 5 * time.Second
+	maxConnections             = 32
+	maxConnectionLifetime      = 3 * time.Minute
+	connectTimeout             = 5 * time.Second
+	dsnFormat                  = "user:password@tcp(host:port)/database"
+	unknownDatabaseErrorNumber = 1049
 )
 
 // Store is a MySQL connection pool, or one transaction of it.
@@ -32,7 +34,15 @@ func Open(ctx context.Context, dsn string) (*Store, error) {
 	if err != nil {
 		return nil, err
 	}
-	return connect(ctx, settings)
+	store, err := connect(ctx, settings)
+	if isUnknownDatabase(err) {
+		return nil, fmt.Errorf("%w: run `stationfeed migrate`", err)
+	}
+	return store, err
+}
+
+func isUnknownDatabase(err error) bool {
+	return errors.Is(err, &mysql.MySQLError{Number: unknownDatabaseErrorNumber})
 }
 
 // Close releases the connection pool.
@@ -43,18 +53,20 @@ func (s *Store) Close() error {
 func parseDSN(dsn string) (*mysql.Config, error) {
 	settings, err := mysql.ParseDSN(dsn)
 	if err != nil {
-		return nil, fmt.Errorf("parse MYSQL_DSN: %w", err)
+		return nil, fmt.Errorf("MYSQL_DSN: %w: expected %s", err, dsnFormat)
 	}
 	if settings.DBName == "" {
-		return nil, errors.New("MYSQL_DSN names no database: expected user:password@tcp(host:port)/database")
+		return nil, errors.New("MYSQL_DSN names no database: expected " + dsnFormat)
 	}
 	settings.ParseTime = true
 	settings.Loc = time.UTC
 	settings.Collation = "utf8mb4_bin"
 	// Client-side interpolation saves two round trips per statement.
 	settings.InterpolateParams = true
+	// The driver would log one line per broken connection; callers log the returned errors.
+	settings.Logger = &mysql.NopLogger{}
 	if settings.Timeout == 0 {
-		settings.Timeout = dialTimeout
+		settings.Timeout = connectTimeout
 	}
 	if settings.Params == nil {
 		settings.Params = map[string]string{}
@@ -73,7 +85,10 @@ func connect(ctx context.Context, settings *mysql.Config) (*Store, error) {
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxLifetime(maxConnectionLifetime)
-	if err := pool.PingContext(ctx); err != nil {
+	// settings.Timeout alone covers only the dial, which succeeds on a frozen server.
+	pingCtx, cancel := context.WithTimeout(ctx, settings.Timeout)
+	defer cancel()
+	if err := pool.PingContext(pingCtx); err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to MySQL at %s: %w", settings.Addr, err), pool.Close())
 	}
 	db, err := gorm.Open(gormmysql.New(gormmysql.Config{Conn: pool}), &gorm.Config{
