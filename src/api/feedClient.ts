@@ -1,9 +1,10 @@
-import createClient, { type Client } from 'openapi-fetch';
+import type { Client } from 'openapi-fetch';
 import * as v from 'valibot';
 import type { Submission } from '../domain/report';
 import type { SendResult } from '../domain/retry';
 import { positiveCountSchema } from '../domain/schemas';
 import type { FeedTransport, Unsubscribe } from '../services/services';
+import { runExchange } from './exchange';
 import { parseJson } from './json';
 import { readBody, withTimeout } from './responseBody';
 import type { components, paths } from './schema';
@@ -67,40 +68,9 @@ function postSubmission(
 }
 
 export function createFeedClient(transport: FeedTransport): FeedClient {
-  /** Runs one request, and aborts it when `exchange` rejects or `signal` is aborted. */
-  async function runExchange<Result>(
-    exchange: (client: Client<paths>) => Promise<Result>,
-    signal?: AbortSignal,
-  ): Promise<Result> {
-    const controller = new AbortController();
-    const abort = (): void => controller.abort();
-    const client = createClient<paths>({
-      baseUrl: transport.baseUrl,
-      fetch: async (request) =>
-        transport.fetch(request.url, {
-          method: request.method,
-          headers: request.headers,
-          body: request.method === 'POST' ? await request.text() : undefined,
-          // A cookie from a proxy or CDN would be a device identifier.
-          credentials: 'omit',
-          signal: controller.signal,
-        }),
-    });
-    if (signal?.aborted) abort();
-    signal?.addEventListener('abort', abort);
-    try {
-      return await exchange(client);
-    } catch (error) {
-      abort();
-      throw error;
-    } finally {
-      signal?.removeEventListener('abort', abort);
-    }
-  }
-
   return {
     getDocument: (path, etag) =>
-      runExchange(async (client) => {
+      runExchange(transport, async (client) => {
         const header = { 'If-None-Match': etag ?? undefined };
         const { data, response } = await withTimeout(
           client.GET(path, { params: { header }, parseAs: 'stream' }),
@@ -113,29 +83,37 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
       }),
 
     getE20Meta: (signal) =>
-      runExchange(async (client) => {
-        const { data } = await withTimeout(client.GET('/stations/e20/meta'));
-        return v.parse(e20MetaSchema, data);
-      }, signal),
+      runExchange(
+        transport,
+        async (client) => {
+          const { data } = await withTimeout(client.GET('/stations/e20/meta'));
+          return v.parse(e20MetaSchema, data);
+        },
+        signal,
+      ),
 
     streamE20Lines: ({ onLine, onProgress }, signal) =>
-      runExchange(async (client) => {
-        const { data, response } = await withTimeout(
-          client.GET('/stations/e20', { parseAs: 'stream' }),
-        );
-        if (!data) throw new Error(`GET /stations/e20 returned status ${response.status}`);
-        let partialLine = '';
-        await readBody(data, async (text, receivedBytes) => {
-          const lines = text.split('\n');
-          lines[0] = partialLine + lines[0];
-          partialLine = lines.pop() ?? '';
-          for (const line of lines) await onLine(line);
-          onProgress(receivedBytes);
-        });
-      }, signal),
+      runExchange(
+        transport,
+        async (client) => {
+          const { data, response } = await withTimeout(
+            client.GET('/stations/e20', { parseAs: 'stream' }),
+          );
+          if (!data) throw new Error(`GET /stations/e20 returned status ${response.status}`);
+          let partialLine = '';
+          await readBody(data, async (text, receivedBytes) => {
+            const lines = text.split('\n');
+            lines[0] = partialLine + lines[0];
+            partialLine = lines.pop() ?? '';
+            for (const line of lines) await onLine(line);
+            onProgress(receivedBytes);
+          });
+        },
+        signal,
+      ),
 
     sendSubmission: (submission) =>
-      runExchange<SendResult>(async (client) => {
+      runExchange<SendResult>(transport, async (client) => {
         const { data, response } = await withTimeout(postSubmission(client, submission));
         // A 200 without the receipt comes from an intermediary, such as a captive portal.
         if (data?.localId === submission.localId) return 'accepted';

@@ -5,16 +5,11 @@ const MAX_ARGUMENT_COUNT = 20_000;
 export class TextColumn {
   private cachedOffsets: Int32Array | undefined;
 
-  /** Throws unless `text` holds `rowCount` values joined by line feeds. */
+  /** `text` must hold `rowCount` values joined by line feeds. */
   constructor(
     private readonly text: string,
     private readonly rowCount: number,
-  ) {
-    const valueCount = text.length - text.replaceAll('\n', '').length + 1;
-    if (valueCount !== rowCount) {
-      throw new Error(`text column has ${valueCount} values, expected ${rowCount}`);
-    }
-  }
+  ) {}
 
   /** Where each row starts, then where a further row would. Most columns are never read. */
   private get offsets(): Int32Array {

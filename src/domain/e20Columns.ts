@@ -3,9 +3,11 @@ import { decodeDeltas, isValidColumn, TextColumn } from './columns';
 import type { E20BlockRecord, E20Header } from './e20Format';
 import type { Product, Station } from './station';
 
-type IntegerColumnName = {
-  [Name in keyof E20BlockRecord]: E20BlockRecord[Name] extends number[] ? Name : never;
+type ColumnName<Column> = {
+  [Name in keyof E20BlockRecord]: E20BlockRecord[Name] extends Column ? Name : never;
 }[keyof E20BlockRecord];
+
+type IntegerColumnName = ColumnName<number[]>;
 
 const UNITS_PER_DEGREE = 1e5;
 const MAX_INT16 = 2 ** 15 - 1;
@@ -40,34 +42,42 @@ export class E20Columns {
   ) {
     const { count } = record;
     const { sources, states, productNames } = header;
-    const read = (name: IntegerColumnName, length: number, min: number, max: number): number[] =>
-      checkColumn(name, record[name], length, min, max);
+    const readIntegers = (
+      name: IntegerColumnName,
+      length: number,
+      min: number,
+      max: number,
+    ): number[] => checkColumn(name, record[name], length, min, max);
     const readDegrees = (name: IntegerColumnName, max: number): Float64Array =>
       checkColumn(name, decodeDeltas(record[name], UNITS_PER_DEGREE), count, -max, max);
 
     this.lats = readDegrees('latDeltas', 90);
     this.lngs = readDegrees('lngDeltas', 180);
-    this.stateIndexes = new Uint16Array(read('stateIndexes', count, 0, states.length - 1));
-    this.sourceIndexes = new Uint16Array(read('sourceIndexes', count, 0, sources.length - 1));
-    this.confirmedDays = new Uint16Array(read('confirmedDays', count, 0, MAX_UINT16));
-    this.outletIds = new TextColumn(record.outletIds, count);
-    this.names = new TextColumn(record.names, count);
-    this.addresses = new TextColumn(record.addresses, count);
-    this.cities = new TextColumn(record.cities, count);
-    this.pincodes = new TextColumn(record.pincodes, count);
-    this.phones = new TextColumn(record.phones, count);
+    this.stateIndexes = new Uint16Array(readIntegers('stateIndexes', count, 0, states.length - 1));
+    this.sourceIndexes = new Uint16Array(
+      readIntegers('sourceIndexes', count, 0, sources.length - 1),
+    );
+    this.confirmedDays = new Uint16Array(readIntegers('confirmedDays', count, 0, MAX_UINT16));
+    this.outletIds = readTextColumn(record, 'outletIds');
+    this.names = readTextColumn(record, 'names');
+    this.addresses = readTextColumn(record, 'addresses');
+    this.cities = readTextColumn(record, 'cities');
+    this.pincodes = readTextColumn(record, 'pincodes');
+    this.phones = readTextColumn(record, 'phones');
 
-    const productCounts = read('productCounts', count, 1, MAX_UINT16);
+    const productCounts = readIntegers('productCounts', count, 1, MAX_UINT16);
     this.productOffsets = new Int32Array(decodeDeltas([0].concat(productCounts), 1));
     const total = this.productOffsets[count];
     this.productNameIndexes = new Uint16Array(
-      read('productNameIndexes', total, 0, productNames.length - 1),
+      readIntegers('productNameIndexes', total, 0, productNames.length - 1),
     );
-    this.pricesPaise = new Int32Array(read('pricesPaise', total, 0, MAX_INT32));
+    this.pricesPaise = new Int32Array(readIntegers('pricesPaise', total, 0, MAX_INT32));
     this.verifiedDayOffsets = new Int16Array(
-      read('verifiedDayOffsets', total, -MAX_INT16, MAX_INT16),
+      readIntegers('verifiedDayOffsets', total, -MAX_INT16, MAX_INT16),
     );
-    this.priceDayOffsets = new Int16Array(read('priceDayOffsets', total, -MAX_INT16, MAX_INT16));
+    this.priceDayOffsets = new Int16Array(
+      readIntegers('priceDayOffsets', total, -MAX_INT16, MAX_INT16),
+    );
   }
 
   getId(row: number): string {
@@ -131,6 +141,15 @@ export class E20Columns {
       riderConfirmedAt: null,
     };
   }
+}
+
+function readTextColumn(record: E20BlockRecord, name: ColumnName<string>): TextColumn {
+  const text = record[name];
+  const valueCount = text.length - text.replaceAll('\n', '').length + 1;
+  if (valueCount !== record.count) {
+    throw new Error(`E20 column ${name} has ${valueCount} values, expected ${record.count}`);
+  }
+  return new TextColumn(text, valueCount);
 }
 
 function checkColumn<T extends number[] | Float64Array>(

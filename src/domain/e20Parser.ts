@@ -7,8 +7,6 @@ import { e20BlockSchema, e20HeaderSchema, type E20Header } from './e20Format';
 import type { Listing } from './filter';
 import { createStationBlock, type StationBlock } from './stationBlock';
 
-export type { E20Header };
-
 /** Reads the first line of `GET /stations/e20`. Throws on corrupt input or an unknown format. */
 export function parseE20Header(line: string): E20Header {
   return parseLine(e20HeaderSchema, line);

@@ -1,9 +1,12 @@
 import { createDictionaryColumn, TextColumn } from './columns';
 import type { Station } from './station';
 import { createStationBlock, getOutletId, type StationBlock } from './stationBlock';
+import { sortByZOrder } from './zOrder';
 
-/** `stations` must not be empty. */
-export function createMainFeedBlock(stations: Station[]): StationBlock {
+/** `feedStations` must not be empty. */
+export function createMainFeedBlock(feedStations: Station[]): StationBlock {
+  // The feed is in ID order. A query can skip a row group only when its stations are close together.
+  const stations = sortByZOrder(feedStations);
   const joinColumn = (getValue: (station: Station) => string): string =>
     stations.map((station) => getValue(station).replaceAll('\n', ' ')).join('\n');
 
@@ -14,8 +17,8 @@ export function createMainFeedBlock(stations: Station[]): StationBlock {
         joinColumn(({ id }) => getOutletId(id)),
         stations.length,
       ),
-      lats: Float64Array.from(stations, ({ lat }) => lat),
-      lngs: Float64Array.from(stations, ({ lng }) => lng),
+      lats: new Float64Array(stations.map(({ lat }) => lat)),
+      lngs: new Float64Array(stations.map(({ lng }) => lng)),
       listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
       getId: (row) => stations[row].id,
       getStation: (row) => stations[row],

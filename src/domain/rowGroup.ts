@@ -1,4 +1,5 @@
-import type { Bounds, Coordinates } from './geo';
+import type { Listing } from './filter';
+import { mergeBounds, type Bounds, type Coordinates } from './geo';
 import type { StationBlock } from './stationBlock';
 
 /** One station of the index. */
@@ -70,6 +71,36 @@ export function filterGroups(
   return keptGroups;
 }
 
+/** Keeps the rows whose products pass `predicate`, which runs once for each distinct listing. */
+export function filterByListing(
+  groups: RowGroup[],
+  predicate: (listing: { products: Listing[] }) => boolean,
+): RowGroup[] {
+  return filterGroups(groups, ({ listings: { values, indexes } }) => {
+    const matches = values.map(predicate);
+    if (!matches.includes(true)) return null;
+    return matches.includes(false) ? (row) => matches[indexes[row]] : 'all';
+  });
+}
+
 export function countRows(groups: RowGroup[]): number {
   return groups.reduce((rowCount, { rows }) => rowCount + rows.length, 0);
+}
+
+/** `groups` must not be empty. */
+export function getGroupBounds(groups: RowGroup[]): Bounds {
+  return mergeBounds(groups.map(({ bounds }) => bounds));
+}
+
+/** `groups` must not be empty. */
+export function getCentroid(groups: RowGroup[]): Coordinates {
+  let rowCount = 0;
+  let latSum = 0;
+  let lngSum = 0;
+  for (const { rows, centroid } of groups) {
+    rowCount += rows.length;
+    latSum += centroid.lat * rows.length;
+    lngSum += centroid.lng * rows.length;
+  }
+  return { lat: latSum / rowCount, lng: lngSum / rowCount };
 }

@@ -7,6 +7,9 @@ import { foldText } from './text';
 
 const GROUP_SIZE = 64;
 
+/** 0, 1, 2… up to the largest block so far. Slicing it is faster than counting for each group. */
+const rowNumbers: number[] = [];
+
 /** What a payload supplies to the index, one row per station. */
 interface StationRows {
   count: number;
@@ -54,11 +57,15 @@ export function createStationBlock(rows: StationRows, source: SearchSource): Sta
     groups: [],
   };
 
-  const allRows = Array.from(rows.lats.keys());
+  while (rowNumbers.length < rows.count) rowNumbers.push(rowNumbers.length);
   for (let start = 0; start < rows.count; start += GROUP_SIZE) {
     const end = Math.min(start + GROUP_SIZE, rows.count);
     block.groups.push(
-      createRowGroup(block, allRows.slice(start, end), block.foldedNames.getMinValue(start, end)),
+      createRowGroup(
+        block,
+        rowNumbers.slice(start, end),
+        block.foldedNames.getMinValue(start, end),
+      ),
     );
   }
   return block;

@@ -1,12 +1,11 @@
 import { findMatchingProduct, type FilterState } from './filter';
 import { createMainFeedBlock } from './mainFeedBlock';
-import { filterGroups, type RowGroup } from './rowGroup';
-import { searchGroups } from './search/stationSearch';
+import { filterByListing, filterGroups, type RowGroup } from './rowGroup';
+import { searchGroups } from './search/groupSearch';
 import type { IsoDate, Station } from './station';
 import { getOutletId, type StationBlock } from './stationBlock';
 import {
   createStationSelection,
-  filterByListing,
   type StationMatch,
   type StationSelection,
 } from './stationSelection';
@@ -57,8 +56,11 @@ function excludeStations(groups: RowGroup[], stations: Station[]): RowGroup[] {
   const ids = new Set(stations.map(({ id }) => id));
   const outletIds = new Set(stations.map(({ id }) => getOutletId(id)));
   return filterGroups(groups, (block) => {
-    const isCandidate = block.outletIds.getValues().map((outletId) => outletIds.has(outletId));
-    if (!isCandidate.includes(true)) return 'all';
-    return (row) => !(isCandidate[row] && ids.has(block.getId(row)));
+    const values = block.outletIds.getValues();
+    const excludedRows = new Set<number>();
+    for (let row = 0, rowCount = values.length; row < rowCount; row++) {
+      if (outletIds.has(values[row]) && ids.has(block.getId(row))) excludedRows.add(row);
+    }
+    return excludedRows.size === 0 ? 'all' : (row) => !excludedRows.has(row);
   });
 }

@@ -1,16 +1,16 @@
-import { findMatchingProduct, type Listing, type ProductFilter } from './filter';
-import {
-  getDistanceKm,
-  mergeBounds,
-  type Bounds,
-  type Coordinates,
-  type VisibleRegion,
-} from './geo';
+import { findMatchingProduct, type ProductFilter } from './filter';
+import { getDistanceKm, type Bounds, type Coordinates, type VisibleRegion } from './geo';
 import { getFuelCategory } from './grade';
 import type { MapMarker } from './mapMarker';
 import { MarkerSource } from './markers/markerSource';
 import { rankByDistance, rankByName } from './ranking';
-import { countRows, filterGroups, type RowGroup, type RowReference } from './rowGroup';
+import {
+  countRows,
+  filterByListing,
+  getGroupBounds,
+  type RowGroup,
+  type RowReference,
+} from './rowGroup';
 import type { FuelCategory, IsoDate, Product, Station } from './station';
 
 export interface StationMatch {
@@ -45,7 +45,7 @@ export function createStationSelection(
 ): StationSelection {
   let markerSource: MarkerSource | undefined;
 
-  function getProduct<T extends Listing>(station: { products: T[] }): T {
+  function getProduct(station: Station): Product {
     const product = findMatchingProduct(station, filter, today);
     if (!product) throw new Error(`selected station has no product in grades ${filter.grades}`);
     return product;
@@ -68,7 +68,7 @@ export function createStationSelection(
     count: countRows(groups),
     groups,
     getMatch,
-    getBounds: () => (groups.length > 0 ? mergeBounds(groups.map(({ bounds }) => bounds)) : null),
+    getBounds: () => (groups.length > 0 ? getGroupBounds(groups) : null),
     listStations(origin, limit) {
       const rows = origin ? rankByDistance(groups, origin, limit) : rankByName(groups, limit);
       return rows.map((reference) => getMatch(reference, origin));
@@ -90,16 +90,4 @@ export function createStationSelection(
     },
     narrowTo: (subgroups) => createStationSelection(subgroups, filter, today),
   };
-}
-
-/** Keeps the rows whose products pass `predicate`, which runs once for each distinct listing. */
-export function filterByListing(
-  groups: RowGroup[],
-  predicate: (listing: { products: Listing[] }) => boolean,
-): RowGroup[] {
-  return filterGroups(groups, ({ listings: { values, indexes } }) => {
-    const matches = values.map(predicate);
-    if (!matches.includes(true)) return null;
-    return matches.includes(false) ? (row) => matches[indexes[row]] : 'all';
-  });
 }

@@ -8,7 +8,7 @@ export const CORRIDOR_KM = 25;
 
 export interface TripPump {
   /** Unique within a plan, unlike the station's ID. */
-  key: string;
+  readonly key: string;
   readonly station: Station;
   readonly product: Product;
   /** Along the legs, from the start to the point nearest the pump. */
@@ -58,7 +58,7 @@ export function planTrip(
   return {
     totalKm: legs.reduce((totalKm, { lengthKm }) => totalKm + lengthKm, 0),
     pumpCount: corridorSelection.count,
-    pumps: visits.map((visit, index) => createPump(selection, visit, gapsKm[index], rangeKm)),
+    pumps: visits.map((visit, index) => new LazyPump(selection, visit, gapsKm[index], rangeKm)),
     finalGapKm,
     finalGapExceedsRange: finalGapKm > rangeKm,
     longestGapKm: gapsKm.reduce((longestKm, gapKm) => Math.max(longestKm, gapKm)),
@@ -78,23 +78,32 @@ function getGapKm(from: RoutePoint, to: RoutePoint, legs: TripLeg[]): number {
 }
 
 /** With E20 a trip has thousands of pumps, so each station is built only when its row is drawn. */
-function createPump(
-  selection: StationSelection,
-  visit: Visit,
-  gapKm: number,
-  rangeKm: number,
-): TripPump {
-  return {
-    key: `${visit.legIndex}:${visit.block.getId(visit.row)}`,
-    routeKm: visit.routeKm,
-    offsetKm: visit.offsetKm,
-    gapKm,
-    exceedsRange: gapKm > rangeKm,
-    get station() {
-      return selection.getMatch(visit, null).station;
-    },
-    get product() {
-      return selection.getMatch(visit, null).product;
-    },
-  };
+class LazyPump implements TripPump {
+  readonly routeKm: number;
+  readonly offsetKm: number;
+  readonly exceedsRange: boolean;
+
+  constructor(
+    private readonly selection: StationSelection,
+    private readonly visit: Visit,
+    readonly gapKm: number,
+    rangeKm: number,
+  ) {
+    this.routeKm = visit.routeKm;
+    this.offsetKm = visit.offsetKm;
+    this.exceedsRange = gapKm > rangeKm;
+  }
+
+  get key(): string {
+    const { legIndex, block, row } = this.visit;
+    return `${legIndex}:${block.getId(row)}`;
+  }
+
+  get station(): Station {
+    return this.visit.block.getStation(this.visit.row);
+  }
+
+  get product(): Product {
+    return this.selection.getMatch(this.visit, null).product;
+  }
 }

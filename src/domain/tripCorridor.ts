@@ -19,8 +19,8 @@ export function findCorridor(
 ): { groups: RowGroup[]; visits: Visit[] } {
   const nearbyGroups = groups.filter(({ bounds }) => {
     const center = getCenter(bounds);
-    const reachKm = radiusKm + getRadiusKm(bounds);
-    return legs.some((leg) => leg.projectPosition(center).offsetKm <= reachKm);
+    const maxOffsetKm = radiusKm + getRadiusKm(bounds);
+    return legs.some((leg) => leg.projectPosition(center).offsetKm <= maxOffsetKm);
   });
 
   const visits: Visit[] = [];
@@ -34,7 +34,7 @@ export function findCorridor(
 }
 
 /**
- * A station near a stop is in reach of the legs on both sides: that is one visit, on the nearer
+ * A station near a stop is within `radiusKm` of the legs on both sides: that is one visit, on the nearer
  * leg. A station that the route passes again later, as on a return trip, is visited again.
  */
 function findVisits({ block, row }: RowReference, legs: TripLeg[], radiusKm: number): Visit[] {

@@ -53,7 +53,7 @@ export function createDatasetStore(
     store.setState({ ...feed, status: 'ready' });
   }
 
-  async function download(): Promise<RefreshOutcome> {
+  async function downloadFeed(): Promise<RefreshOutcome> {
     if (!network.getState().isConnected) return 'failed';
     const document = await client.getDocument('/stations', cachedEtag).catch(() => undefined);
     if (document === null) return 'current';
@@ -72,7 +72,7 @@ export function createDatasetStore(
   async function refresh(): Promise<RefreshOutcome> {
     store.setState({ isRefreshing: true });
     if (store.getState().status !== 'ready') await loadCache();
-    const outcome = await download();
+    const outcome = await downloadFeed();
     hasRefreshFailed = outcome === 'failed';
     store.setState(({ meta }) => ({
       status: meta ? 'ready' : 'unavailable',

@@ -8,12 +8,12 @@ import {
   type ReportReason,
   type Submission,
 } from '../domain/report';
-import { clearBackoff, getTimeUntilDueMs, recordAttempt, requeueSubmission } from '../domain/retry';
+import { clearBackoff, requeueSubmission } from '../domain/retry';
 import type { Grade, Station } from '../domain/station';
 import type { Services } from '../services/services';
-import { createSerialQueue } from './concurrency';
 import type { NetworkState } from './networkStore';
-import { createStoredOutbox } from './persistence/storedOutbox';
+import { createOutboxSender } from './outboxSender';
+import { createStoredOutbox, updateSubmission } from './persistence/storedOutbox';
 import { attemptStorage } from './persistence/storedValue';
 
 export type SubmitOutcome = 'sending' | 'queuedOffline' | 'limited' | 'storageFailed';
@@ -48,14 +48,7 @@ export function createOutboxStore(
   client: FeedClient,
   network: StoreApi<NetworkState>,
 ): StoreApi<OutboxState> {
-  const enqueueSend = createSerialQueue();
-  let inFlight: { submission: Submission; hasLostLink: boolean } | null = null;
-
-  network.subscribe(({ isConnected }) => {
-    if (inFlight && !isConnected) inFlight.hasLostLink = true;
-  });
-
-  function createBase(station: StationReference): BaseSubmission {
+  function createBaseSubmission(station: StationReference): BaseSubmission {
     return {
       localId: createUuid(),
       stationId: station.id,
@@ -69,50 +62,9 @@ export function createOutboxStore(
 
   return createStore<OutboxState>()((set) => {
     const stored = createStoredOutbox(storage, (submissions) => set({ submissions }));
+    const { sendDue, isSending } = createOutboxSender(stored, client, network);
 
-    function updateSubmission(
-      localId: string,
-      transform: (submission: Submission) => Submission,
-    ): Promise<Submission[]> {
-      return stored.update((submissions) =>
-        submissions.map((entry) => (entry.localId === localId ? transform(entry) : entry)),
-      );
-    }
-
-    /** Runs inside `stored.update`, which orders it with respect to every deletion. */
-    async function claimOldestDue(): Promise<typeof inFlight> {
-      await stored.update((submissions) => {
-        const submission = submissions
-          .filter((entry) => getTimeUntilDueMs(entry, Date.now()) === 0)
-          .pop();
-        if (submission && network.getState().isConnected) {
-          inFlight = { submission, hasLostLink: false };
-        }
-        return submissions;
-      });
-      return inFlight;
-    }
-
-    async function drainQueue(): Promise<void> {
-      for (let claim = await claimOldestDue(); claim; claim = await claimOldestDue()) {
-        try {
-          const result = await client.sendSubmission(claim.submission);
-          // Time offline uses no attempts.
-          if (result === 'unavailable' && claim.hasLostLink) continue;
-          await updateSubmission(claim.submission.localId, (submission) =>
-            recordAttempt(submission, result, Date.now()),
-          );
-        } finally {
-          inFlight = null;
-        }
-      }
-    }
-
-    async function sendDue(): Promise<void> {
-      await attemptStorage(enqueueSend(drainQueue));
-    }
-
-    async function submit(submission: Submission): Promise<SubmitOutcome> {
+    async function enqueueSubmission(submission: Submission): Promise<SubmitOutcome> {
       try {
         const submissions = await stored.update((current) =>
           isSubmissionLimited(current, submission)
@@ -135,8 +87,8 @@ export function createOutboxStore(
       },
 
       submitReport: ({ station, reason, grade, note }) =>
-        submit({
-          ...createBase(station),
+        enqueueSubmission({
+          ...createBaseSubmission(station),
           kind: 'report',
           reason,
           grade,
@@ -144,12 +96,12 @@ export function createOutboxStore(
         }),
 
       submitConfirmation: ({ station, grade }) =>
-        submit({ ...createBase(station), kind: 'confirmation', grade }),
+        enqueueSubmission({ ...createBaseSubmission(station), kind: 'confirmation', grade }),
 
       async deleteSubmission(localId) {
         const remaining = await stored
           .update((submissions) =>
-            inFlight?.submission.localId === localId
+            isSending(localId)
               ? submissions
               : submissions.filter((entry) => entry.localId !== localId || entry.status === 'sent'),
           )
@@ -158,7 +110,7 @@ export function createOutboxStore(
       },
 
       async retrySubmission(localId) {
-        await attemptStorage(updateSubmission(localId, requeueSubmission));
+        await attemptStorage(updateSubmission(stored, localId, requeueSubmission));
         void sendDue();
       },
 

@@ -40,7 +40,7 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
       return index !== null;
     }
 
-    async function download(etag: string | null): Promise<void> {
+    async function downloadPlaces(etag: string | null): Promise<void> {
       const document = await client.getDocument('/places', etag).catch(() => undefined);
       if (document === null) {
         await attemptStorage(cache.updateMetadata({ checkedAtMs: Date.now() }));
@@ -68,7 +68,7 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
         if (await loadCache()) return;
         // Queued behind a background download, which may supply the file in the meantime.
         await enqueue(async () => {
-          if (!(await loadCache())) await download(null);
+          if (!(await loadCache())) await downloadPlaces(null);
         });
         if (get().status !== 'ready') set({ status: 'unavailable' });
       }),
@@ -76,8 +76,8 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
       refreshIfDue: coalesceCalls(() =>
         enqueue(async () => {
           const metadata = (await cache.readManifest())?.metadata;
-          if (!metadata || get().status === 'unavailable') await download(null);
-          else if (isWeeklyCheckDue(metadata.checkedAtMs)) await download(metadata.etag);
+          if (!metadata || get().status === 'unavailable') await downloadPlaces(null);
+          else if (isWeeklyCheckDue(metadata.checkedAtMs)) await downloadPlaces(metadata.etag);
         }),
       ),
     };

@@ -53,8 +53,8 @@ test('rejects a truncated line', () => {
 
 test.each([
   [{ count: 2049 }, 'count'],
-  [{ names: 'Only One' }, 'has 1 values, expected 2'],
-  [{ phones: '1\n2\n3' }, 'has 3 values, expected 2'],
+  [{ names: 'Only One' }, 'names has 1 values, expected 2'],
+  [{ phones: '1\n2\n3' }, 'phones has 3 values, expected 2'],
   [{ sourceIndexes: [0, 2] }, 'sourceIndexes'],
   [{ stateIndexes: [0] }, 'stateIndexes'],
   [{ latDeltas: [9_000_000, 1] }, 'latDeltas'],

@@ -52,8 +52,11 @@ describe.each([
     expect(searchCities(stations, query)).toEqual(expectedCities);
   });
 
-  test('search starts at two characters', () => {
+  test('one character does not start a search', () => {
     expect(searchCities(stations, 'z ')).toHaveLength(7);
+  });
+
+  test('two characters start a search', () => {
     expect(searchCities(stations, 'zz')).toHaveLength(0);
   });
 });
@@ -88,6 +91,18 @@ describe('names that the server rewrites', () => {
     const state = city === 'Puducherry' ? city : 'Goa';
     expect(searchCities([createStation('iocl-1', { city, state })], variant)).toEqual([city]);
   });
+});
+
+test.each([
+  ['sambhajinagar', ['Chhatrapati Sambhajinagar']],
+  ['aurangabad', ['Aurangabad', 'Chhatrapati Sambhajinagar']],
+  ['औरंगाबाद', ['Aurangabad', 'Chhatrapati Sambhajinagar']],
+])('among a renamed city and a town with its old name, %s finds %j', (query, expectedCities) => {
+  const stations = [
+    createStation('iocl-1', { city: 'Aurangabad', state: 'Bihar' }),
+    createStation('iocl-2', { city: 'Chhatrapati Sambhajinagar', state: 'Maharashtra' }),
+  ];
+  expect(searchCities(stations, query)).toEqual(expectedCities);
 });
 
 test('a line feed in a main-feed name does not shift later rows', () => {

@@ -18,7 +18,7 @@ import {
 
 installFakeTimers();
 
-const download = (app) => awaitWithTimers(app.e20.getState().download());
+const downloadE20 = (app) => awaitWithTimers(app.e20.getState().download());
 const findE20Station = (app) => app.stationIndex.getState().index.getStation('shell-900014');
 const countDownloads = (app) => listRequests(app.services, '/stations/e20').length;
 const listE20Files = (app) =>
@@ -32,7 +32,7 @@ async function selectE20(app) {
 async function launchWithE20() {
   const app = await launchApp();
   await selectE20(app);
-  await download(app);
+  await downloadE20(app);
   return app;
 }
 
@@ -94,9 +94,13 @@ describe('the first download', () => {
     expect(app.e20.getState().transfer).toEqual({ kind: 'downloading', progress: 0.5 });
   });
 
-  test('the stations join the index, and work offline after a relaunch', async () => {
+  test('the stations join the index', async () => {
     const app = await launchWithE20();
     expect(findE20Station(app)).toEqual(STATIONS[13]);
+  });
+
+  test('the stations are available offline after a relaunch', async () => {
+    const app = await launchWithE20();
     expect(findE20Station(await relaunchOffline(app))).toEqual(STATIONS[13]);
   });
 });
@@ -119,14 +123,14 @@ describe('stored data', () => {
     expect(readSpy).toHaveBeenCalledTimes(3);
   });
 
-  test('load yields to the event loop after a block, with the next file already requested', async () => {
+  test('load yields to the event loop after a line, with the next file already requested', async () => {
     const app = await relaunchWithE20Off(await launchWithE20());
     const readSpy = jest.spyOn(app.services.files, 'readText');
     const stateAtFirstTimer = new Promise((resolve) =>
       setTimeout(() => resolve([app.e20.getState().status, readSpy.mock.calls.length]), 0),
     );
     await awaitWithTimers(app.e20.getState().load());
-    expect(await stateAtFirstTimer).toEqual(['loading', 3]);
+    expect(await stateAtFirstTimer).toEqual(['loading', 2]);
   });
 
   test('a corrupt file is offered again, and the same version is downloaded', async () => {
@@ -135,7 +139,7 @@ describe('stored data', () => {
     entries.set(findKey(entries, /^e20\..*\.2$/), '{"count":');
     const app = await relaunchApp(firstRun);
     expect(app.e20.getState()).toMatchObject({ status: 'absent', offer: { stationCount: 4 } });
-    expect(await download(app)).toBe('updated');
+    expect(await downloadE20(app)).toBe('updated');
   });
 
   test('remove deletes the files and the stations', async () => {
@@ -160,7 +164,7 @@ describe('stored data', () => {
 describe('updates', () => {
   test('the current version is not downloaded again', async () => {
     const app = await launchWithE20();
-    expect([await download(app), countDownloads(app)]).toEqual(['current', 1]);
+    expect([await downloadE20(app), countDownloads(app)]).toEqual(['current', 1]);
   });
 
   test('a new version is downloaded automatically only after a week', async () => {
@@ -179,13 +183,23 @@ describe('updates', () => {
     expect(countDownloads(app)).toBe(1);
   });
 
-  test('a failed automatic download is not shown, and not repeated that week', async () => {
+  async function launchWithFailedWeeklyUpdate() {
     const app = await launchWithE20();
     app.feed.publish(STATIONS);
     app.feed.overrides.set('/stations/e20', () => new Response(null, { status: 500 }));
     await resumeAfter(app, 7 * DAY_MS);
+    return app;
+  }
+
+  test('a failed automatic download is not shown', async () => {
+    const app = await launchWithFailedWeeklyUpdate();
+    expect(app.e20.getState().transfer).toEqual({ kind: 'idle' });
+  });
+
+  test('a failed automatic download is not repeated that week', async () => {
+    const app = await launchWithFailedWeeklyUpdate();
     await resumeAfter(app, DAY_MS);
-    expect([app.e20.getState().transfer, countDownloads(app)]).toEqual([{ kind: 'idle' }, 2]);
+    expect(countDownloads(app)).toBe(2);
   });
 
   const networkFailure = { kind: 'failed', cause: 'network' };
@@ -194,6 +208,12 @@ describe('updates', () => {
     ['a lost connection', 'failed', networkFailure, ({ stream }) => stream.fail()],
     ['a truncated body', 'failed', networkFailure, ({ stream }) => stream.close()],
     ['a corrupt block', 'failed', networkFailure, ({ stream }) => stream.send('{"count":2}\n')],
+    [
+      'a block beyond blockCount',
+      'failed',
+      networkFailure,
+      ({ stream, lastBlock }) => stream.send(lastBlock + lastBlock),
+    ],
     ['a stall', 'failed', networkFailure, () => advanceTime(30_000)],
     ['cancel', 'cancelled', { kind: 'idle' }, (_, app) => app.e20.getState().cancel()],
     [

@@ -38,7 +38,7 @@ const waitArbitrary = fc.oneof(
   fc.constantFrom(10_000, MINUTE_MS, 6 * MINUTE_MS),
 );
 
-const wait = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDuration = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** A device whose storage operations take time, so that a restart can interrupt any of them. */
 function createSimulation() {
@@ -60,9 +60,9 @@ function createSimulation() {
     const addLatency =
       (operation) =>
       async (...args) => {
-        await wait(STORAGE_LATENCY_MS).then(hangIfTerminated);
+        await waitForDuration(STORAGE_LATENCY_MS).then(hangIfTerminated);
         const result = await operation(...args);
-        await wait(STORAGE_LATENCY_MS).then(hangIfTerminated);
+        await waitForDuration(STORAGE_LATENCY_MS).then(hangIfTerminated);
         return result;
       };
     app.services = createStandInServices({

@@ -88,12 +88,17 @@ describe('submitting', () => {
 });
 
 describe('retrying', () => {
-  test('time offline uses no attempts, and a reconnect sends oldest first', async () => {
+  test('time offline uses no attempts', async () => {
     const app = await launchOfflineApp();
     expect(await submitReport(app)).toBe('queuedOffline');
-    await submitReport(app, 'other');
     await advanceTime(DAY_MS);
     expect(getNewest(app)).toMatchObject({ status: 'queued', attempts: 0 });
+  });
+
+  test('a reconnect sends oldest first', async () => {
+    const app = await launchOfflineApp();
+    await submitReport(app);
+    await submitReport(app, 'other');
     await setConnected(app, true);
     const reasons = listRequests(app.services, '/reports').map(({ body }) => body.reason);
     expect(reasons).toEqual(['wrong_price', 'other']);
@@ -128,9 +133,13 @@ describe('retrying', () => {
     expect(getNewest(app)).toMatchObject({ status: 'failed', attempts: 5 });
   });
 
-  test('a 4xx fails at once, and a manual retry sends it', async () => {
+  test('a 4xx fails at once', async () => {
     const app = await launchWithReport(400);
     expect(getNewest(app).status).toBe('failed');
+  });
+
+  test('a manual retry sends a failed report', async () => {
+    const app = await launchWithReport(400);
     app.feed.status = 200;
     await app.outbox.getState().retrySubmission(getNewest(app).localId);
     await advanceTime();

@@ -26,9 +26,13 @@ async function searchTowns(app, query) {
 
 const countDownloads = (app) => listRequests(app.services, '/places').length;
 
-test('the file is downloaded after the main feed, and no index is kept until load', async () => {
+test('the file is downloaded after the main feed', async () => {
   const app = await launchApp();
   expect(app.feed.requests.map(({ path }) => path)).toEqual(['/stations', '/places']);
+});
+
+test('no index is kept until load', async () => {
+  const app = await launchApp();
   expect(app.places.getState()).toMatchObject({ status: 'idle', index: null });
 });
 

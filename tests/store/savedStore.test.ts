@@ -18,9 +18,13 @@ async function launchWithSaved(...stations) {
   return app;
 }
 
-test('saved stations survive a relaunch, newest first and without duplicates', async () => {
-  const app = await relaunchApp(await launchWithSaved(KAVERI, LALBAGH, KAVERI));
+test('saved stations survive a relaunch, newest first', async () => {
+  const app = await relaunchApp(await launchWithSaved(KAVERI, LALBAGH));
   expect(listIds(app)).toEqual(['hpcl-900002', 'iocl-900001']);
+});
+
+test('a station saved twice is listed once', async () => {
+  expect(listIds(await launchWithSaved(KAVERI, KAVERI))).toEqual(['iocl-900001']);
 });
 
 test('undo restores a station at its former index', async () => {

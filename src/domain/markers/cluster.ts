@@ -1,4 +1,4 @@
-import { mergeBounds, type Bounds, type Coordinates } from '../geo';
+import type { Bounds, Coordinates } from '../geo';
 import type { RowGroup } from '../rowGroup';
 import type { FuelCategory } from '../station';
 
@@ -13,20 +13,4 @@ export interface Cluster {
   coordinates: Coordinates;
   bounds: Bounds;
   groups: GroupsByCategory;
-}
-
-export function getGroupBounds(groups: RowGroup[]): Bounds {
-  return mergeBounds(groups.map(({ bounds }) => bounds));
-}
-
-export function getCentroid(groups: RowGroup[]): Coordinates {
-  let rowCount = 0;
-  let latSum = 0;
-  let lngSum = 0;
-  for (const { rows, centroid } of groups) {
-    rowCount += rows.length;
-    latSum += centroid.lat * rows.length;
-    lngSum += centroid.lng * rows.length;
-  }
-  return { lat: latSum / rowCount, lng: lngSum / rowCount };
 }

@@ -1,6 +1,6 @@
 import { extendBounds } from '../geo';
-import { countRows, type RowGroup } from '../rowGroup';
-import { getCentroid, getGroupBounds, MARKER_SIZE_POINTS, type Cluster } from './cluster';
+import { countRows, getCentroid, getGroupBounds, type RowGroup } from '../rowGroup';
+import { MARKER_SIZE_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
 const SPACING_POINTS = MARKER_SIZE_POINTS + 2;

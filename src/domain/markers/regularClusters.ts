@@ -1,6 +1,6 @@
 import { containsPoint, intersectsBounds, type Bounds, type Coordinates } from '../geo';
-import { countRows, type RowGroup } from '../rowGroup';
-import { getCentroid, getGroupBounds, MARKER_SIZE_POINTS, type Cluster } from './cluster';
+import { countRows, getCentroid, getGroupBounds, type RowGroup } from '../rowGroup';
+import { MARKER_SIZE_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
 const CELL_SIZE_POINTS = 100;
@@ -48,8 +48,8 @@ function choosePosition(
   obstacles: Coordinates[],
 ): Coordinates {
   const cell = grid.getCellBounds(cellId);
-  const reach = grid.expandBounds(cell, 0.5);
-  const nearbyObstacles = obstacles.filter(({ lat, lng }) => containsPoint(reach, lat, lng));
+  const searchBounds = grid.expandBounds(cell, 0.5);
+  const nearbyObstacles = obstacles.filter(({ lat, lng }) => containsPoint(searchBounds, lat, lng));
 
   function getClearance(position: Coordinates): number {
     let clearance = Math.min(MARKER_SIZE_POINTS, 2 * grid.getEdgeDistancePoints(position, cell));
@@ -61,9 +61,10 @@ function choosePosition(
 
   let best = getCentroid(groups);
   let bestClearance = getClearance(best);
+  if (bestClearance === MARKER_SIZE_POINTS) return best;
   for (const candidate of listCandidates(groups)) {
-    if (bestClearance === MARKER_SIZE_POINTS) break;
     const clearance = getClearance(candidate);
+    if (clearance === MARKER_SIZE_POINTS) return candidate;
     if (clearance > bestClearance) {
       best = candidate;
       bestClearance = clearance;
@@ -72,7 +73,7 @@ function choosePosition(
   return best;
 }
 
-/** Centroids of a sample of the fuller `groups`: positions among many stations, not on an islet. */
+/** Centroids of a sample of the fuller `groups`: positions among many stations, not outliers. */
 function listCandidates(groups: RowGroup[]): Coordinates[] {
   const meanRowCount = countRows(groups) / groups.length;
   const fullerGroups = groups.filter(({ rows }) => rows.length >= meanRowCount / 2);

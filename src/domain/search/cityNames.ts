@@ -142,3 +142,9 @@ export const CITY_NAMES: string[][] = [
   ['Visakhapatnam', 'Vizag', 'Vishakhapatnam', 'Vishakapatnam', 'विशाखापत्तनम', 'विशाखापट्टनम'],
   ['Warangal', 'वारंगल'],
 ];
+
+/** Towns elsewhere that keep a former name of one of `CITY_NAMES`, and do not take its new name. */
+export const HOMONYM_TOWN_NAMES: string[][] = [
+  ['Aurangabad', 'औरंगाबाद'],
+  ['Bijapur', 'बीजापुर'],
+];

@@ -1,5 +1,5 @@
 import { foldText } from '../text';
-import { CITY_NAMES } from './cityNames';
+import { CITY_NAMES, HOMONYM_TOWN_NAMES } from './cityNames';
 import { STATE_NAMES } from './stateNames';
 
 /** The searchable form of a city's or state's name. */
@@ -10,7 +10,10 @@ export interface PlaceName {
   aliasText: string;
 }
 
-const ALIASES_BY_NAME = indexAliases([...STATE_NAMES, ...CITY_NAMES]);
+const ALIASES_BY_NAME = new Map([
+  ...indexAliases([...STATE_NAMES, ...CITY_NAMES]),
+  ...indexAliases(HOMONYM_TOWN_NAMES),
+]);
 
 /** "mumbai suburban" also takes the aliases of "mumbai". */
 export function createPlaceName(foldedName: string): PlaceName {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { FeedClient } from '../../api/feedClient';
-import { parseE20Block, parseE20Header, type E20Header } from '../../domain/e20Parser';
+import { E20PayloadParser } from '../../domain/e20PayloadParser';
 import { countSchema } from '../../domain/schemas';
 import type { StationBlock } from '../../domain/stationBlock';
 import type { Services } from '../../services/services';
@@ -32,34 +32,11 @@ export interface E20Cache {
   clear(): Promise<void>;
 }
 
-interface LineParser {
-  parseLine(line: string): Promise<void>;
-  /** Throws unless the lines parsed so far are a complete payload. */
-  finish(): { header: E20Header; blocks: StationBlock[] };
-}
-
-function createLineParser(): LineParser {
-  let header: E20Header | null = null;
-  const blocks: StationBlock[] = [];
-  return {
-    async parseLine(line) {
-      if (!header) {
-        header = parseE20Header(line);
-        return;
-      }
-      blocks.push(parseE20Block(line, header));
-      await yieldToEventLoop();
-    },
-    finish() {
-      const stationCount = blocks.reduce((total, block) => total + block.count, 0);
-      const isComplete =
-        blocks.length === header?.blockCount && stationCount === header.stationCount;
-      if (!header || !isComplete || stationCount === 0) {
-        throw new Error(`E20 payload is incomplete: ${stationCount} stations`);
-      }
-      return { header, blocks };
-    },
-  };
+async function parseAndYield(parser: E20PayloadParser, line: string): Promise<void> {
+  // Started first, so that the timer's minimum delay elapses during the parse.
+  const nextTurn = yieldToEventLoop();
+  parser.parseLine(line);
+  await nextTurn;
 }
 
 /** The body of `GET /stations/e20`, one file per line. */
@@ -79,24 +56,27 @@ export function createE20Cache(services: Services, client: FeedClient): E20Cache
     async read() {
       const manifest = await cache.readManifest();
       if (!manifest) throw new Error('E20 manifest is absent');
-      const parser = createLineParser();
+      const parser = new E20PayloadParser();
       let line = await cache.readPart(manifest, 0);
       for (let partIndex = 1; partIndex < manifest.partCount; partIndex++) {
         // The next part is read while the current one is parsed.
-        [line] = await Promise.all([cache.readPart(manifest, partIndex), parser.parseLine(line)]);
+        [line] = await Promise.all([
+          cache.readPart(manifest, partIndex),
+          parseAndYield(parser, line),
+        ]);
       }
-      await parser.parseLine(line);
-      return { metadata: manifest.metadata, blocks: parser.finish().blocks };
+      await parseAndYield(parser, line);
+      return { metadata: manifest.metadata, blocks: parser.getPayload().blocks };
     },
 
     async download(onProgress, signal) {
-      const parser = createLineParser();
+      const parser = new E20PayloadParser();
       let sizeBytes = 0;
       const metadata = await cache.replace(async (appendPart) => {
         await client.streamE20Lines(
           {
             async onLine(line) {
-              await parser.parseLine(line);
+              await parseAndYield(parser, line);
               await appendPart(line);
               if (signal.aborted) throw new Error('E20 download was aborted');
             },
@@ -107,10 +87,10 @@ export function createE20Cache(services: Services, client: FeedClient): E20Cache
           },
           signal,
         );
-        const { version, generatedAt, stationCount } = parser.finish().header;
+        const { version, generatedAt, stationCount } = parser.getPayload().header;
         return { version, generatedAt, stationCount, sizeBytes, checkedAtMs: Date.now() };
       });
-      return { metadata, blocks: parser.finish().blocks };
+      return { metadata, blocks: parser.getPayload().blocks };
     },
 
     recordCheck: () => cache.updateMetadata({ checkedAtMs: Date.now() }),

@@ -39,3 +39,13 @@ export function createStoredOutbox(
     onCommit,
   });
 }
+
+export function updateSubmission(
+  stored: StoredValue<Submission[]>,
+  localId: string,
+  transform: (submission: Submission) => Submission,
+): Promise<Submission[]> {
+  return stored.update((submissions) =>
+    submissions.map((entry) => (entry.localId === localId ? transform(entry) : entry)),
+  );
+}

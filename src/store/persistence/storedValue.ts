@@ -30,7 +30,7 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
   const enqueue = createSerialQueue();
   let committed: { value: Value } | null = null;
 
-  function commit(value: Value): Value {
+  function commitValue(value: Value): Value {
     committed = { value };
     onCommit?.(value);
     return value;
@@ -39,7 +39,7 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
   async function readOnce(): Promise<Value> {
     if (committed) return committed.value;
     const envelope = v.safeParse(envelopeSchema, parseJson((await storage.getItem(key)) ?? ''));
-    return commit(envelope.success ? envelope.output.value : defaultValue);
+    return commitValue(envelope.success ? envelope.output.value : defaultValue);
   }
 
   return {
@@ -52,7 +52,7 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
         // A rejected write may still have been applied, so the next operation reads again.
         committed = null;
         await storage.setItem(key, JSON.stringify({ formatVersion, value }));
-        return commit(value);
+        return commitValue(value);
       }),
   };
 }

@@ -19,7 +19,7 @@ const MAX_REFRESH_COUNT = 3;
 
 /** Refreshes `dataset` whenever the server announces a version other than the one shown. */
 export function startLiveUpdates(client: FeedClient, dataset: StoreApi<DatasetState>): Unsubscribe {
-  const reconnectTimer = createTimer(connect);
+  const reconnectTimer = createTimer(connectSocket);
   const refreshTimer = createTimer(() => void refreshToAnnouncedVersion());
   let closeSocket: Unsubscribe | undefined;
   let failureCount = 0;
@@ -37,7 +37,7 @@ export function startLiveUpdates(client: FeedClient, dataset: StoreApi<DatasetSt
     if (announcement && announcement.refreshCount < MAX_REFRESH_COUNT) scheduleRefresh();
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     const openedAtMs = Date.now();
     let hasAnnounced = false;
     closeSocket = client.listenForUpdates({
@@ -55,7 +55,7 @@ export function startLiveUpdates(client: FeedClient, dataset: StoreApi<DatasetSt
     });
   }
 
-  connect();
+  connectSocket();
   return () => {
     announcement = null;
     closeSocket?.();

@@ -1,0 +1,35 @@
+import createClient, { type Client } from 'openapi-fetch';
+import type { FeedTransport } from '../services/services';
+import type { paths } from './schema';
+
+/** Runs one request, and aborts it when `exchange` rejects or `signal` is aborted. */
+export async function runExchange<Result>(
+  transport: FeedTransport,
+  exchange: (client: Client<paths>) => Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const client = createClient<paths>({
+    baseUrl: transport.baseUrl,
+    fetch: async (request) =>
+      transport.fetch(request.url, {
+        method: request.method,
+        headers: request.headers,
+        body: request.method === 'POST' ? await request.text() : undefined,
+        // A cookie from a proxy or CDN would be a device identifier.
+        credentials: 'omit',
+        signal: controller.signal,
+      }),
+  });
+  if (signal?.aborted) abort();
+  signal?.addEventListener('abort', abort);
+  try {
+    return await exchange(client);
+  } catch (error) {
+    abort();
+    throw error;
+  } finally {
+    signal?.removeEventListener('abort', abort);
+  }
+}
