@@ -48,9 +48,11 @@ export class TextColumn {
 
   /** Sets `marks[row]` to 1 for each row that contains `substring`, which must not be empty. */
   markRows(substring: string, marks: Uint8Array): void {
-    const { text, offsets } = this;
-    let nextRow = 1;
+    const { text } = this;
     let offset = text.indexOf(substring);
+    if (offset === -1) return;
+    const { offsets } = this;
+    let nextRow = 1;
     while (offset !== -1) {
       while (offsets[nextRow] <= offset) nextRow++;
       marks[nextRow - 1] = 1;

@@ -1,7 +1,8 @@
 import { createDictionaryColumn, TextColumn, type DictionaryColumn } from './columns';
 import type { Listing } from './filter';
 import { createRowGroup, type RowGroup } from './rowGroup';
-import { createPlaceName, type PlaceName } from './search/placeName';
+import { PlaceColumn } from './search/placeColumn';
+import { createPlaceName } from './search/placeName';
 import type { Station } from './station';
 import { foldText } from './text';
 
@@ -35,8 +36,8 @@ interface SearchSource {
 /** Stations in the columnar form that the index queries, for the main feed and E20 alike. */
 export interface StationBlock extends StationRows {
   foldedNames: TextColumn;
-  cities: DictionaryColumn<PlaceName>;
-  states: DictionaryColumn<PlaceName>;
+  cities: PlaceColumn;
+  states: PlaceColumn;
   groups: RowGroup[];
 }
 
@@ -46,14 +47,15 @@ export function getOutletId(stationId: string): string {
 }
 
 export function createStationBlock(rows: StationRows, source: SearchSource): StationBlock {
+  const cities = createDictionaryColumn(foldText(source.cities).split('\n'), createPlaceName);
   const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
     createPlaceName(foldText(source.states.values[stateIndex])),
   );
   const block: StationBlock = {
     ...rows,
     foldedNames: new TextColumn(foldText(source.names), rows.count),
-    cities: createDictionaryColumn(foldText(source.cities).split('\n'), createPlaceName),
-    states,
+    cities: new PlaceColumn(cities),
+    states: new PlaceColumn(states),
     groups: [],
   };
 

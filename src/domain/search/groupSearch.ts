@@ -1,7 +1,5 @@
-import type { DictionaryColumn } from '../columns';
 import { filterGroups, type RowGroup, type RowPredicate } from '../rowGroup';
 import type { StationBlock } from '../stationBlock';
-import { hasAliasPrefix, type PlaceName } from './placeName';
 import { findNamedState, getQueryWords } from './searchQuery';
 
 /**
@@ -19,54 +17,52 @@ export function searchGroups(groups: RowGroup[], query: string): RowGroup[] {
 }
 
 function matchState({ states }: StationBlock, state: string): RowPredicate | null {
-  const stateIndex = states.values.findIndex(({ text }) => text === state);
+  const stateIndex = states.findName(state);
   const { indexes } = states;
   return stateIndex === -1 ? null : (row) => indexes[row] === stateIndex;
 }
 
-/** Scans whole columns for the first of `words`, and tests only the rows found for the others. */
+/** Scans the name column for the first of `words`, and tests only the rows found for the others. */
 function matchWords(
   block: StationBlock,
   [firstWord, ...otherWords]: string[],
 ): RowPredicate | null {
-  const marks = new Uint8Array(block.count);
-  block.foldedNames.markRows(firstWord, marks);
-  markPlaceRows(block.cities, firstWord, marks);
-  markPlaceRows(block.states, firstWord, marks);
-  if (!marks.includes(1)) return null;
-  if (otherWords.length === 0) return (row) => marks[row] === 1;
-  return (row) => marks[row] === 1 && matchesRow(block, row, otherWords);
+  const predicate = matchWord(block, firstWord);
+  return (
+    predicate &&
+    otherWords.reduce((previous, word) => requireWord(block, word, previous), predicate)
+  );
 }
 
-function markPlaceRows(
-  { values, indexes }: DictionaryColumn<PlaceName>,
+function matchWord(
+  { count, foldedNames, cities, states }: StationBlock,
   word: string,
-  marks: Uint8Array,
-): void {
-  const matches = values.map((name) => matchesPlace(name, word));
-  if (!matches.includes(true)) return;
-  for (let row = 0, rowCount = marks.length; row < rowCount; row++) {
-    if (matches[indexes[row]]) marks[row] = 1;
+): RowPredicate | null {
+  const nameMarks = new Uint8Array(count);
+  foldedNames.markRows(word, nameMarks);
+  const cityMarks = cities.markNames(word);
+  const stateMarks = states.markNames(word);
+  if (!cityMarks.includes(1) && !stateMarks.includes(1)) {
+    return nameMarks.includes(1) ? (row) => nameMarks[row] === 1 : null;
   }
+  const cityIndexes = cities.indexes;
+  const stateIndexes = states.indexes;
+  return (row) =>
+    nameMarks[row] === 1 ||
+    cityMarks[cityIndexes[row]] === 1 ||
+    stateMarks[stateIndexes[row]] === 1;
 }
 
-function matchesRow(
+function requireWord(
   { foldedNames, cities, states }: StationBlock,
-  row: number,
-  words: string[],
-): boolean {
-  const name = foldedNames.getValue(row);
-  for (let index = 0; index < words.length; index++) {
-    const word = words[index];
-    const isMatch =
-      name.includes(word) ||
-      matchesPlace(cities.values[cities.indexes[row]], word) ||
-      matchesPlace(states.values[states.indexes[row]], word);
-    if (!isMatch) return false;
-  }
-  return true;
-}
-
-function matchesPlace(name: PlaceName, word: string): boolean {
-  return name.text.includes(word) || hasAliasPrefix(name, word);
+  word: string,
+  predicate: RowPredicate,
+): RowPredicate {
+  const cityMarks = cities.markNames(word);
+  const stateMarks = states.markNames(word);
+  return (row) =>
+    predicate(row) &&
+    (foldedNames.getValue(row).includes(word) ||
+      cityMarks[cities.indexes[row]] === 1 ||
+      stateMarks[states.indexes[row]] === 1);
 }
