@@ -6,7 +6,7 @@ import type { SampleOutlet } from './sampleOutlet';
 
 const SCHEMA_VERSION = 1;
 const SHARD_FILE = 'shards/all.json';
-const DAY_MS = 24 * 60 * 60 * 1000;
+const DAY_DURATION_MS = 24 * 60 * 60 * 1000;
 
 /** Writes the fields of the outlet dataset that `stationfeed import` reads, as a single shard. */
 export async function writeDataset(
@@ -18,7 +18,7 @@ export async function writeDataset(
   const todayStartMs = Date.parse(`${today}T00:00:00+05:30`);
   const records = outlets.map(({ ageDays, ...fields }) => ({
     schemaVersion: SCHEMA_VERSION,
-    capturedAt: new Date(todayStartMs - ageDays * DAY_MS).toISOString(),
+    capturedAt: new Date(todayStartMs - ageDays * DAY_DURATION_MS).toISOString(),
     ...fields,
   }));
   const index = {

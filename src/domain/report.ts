@@ -1,4 +1,4 @@
-import { DAY_MS, toIndianDate } from './calendar';
+import { DAY_DURATION_MS, toIndianDate } from './calendar';
 import type { Grade, IsoDate } from './station';
 
 export const REPORT_REASONS = [
@@ -13,7 +13,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const NOTE_MAX_LENGTH = 300;
 
-const REPORT_LIMIT_MS = DAY_MS;
+const REPORT_LIMIT_MS = DAY_DURATION_MS;
 const MAX_SENT_COUNT = 100;
 
 export interface BaseSubmission {

@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '../theme/layout';
+import { TAB_PILL_HEIGHT, TAB_PILL_MARGIN } from '../theme/dimensions';
 
 interface TabBarLayout {
   /** From the screen's bottom edge to the tab bar. */
@@ -10,6 +10,6 @@ interface TabBarLayout {
 }
 
 export function useTabBarLayout(): TabBarLayout {
-  const bottom = Math.max(useSafeAreaInsets().bottom + 4, TAB_BAR_MARGIN);
-  return { bottom, clearance: bottom + TAB_BAR_HEIGHT + 12 };
+  const bottom = Math.max(useSafeAreaInsets().bottom + 4, TAB_PILL_MARGIN);
+  return { bottom, clearance: bottom + TAB_PILL_HEIGHT + 12 };
 }

@@ -5,7 +5,7 @@ import { createClockStore, startClock, type ClockState } from './clockStore';
 import { createDatasetStore, type DatasetState } from './datasetStore';
 import { createE20Store, type E20State } from './e20Store';
 import { createFilterStore, type FilterStoreState } from './filterStore';
-import { createLocationStore, type LocationState } from './locationStore';
+import { createLocationStore, type PositionState } from './locationStore';
 import { createNetworkStore, type NetworkState } from './networkStore';
 import { createOutboxStore, type OutboxState } from './outboxStore';
 import { createE20Cache } from './persistence/e20Cache';
@@ -27,7 +27,7 @@ export interface AppStores {
   e20: StoreApi<E20State>;
   stationIndex: StoreApi<StationIndexState>;
   places: StoreApi<PlacesState>;
-  location: StoreApi<LocationState>;
+  location: StoreApi<PositionState>;
   outbox: StoreApi<OutboxState>;
   saved: StoreApi<SavedState>;
 }

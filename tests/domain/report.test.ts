@@ -7,7 +7,7 @@ import {
 } from '../../src/domain/report';
 
 const CREATED_MS = Date.parse('2027-01-10T06:30:00Z');
-const DAY_MS = 86_400_000;
+const DAY_DURATION_MS = 86_400_000;
 
 const report = {
   kind: 'report',
@@ -35,10 +35,10 @@ describe('notes', () => {
 describe('isReportLimited', () => {
   test.each([
     [0, true],
-    [DAY_MS - 1, true],
-    [DAY_MS, false],
+    [DAY_DURATION_MS - 1, true],
+    [DAY_DURATION_MS, false],
     [-60_000, true],
-    [-365 * DAY_MS, false],
+    [-365 * DAY_DURATION_MS, false],
   ])('%d ms after the same report it is %s', (elapsedMs, expected) => {
     expect(isReportLimited([report], 'iocl-1', 'wrong_price', CREATED_MS + elapsedMs)).toBe(
       expected,
@@ -76,15 +76,19 @@ describe('pruneSubmissions', () => {
     Array.from({ length: 120 }, (_, index) => ({ ...report, status, localId: `id-${index}` }));
 
   test('keeps the newest 100 sent entries', () => {
-    const kept = pruneSubmissions(createEntries('sent'), CREATED_MS + DAY_MS);
+    const kept = pruneSubmissions(createEntries('sent'), CREATED_MS + DAY_DURATION_MS);
     expect([kept.length, kept.at(-1).localId]).toEqual([100, 'id-99']);
   });
 
   test('keeps sent entries that the 24-hour limit depends on', () => {
-    expect(pruneSubmissions(createEntries('sent'), CREATED_MS + DAY_MS - 1)).toHaveLength(120);
+    expect(pruneSubmissions(createEntries('sent'), CREATED_MS + DAY_DURATION_MS - 1)).toHaveLength(
+      120,
+    );
   });
 
   test.each(['queued', 'failed'])('never drops a %s entry', (status) => {
-    expect(pruneSubmissions(createEntries(status), CREATED_MS + 999 * DAY_MS)).toHaveLength(120);
+    expect(
+      pruneSubmissions(createEntries(status), CREATED_MS + 999 * DAY_DURATION_MS),
+    ).toHaveLength(120);
   });
 });

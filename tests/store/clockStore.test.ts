@@ -1,4 +1,10 @@
-import { DAY_MS, advanceTime, installFakeTimers, launchOfflineApp, resumeAfter } from './harness';
+import {
+  DAY_DURATION_MS,
+  advanceTime,
+  installFakeTimers,
+  launchOfflineApp,
+  resumeAfter,
+} from './harness';
 
 installFakeTimers();
 
@@ -12,6 +18,6 @@ test('today changes at midnight in India', async () => {
 
 test('today is recomputed on resume', async () => {
   const app = await launchOfflineApp();
-  await resumeAfter(app, 3 * DAY_MS);
+  await resumeAfter(app, 3 * DAY_DURATION_MS);
   expect(app.clock.getState().today).toBe('2027-01-13');
 });

@@ -1,5 +1,5 @@
 import {
-  DAY_MS,
+  DAY_DURATION_MS,
   STATIONS,
   advanceTime,
   awaitWithTimers,
@@ -170,16 +170,16 @@ describe('updates', () => {
   test('a new version is downloaded automatically only after a week', async () => {
     const app = await launchWithE20();
     app.feed.publish(STATIONS.slice(0, 16));
-    await resumeAfter(app, 6.9 * DAY_MS);
+    await resumeAfter(app, 6.9 * DAY_DURATION_MS);
     expect(app.e20.getState().stored.stationCount).toBe(4);
-    await resumeAfter(app, 0.1 * DAY_MS);
+    await resumeAfter(app, 0.1 * DAY_DURATION_MS);
     expect(app.e20.getState().stored.stationCount).toBe(3);
   });
 
   test('with E20 off there is no automatic download', async () => {
     const app = await relaunchWithE20Off(await launchWithE20());
     app.feed.publish(STATIONS);
-    await resumeAfter(app, 30 * DAY_MS);
+    await resumeAfter(app, 30 * DAY_DURATION_MS);
     expect(countDownloads(app)).toBe(1);
   });
 
@@ -187,7 +187,7 @@ describe('updates', () => {
     const app = await launchWithE20();
     app.feed.publish(STATIONS);
     app.feed.overrides.set('/stations/e20', () => new Response(null, { status: 500 }));
-    await resumeAfter(app, 7 * DAY_MS);
+    await resumeAfter(app, 7 * DAY_DURATION_MS);
     return app;
   }
 
@@ -198,7 +198,7 @@ describe('updates', () => {
 
   test('a failed automatic download is not repeated that week', async () => {
     const app = await launchWithFailedWeeklyUpdate();
-    await resumeAfter(app, DAY_MS);
+    await resumeAfter(app, DAY_DURATION_MS);
     expect(countDownloads(app)).toBe(2);
   });
 

@@ -4,7 +4,7 @@ import { createStandInServices, type StandInServices } from '../../dev/standIns/
 import { createAppStores, loadAppStores, startAppStores } from '../../src/store/appStores';
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_DURATION_MS = 24 * 60 * MINUTE_MS;
 
 /** 12:00 in India. */
 export const START_TIME = '2027-01-10T06:30:00.000Z';

@@ -5,7 +5,14 @@ import { createStandInServices } from '../../dev/standIns/standInServices';
 import { createControlledSignal } from '../../dev/standIns/controlledSignal';
 import { REPORT_REASONS } from '../../src/domain/report';
 import { createAppStores, loadAppStores, startAppStores } from '../../src/store/appStores';
-import { DAY_MS, MINUTE_MS, START_TIME, STATIONS, advanceTime, installFakeTimers } from './harness';
+import {
+  DAY_DURATION_MS,
+  MINUTE_MS,
+  START_TIME,
+  STATIONS,
+  advanceTime,
+  installFakeTimers,
+} from './harness';
 
 installFakeTimers();
 
@@ -29,7 +36,7 @@ const actionArbitrary = fc.oneof(
   createAction('setServerStatus', fc.constantFrom(200, 400, 500, 'noConnection')),
   createAction('setServerDelay', delayArbitrary),
   createAction('setStorageFault', fc.constantFrom(null, null, 'failReads', 'failWrites')),
-  createAction('changeClock', fc.integer({ min: -3 * DAY_MS, max: 3 * DAY_MS })),
+  createAction('changeClock', fc.integer({ min: -3 * DAY_DURATION_MS, max: 3 * DAY_DURATION_MS })),
 );
 
 /** Short waits place the next action between two steps of a storage operation or request. */

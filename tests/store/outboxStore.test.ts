@@ -1,5 +1,5 @@
 import {
-  DAY_MS,
+  DAY_DURATION_MS,
   KAVERI,
   MINUTE_MS,
   advanceTime,
@@ -37,7 +37,7 @@ describe('submitting', () => {
   test('an online report is sent once', async () => {
     const app = await launchApp();
     expect(await submitReport(app)).toBe('sending');
-    await advanceTime(DAY_MS);
+    await advanceTime(DAY_DURATION_MS);
     expect(getNewest(app)).toMatchObject({ status: 'sent', attempts: 1, note: 'Now ₹170' });
     expect(countPosts(app)).toBe(1);
   });
@@ -71,7 +71,7 @@ describe('submitting', () => {
     const confirm = () =>
       app.outbox.getState().submitConfirmation({ station: KAVERI, grade: 'E0' });
     expect([await confirm(), await confirm()]).toEqual(['sending', 'limited']);
-    await advanceTime(DAY_MS / 2);
+    await advanceTime(DAY_DURATION_MS / 2);
     expect(await confirm()).toBe('sending');
     await advanceTime();
     expect(listRequests(app.services, '/confirmations')).toHaveLength(2);
@@ -81,7 +81,7 @@ describe('submitting', () => {
     const app = await launchApp();
     for (let day = 0; day < 110; day++) {
       await submitReport(app);
-      jest.setSystemTime(Date.now() + DAY_MS);
+      jest.setSystemTime(Date.now() + DAY_DURATION_MS);
     }
     expect(app.outbox.getState().submissions).toHaveLength(101);
   });
@@ -91,7 +91,7 @@ describe('retrying', () => {
   test('time offline uses no attempts', async () => {
     const app = await launchOfflineApp();
     expect(await submitReport(app)).toBe('queuedOffline');
-    await advanceTime(DAY_MS);
+    await advanceTime(DAY_DURATION_MS);
     expect(getNewest(app)).toMatchObject({ status: 'queued', attempts: 0 });
   });
 
@@ -175,7 +175,7 @@ describe('retrying', () => {
     Object.assign(app.feed, { status: 200, delayMs: 5_000 });
     app.services.network.set(true);
     void app.outbox.getState().retrySubmission(getNewest(app).localId);
-    await advanceTime(DAY_MS);
+    await advanceTime(DAY_DURATION_MS);
     expect([getNewest(app).status, countPosts(app)]).toEqual(['sent', 2]);
   });
 

@@ -1,6 +1,6 @@
 import { createStandInServices } from '../../dev/standIns/standInServices';
 import {
-  DAY_MS,
+  DAY_DURATION_MS,
   STATIONS,
   awaitWithTimers,
   findKey,
@@ -59,7 +59,7 @@ test('the file is revalidated once a week', async () => {
   const app = await launchApp();
   const downloadCounts = [];
   for (const dayCount of [6, 1, 6, 1]) {
-    await resumeAfter(app, dayCount * DAY_MS);
+    await resumeAfter(app, dayCount * DAY_DURATION_MS);
     downloadCounts.push(countDownloads(app));
   }
   expect(downloadCounts).toEqual([1, 2, 2, 3]);
@@ -69,14 +69,14 @@ test('a new version replaces a loaded index', async () => {
   const app = await launchApp();
   await app.places.getState().load();
   app.feed.publish(STATIONS.filter(({ city }) => city !== 'Hassan'));
-  await resumeAfter(app, 7 * DAY_MS);
+  await resumeAfter(app, 7 * DAY_DURATION_MS);
   expect(await searchTowns(app, 'hass')).toEqual([]);
 });
 
 test('a bad download does not replace the file', async () => {
   const app = await launchApp();
   app.feed.overrides.set('/places', () => Response.json({ formatVersion: 1 }));
-  await resumeAfter(app, 7 * DAY_MS);
+  await resumeAfter(app, 7 * DAY_DURATION_MS);
   expect(await searchTowns(await relaunchOffline(app), 'hass')).toEqual(['Hassan']);
 });
 

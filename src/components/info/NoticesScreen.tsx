@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import notices from '../../../assets/notices.json';
 import { joinPhrases } from '../../i18n/format';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { LinkRow } from '../ui/LinkRow';
 import { List } from '../ui/List';
 import { PageFrame, PageTitle } from '../ui/Page';

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStoreValue } from '../../hooks/useAppContext';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

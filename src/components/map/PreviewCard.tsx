@@ -13,7 +13,7 @@ import type { PreviewMatch } from '../../hooks/usePreviewMatches';
 import type { Preview } from '../../hooks/useStationFinder';
 import { useTheme } from '../../hooks/useTheme';
 import { joinPhrases } from '../../i18n/format';
-import { FLOATING_SHADOW, TAB_BAR_MARGIN } from '../../theme/layout';
+import { FLOATING_SHADOW, TAB_PILL_MARGIN } from '../../theme/dimensions';
 import { ContactButtons } from '../station/ContactButtons';
 import { StationLink } from '../station/StationLink';
 import { StationSummary } from '../station/StationSummary';
@@ -68,7 +68,7 @@ export function PreviewCard({
       {...SHEET_ACCESSIBILITY_PROPS}
       handleComponent={null}
       backgroundComponent={null}
-      style={{ marginHorizontal: TAB_BAR_MARGIN }}
+      style={{ marginHorizontal: TAB_PILL_MARGIN }}
     >
       <BottomSheetScrollView
         style={{

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStoreValue } from '../../hooks/useAppContext';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { Button } from '../ui/Button';
 import { List } from '../ui/List';
 import { PageFrame, PageTitle } from '../ui/Page';

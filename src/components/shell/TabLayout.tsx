@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import { FLOATING_SHADOW, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '../../theme/layout';
+import { FLOATING_SHADOW, TAB_PILL_HEIGHT, TAB_PILL_MARGIN } from '../../theme/dimensions';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -32,9 +32,9 @@ export function TabLayout(): ReactElement {
         style={{
           ...FLOATING_SHADOW,
           bottom,
-          left: TAB_BAR_MARGIN,
-          right: TAB_BAR_MARGIN,
-          height: TAB_BAR_HEIGHT,
+          left: TAB_PILL_MARGIN,
+          right: TAB_PILL_MARGIN,
+          height: TAB_PILL_HEIGHT,
         }}
       >
         {TABS.map(({ name, icon }) => (

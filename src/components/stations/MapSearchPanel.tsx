@@ -6,7 +6,7 @@ import type { Place } from '../../domain/places';
 import type { StationSelection } from '../../domain/stationIndex';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEmptyReason } from '../../hooks/useEmptyReason';
-import { FLOATING_SHADOW } from '../../theme/layout';
+import { FLOATING_SHADOW } from '../../theme/dimensions';
 import { Text } from '../ui/Text';
 import { ResetFiltersButton } from './ResetFiltersButton';
 import { SearchSuggestions } from './SearchSuggestions';

@@ -9,7 +9,7 @@ import {
   COMPACT_FONT_SCALE_LIMIT,
   FLOATING_SHADOW,
   NEAR_ME_BUTTON_HEIGHT,
-} from '../../theme/layout';
+} from '../../theme/dimensions';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

@@ -11,7 +11,7 @@ import { useEmptyReason } from '../../hooks/useEmptyReason';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { joinPhrases } from '../../i18n/format';
-import { NEAR_ME_BUTTON_HEIGHT } from '../../theme/layout';
+import { NEAR_ME_BUTTON_HEIGHT } from '../../theme/dimensions';
 import { StationLink } from '../station/StationLink';
 import { StationSummary } from '../station/StationSummary';
 import { List } from '../ui/List';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBounds, INDIA_VIEWPORT } from '../../domain/geo';
 import { usePreviewMatches } from '../../hooks/usePreviewMatches';
 import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
-import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/layout';
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/dimensions';
 import { MapPane } from '../map/MapPane';
 import { ESTIMATED_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
 import { BackButton } from '../ui/BackButton';

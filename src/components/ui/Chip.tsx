@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
-import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/layout';
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/dimensions';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { FLOATING_SHADOW } from '../../theme/layout';
+import { FLOATING_SHADOW } from '../../theme/dimensions';
 import { Icon } from './Icon';
 
 const VARIANT_CLASSES = {

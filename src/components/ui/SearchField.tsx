@@ -4,7 +4,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/layout';
+import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW } from '../../theme/dimensions';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldHandle } from './TextField';

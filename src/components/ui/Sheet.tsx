@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores } from '../../hooks/useAppContext';
 import { useBackButton } from '../../hooks/useBackButton';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/layout';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/dimensions';
 import { getFontStyle, type TextVariant } from '../../theme/typography';
 
 const COLOR_CLASSES = {

@@ -1,6 +1,6 @@
 export const SCREEN_MARGIN = 16;
-export const TAB_BAR_HEIGHT = 60;
-export const TAB_BAR_MARGIN = 14;
+export const TAB_PILL_HEIGHT = 60;
+export const TAB_PILL_MARGIN = 14;
 export const NEAR_ME_BUTTON_HEIGHT = 56;
 
 /** Android draws it from version 9, so a floating surface also has a border. */
