@@ -2,10 +2,12 @@ package main
 
 import (
 	"cmp"
+	"context"
 	"fmt"
 	"io"
 	"os"
 	"slices"
+	"strconv"
 	"strings"
 	"time"
 
@@ -16,15 +18,12 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const (
-	maxPrintedErrorCount = 100
-	importCSVHelp        = `Add the products in FILE, one per row. If any row is invalid, nothing changes.
+const importCSVHelp = `Add the products in FILE, one per row. If any row is invalid, nothing changes.
 
 Every row:         product, source (shown to riders), verified_on (day first); price is optional.
 A stored station:  station_id, as the review page shows it.
 A new station:     no station_id, but brand, name, latitude and longitude;
                    address, city, state, pincode and phone are optional.`
-)
 
 func newImportCSVCommand() *cobra.Command {
 	var dryRun, printTemplate bool
@@ -58,6 +57,8 @@ func importCSV(command *cobra.Command, path string, dryRun bool) error {
 		return err
 	}
 	defer input.Close()
+	// An interrupt ends the read of an idle pipe.
+	defer context.AfterFunc(command.Context(), func() { _ = input.Close() })()
 	file, err := manual.Read(input, time.Now())
 	if err != nil {
 		return fmt.Errorf("%s: %w", path, err)
@@ -78,7 +79,7 @@ func importCSV(command *cobra.Command, path string, dryRun bool) error {
 	}
 	if cellErrors := slices.Concat(file.Errors, result.Errors); len(cellErrors) > 0 {
 		printCellErrors(command.ErrOrStderr(), cellErrors)
-		return fmt.Errorf("%s: nothing was imported, invalid cells: %d", path, len(cellErrors))
+		return fmt.Errorf("%s: nothing was imported, invalid cells: %s", path, formatErrorCount(len(cellErrors)))
 	}
 	output := command.OutOrStdout()
 	for _, row := range result.Rows {
@@ -91,9 +92,16 @@ func importCSV(command *cobra.Command, path string, dryRun bool) error {
 	return nil
 }
 
+func formatErrorCount(count int) string {
+	if count >= manual.MaxErrorCount {
+		return fmt.Sprint(manual.MaxErrorCount, " or more")
+	}
+	return strconv.Itoa(count)
+}
+
 func printCellErrors(output io.Writer, cellErrors []manual.CellError) {
 	slices.SortStableFunc(cellErrors, func(a, b manual.CellError) int { return cmp.Compare(a.RowNumber, b.RowNumber) })
-	for _, cellError := range cellErrors[:min(len(cellErrors), maxPrintedErrorCount)] {
+	for _, cellError := range cellErrors[:min(len(cellErrors), manual.MaxErrorCount)] {
 		fmt.Fprintln(output, cellError)
 	}
 }

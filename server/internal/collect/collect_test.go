@@ -57,6 +57,15 @@ func TestRefreshUpdatesABPCLPrice(t *testing.T) {
 	assert.Equal(t, station.Paise(17100), listStations(t, f.store)[0].Products[0].Price)
 }
 
+func TestBPCLPriceKeepsTheLocatorsDate(t *testing.T) {
+	f := newFixture(t, station.BrandBPCL, 1)
+	f.importOutlets(3)
+
+	f.collectOutlets(refresh)
+
+	assert.Equal(t, "2026-07-14", station.DayOf(listStations(t, f.store)[0].Products[0].PriceUpdatedAt).String())
+}
+
 func TestRefreshWithoutSpecialtyStationsStartsNoRun(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 1)
 

@@ -139,6 +139,33 @@ func TestNamesForOneProductMergeAndKeepPrice(t *testing.T) {
 	assert.Equal(t, station.Paise(12000), capture.Products[0].Price)
 }
 
+func TestPriceIsNoNewerThanItsSourceDateOrItsCapture(t *testing.T) {
+	for name, test := range map[string]struct{ pricedAt, expected time.Time }{
+		"undated": {time.Time{}, sourcetest.GetTime(10)},
+		"earlier": {sourcetest.GetTime(3), sourcetest.GetTime(3)},
+		"later":   {sourcetest.GetTime(11), sourcetest.GetTime(10)},
+	} {
+		outlet := sourcetest.NewOutlet(1, 10, "E85")
+		outlet.Products[0].PricedAt = test.pricedAt
+
+		capture, _ := CleanOutlet(outlet, sourcetest.GetTime(10))
+
+		assert.Equal(t, test.expected, capture.Products[0].PriceUpdatedAt, name)
+	}
+}
+
+func TestUnknownProductNameIsSafeToPrint(t *testing.T) {
+	outlet := sourcetest.NewOutlet(1, 0, "New\x1b\nFuel"+strings.Repeat("x", 1000))
+
+	capture, _ := CleanOutlet(outlet, sourcetest.GetTime(0))
+
+	assert.Equal(t, []string{"New Fuel" + strings.Repeat("x", 32)}, capture.UnknownProductNames)
+}
+
+func TestTextBeyondTheInputLimitIsIgnored(t *testing.T) {
+	assert.Equal(t, "Example", cleanText("Example"+strings.Repeat(" ", 2000)+"Fuels"))
+}
+
 func TestAnyTextFitsItsColumnOnOneLine(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		text := strings.Repeat(string(rapid.SliceOf(rapid.Byte()).Draw(t, "bytes"))+rapid.String().Draw(t, "text"), rapid.IntRange(1, 40).Draw(t, "count"))

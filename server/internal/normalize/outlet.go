@@ -52,10 +52,9 @@ func CleanOutlet(outlet source.Outlet, now time.Time) (Capture, DropReason) {
 		return Capture{}, DropInvalidCaptureTime
 	}
 	capture := Capture{
-		StationID: station.FormatID(outlet.Brand, outlet.OutletID),
-		Brand:     outlet.Brand,
-		// The database's precision, so that a repeated capture equals the stored one.
-		CapturedAt: outlet.CapturedAt.UTC().Truncate(time.Millisecond),
+		StationID:  station.FormatID(outlet.Brand, outlet.OutletID),
+		Brand:      outlet.Brand,
+		CapturedAt: toStoredTime(outlet.CapturedAt),
 	}
 	if outlet.Details != nil {
 		details := CleanDetails(outlet.Brand, *outlet.Details)
@@ -91,7 +90,7 @@ func (c *Capture) addProduct(listed source.Product) {
 	c.HasProductList = true
 	fuel, known := station.LookUpFuel(listed.Name)
 	if !known {
-		c.UnknownProductNames = append(c.UnknownProductNames, strings.TrimSpace(listed.Name))
+		c.UnknownProductNames = append(c.UnknownProductNames, truncateText(cleanText(listed.Name), maxProductNameLength))
 	}
 	if !fuel.IsPublished() {
 		return
@@ -105,6 +104,9 @@ func (c *Capture) addProduct(listed source.Product) {
 	}
 	if product.Price != 0 {
 		product.PriceUpdatedAt = c.CapturedAt
+		if !listed.PricedAt.IsZero() && listed.PricedAt.Before(c.CapturedAt) {
+			product.PriceUpdatedAt = toStoredTime(listed.PricedAt)
+		}
 	}
 	// Several source names can stand for one product; the first with a price wins.
 	index := slices.IndexFunc(c.Products, func(p station.Product) bool { return p.Name == fuel.Name })
@@ -113,4 +115,9 @@ func (c *Capture) addProduct(listed source.Product) {
 	} else if c.Products[index].Price == 0 {
 		c.Products[index] = product
 	}
+}
+
+// toStoredTime applies the database's zone and precision, so that a repeated capture equals the stored one.
+func toStoredTime(instant time.Time) time.Time {
+	return instant.UTC().Truncate(time.Millisecond)
 }

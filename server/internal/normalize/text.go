@@ -9,10 +9,14 @@ import (
 
 // The column widths, in code points.
 const (
-	maxNameLength    = 160
-	maxAddressLength = 400
-	maxCityLength    = 80
+	maxNameLength        = 160
+	maxAddressLength     = 400
+	maxCityLength        = 80
+	maxProductNameLength = 40
 )
+
+// maxRawLength bounds the time that cleaning one field takes, in code points of input.
+const maxRawLength = 2000
 
 var (
 	letterRunPattern   = regexp.MustCompile(`[A-Za-z]+`)
@@ -52,7 +56,7 @@ func cleanText(text string) string {
 			return -1
 		}
 		return r
-	}, ampersandPattern.ReplaceAllString(text, "&"))
+	}, ampersandPattern.ReplaceAllString(truncateText(text, maxRawLength), "&"))
 	return punctuationSpacing.Replace(strings.Join(strings.Fields(visible), " "))
 }
 

@@ -38,4 +38,6 @@ type Product struct {
 	Name string
 	// PriceINR is zero when the source lists no price.
 	PriceINR float64
+	// PricedAt is the source's own date of the price. It is zero when the source gives none.
+	PricedAt time.Time
 }

@@ -3,6 +3,7 @@ package bpcl
 import (
 	"cmp"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"regexp"
 	"slices"
@@ -12,6 +13,8 @@ import (
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/station"
 )
+
+const priceDateLayout = "2006-01-02T15:04:05Z0700"
 
 var outletIDPattern = regexp.MustCompile(fmt.Sprintf(`^\d{1,%d}$`, crawl.MaxOutletIDLength))
 
@@ -33,10 +36,13 @@ type pointOfService struct {
 			Name string `json:"name"`
 		} `json:"region"`
 	} `json:"address"`
-	Prices []struct {
-		Code  string  `json:"code"`
-		Price float64 `json:"price"`
-	} `json:"weekDayFuelPriceList"`
+	Prices []fuelPrice `json:"weekDayFuelPriceList"`
+}
+
+type fuelPrice struct {
+	Code  string  `json:"code"`
+	Price float64 `json:"price"`
+	Date  string  `json:"date"`
 }
 
 func parseOutlets(body []byte, capturedAt time.Time) ([]source.Outlet, error) {
@@ -61,14 +67,15 @@ func parseOutlets(body []byte, capturedAt time.Time) ([]source.Outlet, error) {
 
 func convertPoint(point pointOfService, capturedAt time.Time) (source.Outlet, error) {
 	if !outletIDPattern.MatchString(point.OutletID) {
-		return source.Outlet{}, fmt.Errorf("roId is %q, expected digits", point.OutletID)
+		return source.Outlet{}, fmt.Errorf("roId is %.40q, expected digits", point.OutletID)
 	}
 	var products []source.Product
 	for index, price := range point.Prices {
-		if price.Code == "" {
-			return source.Outlet{}, fmt.Errorf("weekDayFuelPriceList[%d] has no code", index)
+		product, err := convertPrice(price)
+		if err != nil {
+			return source.Outlet{}, fmt.Errorf("weekDayFuelPriceList[%d]: %w", index, err)
 		}
-		products = append(products, source.Product{Name: price.Code, PriceINR: price.Price})
+		products = append(products, product)
 	}
 	return source.Outlet{
 		Brand:      station.BrandBPCL,
@@ -86,6 +93,21 @@ func convertPoint(point pointOfService, capturedAt time.Time) (source.Outlet, er
 			Lng:     point.GeoPoint.Longitude,
 		},
 	}, nil
+}
+
+// convertPrice refuses a price without a date, which would otherwise be published as today's.
+func convertPrice(price fuelPrice) (source.Product, error) {
+	if price.Code == "" {
+		return source.Product{}, errors.New("code is empty")
+	}
+	if price.Price == 0 {
+		return source.Product{Name: price.Code}, nil
+	}
+	pricedAt, err := time.Parse(priceDateLayout, price.Date)
+	if err != nil || pricedAt.Unix() <= 0 {
+		return source.Product{}, fmt.Errorf("date is %.40q, expected the layout %s", price.Date, priceDateLayout)
+	}
+	return source.Product{Name: price.Code, PriceINR: price.Price, PricedAt: pricedAt.UTC()}, nil
 }
 
 // isNoDataError recognises the body of the 404 that stands for an area without outlets.

@@ -21,6 +21,8 @@ const responseBody = `{"status": "success", "pointOfServices": [{
 	"weekDayFuelPriceList": [{"code": "E85", "price": 91.7, "date": "2026-07-14T00:30:00+0000"}, {"code": "SPEED 97", "price": 0}]
 }]}`
 
+var pricedAt = time.Date(2026, time.July, 14, 0, 30, 0, 0, time.UTC)
+
 func TestResponseGivesDetailsAndProducts(t *testing.T) {
 	capturedAt := time.Date(2026, 7, 14, 9, 0, 0, 0, time.UTC)
 
@@ -33,7 +35,7 @@ func TestResponseGivesDetailsAndProducts(t *testing.T) {
 			Name: "RING ROAD FUELS", Address: "RING ROAD, NAGPUR", City: "NAGPUR", State: "Maharashtra",
 			Pincode: "440001", Phone: "9000000001", Lat: 21.15, Lng: 79.09,
 		},
-		Products: []source.Product{{Name: "E85", PriceINR: 91.7}, {Name: "SPEED 97"}},
+		Products: []source.Product{{Name: "E85", PriceINR: 91.7, PricedAt: pricedAt}, {Name: "SPEED 97"}},
 	}}, outlets)
 }
 
@@ -43,6 +45,7 @@ func TestUnknownResponseShapeIsAnError(t *testing.T) {
 		"renamed array": strings.Replace(responseBody, "pointOfServices", "outlets", 1),
 		"renamed ID":    strings.Replace(responseBody, "roId", "id", 1),
 		"renamed code":  strings.Replace(responseBody, `"code"`, `"fuel"`, 1),
+		"renamed date":  strings.Replace(responseBody, `"date"`, `"day"`, 1),
 		"truncated":     responseBody[:200],
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -78,6 +81,7 @@ func TestCapturedResponse(t *testing.T) {
 		}
 		for _, product := range outlet.Products {
 			productCounts[product.Name]++
+			assert.Equal(t, pricedAt, product.PricedAt)
 			if product.Name == "SPEED 100 BS IV" {
 				speed100Prices[outlet.OutletID] = product.PriceINR
 			}
@@ -90,7 +94,7 @@ func TestCapturedResponse(t *testing.T) {
 	assert.Equal(t,
 		[]any{"0000143084", 12.935718, 77.614515, "Karnataka", "560095"},
 		[]any{first.OutletID, first.Details.Lat, first.Details.Lng, first.Details.State, first.Details.Pincode})
-	assert.Contains(t, first.Products, source.Product{Name: "PETROL", PriceINR: 110.93})
+	assert.Contains(t, first.Products, source.Product{Name: "PETROL", PriceINR: 110.93, PricedAt: pricedAt})
 }
 
 func FuzzParseOutlets(f *testing.F) {

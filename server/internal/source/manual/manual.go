@@ -13,6 +13,9 @@ import (
 
 const maxFileBytes = 20_000_000
 
+// MaxErrorCount is the number of invalid cells at which Read stops.
+const MaxErrorCount = 100
+
 // Template is a file with the header row only. Its byte order mark makes Excel save it as UTF-8.
 //
 //go:embed template.csv
@@ -58,13 +61,13 @@ func Read(input io.Reader, now time.Time) (File, error) {
 	if len(content) > maxFileBytes {
 		return File{}, errors.New("the file exceeds 20 MB: split it into smaller files")
 	}
-	source, err := openTable(content)
+	rows, err := openTable(content)
 	if err != nil {
 		return File{}, err
 	}
-	file := File{IgnoredHeadings: source.ignoredHeadings}
-	for {
-		next, err := source.readRow()
+	file := File{IgnoredHeadings: rows.ignoredHeadings}
+	for len(file.Errors) < MaxErrorCount {
+		next, err := rows.readRow()
 		if errors.Is(err, io.EOF) {
 			break
 		}

@@ -101,15 +101,32 @@ func TestInvalidFileGetsOneErrorWithRowColumnAndFix(t *testing.T) {
 		replaceText("phone", "Price"):                     `row 1, column K: heading "Price" appears twice`,
 		replaceText("source", "notes"):                    `row 1, column source: the header lacks this column`,
 		header + "E85,,Visit,2026-10-03\n":                `row 2, column station_id: is empty`,
-		"PK\x03\x04":                                      `no header with the columns`,
-		manual.Template:                                   `the file has no rows below its header`,
-		strings.Repeat("x", 20_000_001):                   `the file exceeds 20 MB`,
+		replaceText("Example", strings.Repeat("x", 400)):  `exceeds 400 characters: shorten it`,
+		cleanFile + strings.Repeat(",", 200_000):          `row 3 exceeds 100 kB`,
+		header + strings.Repeat("\"\n\",", 50_000):        `row 2 exceeds 100 kB`,
+		strings.Repeat("x,", 100_000) + cleanFile:         `row 1 exceeds 100 kB`,
+		"PK\x03\x04":                    `no header with the columns`,
+		manual.Template:                 `the file has no rows below its header`,
+		strings.Repeat("x", 20_000_001): `the file exceeds 20 MB`,
 	} {
 		messages := listErrors(content)
 
 		require.Len(t, messages, 1, expected)
 		assert.Contains(t, messages[0], expected)
 	}
+}
+
+func TestReadingStopsAtOneHundredErrors(t *testing.T) {
+	content := header + strings.Repeat(strings.Replace(cleanRow, "E100", "Diesel", 1), 500)
+
+	assert.Len(t, listErrors(content), 100)
+}
+
+func TestRowLimitDoesNotLimitTheFile(t *testing.T) {
+	file, err := manual.Read(strings.NewReader(header+strings.Repeat(cleanRow, 2000)), now)
+
+	require.NoError(t, err)
+	assert.Len(t, file.Listings, 2000)
 }
 
 func TestRowNumbersAreThoseOfTheSpreadsheet(t *testing.T) {

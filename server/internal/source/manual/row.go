@@ -15,6 +15,7 @@ import (
 const (
 	// Two decimals can be a kilometre from the pump.
 	minCoordinateDecimals = 3
+	maxCellLength         = 400
 	productNames          = "XP100, Power 100, Speed 100, E85, E100, Petrol, Premium petrol, XP95, Power 95, Speed or Speed 97"
 )
 
@@ -29,16 +30,18 @@ type row struct {
 }
 
 func newRow(number int, columns []Column, cells []string) *row {
-	r := &row{number: number, cells: make(map[Column]string, len(columns))}
+	r := &row{number: number, cells: make(map[Column]string, len(allColumns))}
 	for index, cell := range cells {
 		if index >= len(columns) || columns[index] == "" {
-			if cell != "" {
+			if cell != "" && len(r.errors) < MaxErrorCount {
 				r.reject(getColumnLetters(index), "%.40q has no heading: move it, or put quotes around a cell that contains the separator", cell)
 			}
 			continue
 		}
 		switch column := columns[index]; {
 		case column == ColumnNotes:
+		case utf8.RuneCountInString(cell) > maxCellLength:
+			r.reject(column, "%.40q… exceeds %d characters: shorten it", cell, maxCellLength)
 		case strings.ContainsRune(cell, utf8.RuneError):
 			r.reject(column, `the text is not UTF-8: save the file as "CSV UTF-8"`)
 		case spreadsheetErrorPattern.MatchString(cell):

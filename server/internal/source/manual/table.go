@@ -4,6 +4,7 @@ import (
 	"encoding/csv"
 	"errors"
 	"fmt"
+	"io"
 	"slices"
 	"strings"
 
@@ -15,13 +16,22 @@ const (
 	maxHeaderRowNumber = 30
 	// minHeadingCount known headings tell the header from a title row.
 	minHeadingCount = 2
+	// maxRowBytes bounds the memory of csv.Reader, which is many times the size of a row of empty cells.
+	maxRowBytes = 100_000
 )
 
-var lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+var (
+	lineEndings   = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+	errRowTooLong = errors.New("exceeds 100 kB: shorten it, or close its quotation mark")
+)
 
 // table reads the rows of a file.
 type table struct {
 	reader *csv.Reader
+	// input feeds reader. Its limit is reset for each row.
+	input *io.LimitedReader
+	// rowNumber is that of the last row read.
+	rowNumber int
 	// columns holds the column of each field. It is empty where the header cell is.
 	columns         []Column
 	ignoredHeadings []string
@@ -37,44 +47,56 @@ func openTable(content []byte) (*table, error) {
 	}
 	text := lineEndings.Replace(string(decoded))
 	for _, separator := range ",;\t" {
-		reader := csv.NewReader(strings.NewReader(text))
-		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = separator, -1, separator != '\t'
-		candidate := &table{reader: reader}
-		if headings, rowNumber := candidate.findHeader(); headings != nil {
-			return candidate, candidate.setColumns(headings, rowNumber)
+		candidate := newTable(text, separator)
+		headings, err := candidate.findHeader()
+		if err != nil {
+			return nil, err
+		}
+		if headings != nil {
+			return candidate, candidate.setColumns(headings)
 		}
 	}
 	return nil, fmt.Errorf(`no header with the columns %q in the first %d rows: start from "stationfeed import-csv --template" and save as "CSV UTF-8"`,
 		requiredColumns, maxHeaderRowNumber)
 }
 
-// findHeader returns nil when this separator yields no header.
-func (t *table) findHeader() (headings []string, rowNumber int) {
-	for range maxHeaderRowNumber {
-		// A title row need not be valid CSV, and the end of the file gives no cells.
-		cells, rowNumber, _ := t.readCells()
-		known := slices.DeleteFunc(slices.Clone(cells), func(cell string) bool { return findColumn(cell) == "" })
-		if len(known) >= minHeadingCount {
-			return cells, rowNumber
-		}
-	}
-	return nil, 0
+func newTable(text string, separator rune) *table {
+	input := &io.LimitedReader{R: strings.NewReader(text)}
+	reader := csv.NewReader(input)
+	reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = separator, -1, separator != '\t'
+	return &table{reader: reader, input: input}
 }
 
-func (t *table) setColumns(headings []string, rowNumber int) error {
+// findHeader returns nil when this separator yields no header.
+func (t *table) findHeader() (headings []string, err error) {
+	for range maxHeaderRowNumber {
+		// A title row need not be valid CSV, and the end of the file gives no cells.
+		cells, err := t.readCells()
+		if errors.Is(err, errRowTooLong) {
+			return nil, err
+		}
+		known := slices.DeleteFunc(slices.Clone(cells), func(cell string) bool { return findColumn(cell) == "" })
+		if len(known) >= minHeadingCount {
+			return cells, nil
+		}
+	}
+	return nil, nil
+}
+
+func (t *table) setColumns(headings []string) error {
 	for index, heading := range headings {
 		column := findColumn(heading)
 		if heading != "" && column == "" {
 			column, t.ignoredHeadings = ColumnNotes, append(t.ignoredHeadings, heading)
 		}
 		if column != "" && column != ColumnNotes && slices.Contains(t.columns, column) {
-			return CellError{rowNumber, getColumnLetters(index), fmt.Sprintf("heading %q appears twice: delete one of the columns", heading)}
+			return CellError{t.rowNumber, getColumnLetters(index), fmt.Sprintf("heading %.40q appears twice: delete one of the columns", heading)}
 		}
 		t.columns = append(t.columns, column)
 	}
 	for _, column := range requiredColumns {
 		if !slices.Contains(t.columns, column) {
-			return CellError{rowNumber, column, "the header lacks this column: add it"}
+			return CellError{t.rowNumber, column, "the header lacks this column: add it"}
 		}
 	}
 	return nil
@@ -83,30 +105,34 @@ func (t *table) setColumns(headings []string, rowNumber int) error {
 // readRow returns the next row that is not blank, or io.EOF.
 func (t *table) readRow() (*row, error) {
 	for {
-		cells, rowNumber, err := t.readCells()
+		cells, err := t.readCells()
 		if err != nil {
 			return nil, err
 		}
 		if slices.ContainsFunc(cells, func(cell string) bool { return cell != "" }) {
-			return newRow(rowNumber, t.columns, cells), nil
+			return newRow(t.rowNumber, t.columns, cells), nil
 		}
 	}
 }
 
-func (t *table) readCells() (cells []string, rowNumber int, err error) {
-	cells, err = t.reader.Read()
+func (t *table) readCells() ([]string, error) {
+	t.input.N = maxRowBytes
+	cells, err := t.reader.Read()
+	if t.input.N == 0 {
+		return nil, fmt.Errorf("row %d %w", t.rowNumber+1, errRowTooLong)
+	}
 	if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
-		return nil, 0, CellError{parseError.StartLine - t.cellLineBreakCount, getColumnLetters(len(cells)),
+		return nil, CellError{parseError.StartLine - t.cellLineBreakCount, getColumnLetters(len(cells)),
 			`unmatched quotation mark: remove it, or enclose the cell in " and double each " inside it`}
 	}
 	if err != nil {
-		return nil, 0, err
+		return nil, err
 	}
 	lineNumber, _ := t.reader.FieldPos(0)
-	rowNumber = lineNumber - t.cellLineBreakCount
+	t.rowNumber = lineNumber - t.cellLineBreakCount
 	for index, cell := range cells {
 		t.cellLineBreakCount += strings.Count(cell, "\n")
 		cells[index] = cleanCell(cell)
 	}
-	return cells, rowNumber, nil
+	return cells, nil
 }
