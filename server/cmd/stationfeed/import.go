@@ -3,6 +3,9 @@ package main
 import (
 	"fmt"
 	"io"
+	"os"
+	"os/signal"
+	"syscall"
 	"time"
 
 	"github.com/schollz/progressbar/v3"
@@ -19,7 +22,8 @@ func newImportCommand() *cobra.Command {
 		Short: "Import a local copy of the outlet dataset",
 		Long: "Import the outlet dataset in DIRECTORY, which holds index.json and shards/.\n" +
 			"The import is one transaction: if it fails or is interrupted, nothing changes.",
-		Args: cobra.ExactArgs(1),
+		Args:   cobra.ExactArgs(1),
+		PreRun: restoreDefaultSignals,
 		RunE: func(command *cobra.Command, arguments []string) error {
 			return importDataset(command, arguments[0], run)
 		},
@@ -28,6 +32,12 @@ func newImportCommand() *cobra.Command {
 		`source label shown to riders, in place of "<brand> outlet locator"`)
 	command.Flags().BoolVar(&run.DryRun, "dry-run", false, "print the counts and change nothing")
 	return command
+}
+
+// restoreDefaultSignals lets a signal end the process at once, also while it parses or waits for
+// input. An import needs no clean-up, because MySQL rolls back a closed connection's transaction.
+func restoreDefaultSignals(*cobra.Command, []string) {
+	signal.Reset(os.Interrupt, syscall.SIGTERM)
 }
 
 func importDataset(command *cobra.Command, directory string, run ingest.Run) error {
@@ -48,6 +58,9 @@ func importDataset(command *cobra.Command, directory string, run ingest.Run) err
 		return err
 	}
 	fmt.Fprint(command.OutOrStdout(), summary)
+	if run.DryRun {
+		fmt.Fprintln(command.OutOrStdout(), "Dry run: no station was changed")
+	}
 	return nil
 }
 

@@ -2,7 +2,6 @@ package main
 
 import (
 	"cmp"
-	"context"
 	"fmt"
 	"io"
 	"os"
@@ -38,6 +37,7 @@ func newImportCSVCommand() *cobra.Command {
 			}
 			return cobra.ExactArgs(1)(command, arguments)
 		},
+		PreRun: restoreDefaultSignals,
 		RunE: func(command *cobra.Command, arguments []string) error {
 			if printTemplate {
 				_, err := io.WriteString(command.OutOrStdout(), manual.Template)
@@ -57,8 +57,6 @@ func importCSV(command *cobra.Command, path string, dryRun bool) error {
 		return err
 	}
 	defer input.Close()
-	// An interrupt ends the read of an idle pipe.
-	defer context.AfterFunc(command.Context(), func() { _ = input.Close() })()
 	file, err := manual.Read(input, time.Now())
 	if err != nil {
 		return fmt.Errorf("%s: %w", path, err)

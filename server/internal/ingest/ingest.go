@@ -84,7 +84,7 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 func cleanOutlets(outlets []source.Outlet, now time.Time, summary *Summary) []*normalize.Capture {
 	cleaned := make([]normalize.Capture, len(outlets))
 	dropReasons := make([]normalize.DropReason, len(outlets))
-	// Cleaning text is half of an import's CPU time.
+	// Cleaning text is most of an import's CPU time.
 	workerCount := runtime.GOMAXPROCS(0)
 	var workers sync.WaitGroup
 	for worker := range workerCount {

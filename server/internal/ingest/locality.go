@@ -23,7 +23,7 @@ const (
 // neighbouring outlets, or leaves it empty where they disagree. Only values that
 // a source stated count as evidence, so the result does not depend on earlier runs.
 func inferLocalities(stations []station.Station) {
-	grid := stationGrid{}
+	var complete spatialIndex
 	var incomplete []*station.Station
 	for i := range stations {
 		s := &stations[i]
@@ -36,11 +36,11 @@ func inferLocalities(stations []station.Station) {
 		if s.City == "" || s.State == "" {
 			incomplete = append(incomplete, s)
 		} else if !s.Retired {
-			grid.add(s)
+			complete.add(s)
 		}
 	}
 	for _, s := range incomplete {
-		neighbours := grid.findNearest(s.Position, neighbourCount, neighbourRadiusKm)
+		neighbours := complete.findNearest(s.Position, neighbourCount, neighbourRadiusKm)
 		if s.State == "" {
 			s.State = electValue(neighbours, minStatePercent, func(n neighbour) string { return n.State })
 			s.StateInferred = s.State != ""

@@ -25,7 +25,7 @@ const (
 
 // RowResult describes one applied row.
 type RowResult struct {
-	manual.Listing
+	*manual.Listing
 	Effect RowEffect
 	// Station is the row's station after the import.
 	Station *station.Station
@@ -54,8 +54,8 @@ func ApplyManual(ctx context.Context, store *storage.Store, listings []manual.Li
 			return false, err
 		}
 		merger := newManualMerger(stored, corrections, len(listings))
-		for _, listing := range listings {
-			merger.applyListing(listing)
+		for i := range listings {
+			merger.applyListing(&listings[i])
 		}
 		if result.Errors = merger.errors; len(result.Errors) > 0 {
 			return false, nil
@@ -84,10 +84,10 @@ type manualMerger struct {
 	corrections storage.CorrectionsByStation
 	// stationsByID is keyed in lower case, because spreadsheets capitalise a cell's first letter.
 	stationsByID map[string]*station.Station
-	grid         stationGrid
+	openStations spatialIndex
 	// firstDescriptions and firstListings hold the first row about each station, and about each product and date.
-	firstDescriptions map[string]manual.Listing
-	firstListings     map[datedProduct]manual.Listing
+	firstDescriptions map[string]*manual.Listing
+	firstListings     map[datedProduct]*manual.Listing
 
 	rows   []RowResult
 	errors []manual.CellError
@@ -104,9 +104,8 @@ func newManualMerger(stored []station.Station, corrections storage.CorrectionsBy
 		stations:          slices.Grow(slices.Clone(stored), listingCount),
 		corrections:       corrections,
 		stationsByID:      make(map[string]*station.Station, len(stored)),
-		grid:              stationGrid{},
-		firstDescriptions: map[string]manual.Listing{},
-		firstListings:     map[datedProduct]manual.Listing{},
+		firstDescriptions: map[string]*manual.Listing{},
+		firstListings:     map[datedProduct]*manual.Listing{},
 	}
 	for i := range m.stations {
 		m.indexStation(&m.stations[i])
@@ -117,7 +116,7 @@ func newManualMerger(stored []station.Station, corrections storage.CorrectionsBy
 func (m *manualMerger) indexStation(s *station.Station) {
 	m.stationsByID[strings.ToLower(s.ID)] = s
 	if corrected := m.getCorrected(s); !s.Retired && !corrected.Closed {
-		m.grid.add(&corrected.Station)
+		m.openStations.add(&corrected.Station)
 	}
 }
 
@@ -125,7 +124,7 @@ func (m *manualMerger) getCorrected(s *station.Station) correction.Corrected {
 	return correction.Apply(*s, m.corrections[s.ID])
 }
 
-func (m *manualMerger) applyListing(listing manual.Listing) {
+func (m *manualMerger) applyListing(listing *manual.Listing) {
 	resolveStation := m.findStationByID
 	if listing.StationID == "" {
 		resolveStation = m.describeStation

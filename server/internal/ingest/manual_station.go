@@ -16,7 +16,7 @@ const (
 )
 
 // findStationByID returns the station that listing names, or nil after recording an error.
-func (m *manualMerger) findStationByID(listing manual.Listing) *station.Station {
+func (m *manualMerger) findStationByID(listing *manual.Listing) *station.Station {
 	target := m.stationsByID[strings.ToLower(listing.StationID)]
 	position := listing.Details.Position
 	switch {
@@ -35,7 +35,7 @@ func (m *manualMerger) findStationByID(listing manual.Listing) *station.Station 
 }
 
 // describeStation adds or updates the manual station at listing's position. It returns nil after recording an error.
-func (m *manualMerger) describeStation(listing manual.Listing) *station.Station {
+func (m *manualMerger) describeStation(listing *manual.Listing) *station.Station {
 	id := formatManualID(listing.Brand, listing.Details.Position)
 	if first, exists := m.firstDescriptions[id]; !exists {
 		m.firstDescriptions[id] = listing
@@ -59,8 +59,8 @@ func (m *manualMerger) describeStation(listing manual.Listing) *station.Station 
 	return target
 }
 
-func (m *manualMerger) checkNotDuplicate(listing manual.Listing) bool {
-	for _, nearby := range m.grid.findNearest(listing.Details.Position, duplicateCandidateCount, duplicateRadiusKm) {
+func (m *manualMerger) checkNotDuplicate(listing *manual.Listing) bool {
+	for _, nearby := range m.openStations.findNearest(listing.Details.Position, duplicateCandidateCount, duplicateRadiusKm) {
 		if nearby.Brand != listing.Brand {
 			continue
 		}
@@ -80,6 +80,6 @@ func formatManualID(brand station.Brand, position station.Position) string {
 	return station.FormatID(brand, fmt.Sprintf("manual-%x", digest[:6]))
 }
 
-func (m *manualMerger) reject(listing manual.Listing, column manual.Column, format string, arguments ...any) {
+func (m *manualMerger) reject(listing *manual.Listing, column manual.Column, format string, arguments ...any) {
 	m.errors = append(m.errors, manual.CellError{RowNumber: listing.RowNumber, Column: column, Message: fmt.Sprintf(format, arguments...)})
 }

@@ -5,70 +5,48 @@ import (
 	"math"
 	"slices"
 
+	"github.com/tidwall/rtree"
+
 	"sahifuel/server/internal/station"
 )
 
-const (
-	cellDegrees = 0.02
-	// minCellKm is a cell's width at India's northern edge, where it is narrowest.
-	minCellKm = 1.75
-)
-
-type cell struct{ row, column int }
+const kmPerLatitudeDegree = 111.195
 
 type neighbour struct {
 	*station.Station
 	distanceKm float64
 }
 
-// stationGrid finds stations near a position.
-type stationGrid map[cell][]*station.Station
-
-func locateCell(position station.Position) cell {
-	return cell{int(math.Floor(position.Lat / cellDegrees)), int(math.Floor(position.Lng / cellDegrees))}
+// spatialIndex finds stations near a position. Its zero value is empty.
+type spatialIndex struct {
+	tree rtree.RTreeG[*station.Station]
 }
 
-func (g stationGrid) add(s *station.Station) {
-	key := locateCell(s.Position)
-	g[key] = append(g[key], s)
+func (x *spatialIndex) add(s *station.Station) {
+	point := [2]float64{s.Position.Lat, s.Position.Lng}
+	x.tree.Insert(point, point, s)
 }
 
-// findNearest returns up to count stations within radiusKm of position, nearest first.
-func (g stationGrid) findNearest(position station.Position, count int, radiusKm float64) []neighbour {
-	centre := locateCell(position)
+// findNearest returns up to count stations within radiusKm of origin, ordered by distance, then by ID.
+// Distances are planar, which is accurate to 0.1% within 25 km.
+func (x *spatialIndex) findNearest(origin station.Position, count int, radiusKm float64) []neighbour {
+	longitudeScale := math.Cos(origin.Lat * math.Pi / 180)
+	getBoxDistanceKm := func(low, high [2]float64, _ *station.Station, _ bool) float64 {
+		latDegrees := max(low[0]-origin.Lat, 0, origin.Lat-high[0])
+		lngDegrees := max(low[1]-origin.Lng, 0, origin.Lng-high[1])
+		return kmPerLatitudeDegree * math.Hypot(latDegrees, lngDegrees*longitudeScale)
+	}
 	var nearest []neighbour
-	for ring := 0; ; ring++ {
-		for _, key := range listRing(centre, ring) {
-			for _, s := range g[key] {
-				if distanceKm := position.DistanceKm(s.Position); distanceKm <= radiusKm {
-					nearest = append(nearest, neighbour{s, distanceKm})
-				}
-			}
+	x.tree.Nearby(getBoxDistanceKm, func(_, _ [2]float64, s *station.Station, distanceKm float64) bool {
+		// Stations that tie for the last rank are all read, so that insertion order does not choose among them.
+		if distanceKm > radiusKm || len(nearest) >= count && distanceKm > nearest[count-1].distanceKm {
+			return false
 		}
-		slices.SortFunc(nearest, func(a, b neighbour) int {
-			return cmp.Or(cmp.Compare(a.distanceKm, b.distanceKm), cmp.Compare(a.ID, b.ID))
-		})
-		nearest = nearest[:min(count, len(nearest))]
-		searchedKm := float64(ring) * minCellKm
-		if searchedKm >= radiusKm || len(nearest) == count && nearest[count-1].distanceKm <= searchedKm {
-			return nearest
-		}
-	}
-}
-
-// listRing returns the cells at Chebyshev distance ring from centre.
-func listRing(centre cell, ring int) []cell {
-	if ring == 0 {
-		return []cell{centre}
-	}
-	cells := make([]cell, 0, 8*ring)
-	for offset := -ring; offset < ring; offset++ {
-		cells = append(cells,
-			cell{centre.row - ring, centre.column + offset},
-			cell{centre.row + offset, centre.column + ring},
-			cell{centre.row + ring, centre.column - offset},
-			cell{centre.row - offset, centre.column - ring},
-		)
-	}
-	return cells
+		nearest = append(nearest, neighbour{s, distanceKm})
+		return true
+	})
+	slices.SortFunc(nearest, func(a, b neighbour) int {
+		return cmp.Or(cmp.Compare(a.distanceKm, b.distanceKm), cmp.Compare(a.ID, b.ID))
+	})
+	return nearest[:min(count, len(nearest))]
 }

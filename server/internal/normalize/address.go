@@ -10,12 +10,15 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const partSeparator = ", "
+const (
+	partSeparator        = ", "
+	minStatePrefixLength = 5
+)
 
 var (
 	pincodePattern         = regexp.MustCompile(`^[1-8]\d{5}$`)
 	trailingPincodePattern = regexp.MustCompile(`(?i)(?:^|[ .:-]|\bPIN[ -]?(?:CODE)?)[ .:-]*([1-8]\d\d ?\d{3})$`)
-	fillerPartPattern      = regexp.MustCompile(`(?i)^(|India|N/?A|Nil|0|(Bharat Petroleum|BPCL?) Dealers?|(Lock|L|Tin|Contact|Mobile)\.? ?No\b.*|.*\w@\w.*)$`)
+	fillerPartPattern      = regexp.MustCompile(`(?i)^(|India|N/?A|Nil|0|(Bharat Petroleum|BPCL?) Dealers?|(Lock|LK|L|Tin|Contact|Mobile)\.? ?No\b.*|\(?(CST|KST|TIN)[ .:-]*\d{7}[\d )]*|.*\w@\w.*)$`)
 	groundFloorPattern     = regexp.MustCompile(`(?i)\bGround Floor\b`)
 	labelPattern           = regexp.MustCompile(` ?:[ -]*`)
 )
@@ -73,13 +76,20 @@ func joinAddress(parts []string, city, state string) string {
 			part, placeName = currentName, currentName
 		}
 		key := foldPlaceName(placeName)
-		if slices.Contains(seenKeys, key) || state != "" && findState(part) == state {
+		if slices.Contains(seenKeys, key) || state != "" && findState(part) == state || isCityWithState(key, city, state) {
 			continue
 		}
 		seenKeys = append(seenKeys, key)
 		keptParts = append(keptParts, part)
 	}
 	return truncateText(strings.Join(keptParts, partSeparator), maxAddressLength)
+}
+
+// isCityWithState matches the key of a part such as "Pune Maharashtra", which BPCL truncates as in "Mumbai City Maharash".
+func isCityWithState(key, city, state string) bool {
+	rest, hasCity := strings.CutPrefix(key, foldPlaceName(city))
+	rest = strings.TrimPrefix(rest, "city")
+	return city != "" && hasCity && len(rest) >= minStatePrefixLength && strings.HasPrefix(foldPlaceName(state), rest)
 }
 
 // RemoveCity returns a cleaned address without the parts that only name city or state.

@@ -11,6 +11,8 @@ var (
 	// "Messrs", HPCL's "motor spirit and high-speed diesel", and a temporary dealership.
 	tradePrefixPattern = regexp.MustCompile(`(?i)^((M ?/ ?S\b|MS ?/? ?HSD\b|MS\.|AD[- ]?HOC\b)[ .:-]*)+`)
 	tradeSuffixPattern = regexp.MustCompile(`(?i)([ (-]+(AD[- ]?H(OC?)?( DEALER)?|MS ?/? ?HSD|BHARAT P(E|ET|ETR|ETRO|ETROL|ETROLE|ETROLEU)?)\)?)+$`)
+	// HPCL's ownership label would fill a list row and hide the name after it.
+	ownershipPrefixPattern = regexp.MustCompile(`(?i)^Company Owned (Company Operated|Managed by Company Officer), ?`)
 	// Sources abbreviate or truncate "Station".
 	stationSuffixPattern = regexp.MustCompile(`(?i)\b(Filling|Service|Fuel) St(n|a|at|ati|atio)?$`)
 	abbreviationPattern  = regexp.MustCompile(`(?i) ([FS]) ?/ ?S(t|tn|tation)?$`)
@@ -22,7 +24,7 @@ var stationKinds = map[string]string{"F": " Filling Station", "S": " Service Sta
 
 func cleanName(raw string) string {
 	name := trimPunctuation(companySuffixPattern.ReplaceAllString(cleanText(raw), "$1"))
-	name = tradePrefixPattern.ReplaceAllString(name, "")
+	name = tradePrefixPattern.ReplaceAllString(ownershipPrefixPattern.ReplaceAllString(name, ""), "")
 	name = trimPunctuation(tradeSuffixPattern.ReplaceAllString(name, ""))
 	name = stationSuffixPattern.ReplaceAllString(name, "$1 Station")
 	if match := abbreviationPattern.FindStringSubmatch(name); match != nil {

@@ -21,7 +21,8 @@ func TestNamesReadAsTitles(t *testing.T) {
 		"EXAMPLE FUELS BHARAT PETROLEUM DEALERS":                 "Example Fuels",
 		"LONG EXAMPLE NAME FILLING STATBHARAT PETROLEUM DEALERS": "Long Example Name Filling Station",
 		"EXAMPLE AUTO ADHOC BHARAT PETROLEUM DEALERS":            "Example Auto",
-		"M/s. Example Ksk":         "Example KSK",
+		"M/s. Example Ksk": "Example KSK",
+		"Company Owned Company Operated, M/S Example": "Example",
 		"Zoë fuels":                "Zoë Fuels",
 		"COCO NH 44 HP CENTRE":     "COCO NH 44 HP Centre",
 		"P.Q.R & SONS PVT LTD":     "P.Q.R & Sons Pvt Ltd",
@@ -43,6 +44,9 @@ func TestAddressesLoseFillerAndRepeatedParts(t *testing.T) {
 		"Ground Floor, Lock No D1/2, Sh 7":                  "SH 7",
 		"4TH CROSS, ALUR, ALUR, HASSAN, 573201, India":      "4th Cross, Alur",
 		", , Village: Alur,Dist. Hassan, State – Karnataka": "Village Alur",
+		"LK No 123, Lake Road, (CST 12345678":               "Lake Road",
+		"CST 1234, Lake Road":                               "CST 1234, Lake Road",
+		"Lake Road, HASSAN CITY KARNAT":                     "Lake Road",
 		"Plot 12A Alur Alur, Email owner@example.com":       "Plot 12A Alur",
 	} {
 		details := CleanDetails(station.BrandIOCL, source.Details{Address: raw, City: "Hassan", State: "Karnataka"})
