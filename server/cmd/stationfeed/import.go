@@ -2,13 +2,11 @@ package main
 
 import (
 	"fmt"
-	"io"
 	"os"
 	"os/signal"
 	"syscall"
 	"time"
 
-	"github.com/schollz/progressbar/v3"
 	"github.com/spf13/cobra"
 
 	"sahifuel/server/internal/ingest"
@@ -48,11 +46,13 @@ func importDataset(command *cobra.Command, directory string, run ingest.Run) err
 	}
 	defer store.Close()
 
-	run.Outlets, err = dataset.Read(ctx, directory, newProgressBar(command.ErrOrStderr(), "Reading"))
+	progress := progressDisplay{output: command.ErrOrStderr()}
+	defer progress.endLine()
+	run.Outlets, err = dataset.Read(ctx, directory, progress.newCallback("Reading"))
 	if err != nil {
 		return err
 	}
-	run.OnProgress = newProgressBar(command.ErrOrStderr(), "Writing")
+	run.OnProgress = progress.newCallback("Writing")
 	summary, err := ingest.Apply(ctx, store, run, time.Now())
 	if err != nil {
 		return err
@@ -62,21 +62,4 @@ func importDataset(command *cobra.Command, directory string, run ingest.Run) err
 		fmt.Fprintln(command.OutOrStdout(), "Dry run: no station was changed")
 	}
 	return nil
-}
-
-// newProgressBar returns a callback that draws a bar from its first call on.
-func newProgressBar(output io.Writer, description string) func(done, total int) {
-	var bar *progressbar.ProgressBar
-	return func(done, total int) {
-		if bar == nil {
-			bar = progressbar.NewOptions(total,
-				progressbar.OptionSetWriter(output),
-				progressbar.OptionSetDescription(description),
-				progressbar.OptionShowCount(),
-				progressbar.OptionThrottle(250*time.Millisecond),
-				progressbar.OptionOnCompletion(func() { fmt.Fprintln(output) }),
-			)
-		}
-		_ = bar.Set(done) // A terminal error must not fail the import.
-	}
 }

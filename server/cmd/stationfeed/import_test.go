@@ -4,6 +4,7 @@ import (
 	"os"
 	"os/exec"
 	"path/filepath"
+	"strings"
 	"syscall"
 	"testing"
 
@@ -30,4 +31,14 @@ func TestSignalEndsAnImportThatIsBlockedOnItsInput(t *testing.T) {
 	require.NoError(t, command.Process.Signal(syscall.SIGTERM))
 
 	require.EqualError(t, command.Wait(), "signal: terminated")
+}
+
+func TestUnfinishedProgressBarEndsItsLine(t *testing.T) {
+	var output strings.Builder
+	progress := progressDisplay{output: &output}
+	progress.newCallback("Writing")(1, 2)
+
+	progress.endLine()
+
+	require.Regexp(t, `Writing .*\n$`, output.String())
 }

@@ -59,7 +59,7 @@ func (s *Store) SaveStations(ctx context.Context, stations []*station.Station, o
 	savedCount := 0
 	for batch := range slices.Chunk(stations, writeBatchSize) {
 		if err := s.saveStationBatch(ctx, batch); err != nil {
-			return fmt.Errorf("save stations from %s: %w", batch[0].ID, err)
+			return fmt.Errorf("save stations to MySQL, batch from %s: %w", batch[0].ID, err)
 		}
 		savedCount += len(batch)
 		onProgress(savedCount, len(stations))
