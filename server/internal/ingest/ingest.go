@@ -58,6 +58,7 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 		}
 
 		merged := mergeCaptures(stored, captures, run.SourceName)
+		captures = nil // Lets the garbage collector free the cleaned records before the write.
 		brandRuns := assessBrands(stored, merged, run.Complete, now)
 		retireAbsent(merged, completeCaptures, brandRuns, run.ListedIDs)
 		inferLocalities(merged.stations)
