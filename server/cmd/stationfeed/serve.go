@@ -57,5 +57,5 @@ func serveAPI(ctx context.Context, logger *slog.Logger) error {
 	}
 	logger.Info("listening", "address", listener.Addr().String())
 	go publisher.Run(ctx)
-	return httpapi.Serve(ctx, listener, router)
+	return httpapi.Serve(ctx, listener, router, logger)
 }

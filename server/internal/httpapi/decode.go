@@ -3,7 +3,6 @@ package httpapi
 import (
 	"encoding/json"
 	"errors"
-	"fmt"
 	"io"
 	"net/http"
 	"reflect"
@@ -11,8 +10,6 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/go-playground/validator/v10"
-
-	"sahifuel/server/internal/api"
 )
 
 const maxBodyBytes = 8 << 10
@@ -33,12 +30,13 @@ func newValidator() (*validator.Validate, error) {
 
 // decodeRequest fills and validates request. On failure it responds and returns false.
 func (h *handlers) decodeRequest(c *gin.Context, request any) bool {
+	if c.Request.ContentLength > maxBodyBytes {
+		respondTooLarge(c)
+		return false
+	}
 	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes))
 	if _, tooLarge := errors.AsType[*http.MaxBytesError](err); tooLarge {
-		// Closing the connection keeps the server from reading the rest of the body.
-		c.Header("Connection", "close")
-		message := fmt.Sprintf("the body exceeds %d bytes", maxBodyBytes)
-		c.JSON(http.StatusRequestEntityTooLarge, api.Error{Code: api.ErrorCodeTooLarge, Message: message})
+		respondTooLarge(c)
 		return false
 	}
 	if err != nil {

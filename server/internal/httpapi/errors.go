@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"encoding/json"
+	"fmt"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -24,4 +26,20 @@ func respondInvalid(c *gin.Context, field, message string) {
 		body.Field, body.Message = &field, field+" "+message
 	}
 	c.JSON(http.StatusBadRequest, body)
+}
+
+// respondTooLarge closes the connection, so that the server does not read the rest of the body.
+func respondTooLarge(c *gin.Context) {
+	c.Header("Connection", "close")
+	message := fmt.Sprintf("the body exceeds %d bytes", maxBodyBytes)
+	c.JSON(http.StatusRequestEntityTooLarge, api.Error{Code: api.ErrorCodeTooLarge, Message: message})
+}
+
+// respondInternal discards the headers that a failed handler has set, and closes the connection.
+func respondInternal(writer http.ResponseWriter) {
+	clear(writer.Header())
+	writer.Header().Set("Connection", "close")
+	writer.Header().Set("Content-Type", "application/json; charset=utf-8")
+	writer.WriteHeader(http.StatusInternalServerError)
+	_ = json.NewEncoder(writer).Encode(api.Error{Code: api.ErrorCodeInternal, Message: "internal error"})
 }

@@ -67,7 +67,7 @@ func startEmptyServer(t *testing.T, changes ...func(*config.HTTP)) *testServer {
 	require.NoError(t, err)
 	go publisher.Run(ctx)
 	served := make(chan error)
-	go func() { served <- httpapi.Serve(ctx, listener, router) }()
+	go func() { served <- httpapi.Serve(ctx, listener, router, logger) }()
 	t.Cleanup(func() {
 		assert.NoError(t, <-served)
 		assert.NoError(t, database.Close())

@@ -66,12 +66,12 @@ func servePayload(c *gin.Context, payload *feed.Payload, ifNoneMatch *string) {
 		respondUnavailable(c, noDataMessage)
 		return
 	}
-	quotedVersion := `"` + payload.Version + `"`
 	// The tag is weak because the three encodings share it.
-	c.Header("ETag", "W/"+quotedVersion)
+	etag := `W/"` + payload.Version + `"`
+	c.Header("Etag", etag)
 	c.Header("Cache-Control", "public, no-cache")
 	c.Writer.Header().Add("Vary", "Accept-Encoding")
-	if ifNoneMatch != nil && (*ifNoneMatch == "*" || strings.Contains(*ifNoneMatch, quotedVersion)) {
+	if ifNoneMatch != nil && (*ifNoneMatch == "*" || strings.Contains(*ifNoneMatch, strings.TrimPrefix(etag, "W/"))) {
 		c.Status(http.StatusNotModified)
 		return
 	}
@@ -86,7 +86,7 @@ func servePayload(c *gin.Context, payload *feed.Payload, ifNoneMatch *string) {
 		c.Header("Content-Encoding", "gzip")
 	}
 	c.Header("Content-Length", strconv.Itoa(len(body)))
-	c.Data(http.StatusOK, payload.ContentType, body)
+	writeBatched(c, http.StatusOK, payload.ContentType, body)
 }
 
 // acceptsEncoding reports whether an Accept-Encoding header lists encoding with a non-zero weight.

@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"runtime/debug"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -38,7 +37,7 @@ type handlers struct {
 	writeErrorLog rate.Sometimes
 }
 
-// NewRouter returns the API's router. Its WebSockets close when ctx ends.
+// NewRouter returns the API's router, for Serve. Its WebSockets close when ctx ends.
 func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, publisher *feed.Publisher, logger *slog.Logger) (*gin.Engine, error) {
 	validate, err := newValidator()
 	if err != nil {
@@ -61,8 +60,6 @@ func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, 
 	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	// Gin's own recovery log, which a nil writer disables, dumps the request headers.
-	router.Use(gin.CustomRecoveryWithWriter(nil, h.recoverPanic))
 	if len(settings.CORSOrigins) > 0 {
 		router.Use(cors.New(cors.Config{
 			AllowOrigins:  settings.CORSOrigins,
@@ -79,9 +76,4 @@ func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, 
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondInvalid(c, "", err.Error()) },
 	})
 	return router, nil
-}
-
-func (h *handlers) recoverPanic(c *gin.Context, value any) {
-	h.logger.Error("handler panicked", "route", c.FullPath(), "panic", value, "stack", string(debug.Stack()))
-	c.AbortWithStatusJSON(http.StatusInternalServerError, api.Error{Code: api.ErrorCodeInternal, Message: "internal error"})
 }

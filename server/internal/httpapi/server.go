@@ -4,8 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/http"
+	"runtime/debug"
 	"time"
 )
 
@@ -20,9 +22,11 @@ const (
 )
 
 // Serve handles requests until ctx ends, then lets running requests finish for up to shutdownTimeout.
-func Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
+func Serve(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
-		Handler:           handler,
+		Handler:           recoverPanics(handler, logger),
+		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelError),
+		ConnContext:       attachConnection,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		WriteTimeout:      writeTimeout,
@@ -30,7 +34,7 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler) err
 		MaxHeaderBytes:    maxHeaderBytes,
 	}
 	failed := make(chan error, 1)
-	go func() { failed <- server.Serve(listener) }()
+	go func() { failed <- server.Serve(batchingListener{listener}) }()
 	select {
 	case err := <-failed:
 		return fmt.Errorf("serve HTTP: %w", err)
@@ -45,4 +49,18 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler) err
 		return server.Close()
 	}
 	return err
+}
+
+// recoverPanics replaces the recovery of net/http, which logs the client's address,
+// and that of Gin, which logs the request's headers.
+func recoverPanics(handler http.Handler, logger *slog.Logger) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		defer func() {
+			if value := recover(); value != nil {
+				logger.Error("handler panicked", "panic", value, "stack", string(debug.Stack()))
+				respondInternal(writer)
+			}
+		}()
+		handler.ServeHTTP(writer, request)
+	})
 }

@@ -1,8 +1,12 @@
 package httpapi_test
 
 import (
+	"bufio"
 	"encoding/json"
+	"errors"
+	"fmt"
 	"maps"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -115,6 +119,32 @@ func TestMalformedBodyAnswers400(t *testing.T) {
 
 	for _, body := range []string{"", "{", "[]", "null", "{} {}"} {
 		require.Equal(t, http.StatusBadRequest, s.send(http.MethodPost, "/reports", body).status, body)
+	}
+}
+
+func TestInvalidUnicodeInNoteIsReplaced(t *testing.T) {
+	s := startServer(t)
+
+	s.post("/reports", fields{"note": json.RawMessage("\"a\xff" + `\ud800\u0000b"`)})
+
+	require.Equal(t, "a\ufffd\ufffd\x00b", s.queryText("SELECT note FROM reports"))
+}
+
+func TestOversizedBodyIsRefusedBeforeItEnds(t *testing.T) {
+	s := startServer(t)
+
+	for _, framing := range []string{
+		"Content-Length: 99999999999\r\n\r\n",
+		"Transfer-Encoding: chunked\r\n\r\nffffff\r\n" + strings.Repeat(" ", 1<<19),
+	} {
+		connection, err := net.Dial("tcp", s.address)
+		require.NoError(t, err)
+		go fmt.Fprint(connection, "POST /reports HTTP/1.1\r\nHost: example.com\r\n"+framing)
+
+		statusLine, err := bufio.NewReader(connection).ReadString('\n')
+
+		require.NoError(t, errors.Join(err, connection.Close()))
+		require.Equal(t, "HTTP/1.1 413 Request Entity Too Large\r\n", statusLine)
 	}
 }
 

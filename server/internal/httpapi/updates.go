@@ -11,6 +11,7 @@ import (
 	"github.com/gorilla/websocket"
 
 	"sahifuel/server/internal/api"
+	"sahifuel/server/internal/feed"
 )
 
 const (
@@ -20,6 +21,8 @@ const (
 	pongTimeout       = pingInterval + 20*time.Second
 	socketBufferBytes = 256
 )
+
+type watchFunc func() (current *feed.Payload, changed <-chan struct{})
 
 func (h *handlers) GetUpdates(c *gin.Context) {
 	if h.publisher.GetStations() == nil {
@@ -37,6 +40,9 @@ func (h *handlers) GetUpdates(c *gin.Context) {
 		ReadBufferSize:   socketBufferBytes,
 		WriteBufferSize:  socketBufferBytes,
 		CheckOrigin:      h.isOriginAllowed,
+		Error: func(_ http.ResponseWriter, _ *http.Request, status int, reason error) {
+			c.JSON(status, api.Error{Code: api.ErrorCodeInvalid, Message: reason.Error()})
+		},
 	}
 	connection, err := upgrader.Upgrade(c.Writer, c.Request, nil)
 	if err != nil {
@@ -44,7 +50,7 @@ func (h *handlers) GetUpdates(c *gin.Context) {
 	}
 	defer connection.Close()
 	// A client that disconnects is routine, and the error would name its address.
-	_ = h.announceVersions(connection)
+	_ = announceVersions(connection, h.publisher.WatchStations, h.shutdown)
 }
 
 // isOriginAllowed accepts native clients, which send no origin or the server's own, and CORS_ORIGINS.
@@ -59,22 +65,22 @@ func (h *handlers) isOriginAllowed(request *http.Request) bool {
 
 // announceVersions writes until the client disconnects or stalls. Nothing is
 // queued per client, and each has its own goroutine, so none can delay another.
-func (h *handlers) announceVersions(connection *websocket.Conn) error {
+func announceVersions(connection *websocket.Conn, watchPayload watchFunc, shutdown <-chan struct{}) error {
 	disconnected := make(chan error, 1)
 	go func() { disconnected <- awaitDisconnect(connection) }()
 	pings := time.NewTicker(pingInterval)
 	defer pings.Stop()
 
-	changed, err := h.announceVersion(connection)
+	changed, err := announceVersion(connection, watchPayload)
 	for err == nil {
 		select {
 		case <-changed:
-			changed, err = h.announceVersion(connection)
+			changed, err = announceVersion(connection, watchPayload)
 		case <-pings.C:
 			err = connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
 		case err := <-disconnected:
 			return err
-		case <-h.shutdown:
+		case <-shutdown:
 			message := websocket.FormatCloseMessage(websocket.CloseGoingAway, "")
 			return connection.WriteControl(websocket.CloseMessage, message, time.Now().Add(socketWriteTimeout))
 		}
@@ -82,8 +88,8 @@ func (h *handlers) announceVersions(connection *websocket.Conn) error {
 	return err
 }
 
-func (h *handlers) announceVersion(connection *websocket.Conn) (changed <-chan struct{}, err error) {
-	payload, changed := h.publisher.WatchStations()
+func announceVersion(connection *websocket.Conn, watchPayload watchFunc) (changed <-chan struct{}, err error) {
+	payload, changed := watchPayload()
 	if err := connection.SetWriteDeadline(time.Now().Add(socketWriteTimeout)); err != nil {
 		return nil, err
 	}

@@ -81,3 +81,10 @@ func TestShutdownClosesConnections(t *testing.T) {
 	_, _, err := connection.ReadMessage()
 	require.True(t, websocket.IsCloseError(err, websocket.CloseGoingAway), err)
 }
+
+func TestRequestWithoutUpgradeGetsJSONError(t *testing.T) {
+	received := startServer(t).get("/updates")
+
+	require.Equal(t, http.StatusBadRequest, received.status)
+	require.Contains(t, received.body, `{"code":"invalid","message":"websocket: the client is not using the websocket protocol`)
+}

@@ -15,6 +15,18 @@ var ErrUnknownStation = errors.New("unknown station")
 // Reason is one of the values of ReportReason in openapi.yaml.
 type Reason string
 
+// The reasons.
+const (
+	ReasonGradeNotAvailable Reason = "grade_not_available"
+	ReasonWrongPrice        Reason = "wrong_price"
+	ReasonClosedPermanently Reason = "closed_permanently"
+	ReasonWrongLocation     Reason = "wrong_location"
+	ReasonOther             Reason = "other"
+)
+
+// Reasons lists every reason.
+var Reasons = []Reason{ReasonGradeNotAvailable, ReasonWrongPrice, ReasonClosedPermanently, ReasonWrongLocation, ReasonOther}
+
 // Submission is the part that reports and confirmations share.
 type Submission struct {
 	// LocalID is the phone's lower-case UUID for this submission, and its idempotency key.

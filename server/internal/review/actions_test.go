@@ -159,6 +159,10 @@ func TestMalformedFormIsRefused(t *testing.T) {
 	for _, body := range []string{"", "kind=delete", "kind=close_station&last_report=x", "kind=close_station&value=" + strings.Repeat("x", 9000)} {
 		assert.Equal(t, http.StatusBadRequest, f.send(http.MethodPost, stationPath, body).Code)
 	}
+}
+
+func TestFormForUnknownIDAnswers404(t *testing.T) {
+	f := newFixture(t)
 	for _, target := range []string{"/review/stations/iocl-2", stationPath + "%20", "/review/corrections/1/undo", "/review/corrections/x/undo"} {
 		assert.Equal(t, http.StatusNotFound, f.send(http.MethodPost, target, "kind=close_station").Code, target)
 	}

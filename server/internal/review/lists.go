@@ -1,6 +1,7 @@
 package review
 
 import (
+	"errors"
 	"net/http"
 	"slices"
 	"strings"
@@ -46,9 +47,13 @@ func (h *handlers) showMoved(c *gin.Context) error {
 func (h *handlers) showSearch(c *gin.Context) error {
 	runes := []rune(strings.TrimSpace(c.Query(searchParameter)))
 	text := string(runes[:min(len(runes), maxSearchLength)])
-	if exact, err := loadStationViews(c, h.store, []string{text}); err == nil {
+	exact, err := loadStationViews(c, h.store, []string{text})
+	if err == nil {
 		c.Redirect(http.StatusSeeOther, exact[0].GetURL())
 		return nil
+	}
+	if !errors.Is(err, storage.ErrNotFound) {
+		return err
 	}
 	ids, err := h.store.SearchStationIDs(c.Request.Context(), text, getPageNumber(c))
 	if err != nil {

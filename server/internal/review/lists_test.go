@@ -84,12 +84,16 @@ func TestHistoryTellsWhoAndWhen(t *testing.T) {
 		f.get("/review/history").listTexts("main li")[0])
 }
 
-func TestSearchOpensAnIDAndListsOtherMatches(t *testing.T) {
-	f := newFixture(t)
+func TestSearchForAnIDOpensItsStation(t *testing.T) {
+	assert.Equal(t, stationPath, newFixture(t).get("/review/stations?q=+iocl-1").Header().Get("Location"))
+}
 
-	assert.Equal(t, stationPath, f.get("/review/stations?q=+iocl-1").Header().Get("Location"))
-	assert.Equal(t, []string{"iocl-1"}, f.get("/review/stations?q=HASSAN+example").listTexts(".station-id"))
-	assert.Empty(t, f.get("/review/stations?q=%25").listTexts(".station-id"))
+func TestSearchMatchesWordsInAnyOrderAndCase(t *testing.T) {
+	assert.Equal(t, []string{"iocl-1"}, newFixture(t).get("/review/stations?q=HASSAN+example+hassan").listTexts(".station-id"))
+}
+
+func TestSearchHasNoWildcard(t *testing.T) {
+	assert.Empty(t, newFixture(t).get("/review/stations?q=%25").listTexts(".station-id"))
 }
 
 func TestSourcesShowImportsAndCollectionRuns(t *testing.T) {

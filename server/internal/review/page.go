@@ -1,23 +1,15 @@
 package review
 
 import (
+	"bytes"
 	"errors"
 	"net/http"
 	"net/url"
-	"path"
 	"strconv"
-	"strings"
 
 	"github.com/gin-gonic/gin"
-	"github.com/gin-gonic/gin/render"
 
 	"sahifuel/server/internal/storage"
-)
-
-const (
-	pageParameter = "page"
-	// changedParameter holds the ID of the correction that the previous request saved or undid.
-	changedParameter = "changed"
 )
 
 // page is the data of a template for a signed-in maintainer.
@@ -53,11 +45,15 @@ func (h *handlers) renderPage(c *gin.Context, status int, shown page) (err error
 	return nil
 }
 
+// renderTemplate buffers the page, so that it never logs a write error, which names the client's address.
 func (h *handlers) renderTemplate(c *gin.Context, status int, name string, data any) {
-	c.Render(status, render.HTML{Template: h.templates, Name: name, Data: data})
-	if err := c.Errors.Last(); err != nil {
+	var body bytes.Buffer
+	if err := h.templates.ExecuteTemplate(&body, name, data); err != nil {
 		h.logger.Error("render review page", "template", name, "error", err)
+		c.AbortWithStatus(http.StatusInternalServerError)
+		return
 	}
+	c.Data(status, "text/html; charset=utf-8", body.Bytes())
 }
 
 // loadChangedEntry returns nil when the URL names no stored correction.
@@ -78,39 +74,4 @@ func (h *handlers) loadChangedEntry(c *gin.Context) (*historyEntry, error) {
 		return nil, err
 	}
 	return &historyEntry{changed, stations[0]}, nil
-}
-
-// getLocation returns the request's path and query, without changedParameter.
-func getLocation(c *gin.Context) url.URL {
-	query := c.Request.URL.Query()
-	query.Del(changedParameter)
-	return url.URL{Path: c.Request.URL.Path, RawQuery: query.Encode()}
-}
-
-// redirectAfterChange returns to the page that the form names, which must be a review page.
-func redirectAfterChange(c *gin.Context, correctionID int64) {
-	location := url.URL{Path: basePath}
-	if requested, err := url.Parse(c.PostForm("return")); err == nil && strings.HasPrefix(path.Clean(requested.Path)+"/", basePath+"/") {
-		location = url.URL{Path: path.Clean(requested.Path), RawQuery: requested.RawQuery}
-	}
-	c.Redirect(http.StatusSeeOther, setParameter(location, changedParameter, strconv.FormatInt(correctionID, 10)))
-}
-
-func setParameter(location url.URL, name, value string) string {
-	query := location.Query()
-	query.Set(name, value)
-	location.RawQuery = query.Encode()
-	return location.String()
-}
-
-// getPageNumber returns zero, which selects the first page, for a missing or invalid number.
-func getPageNumber(c *gin.Context) int {
-	number, _ := strconv.Atoi(c.Query(pageParameter))
-	return number
-}
-
-// parseID returns zero, which no row has, for invalid text.
-func parseID(text string) int64 {
-	id, _ := strconv.ParseInt(text, 10, 64)
-	return id
 }

@@ -21,8 +21,9 @@ import (
 const (
 	basePath     = "/review"
 	maxFormBytes = 8 << 10
-	// requestTimeout lets a correction wait for a running import.
-	requestTimeout        = time.Minute
+	pageTimeout  = 10 * time.Second
+	// formTimeout lets a correction wait for a running import.
+	formTimeout           = time.Minute
 	contentSecurityPolicy = "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; " +
 		"form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
 )
@@ -50,10 +51,6 @@ func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.S
 	if err != nil {
 		return err
 	}
-	assets, err := fs.Sub(files, "assets")
-	if err != nil {
-		return err
-	}
 	h := &handlers{
 		store:       store,
 		signer:      signer,
@@ -64,10 +61,7 @@ func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.S
 	}
 
 	public := router.Group(basePath, h.protectRequest)
-	public.GET("/assets/:name", func(c *gin.Context) {
-		c.Header("Cache-Control", "max-age=600")
-		http.ServeFileFS(c.Writer, c.Request, assets, c.Param("name"))
-	})
+	public.GET("/assets/:name", h.serveAsset)
 	public.GET(signInPath, h.signIn)
 	public.POST("/sign-out", h.signOut)
 
@@ -94,9 +88,28 @@ func (h *handlers) protectRequest(c *gin.Context) {
 		h.renderNotice(c, noticeCrossOrigin)
 		return
 	}
-	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+	if c.Request.ContentLength > maxFormBytes {
+		c.Header("Connection", "close")
+		h.renderNotice(c, noticeInvalidForm)
+		return
+	}
+	timeout := pageTimeout
+	if c.Request.Method == http.MethodPost {
+		timeout = formTimeout
+	}
+	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxFormBytes)
 	c.Next()
+}
+
+func (h *handlers) serveAsset(c *gin.Context) {
+	name := "assets/" + c.Param("name")
+	if _, err := fs.Stat(files, name); err != nil {
+		h.renderNotice(c, noticeNotFound)
+		return
+	}
+	c.Header("Cache-Control", "max-age=600")
+	http.ServeFileFS(c.Writer, c.Request, files, name)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 
 	"gorm.io/gorm"
@@ -62,7 +63,8 @@ func (s *Store) ListMovedStationIDs(ctx context.Context, pageNumber int) (Page[s
 // SearchStationIDs returns one page of the stations whose ID, name, city or PIN code has every word of text.
 func (s *Store) SearchStationIDs(ctx context.Context, text string, pageNumber int) (Page[string], error) {
 	query := s.db.WithContext(ctx).Table("stations").Select("id")
-	for word := range strings.FieldsSeq(strings.ToLower(text)) {
+	// Each word that matches costs a pass over the table, so a repeated one is dropped.
+	for _, word := range slices.Compact(slices.Sorted(strings.FieldsSeq(strings.ToLower(text)))) {
 		query = query.Where("LOWER(CONCAT_WS(' ', id, name, city, pincode)) LIKE ? ESCAPE '!'", "%"+likeEscaper.Replace(word)+"%")
 	}
 	return findPage[string](query, "id", pageNumber)

@@ -1,0 +1,61 @@
+package review_test
+
+import (
+	"errors"
+	"net/http"
+	"net/http/httptest"
+	"testing"
+	"testing/iotest"
+
+	"github.com/stretchr/testify/assert"
+)
+
+// disconnectedWriter fails as a closed TCP connection does.
+type disconnectedWriter struct {
+	*httptest.ResponseRecorder
+}
+
+func (disconnectedWriter) Write([]byte) (int, error) {
+	return 0, errors.New("write tcp 127.0.0.1:8080->192.0.2.1:50000: write: broken pipe")
+}
+
+func TestAddressOfDisconnectedClientIsNotLogged(t *testing.T) {
+	f := newFixture(t)
+
+	f.router.ServeHTTP(disconnectedWriter{httptest.NewRecorder()}, httptest.NewRequest(http.MethodGet, "/review", nil))
+
+	assert.Empty(t, f.log.String())
+}
+
+func TestOversizedFormIsRefusedByItsDeclaredLength(t *testing.T) {
+	request := httptest.NewRequest(http.MethodPost, "/review/sign-out", iotest.ErrReader(errors.New("body was read")))
+	request.ContentLength = 8193
+	recorder := httptest.NewRecorder()
+
+	newFixture(t).router.ServeHTTP(recorder, request)
+
+	assert.Equal(t, http.StatusBadRequest, recorder.Code)
+}
+
+func TestMalformedURLIsNoServerError(t *testing.T) {
+	f := newFixture(t)
+	for target, expected := range map[string]int{
+		"/review/assets/%ff":                            http.StatusNotFound,
+		"/review/assets/.":                              http.StatusNotFound,
+		"/review/assets/..":                             http.StatusNotFound,
+		"/review/stations/%ff%00":                       http.StatusNotFound,
+		"/review/stations?q=%ed%a0%80%00":               http.StatusOK,
+		"/review/withheld?product=%ff&state=%00":        http.StatusOK,
+		"/review/history?page=9223372036854775807":      http.StatusOK,
+		"/review?page=NaN&changed=99999999999999999999": http.StatusOK,
+	} {
+		assert.Equal(t, expected, f.get(target).Code, target)
+	}
+}
+
+func TestStylesheetNeedsNoSession(t *testing.T) {
+	f := newFixture(t)
+	f.token = ""
+
+	assert.Equal(t, "text/css; charset=utf-8", f.get("/review/assets/base.css").Header().Get("Content-Type"))
+}
