@@ -77,7 +77,7 @@ func (c *batchingConnection) endBatch() {
 	}
 	if _, err := c.Conn.Write(c.pending); err != nil {
 		// net/http counts these bytes as sent, so it must not reuse the connection.
-		c.Close()
+		_ = c.Close()
 	}
 	c.pending = c.pending[:0]
 }

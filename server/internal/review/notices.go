@@ -1,6 +1,7 @@
 package review
 
 import (
+	"context"
 	"errors"
 	"net/http"
 
@@ -44,6 +45,8 @@ func (h *handlers) handleErrors(handle func(*gin.Context) error) gin.HandlerFunc
 			h.renderNotice(c, noticeNotFound)
 		case errors.Is(err, errInvalidForm):
 			h.renderNotice(c, noticeInvalidForm)
+		case errors.Is(c.Request.Context().Err(), context.Canceled):
+			// The client has disconnected.
 		case err != nil:
 			h.logger.Error("review request failed", "route", c.FullPath(), "error", err)
 			h.renderNotice(c, noticeUnavailable)

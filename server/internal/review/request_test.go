@@ -1,6 +1,7 @@
 package review_test
 
 import (
+	"context"
 	"errors"
 	"net/http"
 	"net/http/httptest"
@@ -23,6 +24,18 @@ func TestAddressOfDisconnectedClientIsNotLogged(t *testing.T) {
 	f := newFixture(t)
 
 	f.router.ServeHTTP(disconnectedWriter{httptest.NewRecorder()}, httptest.NewRequest(http.MethodGet, "/review", nil))
+
+	assert.Empty(t, f.log.String())
+}
+
+func TestCancelledRequestIsNotLogged(t *testing.T) {
+	f := newFixture(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+	request := httptest.NewRequestWithContext(ctx, http.MethodGet, "/review", nil)
+	request.Header.Set("Cookie", "review_session="+f.token)
+
+	f.router.ServeHTTP(httptest.NewRecorder(), request)
 
 	assert.Empty(t, f.log.String())
 }
