@@ -4,7 +4,7 @@ const transport = createFeedTransport('https://api.example.invalid');
 
 function openSocket() {
   const socket = { close: jest.fn(), onopen: null, onmessage: null, onclose: null };
-  jest.spyOn(globalThis, 'WebSocket').mockImplementation(() => socket);
+  globalThis.WebSocket = jest.fn(() => socket);
   const listeners = { onMessage: jest.fn(), onClose: jest.fn() };
   const close = transport.openSocket('wss://api.example.invalid/updates', listeners);
   return { socket, listeners, close };

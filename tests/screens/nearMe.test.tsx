@@ -37,8 +37,8 @@ async function launchWithUnlistedGrade() {
 /** Presses Near Me, and returns a function that delivers the result of that request. */
 async function startSlowNearMe() {
   const { location } = await launchApp();
-  const { promise, resolve } = Promise.withResolvers();
-  location.requestPosition = () => promise;
+  let resolve;
+  location.requestPosition = () => new Promise((resolveRequest) => (resolve = resolveRequest));
   await press('Near Me');
   return async function deliverResult(result) {
     resolve(result);
