@@ -56,8 +56,10 @@ describe('the list', () => {
     }));
     await searchList('Pump', createServices({ feedTransport: createMemoryFeed({ stations }) }));
 
+    let list = screen.getByText('40 stations · by name');
+    while (list.type !== 'RCTScrollView') list = list.parent;
     for (const y of [2_000, 3_100]) {
-      await fireEvent.scroll(screen.getByText('40 stations · by name'), {
+      await fireEvent.scroll(list, {
         nativeEvent: { contentOffset: { x: 0, y } },
       });
       await advanceTime(500);
