@@ -43,12 +43,17 @@ export function isDefaultGrades(grades: readonly FilterGrade[]): boolean {
   return FILTER_GRADES.every((grade) => grades.includes(grade) === DEFAULT_GRADES.includes(grade));
 }
 
+/** Adds or removes `grade`. The result is in the order of `FILTER_GRADES`, and can be empty. */
+export function toggleGrade(grades: readonly FilterGrade[], grade: FilterGrade): FilterGrade[] {
+  return FILTER_GRADES.filter((candidate) =>
+    candidate === grade ? !grades.includes(candidate) : grades.includes(candidate),
+  );
+}
+
 /** From the default, selects only `grade`; otherwise toggles it. No grade left means the default. */
 export function toggleChip(grades: readonly FilterGrade[], grade: FilterGrade): FilterGrade[] {
   if (isDefaultGrades(grades)) return [grade];
-  const toggledGrades = FILTER_GRADES.filter((candidate) =>
-    candidate === grade ? !grades.includes(candidate) : grades.includes(candidate),
-  );
+  const toggledGrades = toggleGrade(grades, grade);
   return toggledGrades.length > 0 ? toggledGrades : DEFAULT_GRADES;
 }
 

@@ -66,7 +66,7 @@ export function useStationFinder(): StationFinder {
     const isBeyondRadius = (match?.distanceKm ?? 0) > NEAR_ME_RADIUS_KM;
     const reason = isBeyondRadius ? 'nearestBeyondRadius' : 'nearest';
     setPreview(match && { stationIds: [match.station.id], reason });
-    setCameraBounds(getCentredBounds(origin, match?.station ?? origin));
+    setCameraBounds(getCenteredBounds(origin, match?.station ?? origin));
   }
 
   function clearResult(): void {
@@ -116,8 +116,8 @@ export function useStationFinder(): StationFinder {
   };
 }
 
-/** The smallest bounds that are centred on `centre` and contain `target`. */
-function getCentredBounds(centre: Coordinates, target: Coordinates): Bounds {
-  const mirroredTarget = { lat: 2 * centre.lat - target.lat, lng: 2 * centre.lng - target.lng };
+/** The smallest bounds that are centered on `center` and contain `target`. */
+function getCenteredBounds(center: Coordinates, target: Coordinates): Bounds {
+  const mirroredTarget = { lat: 2 * center.lat - target.lat, lng: 2 * center.lng - target.lng };
   return getBounds([target, mirroredTarget]);
 }

@@ -7,6 +7,7 @@ import {
   FILTER_GRADES,
   type FilterGrade,
   getFilterGradeCategory,
+  toggleGrade,
 } from '../../domain/filter';
 import { FUEL_CATEGORIES } from '../../domain/grade';
 import type { FuelCategory } from '../../domain/station';
@@ -28,10 +29,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
   const [grades, setGrades] = useState(filter.getState().grades);
   const [hideLow, setHideLow] = useState(filter.getState().hideLow);
   const { count } = useStationSelection({ grades, hideLow });
-
-  function toggleGrade(toggledGrade: FilterGrade): void {
-    setGrades(FILTER_GRADES.filter((grade) => grades.includes(grade) !== (grade === toggledGrade)));
-  }
+  const unlistedGrades = useUnlistedGrades();
 
   function resetDraft(): void {
     setGrades([...DEFAULT_GRADES]);
@@ -62,7 +60,8 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
                 key={category}
                 category={category}
                 selectedGrades={grades}
-                onToggle={toggleGrade}
+                unlistedGrades={unlistedGrades}
+                onToggle={(grade) => setGrades(toggleGrade(grades, grade))}
               />
             ))}
           </View>
@@ -81,12 +80,17 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
 interface GradeGroupProps {
   category: FuelCategory;
   selectedGrades: FilterGrade[];
+  unlistedGrades: FilterGrade[];
   onToggle(grade: FilterGrade): void;
 }
 
-function GradeGroup({ category, selectedGrades, onToggle }: GradeGroupProps): ReactElement {
+function GradeGroup({
+  category,
+  selectedGrades,
+  unlistedGrades,
+  onToggle,
+}: GradeGroupProps): ReactElement {
   const { t } = useTranslation();
-  const unlistedGrades = useUnlistedGrades();
   return (
     <View>
       <GradeBadge category={category} label={t(`fuel.category.${category}`)} />
