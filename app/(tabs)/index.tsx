@@ -1,1 +1,1 @@
-export { StationsScreen as default } from '../../src/components/stations/StationsScreen';
+export { StationsScreen as default } from '../../src/components/home/StationsScreen';

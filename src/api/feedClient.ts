@@ -1,7 +1,7 @@
 import type { Client } from 'openapi-fetch';
 import * as v from 'valibot';
-import type { Submission } from '../domain/report';
-import type { SendResult } from '../domain/retry';
+import type { Submission } from '../domain/submission/report';
+import type { SendResult } from '../domain/submission/retry';
 import { positiveCountSchema } from '../domain/schemas';
 import type { FeedTransport, Unsubscribe } from '../services/services';
 import { runExchange } from './exchange';

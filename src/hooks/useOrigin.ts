@@ -1,4 +1,4 @@
-import type { Place } from '../domain/places';
+import type { Place } from '../domain/search/places';
 import type { UserPosition } from '../services/services';
 import { useStoreValue } from './useAppContext';
 

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import type { Place } from '../domain/places';
+import type { Place } from '../domain/search/places';
 import { useStoreValue } from './useAppContext';
 
 /** Towns and PIN codes that match `query`. The places file is read on the first keystroke. */

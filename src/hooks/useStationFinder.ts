@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { type Bounds, type Coordinates, getBounds } from '../domain/geo';
-import type { Place } from '../domain/places';
+import type { Place } from '../domain/search/places';
 import {
   NEAR_ME_RADIUS_KM,
   type StationMatch,
   type StationSelection,
-} from '../domain/stationIndex';
+} from '../domain/stationIndex/stationIndex';
 import type { LocationFailure } from '../services/services';
 import { useStores } from './useAppContext';
 

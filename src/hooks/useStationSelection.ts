@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { FilterState } from '../domain/filter';
-import type { StationSelection } from '../domain/stationIndex';
+import type { StationSelection } from '../domain/stationIndex/stationIndex';
 import { useStoreValue } from './useAppContext';
 
 /** The stations that pass the user's filter, with the fields in `overrides` replaced. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { planTrip, type TripPlan } from '../domain/trip';
-import type { Waypoint } from '../domain/waypoint';
+import { planTrip, type TripPlan } from '../domain/trip/trip';
+import type { Waypoint } from '../domain/trip/waypoint';
 import { useStoreValue } from './useAppContext';
 import { useStationSelection } from './useStationSelection';
 

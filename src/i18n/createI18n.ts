@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
-import en from './locales/en.json';
-import hi from './locales/hi.json';
+import { en } from './locales/en';
+import { hi } from './locales/hi';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 
 import { type FilterGrade, getFilterGradeCategory } from '../domain/filter';
 import { getFuelCategory } from '../domain/grade';
-import type { MapMarker } from '../domain/mapMarker';
-import type { Place } from '../domain/places';
+import type { MapMarker } from '../domain/markers/mapMarker';
+import type { Place } from '../domain/search/places';
 import type { Product, Station } from '../domain/station';
-import type { Waypoint } from '../domain/waypoint';
+import type { Waypoint } from '../domain/trip/waypoint';
 import { formatAddress, formatLocality, joinPhrases } from './format';
 
 /** A flex-fuel product always carries its warning. E20 products are named by their grade. */

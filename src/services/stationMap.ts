@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { Bounds, Coordinates, Viewport, VisibleRegion } from '../domain/geo';
-import type { MapMarker } from '../domain/mapMarker';
+import type { MapMarker } from '../domain/markers/mapMarker';
 
 /** Camera commands. A command issued before the map is ready runs once it is. */
 export interface StationMapHandle {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
 import { parseJson } from '../api/json';
-import { parseStationFeed } from '../domain/feedParser';
+import { parseStationFeed } from '../domain/payloads/feedParser';
 import type { DatasetMeta, Station } from '../domain/station';
 import { coalesceCalls } from './concurrency';
 import type { NetworkState } from './networkStore';

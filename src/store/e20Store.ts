@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { E20Meta, FeedClient } from '../api/feedClient';
-import type { StationBlock } from '../domain/stationBlock';
+import type { StationBlock } from '../domain/stationIndex/stationBlock';
 import { coalesceCalls, createSerialQueue } from './concurrency';
 import type { RefreshOutcome } from './datasetStore';
 import type { E20Cache, E20Data, E20Metadata } from './persistence/e20Cache';

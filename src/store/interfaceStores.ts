@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Place } from '../domain/places';
+import type { Place } from '../domain/search/places';
 import { createTripStore, type TripState } from './tripStore';
 
 export interface ToastMessage {

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
-import type { Submission } from '../domain/report';
-import { getTimeUntilDueMs, recordAttempt } from '../domain/retry';
+import type { Submission } from '../domain/submission/report';
+import { getTimeUntilDueMs, recordAttempt } from '../domain/submission/retry';
 import { createSerialQueue } from './concurrency';
 import type { NetworkState } from './networkStore';
 import { updateSubmission } from './persistence/storedOutbox';

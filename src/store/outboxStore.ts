@@ -7,8 +7,8 @@ import {
   type BaseSubmission,
   type ReportReason,
   type Submission,
-} from '../domain/report';
-import { clearBackoff, requeueSubmission } from '../domain/retry';
+} from '../domain/submission/report';
+import { clearBackoff, requeueSubmission } from '../domain/submission/retry';
 import type { Grade, Station } from '../domain/station';
 import type { Services } from '../services/services';
 import type { NetworkState } from './networkStore';

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
 import { parseJson } from '../api/json';
-import { parsePlaces, type PlaceIndex } from '../domain/places';
+import { parsePlaces, type PlaceIndex } from '../domain/search/places';
 import type { Services } from '../services/services';
 import { coalesceCalls, createSerialQueue } from './concurrency';
 import { createPartitionedCache } from './persistence/partitionedCache';

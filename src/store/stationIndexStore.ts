@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createStationIndex, type StationIndex } from '../domain/stationIndex';
+import { createStationIndex, type StationIndex } from '../domain/stationIndex/stationIndex';
 import type { DatasetState } from './datasetStore';
 import type { E20State } from './e20Store';
 

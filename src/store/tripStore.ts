@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Waypoint } from '../domain/waypoint';
+import type { Waypoint } from '../domain/trip/waypoint';
 
 export const MAX_STOP_COUNT = 5;
 

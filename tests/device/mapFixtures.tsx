@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 
-import type { ClusterMarker, StationMarker } from '../../src/domain/mapMarker';
+import type { ClusterMarker, StationMarker } from '../../src/domain/markers/mapMarker';
 import type { StationMapProps } from '../../src/services/stationMap';
 
 export const STATION_MARKER: StationMarker = {

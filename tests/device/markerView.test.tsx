@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { MarkerView } from '../../src/components/map/MarkerView';
+import { MarkerView } from '../../src/components/home/MarkerView';
 import { CLUSTER_MARKER, STATION_MARKER } from './mapFixtures';
 
 const getDisc = () => screen.root.children[0];

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { encodeE20Payload } from '../../dev/feedEncoding';
-import { parseE20Block, parseE20Header } from '../../src/domain/e20Parser';
-import { createStationIndex } from '../../src/domain/stationIndex';
+import { parseE20Block, parseE20Header } from '../../src/domain/payloads/e20Parser';
+import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 import { createMutationArbitrary, PROPERTY_OPTIONS } from './support/arbitraries';
 import { createE20Station, META, PETROL, TODAY } from './support/fixtures';
 

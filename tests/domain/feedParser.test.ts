@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { encodeStationFeed } from '../../dev/feedEncoding';
 import { FILTER_GRADES } from '../../src/domain/filter';
-import { parseStationFeed } from '../../src/domain/feedParser';
-import { createStationIndex } from '../../src/domain/stationIndex';
+import { parseStationFeed } from '../../src/domain/payloads/feedParser';
+import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 import { createMutationArbitrary, PROPERTY_OPTIONS } from './support/arbitraries';
 import { createStation, E85, META, PETROL, TODAY, XP100 } from './support/fixtures';
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { getPhoneRegion } from '../../benchmarks/phoneRegion';
 import { containsPoint, type Coordinates } from '../../src/domain/geo';
-import { createStationMarker, type MapMarker } from '../../src/domain/mapMarker';
+import { createStationMarker, type MapMarker } from '../../src/domain/markers/mapMarker';
 import type { Station } from '../../src/domain/station';
 import { PROPERTY_OPTIONS, stationsArbitrary, viewportArbitrary } from './support/arbitraries';
 import {

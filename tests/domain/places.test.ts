@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { encodePlaces } from '../../dev/feedEncoding';
-import { parsePlaces } from '../../src/domain/places';
+import { parsePlaces } from '../../src/domain/search/places';
 import { createMutationArbitrary, PROPERTY_OPTIONS } from './support/arbitraries';
 import { createStation } from './support/fixtures';
 

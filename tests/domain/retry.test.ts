@@ -1,4 +1,8 @@
-import { getTimeUntilDueMs, recordAttempt, requeueSubmission } from '../../src/domain/retry';
+import {
+  getTimeUntilDueMs,
+  recordAttempt,
+  requeueSubmission,
+} from '../../src/domain/submission/retry';
 
 const queued = { status: 'queued', attempts: 0, backoffStartMs: null };
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { createEntries, filterEntries, sortEntries } from '../../benchmarks/baseline/stations';
 import { findMatchingProduct } from '../../src/domain/filter';
 import { getBounds } from '../../src/domain/geo';
-import { createStationIndex } from '../../src/domain/stationIndex';
+import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 import {
   filterArbitrary,
   positionArbitrary,

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { findPumpsByBruteForce } from '../../benchmarks/baseline/trip';
 import type { Coordinates } from '../../src/domain/geo';
 import type { Station } from '../../src/domain/station';
-import { planTrip } from '../../src/domain/trip';
+import { planTrip } from '../../src/domain/trip/trip';
 import { positionArbitrary, PROPERTY_OPTIONS, stationsArbitrary } from './support/arbitraries';
 import {
   createE20Station,

@@ -1,4 +1,4 @@
-import { sortByZOrder } from '../../src/domain/zOrder';
+import { sortByZOrder } from '../../src/domain/stationIndex/zOrder';
 
 const BENGALURU = { lat: 12.97, lng: 77.59 };
 const MYSURU = { lat: 12.3, lng: 76.65 };

@@ -1,5 +1,5 @@
-import en from '../../src/i18n/locales/en.json';
-import hi from '../../src/i18n/locales/hi.json';
+import { en } from '../../src/i18n/locales/en';
+import { hi } from '../../src/i18n/locales/hi';
 
 function flattenMessages(messages: object, prefix = ''): [string, string][] {
   return Object.entries(messages).flatMap(([key, value]) =>

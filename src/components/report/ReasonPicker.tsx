@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isReportLimited, REPORT_REASONS, type ReportReason } from '../../domain/report';
+import { isReportLimited, REPORT_REASONS, type ReportReason } from '../../domain/submission/report';
 import { useStores } from '../../hooks/useAppContext';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Section } from '../ui/Section';

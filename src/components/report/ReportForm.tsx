@@ -3,7 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { countNoteCharacters, NOTE_MAX_LENGTH, type ReportReason } from '../../domain/report';
+import {
+  countNoteCharacters,
+  NOTE_MAX_LENGTH,
+  type ReportReason,
+} from '../../domain/submission/report';
 import type { Grade, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useSubmitFeedback } from '../../hooks/useSubmitFeedback';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStoreValue } from '../../hooks/useAppContext';
-import type { Waypoint } from '../../domain/waypoint';
+import type { Waypoint } from '../../domain/trip/waypoint';
 import { navigateBack } from '../ui/BackButton';
 import { Page } from '../ui/Page';
 import { SearchField } from '../ui/SearchField';

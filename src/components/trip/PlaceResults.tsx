@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Place } from '../../domain/places';
+import type { Place } from '../../domain/search/places';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { getPlaceLabel } from '../../i18n/labels';

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFuelCategory } from '../../domain/grade';
-import type { TripPump } from '../../domain/trip';
+import type { TripPump } from '../../domain/trip/trip';
 import { useStationActions } from '../../hooks/useStationActions';
 import type { Trip } from '../../hooks/useTripPlan';
 import { formatDistance } from '../../i18n/format';
 import { getWaypointLabel } from '../../i18n/labels';
-import type { Waypoint } from '../../domain/waypoint';
+import type { Waypoint } from '../../domain/trip/waypoint';
 import { CATEGORY_STYLES } from '../station/GradeBadge';
 import { StationLink } from '../station/StationLink';
 import { StationSummary } from '../station/StationSummary';

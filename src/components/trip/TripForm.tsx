@@ -10,7 +10,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { Waypoint } from '../../domain/waypoint';
+import type { Waypoint } from '../../domain/trip/waypoint';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { getWaypointLabel } from '../../i18n/labels';
 import { MAX_STOP_COUNT, type WaypointRole } from '../../store/tripStore';

@@ -8,8 +8,8 @@ import { getBounds, INDIA_VIEWPORT } from '../../domain/geo';
 import { usePreviewMatches } from '../../hooks/usePreviewMatches';
 import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/dimensions';
-import { MapPane } from '../map/MapPane';
-import { ESTIMATED_CARD_HEIGHT, PreviewCard } from '../map/PreviewCard';
+import { MapPane } from '../home/MapPane';
+import { ESTIMATED_CARD_HEIGHT, PreviewCard } from '../home/PreviewCard';
 import { BackButton } from '../ui/BackButton';
 import { Text } from '../ui/Text';
 

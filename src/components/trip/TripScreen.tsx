@@ -7,7 +7,7 @@ import { useStoreValue } from '../../hooks/useAppContext';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
 import { E20Prompt } from '../e20/E20Prompt';
-import { GradeChips } from '../filter/GradeChips';
+import { GradeChips } from '../home/GradeChips';
 import { NoDataMessage } from '../station/NoDataMessage';
 import { OfflineBanner } from '../station/OfflineBanner';
 import { Button } from '../ui/Button';

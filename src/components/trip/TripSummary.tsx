@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CORRIDOR_KM, type TripPlan } from '../../domain/trip';
+import { CORRIDOR_KM, type TripPlan } from '../../domain/trip/trip';
 import { useServices } from '../../hooks/useAppContext';
 import { useEmptyReason } from '../../hooks/useEmptyReason';
 import { formatDistance, joinPhrases } from '../../i18n/format';

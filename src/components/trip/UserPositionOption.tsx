@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStoreValue } from '../../hooks/useAppContext';
 import type { LocationResult } from '../../services/services';
-import type { Waypoint } from '../../domain/waypoint';
+import type { Waypoint } from '../../domain/trip/waypoint';
 import { Banner } from '../ui/Banner';
 import { LinkRow } from '../ui/LinkRow';
 import { Section } from '../ui/Section';

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { FeedClient } from '../../api/feedClient';
-import { E20PayloadParser } from '../../domain/e20PayloadParser';
+import { E20PayloadParser } from '../../domain/payloads/e20PayloadParser';
 import { countSchema } from '../../domain/schemas';
-import type { StationBlock } from '../../domain/stationBlock';
+import type { StationBlock } from '../../domain/stationIndex/stationBlock';
 import type { Services } from '../../services/services';
 import { yieldToEventLoop } from '../concurrency';
 import { createPartitionedCache } from './partitionedCache';

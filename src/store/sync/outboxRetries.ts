@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { getTimeUntilDueMs } from '../../domain/retry';
+import { getTimeUntilDueMs } from '../../domain/submission/retry';
 import type { Unsubscribe } from '../../services/services';
 import { createTimer } from '../concurrency';
 import type { OutboxState } from '../outboxStore';

@@ -1,8 +1,8 @@
 import { encodeE20Payload } from '../../../dev/feedEncoding';
-import { parseE20Block, parseE20Header } from '../../../src/domain/e20Parser';
+import { parseE20Block, parseE20Header } from '../../../src/domain/payloads/e20Parser';
 import { FILTER_GRADES, type FilterState } from '../../../src/domain/filter';
 import type { Product, Station } from '../../../src/domain/station';
-import { createStationIndex } from '../../../src/domain/stationIndex';
+import { createStationIndex } from '../../../src/domain/stationIndex/stationIndex';
 
 export const TODAY = '2026-10-10';
 export const META = { version: 'v1', generatedAt: '2026-10-10T06:00:00Z' };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Polyline } from 'react-native-maps';
 
-import type { MapMarker } from '../../../domain/mapMarker';
+import type { MapMarker } from '../../../domain/markers/mapMarker';
 import { COLORS } from '../../../theme/colors';
 import type { StationMapProps } from '../../stationMap';
 import { toLatLng } from './region';

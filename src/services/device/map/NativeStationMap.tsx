@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type MapViewProps, type Region } from 'react-native-maps';
 
 import type { Viewport, VisibleRegion } from '../../../domain/geo';
-import type { MapMarker } from '../../../domain/mapMarker';
+import type { MapMarker } from '../../../domain/markers/mapMarker';
 import type { StationMapProps } from '../../stationMap';
 import { getVisibleRegion, type MapFrame } from './camera';
 import { MAP_COLORS } from './mapColors';

@@ -1,0 +1,115 @@
+import { useNavigation } from 'expo-router';
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getQueryWords } from '../../domain/search/searchQuery';
+import { useServices, useStoreValue } from '../../hooks/useAppContext';
+import { usePreviewMatches } from '../../hooks/usePreviewMatches';
+import { useStationFinder } from '../../hooks/useStationFinder';
+import { useStationSelection } from '../../hooks/useStationSelection';
+import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import { GradeChips } from './GradeChips';
+import { ESTIMATED_CARD_HEIGHT, PreviewCard } from './PreviewCard';
+import type { TextFieldHandle } from '../ui/TextField';
+import { HomeMap } from './HomeMap';
+import { MapSearchPanel } from './MapSearchPanel';
+import { NearMeButton } from './NearMeButton';
+import { SearchBar, type ViewMode } from './SearchBar';
+import { StationList } from './StationList';
+import { StationNotices } from './StationNotices';
+
+const CAMERA_FIT_DELAY_MS = 400;
+const SHORT_SCREEN_HEIGHT = 720;
+
+/** The map and the list, under one search bar and filter. */
+export function StationBrowser(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const navigation = useNavigation();
+  const hasMap = useServices().StationMap !== null;
+  const [viewMode, setViewMode] = useState<ViewMode>(hasMap ? 'map' : 'list');
+  const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
+  const searchFieldRef = useRef<TextFieldHandle>(null);
+  // Deferring the query keeps typing responsive while all stations are searched.
+  const query = useDeferredValue(useStoreValue('filter', (state) => state.query));
+  const selection = useStationSelection({ query });
+  const finder = useStationFinder();
+  const isMapVisible = viewMode === 'map';
+  const previewMatches = usePreviewMatches(finder.preview?.stationIds);
+  const preview = previewMatches.length > 0 && (isMapVisible || !hasMap) ? finder.preview : null;
+
+  const bottomInset = clearance + (preview ? cardHeight + 12 : 0);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+
+  const fitSearchResults = useEffectEvent(() => finder.setCameraBounds(selection.getBounds()));
+  useEffect(() => {
+    if (!isMapVisible || getQueryWords(query).length === 0) return;
+    const timer = setTimeout(fitSearchResults, CAMERA_FIT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [query, isMapVisible]);
+
+  async function findNearUser(): Promise<void> {
+    Keyboard.dismiss();
+    const outcome = await finder.findNearUser();
+    if (outcome === 'superseded' || outcome === 'noMatch') return;
+    if (outcome === 'found') setViewMode(hasMap ? 'map' : 'list');
+    // The user may have opened another screen while the position was awaited.
+    else if (navigation.isFocused()) searchFieldRef.current?.focus();
+  }
+
+  return (
+    <View className="flex-1 bg-canvas">
+      <HomeMap
+        selection={isMapVisible ? selection : null}
+        selectedStation={preview ? previewMatches[0].station : undefined}
+        finder={finder}
+        bottomInset={bottomInset}
+      />
+      <View
+        pointerEvents="box-none"
+        className={`absolute inset-0 ${isMapVisible ? 'bg-transparent' : 'bg-canvas'}`}
+        style={{ paddingTop: insets.top + 8 }}
+      >
+        <SearchBar
+          fieldRef={searchFieldRef}
+          viewMode={viewMode}
+          onViewModeChange={hasMap ? setViewMode : undefined}
+          onQueryEdit={finder.clearResult}
+        />
+        <GradeChips isFloating />
+        <StationNotices finder={finder} onRetryNearMe={() => void findNearUser()} />
+        {isMapVisible ? (
+          <MapSearchPanel
+            selection={selection}
+            query={query}
+            onSelectPlace={finder.findNearPlace}
+          />
+        ) : (
+          <StationList selection={selection} query={query} onSelectPlace={finder.findNearPlace} />
+        )}
+      </View>
+      <NearMeButton
+        bottom={bottomInset}
+        isCompact={!isMapVisible || (preview !== null && isShortScreen)}
+        onPress={() => void findNearUser()}
+      />
+      {preview && (
+        <PreviewCard
+          matches={previewMatches}
+          reason={preview.reason}
+          bottomInset={clearance}
+          onHeightChange={setCardHeight}
+          onClose={() => finder.setPreview(null)}
+        />
+      )}
+    </View>
+  );
+}

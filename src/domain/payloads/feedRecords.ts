@@ -1,0 +1,68 @@
+/** Type guards for the records of `GET /stations`. Without a JIT, a schema is far slower. */
+import { isIsoDate } from '../calendar';
+import { GRADES } from '../grade';
+import type { Grade, Product, Station } from '../station';
+
+type WithOptional<T, Key extends keyof T> = Omit<T, Key> & Partial<Pick<T, Key>>;
+
+export type StationRecord = WithOptional<Omit<Station, 'products'>, 'pincode' | 'phone'>;
+
+export type ProductRecord = WithOptional<
+  Product & { stationId: string },
+  'pricePerLitre' | 'priceUpdatedAt' | 'riderConfirmedAt'
+>;
+
+/** A feed repeats a few dates thousands of times. */
+const validDates = new Set<unknown>();
+
+export function isStationRecord(record: unknown): record is StationRecord {
+  return (
+    isObject(record) &&
+    typeof record.id === 'string' &&
+    record.id !== '' &&
+    typeof record.name === 'string' &&
+    typeof record.brand === 'string' &&
+    isAngle(record.lat, 90) &&
+    isAngle(record.lng, 180) &&
+    typeof record.address === 'string' &&
+    typeof record.city === 'string' &&
+    typeof record.state === 'string' &&
+    typeof (record.pincode ?? '') === 'string' &&
+    typeof (record.phone ?? '') === 'string' &&
+    typeof record.sourceName === 'string' &&
+    isDate(record.sourceConfirmedAt)
+  );
+}
+
+export function isProductRecord(record: unknown): record is ProductRecord {
+  return (
+    isObject(record) &&
+    typeof record.stationId === 'string' &&
+    GRADES.includes(record.grade as Grade) &&
+    typeof record.productName === 'string' &&
+    typeof record.ethanolFree === 'boolean' &&
+    Number.isFinite(record.pricePerLitre ?? 0) &&
+    isDate(record.lastVerifiedAt) &&
+    isOptionalDate(record.priceUpdatedAt) &&
+    isOptionalDate(record.riderConfirmedAt)
+  );
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+function isAngle(value: unknown, maxDegrees: number): boolean {
+  return typeof value === 'number' && Math.abs(value) <= maxDegrees;
+}
+
+function isDate(value: unknown): boolean {
+  if (validDates.has(value)) return true;
+  const isValid = typeof value === 'string' && isIsoDate(value);
+  if (isValid) validDates.add(value);
+  return isValid;
+}
+
+function isOptionalDate(value: unknown): boolean {
+  return value === undefined || value === null || isDate(value);
+}

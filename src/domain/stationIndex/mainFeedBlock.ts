@@ -1,0 +1,44 @@
+import { createDictionaryColumn, TextColumn } from './columns';
+import type { Station } from '../station';
+import { createStationBlock, getOutletId, type StationBlock } from './stationBlock';
+import { sortByZOrder } from './zOrder';
+
+/** `feedStations` must not be empty. */
+export function createMainFeedBlock(feedStations: Station[]): StationBlock {
+  // The feed is in ID order. A query can skip a row group only when its stations are close together.
+  const stations = sortByZOrder(feedStations);
+  const joinColumn = (getValue: (station: Station) => string): string =>
+    stations.map((station) => getValue(station).replaceAll('\n', ' ')).join('\n');
+
+  return createStationBlock(
+    {
+      count: stations.length,
+      outletIds: new TextColumn(
+        joinColumn(({ id }) => getOutletId(id)),
+        stations.length,
+      ),
+      lats: new Float64Array(stations.map(({ lat }) => lat)),
+      lngs: new Float64Array(stations.map(({ lng }) => lng)),
+      listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
+      getId: (row) => stations[row].id,
+      getStation: (row) => stations[row],
+    },
+    {
+      names: joinColumn(({ name }) => name),
+      cities: joinColumn(({ city }) => city),
+      states: createDictionaryColumn(
+        stations.map(({ state }) => state),
+        (state) => state,
+      ),
+    },
+  );
+}
+
+function getListingKey({ products }: Station): string {
+  return products
+    .map(
+      (product) =>
+        `${product.grade} ${product.ethanolFree} ${product.lastVerifiedAt} ${product.productName}`,
+    )
+    .join('\n');
+}

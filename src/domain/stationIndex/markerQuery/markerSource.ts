@@ -1,0 +1,107 @@
+import {
+  containsPoint,
+  intersectsBounds,
+  type Bounds,
+  type Coordinates,
+  type VisibleRegion,
+} from '../../geo';
+import { FUEL_CATEGORIES } from '../../grade';
+import { getStationMarkerKey, type ClusterMarker, type MapMarker } from '../../markers/mapMarker';
+import { countRows, type RowGroup } from '../rowGroup';
+import type { Cluster, GroupsByCategory } from './cluster';
+import { clusterPriorityStations } from './specialtyClusters';
+import { clusterRegularStations } from './regularClusters';
+import { createStationMarkers, fitsMarkerLimit, iterateRows } from './stationMarkers';
+
+const MAX_MARKER_COUNT = 150;
+const MIN_UNCLUSTERED_ZOOM = 10;
+const MAX_ZOOM = 22;
+/** Clusters change only at multiples of this zoom step. */
+const ZOOM_STEP = 0.5;
+/** A map derives its zoom from its bounds, so a pan at zoom 10 can report 9.9999. */
+const ZOOM_TOLERANCE = 0.001;
+
+const NO_GROUPS: GroupsByCategory = { ethanolFree: [], flex: [], regular: [] };
+
+/**
+ * The markers of one selection. Priority (E0 and flex) and regular (E20) stations are clustered
+ * apart, so that a grey cluster never hides a priority station.
+ */
+export class MarkerSource {
+  private readonly priorityGroups: RowGroup[];
+  private readonly priorityClustersByZoom = new Map<number, Cluster[]>();
+
+  constructor(private readonly groups: GroupsByCategory) {
+    this.priorityGroups = [...groups.ethanolFree, ...groups.flex];
+  }
+
+  /** The most detailed set of at most 150 markers, in key order. */
+  getMarkers({ viewport, bounds }: VisibleRegion): MapMarker[] {
+    const viewportZoom = Math.min(viewport.zoom, MAX_ZOOM);
+    let zoom = Math.floor((viewportZoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP;
+    let markers = zoom >= MIN_UNCLUSTERED_ZOOM ? this.getDetailedMarkers(bounds, zoom) : null;
+    while (markers === null || markers.length > MAX_MARKER_COUNT) {
+      markers = this.getClusteredMarkers(bounds, zoom);
+      zoom -= ZOOM_STEP;
+    }
+    return markers.sort((a, b) => (a.key < b.key ? -1 : 1));
+  }
+
+  /** Every station, or else every priority station among grey clusters; null if neither fits. */
+  private getDetailedMarkers(bounds: Bounds, zoom: number): MapMarker[] | null {
+    const { groups, priorityGroups } = this;
+    if (fitsMarkerLimit([...priorityGroups, ...groups.regular], bounds, MAX_MARKER_COUNT)) {
+      return createStationMarkers(groups, bounds);
+    }
+    if (!fitsMarkerLimit(priorityGroups, bounds, MAX_MARKER_COUNT)) return null;
+
+    const findObstacles = (area: Bounds): Coordinates[] =>
+      Array.from(iterateRows(priorityGroups, area), ({ block, row }) => block.getStation(row));
+    const clusters = clusterRegularStations(groups.regular, bounds, zoom, findObstacles);
+    return createMarkers(clusters, { ...groups, regular: [] }, bounds);
+  }
+
+  private getClusteredMarkers(bounds: Bounds, zoom: number): MapMarker[] {
+    const { ethanolFree, flex, regular } = this.groups;
+    const priorityClusters =
+      this.priorityClustersByZoom.get(zoom) ?? clusterPriorityStations(ethanolFree, flex, zoom);
+    this.priorityClustersByZoom.set(zoom, priorityClusters);
+
+    const findObstacles = (area: Bounds): Coordinates[] =>
+      priorityClusters
+        .map(({ coordinates }) => coordinates)
+        .filter(({ lat, lng }) => containsPoint(area, lat, lng));
+    const clusters = [
+      ...priorityClusters.filter((cluster) => intersectsBounds(cluster.bounds, bounds)),
+      ...clusterRegularStations(regular, bounds, zoom, findObstacles),
+    ];
+    return createMarkers(clusters, NO_GROUPS, bounds);
+  }
+}
+
+/** A cluster whose stations share one position becomes a station marker: no zoom would split it. */
+function createMarkers(
+  clusters: Cluster[],
+  unclusteredGroups: GroupsByCategory,
+  bounds: Bounds,
+): MapMarker[] {
+  const clusterMarkers: ClusterMarker[] = [];
+  const stationGroups = { ...unclusteredGroups };
+  for (const cluster of clusters) {
+    const { south, west, north, east } = cluster.bounds;
+    if (getStationMarkerKey(south, west) !== getStationMarkerKey(north, east)) {
+      clusterMarkers.push(createClusterMarker(cluster));
+      continue;
+    }
+    for (const category of FUEL_CATEGORIES) {
+      stationGroups[category] = stationGroups[category].concat(cluster.groups[category]);
+    }
+  }
+  return [...clusterMarkers, ...createStationMarkers(stationGroups, bounds)];
+}
+
+function createClusterMarker({ key, coordinates, bounds, groups }: Cluster): ClusterMarker {
+  const categories = FUEL_CATEGORIES.filter((category) => groups[category].length > 0);
+  const stationCount = countRows(categories.flatMap((category) => groups[category]));
+  return { kind: 'cluster', key, coordinates, category: categories[0], stationCount, bounds };
+}

@@ -1,0 +1,74 @@
+import { createDictionaryColumn, TextColumn, type DictionaryColumn } from './columns';
+import type { Listing } from '../filter';
+import { createRowGroup, type RowGroup } from './rowGroup';
+import { PlaceColumn } from './textQuery/placeColumn';
+import { createPlaceName } from '../search/placeName';
+import type { Station } from '../station';
+import { foldText } from '../text';
+
+const GROUP_SIZE = 64;
+
+/** 0, 1, 2… up to the largest block so far. Slicing it is faster than counting for each group. */
+const rowNumbers: number[] = [];
+
+/** What a payload supplies to the index, one row per station. */
+interface StationRows {
+  count: number;
+  /** Unique only within a brand. */
+  outletIds: TextColumn;
+  lats: Float64Array;
+  lngs: Float64Array;
+  /** Rows that every filter treats alike share one value. */
+  listings: DictionaryColumn<{ products: Listing[] }>;
+  getId(row: number): string;
+  /** Returns the same object on every call for a row. */
+  getStation(row: number): Station;
+}
+
+interface SearchSource {
+  /** Joined by line feeds. */
+  names: string;
+  /** Joined by line feeds. */
+  cities: string;
+  states: { values: string[]; indexes: ArrayLike<number> };
+}
+
+/** Stations in the columnar form that the index queries, for the main feed and E20 alike. */
+export interface StationBlock extends StationRows {
+  foldedNames: TextColumn;
+  cities: PlaceColumn;
+  states: PlaceColumn;
+  groups: RowGroup[];
+}
+
+/** The part of a station ID after its brand code and hyphen. */
+export function getOutletId(stationId: string): string {
+  return stationId.slice(stationId.indexOf('-') + 1);
+}
+
+export function createStationBlock(rows: StationRows, source: SearchSource): StationBlock {
+  const cities = createDictionaryColumn(foldText(source.cities).split('\n'), createPlaceName);
+  const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
+    createPlaceName(foldText(source.states.values[stateIndex])),
+  );
+  const block: StationBlock = {
+    ...rows,
+    foldedNames: new TextColumn(foldText(source.names), rows.count),
+    cities: new PlaceColumn(cities),
+    states: new PlaceColumn(states),
+    groups: [],
+  };
+
+  while (rowNumbers.length < rows.count) rowNumbers.push(rowNumbers.length);
+  for (let start = 0; start < rows.count; start += GROUP_SIZE) {
+    const end = Math.min(start + GROUP_SIZE, rows.count);
+    block.groups.push(
+      createRowGroup(
+        block,
+        rowNumbers.slice(start, end),
+        block.foldedNames.getMinValue(start, end),
+      ),
+    );
+  }
+  return block;
+}

@@ -1,0 +1,93 @@
+import { findMatchingProduct, type ProductFilter } from '../filter';
+import { getDistanceKm, type Bounds, type Coordinates, type VisibleRegion } from '../geo';
+import { getFuelCategory } from '../grade';
+import type { MapMarker } from '../markers/mapMarker';
+import { MarkerSource } from './markerQuery/markerSource';
+import { rankByDistance, rankByName } from './ranking';
+import {
+  countRows,
+  filterByListing,
+  getGroupBounds,
+  type RowGroup,
+  type RowReference,
+} from './rowGroup';
+import type { FuelCategory, IsoDate, Product, Station } from '../station';
+
+export interface StationMatch {
+  station: Station;
+  /** The station's best product that passes the filter. */
+  product: Product;
+  distanceKm: number | null;
+}
+
+/** The stations that pass one filter. */
+export interface StationSelection {
+  count: number;
+  groups: RowGroup[];
+  getBounds(): Bounds | null;
+  /** The first `limit` stations by distance from `origin`, or by name without one. */
+  listStations(origin: Coordinates | null, limit: number): StationMatch[];
+  /** The Near Me rule: considers only stations with an E0, E85 or E100 product. */
+  findNearest(origin: Coordinates): StationMatch | null;
+  /** At most 150. */
+  getMarkers(region: VisibleRegion): MapMarker[];
+  /** `reference` must be a row of `groups`. */
+  getMatch(reference: RowReference, origin: Coordinates | null): StationMatch;
+  /** A selection with the same filter, of `subgroups`, whose rows must be rows of `groups`. */
+  narrowTo(subgroups: RowGroup[]): StationSelection;
+}
+
+/** Every row of `groups` must have a product that passes `filter`. */
+export function createStationSelection(
+  groups: RowGroup[],
+  filter: ProductFilter,
+  today: IsoDate,
+): StationSelection {
+  let markerSource: MarkerSource | undefined;
+
+  function getProduct(station: Station): Product {
+    const product = findMatchingProduct(station, filter, today);
+    if (!product) throw new Error(`selected station has no product in grades ${filter.grades}`);
+    return product;
+  }
+
+  function getMatch({ block, row }: RowReference, origin: Coordinates | null): StationMatch {
+    const station = block.getStation(row);
+    const distanceKm = origin && getDistanceKm(origin, station);
+    return { station, product: getProduct(station), distanceKm };
+  }
+
+  function filterByCategory(category: FuelCategory): RowGroup[] {
+    return filterByListing(groups, (listing) => {
+      const product = findMatchingProduct(listing, filter, today);
+      return product !== undefined && getFuelCategory(product.grade) === category;
+    });
+  }
+
+  return {
+    count: countRows(groups),
+    groups,
+    getMatch,
+    getBounds: () => (groups.length > 0 ? getGroupBounds(groups) : null),
+    listStations(origin, limit) {
+      const rows = origin ? rankByDistance(groups, origin, limit) : rankByName(groups, limit);
+      return rows.map((reference) => getMatch(reference, origin));
+    },
+    findNearest(origin) {
+      const candidates = filterByListing(groups, ({ products }) =>
+        products.some(({ grade }) => grade !== 'E20'),
+      );
+      const [nearest] = rankByDistance(candidates, origin, 1);
+      return nearest ? getMatch(nearest, origin) : null;
+    },
+    getMarkers(region) {
+      markerSource ??= new MarkerSource({
+        ethanolFree: filterByCategory('ethanolFree'),
+        flex: filterByCategory('flex'),
+        regular: filterByCategory('regular'),
+      });
+      return markerSource.getMarkers(region);
+    },
+    narrowTo: (subgroups) => createStationSelection(subgroups, filter, today),
+  };
+}

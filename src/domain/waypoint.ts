@@ -1,5 +1,0 @@
-import type { Coordinates } from './geo';
-import type { Place } from './places';
-
-/** A trip's start, stop or destination. */
-export type Waypoint = Place | (Coordinates & { kind: 'userPosition' });
