@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const noImportCycle = require('./scripts/eslint/noImportCycle');
+
 /** A layer may import from itself and from the layers after it. */
 const LAYERS = [['app'], ['components'], ['hooks'], ['store'], ['api', 'services'], ['domain']];
 
@@ -22,7 +24,11 @@ const FRAMEWORK_IMPORTS = {
   regex: '^(@?react|@?expo|zustand|i18next|node:)',
   message: 'src/domain imports no React and no I/O.',
 };
-const APP_RESTRICTIONS = [DEVELOPMENT_IMPORTS, DEVICE_IMPORTS, LUCIDE_BARREL];
+const INDEX_INTERNALS = {
+  regex: '/stationIndex/(?!(stationIndex|stationSelection)$)',
+  message: 'Only stationIndex and stationSelection are public.',
+};
+const APP_RESTRICTIONS = [DEVELOPMENT_IMPORTS, DEVICE_IMPORTS, LUCIDE_BARREL, INDEX_INTERNALS];
 
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -57,7 +63,9 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'app/**', 'src/**'],
+    plugins: { local: { rules: { 'no-import-cycle': noImportCycle } } },
     rules: {
+      'local/no-import-cycle': 'error',
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it; copy the array and call sort.' },

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { E20Meta, FeedClient } from '../api/feedClient';
-import type { StationBlock } from '../domain/stationIndex/stationBlock';
+import type { GroupedBlock } from '../domain/stationIndex/stationIndex';
 import { coalesceCalls, createSerialQueue } from './concurrency';
 import type { RefreshOutcome } from './datasetStore';
 import type { E20Cache, E20Data, E20Metadata } from './persistence/e20Cache';
@@ -20,7 +20,7 @@ type DownloadOutcome = RefreshOutcome | 'cancelled';
 export interface E20State {
   /** `stored`: on disk, but not read. */
   status: 'absent' | 'stored' | 'loading' | 'ready';
-  blocks: StationBlock[];
+  blocks: GroupedBlock[];
   stored: Pick<E20Metadata, 'generatedAt' | 'stationCount' | 'sizeBytes'> | null;
   offer: Pick<E20Meta, 'stationCount' | 'downloadBytes'> | null;
   transfer: E20Transfer;

@@ -1,11 +1,11 @@
 import type { E20Header } from './e20Format';
 import { parseE20Block, parseE20Header } from './e20Parser';
-import type { StationBlock } from '../stationIndex/stationBlock';
+import type { GroupedBlock } from '../stationIndex/stationIndex';
 
 /** Reads the lines of `GET /stations/e20` in order, and checks them against the header's counts. */
 export class E20PayloadParser {
   private header: E20Header | null = null;
-  private readonly blocks: StationBlock[] = [];
+  private readonly blocks: GroupedBlock[] = [];
 
   /** Throws on a corrupt line, and on a block that the header does not count. */
   parseLine(line: string): void {
@@ -20,9 +20,9 @@ export class E20PayloadParser {
   }
 
   /** Throws unless the lines parsed so far are a complete payload with at least one station. */
-  getPayload(): { header: E20Header; blocks: StationBlock[] } {
+  getPayload(): { header: E20Header; blocks: GroupedBlock[] } {
     const { header, blocks } = this;
-    const stationCount = blocks.reduce((total, block) => total + block.count, 0);
+    const stationCount = blocks.reduce((total, { block }) => total + block.count, 0);
     const isComplete = blocks.length === header?.blockCount && stationCount === header.stationCount;
     if (!isComplete || stationCount === 0) {
       throw new Error(`E20 payload is incomplete: ${stationCount} stations`);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { decodeDeltas, isValidColumn } from '../stationIndex/columns';
+import { decodeDeltas, isValidColumn } from '../payloads/integerColumns';
 import type { Coordinates } from '../geo';
 import { integerColumnSchema } from '../schemas';
 import { createPlaceName } from './placeName';

@@ -2,6 +2,8 @@ import type { Listing } from '../filter';
 import { mergeBounds, type Bounds, type Coordinates } from '../geo';
 import type { StationBlock } from './stationBlock';
 
+const GROUP_SIZE = 64;
+
 /** One station of the index. */
 export interface RowReference {
   block: StationBlock;
@@ -23,6 +25,23 @@ export interface RowGroup {
 }
 
 export type RowPredicate = (row: number) => boolean;
+
+/** A block, and row groups that hold each of its rows once. */
+export interface GroupedBlock {
+  block: StationBlock;
+  groups: RowGroup[];
+}
+
+export function groupRows(block: StationBlock): GroupedBlock {
+  const groups: RowGroup[] = [];
+  for (let start = 0; start < block.count; start += GROUP_SIZE) {
+    const end = Math.min(start + GROUP_SIZE, block.count);
+    const rows: number[] = [];
+    for (let row = start; row < end; row++) rows.push(row);
+    groups.push(createRowGroup(block, rows, block.foldedNames.getMinValue(start, end)));
+  }
+  return { block, groups };
+}
 
 export function createRowGroup(block: StationBlock, rows: number[], minName: string): RowGroup {
   const { lats, lngs } = block;

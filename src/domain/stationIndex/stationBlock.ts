@@ -1,15 +1,9 @@
 import { createDictionaryColumn, TextColumn, type DictionaryColumn } from './columns';
 import type { Listing } from '../filter';
-import { createRowGroup, type RowGroup } from './rowGroup';
 import { PlaceColumn } from './textQuery/placeColumn';
 import { createPlaceName } from '../search/placeName';
 import type { Station } from '../station';
 import { foldText } from '../text';
-
-const GROUP_SIZE = 64;
-
-/** 0, 1, 2… up to the largest block so far. Slicing it is faster than counting for each group. */
-const rowNumbers: number[] = [];
 
 /** What a payload supplies to the index, one row per station. */
 interface StationRows {
@@ -38,7 +32,6 @@ export interface StationBlock extends StationRows {
   foldedNames: TextColumn;
   cities: PlaceColumn;
   states: PlaceColumn;
-  groups: RowGroup[];
 }
 
 /** The part of a station ID after its brand code and hyphen. */
@@ -51,24 +44,10 @@ export function createStationBlock(rows: StationRows, source: SearchSource): Sta
   const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
     createPlaceName(foldText(source.states.values[stateIndex])),
   );
-  const block: StationBlock = {
+  return {
     ...rows,
     foldedNames: new TextColumn(foldText(source.names), rows.count),
     cities: new PlaceColumn(cities),
     states: new PlaceColumn(states),
-    groups: [],
   };
-
-  while (rowNumbers.length < rows.count) rowNumbers.push(rowNumbers.length);
-  for (let start = 0; start < rows.count; start += GROUP_SIZE) {
-    const end = Math.min(start + GROUP_SIZE, rows.count);
-    block.groups.push(
-      createRowGroup(
-        block,
-        rowNumbers.slice(start, end),
-        block.foldedNames.getMinValue(start, end),
-      ),
-    );
-  }
-  return block;
 }

@@ -1,16 +1,23 @@
 import { findMatchingProduct, type FilterState } from '../filter';
 import { createMainFeedBlock } from './mainFeedBlock';
-import { filterByListing, filterGroups, type RowGroup } from './rowGroup';
+import {
+  filterByListing,
+  filterGroups,
+  groupRows,
+  type GroupedBlock,
+  type RowGroup,
+} from './rowGroup';
 import { searchGroups } from './textQuery/groupSearch';
 import type { IsoDate, Station } from '../station';
-import { getOutletId, type StationBlock } from './stationBlock';
+import { getOutletId } from './stationBlock';
 import {
   createStationSelection,
   type StationMatch,
   type StationSelection,
 } from './stationSelection';
 
-export type { StationMatch, StationSelection };
+export { createE20Block } from './e20Block';
+export type { GroupedBlock, StationMatch, StationSelection };
 
 export const NEAR_ME_RADIUS_KM = 200;
 
@@ -20,19 +27,19 @@ export interface StationIndex {
 }
 
 /** A station that is in both `stations` and `e20Blocks` appears once, from `stations`. */
-export function createStationIndex(stations: Station[], e20Blocks: StationBlock[]): StationIndex {
-  const mainBlocks = stations.length > 0 ? [createMainFeedBlock(stations)] : [];
+export function createStationIndex(stations: Station[], e20Blocks: GroupedBlock[]): StationIndex {
+  const mainBlocks = stations.length > 0 ? [groupRows(createMainFeedBlock(stations))] : [];
   const groups = [
-    ...mainBlocks.flatMap((block) => block.groups),
+    ...mainBlocks.flatMap(({ groups }) => groups),
     ...excludeStations(
-      e20Blocks.flatMap((block) => block.groups),
+      e20Blocks.flatMap(({ groups }) => groups),
       stations,
     ),
   ];
 
   return {
     getStation(id) {
-      for (const block of [...mainBlocks, ...e20Blocks]) {
+      for (const { block } of [...mainBlocks, ...e20Blocks]) {
         const row = block.outletIds
           .findRows(getOutletId(id))
           .find((candidate) => block.getId(candidate) === id);

@@ -13,6 +13,8 @@ import {
 } from './rowGroup';
 import type { FuelCategory, IsoDate, Product, Station } from '../station';
 
+export { findCorridor, type CorridorRow } from './corridor';
+
 export interface StationMatch {
   station: Station;
   /** The station's best product that passes the filter. */

@@ -1,7 +1,10 @@
 import { getDistanceKm, type Coordinates } from '../geo';
 import type { Product, Station } from '../station';
-import type { StationSelection } from '../stationIndex/stationSelection';
-import { findCorridor, type Visit } from './tripCorridor';
+import {
+  findCorridor,
+  type CorridorRow,
+  type StationSelection,
+} from '../stationIndex/stationSelection';
 import { TripLeg } from './tripLeg';
 
 export const CORRIDOR_KM = 25;
@@ -34,7 +37,7 @@ export interface TripPlan {
   selection: StationSelection;
 }
 
-type RoutePoint = Pick<Visit, 'position' | 'legIndex'>;
+type RoutePoint = Pick<CorridorRow, 'position' | 'legIndex'>;
 
 /** Lists the stations of `selection` within `CORRIDOR_KM` of the legs between `waypoints`. */
 export function planTrip(
@@ -46,19 +49,21 @@ export function planTrip(
     throw new RangeError(`waypoints has ${waypoints.length} points, expected at least 2`);
   }
   const legs = waypoints.slice(1).map((end, index) => new TripLeg(waypoints[index], end));
-  const { groups, visits } = findCorridor(selection.groups, legs, CORRIDOR_KM);
+  const { groups, corridorRows } = findCorridor(selection.groups, legs, CORRIDOR_KM);
 
   const start = { position: waypoints[0], legIndex: 0 };
   const destination = { position: waypoints[legs.length], legIndex: legs.length - 1 };
-  const points: RoutePoint[] = [start, ...visits, destination];
+  const points: RoutePoint[] = [start, ...corridorRows, destination];
   const gapsKm = points.slice(1).map((point, index) => getGapKm(points[index], point, legs));
-  const finalGapKm = gapsKm[visits.length];
+  const finalGapKm = gapsKm[corridorRows.length];
   const corridorSelection = selection.narrowTo(groups);
 
   return {
     totalKm: legs.reduce((totalKm, { lengthKm }) => totalKm + lengthKm, 0),
     pumpCount: corridorSelection.count,
-    pumps: visits.map((visit, index) => new LazyPump(selection, visit, gapsKm[index], rangeKm)),
+    pumps: corridorRows.map(
+      (corridorRow, index) => new LazyPump(selection, corridorRow, gapsKm[index], rangeKm),
+    ),
     finalGapKm,
     finalGapExceedsRange: finalGapKm > rangeKm,
     longestGapKm: gapsKm.reduce((longestKm, gapKm) => Math.max(longestKm, gapKm)),
@@ -85,25 +90,25 @@ class LazyPump implements TripPump {
 
   constructor(
     private readonly selection: StationSelection,
-    private readonly visit: Visit,
+    private readonly corridorRow: CorridorRow,
     readonly gapKm: number,
     rangeKm: number,
   ) {
-    this.routeKm = visit.routeKm;
-    this.offsetKm = visit.offsetKm;
+    this.routeKm = corridorRow.routeKm;
+    this.offsetKm = corridorRow.offsetKm;
     this.exceedsRange = gapKm > rangeKm;
   }
 
   get key(): string {
-    const { legIndex, block, row } = this.visit;
+    const { legIndex, block, row } = this.corridorRow;
     return `${legIndex}:${block.getId(row)}`;
   }
 
   get station(): Station {
-    return this.visit.block.getStation(this.visit.row);
+    return this.corridorRow.block.getStation(this.corridorRow.row);
   }
 
   get product(): Product {
-    return this.selection.getMatch(this.visit, null).product;
+    return this.selection.getMatch(this.corridorRow, null).product;
   }
 }

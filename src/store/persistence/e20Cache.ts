@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { FeedClient } from '../../api/feedClient';
 import { E20PayloadParser } from '../../domain/payloads/e20PayloadParser';
 import { countSchema } from '../../domain/schemas';
-import type { StationBlock } from '../../domain/stationIndex/stationBlock';
+import type { GroupedBlock } from '../../domain/stationIndex/stationIndex';
 import type { Services } from '../../services/services';
 import { yieldToEventLoop } from '../concurrency';
 import { createPartitionedCache } from './partitionedCache';
@@ -19,7 +19,7 @@ export type E20Metadata = v.InferOutput<typeof metadataSchema>;
 
 export interface E20Data {
   metadata: E20Metadata;
-  blocks: StationBlock[];
+  blocks: GroupedBlock[];
 }
 
 export interface E20Cache {

@@ -1,7 +1,8 @@
 import { fromEpochDay } from '../calendar';
-import { decodeDeltas, isValidColumn, TextColumn } from '../stationIndex/columns';
-import type { E20BlockRecord, E20Header } from './e20Format';
+import type { E20BlockRecord, E20Header } from '../payloads/e20Format';
+import { decodeDeltas, isValidColumn } from '../payloads/integerColumns';
 import type { Product, Station } from '../station';
+import { TextColumn } from './columns';
 
 type ColumnName<Column> = {
   [Name in keyof E20BlockRecord]: E20BlockRecord[Name] extends Column ? Name : never;

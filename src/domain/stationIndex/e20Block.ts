@@ -1,0 +1,35 @@
+import { fromEpochDay } from '../calendar';
+import type { Listing } from '../filter';
+import type { E20BlockRecord, E20Header } from '../payloads/e20Format';
+import { createDictionaryColumn } from './columns';
+import { E20Columns } from './e20Columns';
+import { groupRows, type GroupedBlock } from './rowGroup';
+import { createStationBlock } from './stationBlock';
+
+/** Throws when a column of `record` has the wrong length or a value out of range. */
+export function createE20Block(record: E20BlockRecord, header: E20Header): GroupedBlock {
+  const columns = new E20Columns(record, header);
+  const block = createStationBlock(
+    {
+      count: record.count,
+      outletIds: columns.outletIds,
+      lats: columns.lats,
+      lngs: columns.lngs,
+      listings: createDictionaryColumn(columns.getLatestVerifiedDays(), createListing),
+      getId: (row) => columns.getId(row),
+      getStation: (row) => columns.getStation(row),
+    },
+    {
+      names: record.names,
+      cities: record.cities,
+      states: { values: header.states, indexes: columns.stateIndexes },
+    },
+  );
+  return groupRows(block);
+}
+
+/** No filter reads an E20 product's name, so a station's latest product stands for all of them. */
+function createListing(verifiedDay: number): { products: Listing[] } {
+  const lastVerifiedAt = fromEpochDay(verifiedDay);
+  return { products: [{ grade: 'E20', productName: '', ethanolFree: false, lastVerifiedAt }] };
+}
