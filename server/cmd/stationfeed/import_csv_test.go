@@ -60,7 +60,7 @@ func (f csvFixture) requireImport(rows string, flags ...string) string {
 
 // describeFeed returns "<name>, <city>: <source>, <date>" for each station of GET /stations.
 func (f csvFixture) describeFeed() []string {
-	dataset, err := feed.LoadDataset(f.t.Context(), f.store)
+	dataset, err := feed.LoadStationSet(f.t.Context(), f.store)
 	require.NoError(f.t, err)
 	document, err := feed.BuildStations(dataset.Specialty, nil, station.DayOf(time.Now()))
 	require.NoError(f.t, err)

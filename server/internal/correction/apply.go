@@ -23,7 +23,7 @@ func Apply(stored station.Station, corrections []Correction) Corrected {
 			result.applyCorrection(c)
 		}
 	}
-	result.Products = mergeOrigins(result.Products)
+	result.Products = mergeSourceKinds(result.Products)
 	return result
 }
 
@@ -64,9 +64,9 @@ func (s *Corrected) updateProducts(name string, update func(*station.Product)) {
 	}
 }
 
-// mergeOrigins keeps one of a locator's and a manual product with the same name:
+// mergeSourceKinds keeps one of a locator's and a manual product with the same name:
 // the one that is not withheld, or else the one verified later. products must be sorted.
-func mergeOrigins(products []station.Product) []station.Product {
+func mergeSourceKinds(products []station.Product) []station.Product {
 	merged := products[:0]
 	for _, product := range products {
 		if len(merged) == 0 || merged[len(merged)-1].Name != product.Name {

@@ -18,7 +18,7 @@ func TestStationFeedHasContractShape(t *testing.T) {
 	outlet.Products = append(outlet.Products, source.Product{Name: "XP100"})
 	outlet.Details.Phone = ""
 
-	document := buildStations(t, createDataset(t, outlet, newOutlet(2, 1, "Petrol")), nil, 8)
+	document := buildStations(t, createStationSet(t, outlet, newOutlet(2, 1, "Petrol")), nil, 8)
 
 	require.JSONEq(t, `{
 		"meta": {"version": "`+document.Version+`", "generatedAt": "2026-01-01T06:30:00Z", "stationCount": 1},
@@ -34,38 +34,38 @@ func TestStationFeedHasContractShape(t *testing.T) {
 }
 
 func TestVersionChangesOnlyWithContent(t *testing.T) {
-	dataset := createDataset(t, newOutlet(1, 0, "XP100"))
+	stationSet := createStationSet(t, newOutlet(1, 0, "XP100"))
 
-	require.Equal(t, buildStations(t, dataset, nil, 0).Version, buildStations(t, dataset, nil, 7).Version)
-	require.NotEqual(t, buildStations(t, dataset, nil, 7).Version, buildStations(t, dataset, nil, 8).Version)
+	require.Equal(t, buildStations(t, stationSet, nil, 0).Version, buildStations(t, stationSet, nil, 7).Version)
+	require.NotEqual(t, buildStations(t, stationSet, nil, 7).Version, buildStations(t, stationSet, nil, 8).Version)
 }
 
 func TestConfidenceFollowsProductNotStationCapture(t *testing.T) {
-	dataset := createDataset(t, newOutlet(1, 0, "XP100"), newOutlet(1, 40))
+	stationSet := createStationSet(t, newOutlet(1, 0, "XP100"), newOutlet(1, 40))
 
-	published := decodeStations(t, buildStations(t, dataset, nil, 40)).Stations[0]
+	published := decodeStations(t, buildStations(t, stationSet, nil, 40)).Stations[0]
 
 	require.Equal(t, "2026-02-10", published.SourceConfirmedAt)
 	require.EqualValues(t, "low", published.Confidence)
 }
 
 func TestConfirmationShowsOnItsGradeFor14Days(t *testing.T) {
-	dataset := createDataset(t, newOutlet(1, 0, "XP100", "Petrol"))
+	stationSet := createStationSet(t, newOutlet(1, 0, "XP100", "Petrol"))
 	confirmations := feed.Confirmations{{StationID: "iocl-1", Grade: "E0"}: station.DayOf(sourcetest.GetTime(1))}
 
-	products := decodeStations(t, buildStations(t, dataset, confirmations, 15)).Products
+	products := decodeStations(t, buildStations(t, stationSet, confirmations, 15)).Products
 
 	require.Equal(t, new("2026-01-02"), products[0].RiderConfirmedAt)
 	require.Equal(t, "2026-01-01", products[0].LastVerifiedAt)
 	require.Nil(t, products[1].RiderConfirmedAt)
-	require.Nil(t, decodeStations(t, buildStations(t, dataset, confirmations, 16)).Products[0].RiderConfirmedAt)
+	require.Nil(t, decodeStations(t, buildStations(t, stationSet, confirmations, 16)).Products[0].RiderConfirmedAt)
 }
 
 func TestStationWithWithheldListingIsE20Only(t *testing.T) {
-	dataset := createDataset(t, newOutlets(1, 20, 0, "XP100", "Petrol")...)
+	stationSet := createStationSet(t, newOutlets(1, 20, 0, "XP100", "Petrol")...)
 
-	require.Empty(t, dataset.Specialty)
-	require.Len(t, dataset.E20Only, 20)
+	require.Empty(t, stationSet.Specialty)
+	require.Len(t, stationSet.E20Only, 20)
 }
 
 func TestRetiredStationIsNotPublished(t *testing.T) {
@@ -73,7 +73,7 @@ func TestRetiredStationIsNotPublished(t *testing.T) {
 	importOutlets(t, store, newOutlets(1, 5, 0, "XP100")...)
 	importOutlets(t, store, newOutlets(1, 4, 91, "XP100")...)
 
-	require.Len(t, loadDataset(t, store).Specialty, 4)
+	require.Len(t, loadStationSet(t, store).Specialty, 4)
 }
 
 func TestSharedPhoneIsNotPublished(t *testing.T) {
@@ -82,16 +82,16 @@ func TestSharedPhoneIsNotPublished(t *testing.T) {
 		outlet.Details.Phone = "9000012345"
 	}
 
-	require.Empty(t, createDataset(t, outlets...).Specialty[0].Phone)
+	require.Empty(t, createStationSet(t, outlets...).Specialty[0].Phone)
 }
 
 func TestE20PayloadHasContractShape(t *testing.T) {
 	south := newOutlet(2, 0)
 	south.Products = []source.Product{{Name: "Petrol"}}
 	south.Details = &source.Details{Name: "South", Lat: 9.5, Lng: 70.25}
-	dataset := createDataset(t, newOutlet(1, 0, "Petrol", "XP95"), newOutlet(1, 3), south, newOutlet(3, 0, "XP100"), newOutlet(4, 0, "Diesel"))
+	stationSet := createStationSet(t, newOutlet(1, 0, "Petrol", "XP95"), newOutlet(1, 3), south, newOutlet(3, 0, "XP100"), newOutlet(4, 0, "Diesel"))
 
-	document, _, err := feed.BuildE20(dataset.E20Only)
+	document, _, err := feed.BuildE20(stationSet.E20Only)
 
 	require.NoError(t, err)
 	lines := strings.Split(string(document.Body), "\n")
@@ -108,7 +108,7 @@ func TestE20PayloadHasContractShape(t *testing.T) {
 }
 
 func TestE20BlockHoldsAtMost2048Stations(t *testing.T) {
-	_, header, err := feed.BuildE20(createDataset(t, newOutlets(1, 2049, 0, "Petrol")...).E20Only)
+	_, header, err := feed.BuildE20(createStationSet(t, newOutlets(1, 2049, 0, "Petrol")...).E20Only)
 
 	require.NoError(t, err)
 	require.Equal(t, 2, header.BlockCount)
@@ -120,7 +120,7 @@ func TestPlaceCentresAreMediansOfAllOutlets(t *testing.T) {
 	outlets[2].Details.Lat, outlets[2].Details.Pincode = 20, "573213"
 	outlets[3].Details = &source.Details{City: "Panaji", State: "Goa", Lat: 15.5, Lng: 73.8}
 
-	document, err := feed.BuildPlaces(createDataset(t, outlets...))
+	document, err := feed.BuildPlaces(createStationSet(t, outlets...))
 
 	require.NoError(t, err)
 	require.JSONEq(t, `{"formatVersion": 1, "version": "`+document.Version+`", "states": ["Goa", "Karnataka"],

@@ -28,20 +28,20 @@ func importOutlets(t *testing.T, store *storage.Store, outlets ...source.Outlet)
 	return summary
 }
 
-func loadDataset(t *testing.T, store *storage.Store) *feed.Dataset {
-	dataset, err := feed.LoadDataset(t.Context(), store)
+func loadStationSet(t *testing.T, store *storage.Store) *feed.StationSet {
+	stationSet, err := feed.LoadStationSet(t.Context(), store)
 	require.NoError(t, err)
-	return dataset
+	return stationSet
 }
 
-func createDataset(t *testing.T, outlets ...source.Outlet) *feed.Dataset {
+func createStationSet(t *testing.T, outlets ...source.Outlet) *feed.StationSet {
 	store := storagetest.Open(t)
 	importOutlets(t, store, outlets...)
-	return loadDataset(t, store)
+	return loadStationSet(t, store)
 }
 
-func buildStations(t *testing.T, dataset *feed.Dataset, confirmations feed.Confirmations, dayOffset int) feed.Document {
-	document, err := feed.BuildStations(dataset.Specialty, confirmations, station.DayOf(sourcetest.GetTime(dayOffset)))
+func buildStations(t *testing.T, stationSet *feed.StationSet, confirmations feed.Confirmations, dayOffset int) feed.Document {
+	document, err := feed.BuildStations(stationSet.Specialty, confirmations, station.DayOf(sourcetest.GetTime(dayOffset)))
 	require.NoError(t, err)
 	return document
 }

@@ -19,9 +19,9 @@ const (
 type town struct{ state, name string }
 
 // BuildPlaces returns the body of GET /places: the median position of the outlets of each town and PIN code.
-func BuildPlaces(dataset *Dataset) (Document, error) {
+func BuildPlaces(stationSet *StationSet) (Document, error) {
 	outletsByTown, outletsByPincode := map[town][]*station.Station{}, map[int][]*station.Station{}
-	for _, s := range slices.Concat(dataset.Specialty, dataset.E20Only, dataset.WithoutPetrol) {
+	for _, s := range slices.Concat(stationSet.Specialty, stationSet.E20Only, stationSet.WithoutPetrol) {
 		if s.City != "" && s.State != "" {
 			key := town{s.State, s.City}
 			outletsByTown[key] = append(outletsByTown[key], s)

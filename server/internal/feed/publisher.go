@@ -37,8 +37,8 @@ type Publisher struct {
 	places     atomic.Pointer[Payload]
 	databaseUp atomic.Bool
 
-	// pendingDataset hands the newest dataset to the goroutine that builds the large payloads.
-	pendingDataset chan *Dataset
+	// pendingSet hands the newest station set to the goroutine that builds the large payloads.
+	pendingSet chan *StationSet
 	// inputs belongs to the polling goroutine.
 	inputs stationInputs
 }
@@ -57,12 +57,12 @@ type stationInputs struct {
 // NewPublisher returns a publisher that reads the clock through getTime. Call Run to start it.
 func NewPublisher(store *storage.Store, settings config.Feed, logger *slog.Logger, getTime func() time.Time) *Publisher {
 	return &Publisher{
-		store:          store,
-		settings:       settings,
-		logger:         logger,
-		getTime:        getTime,
-		stations:       watchedPayload{changed: make(chan struct{})},
-		pendingDataset: make(chan *Dataset, 1),
+		store:      store,
+		settings:   settings,
+		logger:     logger,
+		getTime:    getTime,
+		stations:   watchedPayload{changed: make(chan struct{})},
+		pendingSet: make(chan *StationSet, 1),
 	}
 }
 
@@ -87,7 +87,7 @@ func (p *Publisher) IsDatabaseUp() bool { return p.databaseUp.Load() }
 // Run polls the database and rebuilds the payloads until ctx ends.
 func (p *Publisher) Run(ctx context.Context) {
 	go p.publishLargePayloads()
-	defer close(p.pendingDataset)
+	defer close(p.pendingSet)
 
 	ticker := time.NewTicker(p.settings.PollInterval)
 	defer ticker.Stop()
@@ -127,13 +127,13 @@ func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
 	loadCtx, cancelLoad := context.WithTimeout(ctx, loadTimeout)
 	defer cancelLoad()
 	if revision != p.inputs.revision {
-		dataset, err := LoadDataset(loadCtx, p.store)
+		stationSet, err := LoadStationSet(loadCtx, p.store)
 		if err != nil {
 			return err
 		}
-		next.revision, next.specialty, next.hasStations = dataset.Revision, dataset.Specialty, !dataset.IsEmpty()
+		next.revision, next.specialty, next.hasStations = stationSet.Revision, stationSet.Specialty, !stationSet.IsEmpty()
 		if next.hasStations {
-			p.queueLargePayloads(dataset)
+			p.queueLargePayloads(stationSet)
 		}
 	}
 	if next.confirmations, err = LoadConfirmations(loadCtx, p.store, next.cutoff); err != nil {

@@ -2,34 +2,34 @@ package feed
 
 import "errors"
 
-// queueLargePayloads replaces any dataset that is still waiting. Only the polling goroutine sends, so it never blocks.
-func (p *Publisher) queueLargePayloads(dataset *Dataset) {
+// queueLargePayloads replaces any station set that is still waiting. Only the polling goroutine sends, so it never blocks.
+func (p *Publisher) queueLargePayloads(stationSet *StationSet) {
 	select {
-	case <-p.pendingDataset:
+	case <-p.pendingSet:
 	default:
 	}
-	p.pendingDataset <- dataset
+	p.pendingSet <- stationSet
 }
 
 // publishLargePayloads runs on its own goroutine, so that its seconds of compression never delay GET /stations.
 func (p *Publisher) publishLargePayloads() {
-	for dataset := range p.pendingDataset {
-		if err := errors.Join(p.publishPlaces(dataset), p.publishE20(dataset)); err != nil {
-			p.logger.Error("build large payloads", "revision", dataset.Revision, "error", err)
+	for stationSet := range p.pendingSet {
+		if err := errors.Join(p.publishPlaces(stationSet), p.publishE20(stationSet)); err != nil {
+			p.logger.Error("build large payloads", "revision", stationSet.Revision, "error", err)
 		}
 	}
 }
 
-func (p *Publisher) publishPlaces(dataset *Dataset) error {
-	document, err := BuildPlaces(dataset)
+func (p *Publisher) publishPlaces(stationSet *StationSet) error {
+	document, err := BuildPlaces(stationSet)
 	if err != nil {
 		return err
 	}
 	return p.publishIfChanged("places", document, p.GetPlaces(), p.places.Store)
 }
 
-func (p *Publisher) publishE20(dataset *Dataset) error {
-	document, header, err := BuildE20(dataset.E20Only)
+func (p *Publisher) publishE20(stationSet *StationSet) error {
+	document, header, err := BuildE20(stationSet.E20Only)
 	if err != nil {
 		return err
 	}

@@ -49,7 +49,7 @@ func TestOctoberSnapshot(t *testing.T) {
 	outlets := readSnapshot(t, "2026-10-03")
 	store := storagetest.Open(t)
 	summary := importOutlets(t, store, outlets...)
-	published := loadDataset(t, store)
+	published := loadStationSet(t, store)
 	document := buildStations(t, published, nil, 365)
 	content := decodeStations(t, document)
 
@@ -117,7 +117,7 @@ func TestSnapshotsInSequence(t *testing.T) {
 	store := storagetest.Open(t)
 	importOutlets(t, store, september...)
 	importOutlets(t, store, october...)
-	before := loadDataset(t, store)
+	before := loadStationSet(t, store)
 
 	t.Run("West Bengal keeps its 28 earlier Power 100 stations", func(t *testing.T) {
 		stationCount := 0
@@ -131,7 +131,7 @@ func TestSnapshotsInSequence(t *testing.T) {
 
 	t.Run("a collapsed older run removes nothing and moves no date back", func(t *testing.T) {
 		importOutlets(t, store, july...)
-		after := loadDataset(t, store)
+		after := loadStationSet(t, store)
 		stationsByID := map[string]*station.Station{}
 		for _, s := range slices.Concat(after.Specialty, after.E20Only) {
 			stationsByID[s.ID] = s

@@ -9,10 +9,10 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-// describeSources returns the source label of s. Where its products have several
+// formatSourceLabel returns the source label of s. Where its products have several
 // sources, each is followed by its products, the best grade's source first.
-func describeSources(s *station.Station) string {
-	if !slices.ContainsFunc(s.Products, func(product station.Product) bool { return product.Origin == station.OriginManual }) {
+func formatSourceLabel(s *station.Station) string {
+	if !slices.ContainsFunc(s.Products, func(product station.Product) bool { return product.SourceKind == station.SourceManual }) {
 		return s.SourceName
 	}
 	var sourceNames []string
@@ -35,7 +35,7 @@ func describeSources(s *station.Station) string {
 // getSourceConfirmedAt returns the date of the best product's source, so that a
 // locator's capture never makes a manual listing look fresh. s must have a product.
 func getSourceConfirmedAt(s *station.Station) time.Time {
-	if best := s.Products[0]; best.Origin == station.OriginManual {
+	if best := s.Products[0]; best.SourceKind == station.SourceManual {
 		return best.VerifiedAt
 	}
 	return s.ConfirmedAt()

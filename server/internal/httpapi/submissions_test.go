@@ -170,7 +170,7 @@ func TestOverloadAnswers503(t *testing.T) {
 func TestReportIsAcceptedDuringImport(t *testing.T) {
 	s := startServer(t)
 
-	err := s.store.UpdateDataset(t.Context(), func(tx *storage.Store) (bool, error) {
+	err := s.store.UpdateStations(t.Context(), func(tx *storage.Store) (bool, error) {
 		stations, err := tx.ListStations(t.Context())
 		require.NoError(t, err)
 		return false, tx.SaveStations(t.Context(), []*station.Station{&stations[0]}, func(int, int) {

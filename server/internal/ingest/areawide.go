@@ -14,13 +14,13 @@ type areaProduct struct {
 	productName string
 }
 
-// publishListings publishes the withheld listings that the run captured, except
-// those that the brand lists at more than half of its outlets in the state:
+// withholdStateWideListings keeps a captured listing withheld only where the brand
+// lists its product at more than half of its outlets in the state:
 // that is a price table, not stock. A withheld listing that the run did not
 // capture stays withheld, so withdrawing a table never publishes its remains.
-func publishListings(merged *mergeResult) {
+func withholdStateWideListings(merged *mergeResult) {
 	outletCounts, listingCounts := countListings(merged.stations)
-	for index := range merged.relisted {
+	for index := range merged.replacedListIndexes {
 		s := &merged.stations[index]
 		stationArea := area{s.Brand, s.State}
 		outletCount := outletCounts[stationArea]
@@ -43,7 +43,7 @@ func countListings(stations []station.Station) (outletCounts map[area]int, listi
 		stationArea := area{s.Brand, s.State}
 		outletCounts[stationArea]++
 		for _, product := range s.Products {
-			if product.Origin == station.OriginLocator {
+			if product.SourceKind == station.SourceLocator {
 				listingCounts[areaProduct{stationArea, product.Name}]++
 			}
 		}

@@ -28,8 +28,8 @@ func TestPreviouslyPublishedListingSurvivesPriceTable(t *testing.T) {
 	f.applyComplete(newOutlets(1, 20, 1, "XP100")...)
 	f.applyComplete(newOutlets(1, 20, 2, "XP100")...)
 
-	require.Equal(t, []string{"XP100 2026-01-03"}, f.describeProducts("iocl-1"))
-	require.Equal(t, []string{"XP100 2026-01-03 withheld"}, f.describeProducts("iocl-2"))
+	require.Equal(t, []string{"XP100 2026-01-03"}, f.formatProducts("iocl-1"))
+	require.Equal(t, []string{"XP100 2026-01-03 withheld"}, f.formatProducts("iocl-2"))
 }
 
 func TestPartialRunIsJudgedAgainstAllStoredOutlets(t *testing.T) {
@@ -46,6 +46,6 @@ func TestWithdrawnPriceTableReleasesOnlyRecapturedListings(t *testing.T) {
 
 	f.applyPartial(append(newOutlets(3, 20, 1, "Petrol"), newOutlet(1, 1, "XP100"))...)
 
-	require.Equal(t, []string{"XP100 2026-01-02"}, f.describeProducts("iocl-1"))
-	require.Equal(t, []string{"XP100 2026-01-01 withheld"}, f.describeProducts("iocl-2"))
+	require.Equal(t, []string{"XP100 2026-01-02"}, f.formatProducts("iocl-1"))
+	require.Equal(t, []string{"XP100 2026-01-01 withheld"}, f.formatProducts("iocl-2"))
 }

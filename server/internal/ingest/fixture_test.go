@@ -62,17 +62,17 @@ func (f fixture) saveStation(s *station.Station) {
 	require.NoError(f.t, f.store.SaveStations(f.t.Context(), []*station.Station{s}, func(int, int) {}))
 }
 
-// describeProducts returns "<name> <verified day>" for each product, followed by " withheld" if it is.
-func (f fixture) describeProducts(id string) []string {
-	var descriptions []string
+// formatProducts returns "<name> <verified day>" for each product, followed by " withheld" if it is.
+func (f fixture) formatProducts(id string) []string {
+	var lines []string
 	for _, product := range f.getStation(id).Products {
-		description := fmt.Sprint(product.Name, " ", station.DayOf(product.VerifiedAt))
+		line := fmt.Sprint(product.Name, " ", station.DayOf(product.VerifiedAt))
 		if product.Withheld {
-			description += " withheld"
+			line += " withheld"
 		}
-		descriptions = append(descriptions, description)
+		lines = append(lines, line)
 	}
-	return descriptions
+	return lines
 }
 
 func (f fixture) getRevision() int64 {

@@ -47,7 +47,7 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 	captures := cleanOutlets(run.Outlets, now, &summary)
 	run.Outlets = nil // Lets the garbage collector free the raw records.
 
-	err := store.UpdateDataset(ctx, func(tx *storage.Store) (bool, error) {
+	err := store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
 		stored, err := tx.ListStations(ctx)
 		if err != nil {
 			return false, err
@@ -59,11 +59,11 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 
 		merged := mergeCaptures(stored, captures, run.SourceName)
 		captures = nil // Lets the garbage collector free the cleaned records before the write.
-		brandRuns := assessBrands(stored, merged, run.Complete, now)
-		retireAbsent(merged, completeCaptures, brandRuns, run.ListedIDs)
+		brandRuns := summarizeBrandRuns(stored, merged, run.Complete, now)
+		retireAbsentStations(merged, completeCaptures, brandRuns, run.ListedIDs)
 		inferLocalities(merged.stations)
 		markSharedPhones(merged.stations)
-		publishListings(merged)
+		withholdStateWideListings(merged)
 
 		modified := listModified(stored, merged.stations)
 		summary.addOutcome(stored, merged, brandRuns, len(modified))

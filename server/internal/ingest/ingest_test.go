@@ -93,7 +93,7 @@ func TestConcurrentRunsKeepNewestCapture(t *testing.T) {
 	}
 
 	require.NoError(t, runs.Wait())
-	require.Equal(t, []string{"Petrol 2026-01-10"}, f.describeProducts("iocl-1"))
+	require.Equal(t, []string{"Petrol 2026-01-10"}, f.formatProducts("iocl-1"))
 }
 
 func TestPhoneSharedByElevenOutletsIsFlaggedAcrossRuns(t *testing.T) {

@@ -11,9 +11,9 @@ const (
 	// neighbourCount outlets within neighbourRadiusKm supply the city names that an address can match.
 	neighbourCount    = 15
 	neighbourRadiusKm = 25
-	// The nearest voterCount of them vote.
-	voterCount = 5
-	minVotes   = 2
+	// A majority is counted among the nearest majoritySampleSize of them.
+	majoritySampleSize = 5
+	minMajorityCount   = 2
 	// Outlets at a border are often listed under the wrong state, so one in five may differ.
 	minStatePercent = 80
 	minCityPercent  = 60
@@ -42,7 +42,7 @@ func inferLocalities(stations []station.Station) {
 	for _, s := range incomplete {
 		neighbours := complete.findNearest(s.Position, neighbourCount, neighbourRadiusKm)
 		if s.State == "" {
-			s.State = electValue(neighbours, minStatePercent, func(n neighbour) string { return n.State })
+			s.State = findMajorityValue(neighbours, minStatePercent, func(n neighbour) string { return n.State })
 			s.StateInferred = s.State != ""
 		}
 		if s.City == "" {
@@ -60,17 +60,17 @@ func inferCity(s *station.Station, neighbours []neighbour) string {
 			return placeName
 		}
 	}
-	return electValue(neighbours, minCityPercent, func(n neighbour) string { return n.City })
+	return findMajorityValue(neighbours, minCityPercent, func(n neighbour) string { return n.City })
 }
 
-// electValue returns the value that minPercent (over 50) of the nearest neighbours share, or the empty string.
-func electValue(neighbours []neighbour, minPercent int, getValue func(neighbour) string) string {
-	voters := neighbours[:min(voterCount, len(neighbours))]
-	voteCounts := map[string]int{}
-	for _, voter := range voters {
-		value := getValue(voter)
-		voteCounts[value]++
-		if voteCounts[value] >= minVotes && voteCounts[value]*100 >= len(voters)*minPercent {
+// findMajorityValue returns the value that minPercent (over 50) of the nearest neighbours share, or the empty string.
+func findMajorityValue(neighbours []neighbour, minPercent int, getValue func(neighbour) string) string {
+	sample := neighbours[:min(majoritySampleSize, len(neighbours))]
+	valueCounts := map[string]int{}
+	for _, n := range sample {
+		value := getValue(n)
+		valueCounts[value]++
+		if valueCounts[value] >= minMajorityCount && valueCounts[value]*100 >= len(sample)*minPercent {
 			return value
 		}
 	}

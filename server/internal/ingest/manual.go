@@ -44,7 +44,7 @@ type ManualResult struct {
 // ApplyManual merges listings into the stored stations in one transaction, unless dryRun is set or one of them conflicts.
 func ApplyManual(ctx context.Context, store *storage.Store, listings []manual.Listing, dryRun bool) (ManualResult, error) {
 	var result ManualResult
-	err := store.UpdateDataset(ctx, func(tx *storage.Store) (bool, error) {
+	err := store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
 		stored, err := tx.ListStations(ctx)
 		if err != nil {
 			return false, err
@@ -127,7 +127,7 @@ func (m *manualMerger) getCorrected(s *station.Station) correction.Corrected {
 func (m *manualMerger) applyListing(listing *manual.Listing) {
 	resolveStation := m.findStationByID
 	if listing.StationID == "" {
-		resolveStation = m.describeStation
+		resolveStation = m.upsertManualStation
 	}
 	target := resolveStation(listing)
 	if target == nil {
@@ -148,7 +148,7 @@ func (m *manualMerger) applyListing(listing *manual.Listing) {
 // setManualProduct lets a product of the same date replace the stored one, so that a mistake can be fixed.
 func setManualProduct(target *station.Station, product station.Product) RowEffect {
 	target.Products = slices.Clone(target.Products)
-	index := slices.IndexFunc(target.Products, func(p station.Product) bool { return p.Name == product.Name && p.Origin == product.Origin })
+	index := slices.IndexFunc(target.Products, func(p station.Product) bool { return p.Name == product.Name && p.SourceKind == product.SourceKind })
 	switch {
 	case index < 0:
 		target.Products = append(target.Products, product)

@@ -34,8 +34,8 @@ func (m *manualMerger) findStationByID(listing *manual.Listing) *station.Station
 	return nil
 }
 
-// describeStation adds or updates the manual station at listing's position. It returns nil after recording an error.
-func (m *manualMerger) describeStation(listing *manual.Listing) *station.Station {
+// upsertManualStation adds or updates the manual station at listing's position. It returns nil after recording an error.
+func (m *manualMerger) upsertManualStation(listing *manual.Listing) *station.Station {
 	id := formatManualID(listing.Brand, listing.Details.Position)
 	if first, exists := m.firstDescriptions[id]; !exists {
 		m.firstDescriptions[id] = listing
@@ -49,7 +49,7 @@ func (m *manualMerger) describeStation(listing *manual.Listing) *station.Station
 		if !m.checkNotDuplicate(listing) {
 			return nil
 		}
-		m.stations = append(m.stations, station.Station{ID: id, Brand: listing.Brand, Origin: station.OriginManual, Details: listing.Details})
+		m.stations = append(m.stations, station.Station{ID: id, Brand: listing.Brand, SourceKind: station.SourceManual, Details: listing.Details})
 		target = &m.stations[len(m.stations)-1]
 		m.indexStation(target)
 	}

@@ -18,9 +18,9 @@ type mergeResult struct {
 	storedCount int
 	// captureTimes holds the run's newest capture time by index in stations.
 	captureTimes map[int]time.Time
-	// relisted holds the indexes of the stations whose product list the run
+	// replacedListIndexes holds the indexes of the stations whose product list the run
 	// replaced. Only their product slices are not shared with the stored stations.
-	relisted map[int]bool
+	replacedListIndexes map[int]bool
 	// unknownOutletCount counts price-only captures of outlets that are not stored.
 	unknownOutletCount int
 }
@@ -28,10 +28,10 @@ type mergeResult struct {
 // mergeCaptures applies captures, which must be oldest first. It does not modify stored.
 func mergeCaptures(stored []station.Station, captures []*normalize.Capture, sourceName string) *mergeResult {
 	result := &mergeResult{
-		stations:     slices.Grow(slices.Clone(stored), max(0, len(captures)-len(stored))),
-		storedCount:  len(stored),
-		captureTimes: make(map[int]time.Time, len(captures)),
-		relisted:     make(map[int]bool, len(captures)),
+		stations:            slices.Grow(slices.Clone(stored), max(0, len(captures)-len(stored))),
+		storedCount:         len(stored),
+		captureTimes:        make(map[int]time.Time, len(captures)),
+		replacedListIndexes: make(map[int]bool, len(captures)),
 	}
 	indexesByID := make(map[string]int, len(stored))
 	for i := range stored {
@@ -63,10 +63,10 @@ func (m *mergeResult) applyCapture(index int, capture *normalize.Capture, source
 	}
 	if capture.HasProductList && capture.CapturedAt.After(target.ProductsCapturedAt) {
 		replaceProducts(target, capture)
-		m.relisted[index] = true
+		m.replacedListIndexes[index] = true
 	}
 	if target.ConfirmedAt().After(previousConfirmedAt) {
-		target.Origin = station.OriginLocator
+		target.SourceKind = station.SourceLocator
 		target.SourceName = cmp.Or(sourceName, capture.Brand.LocatorName())
 	}
 	m.captureTimes[index] = capture.CapturedAt
@@ -84,17 +84,17 @@ func replaceDetails(target *station.Station, capture *normalize.Capture) {
 }
 
 // replaceProducts keeps the manual products. A specialty listing that was not
-// published before starts as withheld, until publishListings has judged it.
+// published before starts as withheld, until withholdStateWideListings has judged it.
 func replaceProducts(target *station.Station, capture *normalize.Capture) {
 	var products []station.Product
 	for _, product := range target.Products {
-		if product.Origin != station.OriginLocator {
+		if product.SourceKind != station.SourceLocator {
 			products = append(products, product)
 		}
 	}
 	for _, product := range capture.Products {
 		wasPublished := slices.ContainsFunc(target.Products, func(previous station.Product) bool {
-			return previous.Name == product.Name && previous.Origin == product.Origin && !previous.Withheld
+			return previous.Name == product.Name && previous.SourceKind == product.SourceKind && !previous.Withheld
 		})
 		product.Withheld = product.Grade.IsSpecialty() && !wasPublished
 		products = append(products, product)

@@ -20,12 +20,12 @@ func TestOlderCaptureNeverOverwritesNewer(t *testing.T) {
 	require.Zero(t, summary.Changed)
 }
 
-func TestNewestDuplicateInRunWins(t *testing.T) {
+func TestNewestDuplicateInRunIsKept(t *testing.T) {
 	f := newFixture(t)
 
 	f.applyComplete(newOutlet(1, 5, "XP100"), newOutlet(1, 0, "Petrol"))
 
-	require.Equal(t, []string{"XP100 2026-01-06"}, f.describeProducts("iocl-1"))
+	require.Equal(t, []string{"XP100 2026-01-06"}, f.formatProducts("iocl-1"))
 }
 
 func TestEmptyProductListKeepsProductsAndTheirDates(t *testing.T) {
@@ -34,7 +34,7 @@ func TestEmptyProductListKeepsProductsAndTheirDates(t *testing.T) {
 
 	f.applyComplete(newOutlet(1, 5))
 
-	require.Equal(t, []string{"XP100 2026-01-01"}, f.describeProducts("iocl-1"))
+	require.Equal(t, []string{"XP100 2026-01-01"}, f.formatProducts("iocl-1"))
 	require.Equal(t, sourcetest.GetTime(5), f.getStation("iocl-1").ConfirmedAt())
 }
 
@@ -44,7 +44,7 @@ func TestProductIsRemovedWhenOthersAreListedWithoutIt(t *testing.T) {
 
 	f.applyComplete(newOutlet(1, 5, "Diesel"))
 
-	require.Empty(t, f.describeProducts("iocl-1"))
+	require.Empty(t, f.formatProducts("iocl-1"))
 }
 
 func TestPriceOnlyCaptureKeepsDetails(t *testing.T) {
@@ -53,7 +53,7 @@ func TestPriceOnlyCaptureKeepsDetails(t *testing.T) {
 
 	f.applyPartial(removeDetails(newOutlet(1, 5, "Petrol", "XP100")))
 
-	require.Equal(t, []string{"XP100 2026-01-06", "Petrol 2026-01-06"}, f.describeProducts("iocl-1"))
+	require.Equal(t, []string{"XP100 2026-01-06", "Petrol 2026-01-06"}, f.formatProducts("iocl-1"))
 	require.Equal(t, "Example Fuels 1", f.getStation("iocl-1").Name)
 	require.Equal(t, sourcetest.GetTime(5), f.getStation("iocl-1").ConfirmedAt())
 }
@@ -97,10 +97,10 @@ func TestLocatorRunKeepsManualProduct(t *testing.T) {
 	f.applyComplete(newOutlet(1, 0, "Petrol"))
 	stored := f.getStation("iocl-1")
 	stored.Products = append(stored.Products,
-		station.Product{Name: "E85", Grade: station.GradeE85, Origin: station.OriginManual, VerifiedAt: sourcetest.GetTime(1)})
+		station.Product{Name: "E85", Grade: station.GradeE85, SourceKind: station.SourceManual, VerifiedAt: sourcetest.GetTime(1)})
 	f.saveStation(stored)
 
 	f.applyComplete(newOutlet(1, 5, "Petrol"))
 
-	require.Equal(t, []string{"E85 2026-01-02", "Petrol 2026-01-06"}, f.describeProducts("iocl-1"))
+	require.Equal(t, []string{"E85 2026-01-02", "Petrol 2026-01-06"}, f.formatProducts("iocl-1"))
 }

@@ -34,7 +34,7 @@ func TestIndexFindsWhatFullScanFinds(t *testing.T) {
 	})
 }
 
-func TestLowestIDWinsAmongEquallyNearStations(t *testing.T) {
+func TestLowestIDIsFirstAmongEquallyNearStations(t *testing.T) {
 	position := station.Position{Lat: 13, Lng: 76}
 	var index spatialIndex
 	for _, number := range []int{5, 3, 1, 4, 2} {

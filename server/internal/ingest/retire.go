@@ -16,12 +16,12 @@ const (
 
 // isActiveOutlet reports whether s counts as one of its locator's current outlets.
 func isActiveOutlet(s *station.Station) bool {
-	return s.Origin == station.OriginLocator && !s.Retired
+	return s.SourceKind == station.SourceLocator && !s.Retired
 }
 
-// assessBrands describes each brand's share of the run, in brand order. A share is complete
+// summarizeBrandRuns describes each brand's share of the run, in brand order. A share is complete
 // when the run claims so and covers minCompletePercent of the brand's known outlets.
-func assessBrands(stored []station.Station, merged *mergeResult, claimsComplete bool, now time.Time) []storage.IngestRun {
+func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsComplete bool, now time.Time) []storage.IngestRun {
 	knownCounts, coveredCounts := map[station.Brand]int{}, map[station.Brand]int{}
 	for i := range stored {
 		if !isActiveOutlet(&stored[i]) {
@@ -54,11 +54,11 @@ func assessBrands(stored []station.Station, merged *mergeResult, claimsComplete 
 	return runs
 }
 
-// retireAbsent retires the locator stations last captured more than retirementAge
+// retireAbsentStations retires the locator stations last captured more than retirementAge
 // before their brand's latest complete run, and restores those captured since.
 // Only that latest complete run retires a stored station, so that no later
 // partial run overrides an exemption through listedIDs.
-func retireAbsent(merged *mergeResult, earlierCompleteCaptures map[station.Brand]time.Time, runs []storage.IngestRun, listedIDs map[string]bool) {
+func retireAbsentStations(merged *mergeResult, earlierCompleteCaptures map[station.Brand]time.Time, runs []storage.IngestRun, listedIDs map[string]bool) {
 	completeCaptures := maps.Clone(earlierCompleteCaptures)
 	provesAbsence := map[station.Brand]bool{}
 	for _, run := range runs {
@@ -67,7 +67,7 @@ func retireAbsent(merged *mergeResult, earlierCompleteCaptures map[station.Brand
 		}
 	}
 	for i := range merged.stations {
-		if s := &merged.stations[i]; s.Origin == station.OriginLocator {
+		if s := &merged.stations[i]; s.SourceKind == station.SourceLocator {
 			isOutdated := completeCaptures[s.Brand].After(s.ConfirmedAt().Add(retirementAge))
 			isAdded := i >= merged.storedCount
 			s.Retired = isOutdated && (s.Retired || isAdded || provesAbsence[s.Brand] && !listedIDs[s.ID])

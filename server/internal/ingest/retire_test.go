@@ -55,7 +55,7 @@ func TestManualStationIsNeverRetired(t *testing.T) {
 	f := newFixture(t)
 	f.applyComplete(newOutlets(1, 10, 0)...)
 	manual := f.getStation("iocl-10")
-	manual.Origin = station.OriginManual
+	manual.SourceKind = station.SourceManual
 	f.saveStation(manual)
 
 	require.Zero(t, f.applyComplete(newOutlets(1, 9, 100)...).Retired)

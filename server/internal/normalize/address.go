@@ -35,7 +35,7 @@ func setLocation(details *station.Details, raw source.Details) {
 	}
 	details.State = cmp.Or(findState(raw.State), findState(lastPart))
 	details.City = cleanCity(raw.City, details.State)
-	if district := findCity(stripDivision(lastPart), details.State); metros[district] {
+	if district := findCity(stripDivision(lastPart), details.State); metroCities[district] {
 		details.City = district
 	}
 	details.Address = joinAddress(parts, details.City, details.State)

@@ -60,8 +60,8 @@ var stateCityVariants = map[string]map[string]string{
 	}),
 }
 
-// metros are the cities that fill their district, so that any place in the district is in the city.
-var metros = newWordSet("Bengaluru Chennai Hyderabad Kolkata Mumbai")
+// metroCities are the cities that fill their district, so that any place in the district is in the city.
+var metroCities = newWordSet("Bengaluru Chennai Hyderabad Kolkata Mumbai")
 
 const divisionWords = `village|vill|vil|vpo|post|po|at|district|distt|dist|dt|tehsil|teh|taluka|taluk|tal|tq|tk|mandal`
 

@@ -98,7 +98,7 @@ func (c *Capture) addProduct(listed source.Product) {
 	product := station.Product{
 		Name:       fuel.Name,
 		Grade:      fuel.Grade,
-		Origin:     station.OriginLocator,
+		SourceKind: station.SourceLocator,
 		Price:      station.ConvertPrice(listed.PriceINR),
 		VerifiedAt: c.CapturedAt,
 	}
@@ -108,7 +108,7 @@ func (c *Capture) addProduct(listed source.Product) {
 			product.PriceUpdatedAt = toStoredTime(listed.PricedAt)
 		}
 	}
-	// Several source names can stand for one product; the first with a price wins.
+	// Several source names can stand for one product; the first with a price is kept.
 	index := slices.IndexFunc(c.Products, func(p station.Product) bool { return p.Name == fuel.Name })
 	if index < 0 {
 		c.Products = append(c.Products, product)

@@ -29,7 +29,7 @@ var (
 
 	acronyms = newWordSet(`abs apmc apsrtc bhel bpcl coco crpf drdo gidc iffco ibp iii ioc iocl ipcl iti kiadb ksrtc
 		midc mida nes nhai ntpc odr omr ongc orr ecr pacs riico rto sez sidco sipcot secl tgsrtc tsiic tsrtc vip vpo`)
-	// Words that would otherwise pass for initials.
+	// Words that isInitials would otherwise match.
 	shortWords = newWordSet(`al at bldg blk by ch co da de dr dt ex flg go hi hwy in ji jn ka ke ki ltd ma mkt
 		mr mrs my no nr of om on op pvt rd ri smt st stn sy to tq vlg`)
 	minorWords      = newWordSet(`and at by in of on to`)
@@ -81,13 +81,13 @@ func toTitleCase(text string) string {
 	result := []byte(text)
 	for _, span := range letterRunPattern.FindAllStringIndex(text, -1) {
 		start, end := span[0], span[1]
-		copy(result[start:], caseWord(text[:start], strings.ToLower(text[start:end]), text[end:]))
+		copy(result[start:], applyWordCase(text[:start], strings.ToLower(text[start:end]), text[end:]))
 	}
 	return string(result)
 }
 
-// caseWord returns the lower-case ASCII word in the case that its context requires.
-func caseWord(before, word, after string) string {
+// applyWordCase returns the lower-case ASCII word in the case that its context requires.
+func applyWordCase(before, word, after string) string {
 	previous, _ := utf8.DecodeLastRuneInString(before)
 	next, _ := utf8.DecodeRuneInString(after)
 	switch {

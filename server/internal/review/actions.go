@@ -19,7 +19,7 @@ func (h *handlers) createCorrection(c *gin.Context) error {
 	}
 	ctx := c.Request.Context()
 	created := correction.Correction{StationID: c.Param("id"), Kind: form.Kind, CreatedBy: c.GetString(maintainerKey)}
-	err := h.store.UpdateDataset(ctx, func(tx *storage.Store) (bool, error) {
+	err := h.store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
 		targets, err := loadStationViews(c, tx, []string{created.StationID})
 		if err != nil {
 			return false, err
@@ -51,7 +51,7 @@ func (h *handlers) createCorrection(c *gin.Context) error {
 
 func (h *handlers) undoCorrection(c *gin.Context) error {
 	ctx, id := c.Request.Context(), parseID(c.Param("id"))
-	err := h.store.UpdateDataset(ctx, func(tx *storage.Store) (bool, error) {
+	err := h.store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
 		undone, err := tx.GetCorrection(ctx, id)
 		if err != nil || undone.IsUndone() {
 			return false, err

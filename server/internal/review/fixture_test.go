@@ -142,7 +142,7 @@ func (r response) listTexts(selector string) []string {
 
 // buildFeed returns the body of GET /stations.
 func (f *fixture) buildFeed() api.StationFeed {
-	dataset, err := feed.LoadDataset(f.t.Context(), f.store)
+	dataset, err := feed.LoadStationSet(f.t.Context(), f.store)
 	require.NoError(f.t, err)
 	confirmations, err := feed.LoadConfirmations(f.t.Context(), f.store, time.Now().Add(time.Second))
 	require.NoError(f.t, err)

@@ -1,6 +1,7 @@
 package review
 
 import (
+	"fmt"
 	"strings"
 	"unicode"
 
@@ -67,7 +68,7 @@ func (f correctionForm) fillProduct(created *correction.Correction, target *stat
 	}
 	if f.Kind == correction.KindSetPrice {
 		if created.Price = normalize.ParsePrice(f.Value); created.Price == 0 {
-			return f.rejectValue("Enter a price from ₹40 to ₹400, such as 167.35.")
+			return f.rejectValue(fmt.Sprintf("Enter a price from ₹%d to ₹%d, such as 167.35.", station.MinPriceRupees, station.MaxPriceRupees))
 		}
 	}
 	return nil

@@ -29,9 +29,15 @@ func (g Grade) IsSpecialty() bool {
 // Paise is a price per litre in hundredths of a rupee. Zero means not listed.
 type Paise int
 
-// ConvertPrice returns the price in paise, or zero when rupees is outside 40–400.
+// The range of valid prices, in rupees per litre.
+const (
+	MinPriceRupees = 40
+	MaxPriceRupees = 400
+)
+
+// ConvertPrice returns the price in paise, or zero when rupees is outside MinPriceRupees–MaxPriceRupees.
 func ConvertPrice(rupees float64) Paise {
-	if rupees >= 40 && rupees <= 400 {
+	if rupees >= MinPriceRupees && rupees <= MaxPriceRupees {
 		return Paise(math.Round(rupees * 100))
 	}
 	return 0
@@ -47,11 +53,11 @@ func (p Paise) String() string {
 	return fmt.Sprintf("₹%.2f", p.Rupees())
 }
 
-// Product is one petrol listing at a station, identified by Name and Origin.
+// Product is one petrol listing at a station, identified by Name and SourceKind.
 type Product struct {
-	Name   string
-	Grade  Grade
-	Origin Origin
+	Name       string
+	Grade      Grade
+	SourceKind SourceKind
 	// SourceName is empty for a locator's product, which has its station's source.
 	SourceName string
 	Price      Paise
@@ -62,13 +68,13 @@ type Product struct {
 	Withheld bool
 }
 
-// SortProducts orders products best grade first, then by name and origin.
+// SortProducts orders products best grade first, then by name and source kind.
 func SortProducts(products []Product) {
 	slices.SortFunc(products, func(a, b Product) int {
 		return cmp.Or(
 			cmp.Compare(slices.Index(gradesBestFirst, a.Grade), slices.Index(gradesBestFirst, b.Grade)),
 			cmp.Compare(a.Name, b.Name),
-			cmp.Compare(a.Origin, b.Origin),
+			cmp.Compare(a.SourceKind, b.SourceKind),
 		)
 	})
 }

@@ -6,14 +6,14 @@ import "time"
 // MaxSourceNameLength limits a source label, in code points.
 const MaxSourceNameLength = 100
 
-// Origin tells which kind of source owns a station or product. A source only
-// ever changes, removes or retires records of its own origin.
-type Origin string
+// SourceKind tells which kind of source wrote a station or product. A source only
+// ever changes, removes or retires records of its own kind.
+type SourceKind string
 
-// The origins.
+// The source kinds.
 const (
-	OriginLocator Origin = "locator"
-	OriginManual  Origin = "manual"
+	SourceLocator SourceKind = "locator"
+	SourceManual  SourceKind = "manual"
 )
 
 // Details is the descriptive part of a station. An unknown string is empty.
@@ -36,7 +36,7 @@ type Details struct {
 type Station struct {
 	ID         string
 	Brand      Brand
-	Origin     Origin
+	SourceKind SourceKind
 	SourceName string
 	Details
 	// PhoneShared marks a number that too many outlets list to be the station's own.

@@ -24,7 +24,7 @@ type ReportRange struct {
 type CorrectionsByStation map[string][]correction.Correction
 
 // SaveCorrection inserts c, resolves the open reports in reports that it answers,
-// and sets c.ID and c.ReportCount. Call it inside UpdateDataset.
+// and sets c.ID and c.ReportCount. Call it inside UpdateStations.
 func (s *Store) SaveCorrection(ctx context.Context, c *correction.Correction, reports ReportRange) error {
 	db := s.db.WithContext(ctx)
 	if err := db.Create(c).Error; err != nil {
@@ -45,7 +45,7 @@ func (s *Store) SaveCorrection(ctx context.Context, c *correction.Correction, re
 	return nil
 }
 
-// UndoCorrection withdraws a correction and reopens its reports. Call it inside UpdateDataset.
+// UndoCorrection withdraws a correction and reopens its reports. Call it inside UpdateStations.
 func (s *Store) UndoCorrection(ctx context.Context, id int64, maintainer string, now time.Time) error {
 	db := s.db.WithContext(ctx)
 	err := db.Model(&correction.Correction{ID: id}).Updates(correction.Correction{UndoneBy: maintainer, UndoneAt: &now}).Error

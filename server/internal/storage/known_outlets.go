@@ -22,7 +22,7 @@ func (s *Store) ListKnownOutlets(ctx context.Context, brand station.Brand) (craw
 	err := s.db.WithContext(ctx).Table("stations s").
 		Select("s.id, s.lat, s.lng, s.details_captured_at, COUNT(p.name) AS product_count, COALESCE(MAX(p.grade <> ?), FALSE) AS has_specialty", station.GradeE20).
 		Joins("LEFT JOIN station_products p ON p.station_id = s.id AND p.origin = s.origin").
-		Where("s.id LIKE ? AND s.origin = ? AND NOT s.retired", brand.IDPrefix()+"%", station.OriginLocator).
+		Where("s.id LIKE ? AND s.origin = ? AND NOT s.retired", brand.IDPrefix()+"%", station.SourceLocator).
 		Group("s.id, s.lat, s.lng, s.details_captured_at").
 		Scan(&rows).Error
 	if err != nil {

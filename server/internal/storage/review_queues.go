@@ -105,7 +105,7 @@ func (s *Store) queryWithheldListings(ctx context.Context) *gorm.DB {
 	decision := s.queryActiveCorrections(correction.KindReleaseListing, correction.KindRemoveProduct).
 		Where("c.station_id = s.id AND c.product_name = p.name")
 	manualProduct := s.db.Table("station_products m").Select("1").
-		Where("m.station_id = s.id AND m.name = p.name AND m.origin = ?", station.OriginManual)
+		Where("m.station_id = s.id AND m.name = p.name AND m.origin = ?", station.SourceManual)
 	return s.queryOpenStations(ctx).Joins("JOIN station_products p ON p.station_id = s.id").
 		Where("p.withheld = TRUE AND NOT EXISTS (?) AND NOT EXISTS (?)", decision, manualProduct)
 }

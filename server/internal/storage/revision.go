@@ -20,26 +20,26 @@ func (revisionRow) TableName() string { return "dataset_revision" }
 func (s *Store) GetRevision(ctx context.Context) (int64, error) {
 	var row revisionRow
 	if err := s.db.WithContext(ctx).Take(&row).Error; err != nil {
-		return 0, fmt.Errorf("read dataset revision: %w", err)
+		return 0, fmt.Errorf("read station revision: %w", err)
 	}
 	return row.Revision, nil
 }
 
-// UpdateDataset runs update in a transaction that excludes every other dataset
+// UpdateStations runs update in a transaction that excludes every other station
 // writer, in any process. When update reports a change, every serving instance
 // reloads after the commit. An error rolls everything back.
-func (s *Store) UpdateDataset(ctx context.Context, update func(tx *Store) (changed bool, err error)) error {
+func (s *Store) UpdateStations(ctx context.Context, update func(tx *Store) (changed bool, err error)) error {
 	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		var row revisionRow
 		if err := db.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&row).Error; err != nil {
-			return fmt.Errorf("lock dataset: %w", err)
+			return fmt.Errorf("lock stations: %w", err)
 		}
 		changed, err := update(&Store{db: db, pool: s.pool})
 		if err != nil || !changed {
 			return err
 		}
 		if err := db.Model(&row).Update("revision", row.Revision+1).Error; err != nil {
-			return fmt.Errorf("increment dataset revision: %w", err)
+			return fmt.Errorf("increment station revision: %w", err)
 		}
 		return nil
 	})

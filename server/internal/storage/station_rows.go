@@ -10,7 +10,7 @@ import (
 type stationRow struct {
 	ID                 string `gorm:"primaryKey"`
 	Brand              string
-	Origin             string
+	SourceKind         string `gorm:"column:origin"`
 	SourceName         string
 	Name               string
 	Lat                float64
@@ -35,7 +35,7 @@ func (stationRow) TableName() string { return "stations" }
 type productRow struct {
 	StationID      string
 	Name           string
-	Origin         string
+	SourceKind     string `gorm:"column:origin"`
 	SourceName     string
 	Grade          string
 	Price          sql.NullFloat64
@@ -50,7 +50,7 @@ func newStationRow(s *station.Station) stationRow {
 	row := stationRow{
 		ID:                 s.ID,
 		Brand:              string(s.Brand),
-		Origin:             string(s.Origin),
+		SourceKind:         string(s.SourceKind),
 		SourceName:         s.SourceName,
 		Name:               s.Name,
 		Lat:                s.Position.Lat,
@@ -77,7 +77,7 @@ func (r *stationRow) toStation() station.Station {
 	s := station.Station{
 		ID:         r.ID,
 		Brand:      station.Brand(r.Brand),
-		Origin:     station.Origin(r.Origin),
+		SourceKind: station.SourceKind(r.SourceKind),
 		SourceName: r.SourceName,
 		Details: station.Details{
 			Name:          r.Name,
@@ -105,7 +105,7 @@ func newProductRow(stationID string, p station.Product) productRow {
 	return productRow{
 		StationID:      stationID,
 		Name:           p.Name,
-		Origin:         string(p.Origin),
+		SourceKind:     string(p.SourceKind),
 		SourceName:     p.SourceName,
 		Grade:          string(p.Grade),
 		Price:          sql.NullFloat64{Float64: p.Price.Rupees(), Valid: p.Price != 0},
@@ -118,7 +118,7 @@ func newProductRow(stationID string, p station.Product) productRow {
 func (r *productRow) toProduct() station.Product {
 	return station.Product{
 		Name:           r.Name,
-		Origin:         station.Origin(r.Origin),
+		SourceKind:     station.SourceKind(r.SourceKind),
 		SourceName:     r.SourceName,
 		Grade:          station.Grade(r.Grade),
 		Price:          station.ConvertPrice(r.Price.Float64),

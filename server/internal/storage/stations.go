@@ -18,7 +18,7 @@ const (
 
 // ListStations returns every stored station in ID order, retired ones included,
 // each with all its products in station.SortProducts order. Call it inside
-// ReadSnapshot or UpdateDataset for a consistent result.
+// ReadSnapshot or UpdateStations for a consistent result.
 func (s *Store) ListStations(ctx context.Context) ([]station.Station, error) {
 	var stations []station.Station
 	var rows []stationRow
@@ -54,7 +54,7 @@ func attachProducts(rows []stationRow, productQuery *gorm.DB) ([]station.Station
 }
 
 // SaveStations inserts or replaces stations, each with its whole product list.
-// It calls onProgress after each batch. Call it inside UpdateDataset.
+// It calls onProgress after each batch. Call it inside UpdateStations.
 func (s *Store) SaveStations(ctx context.Context, stations []*station.Station, onProgress func(done, total int)) error {
 	savedCount := 0
 	for batch := range slices.Chunk(stations, writeBatchSize) {

@@ -73,7 +73,7 @@ func TestSpreadsheetVariantsGiveTheSameListing(t *testing.T) {
 				Name: "Example Fuels", Position: station.Position{Lat: 13.0123, Lng: 76.0456}, State: "Karnataka", Pincode: "573201", Phone: "+918172234567",
 			}, file.Listings[0].Details)
 			assert.Equal(t, station.Product{
-				Name: "Ethanol 100", Grade: "E100", Origin: "manual", SourceName: "Press release", Price: 9112, PriceUpdatedAt: verifiedAt, VerifiedAt: verifiedAt,
+				Name: "Ethanol 100", Grade: "E100", SourceKind: "manual", SourceName: "Press release", Price: 9112, PriceUpdatedAt: verifiedAt, VerifiedAt: verifiedAt,
 			}, file.Listings[0].Product)
 		})
 	}

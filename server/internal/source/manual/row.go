@@ -97,7 +97,7 @@ func (r *row) parseProduct(today station.Day) station.Product {
 	if !fuel.IsPublished() {
 		r.rejectValue(ColumnProduct, productNames)
 	}
-	product := station.Product{Name: fuel.Name, Grade: fuel.Grade, Origin: station.OriginManual, SourceName: r.cells[ColumnSource]}
+	product := station.Product{Name: fuel.Name, Grade: fuel.Grade, SourceKind: station.SourceManual, SourceName: r.cells[ColumnSource]}
 	if length := utf8.RuneCountInString(product.SourceName); length == 0 || length > station.MaxSourceNameLength {
 		r.rejectValue(ColumnSource, fmt.Sprintf("the source that riders will see, in at most %d characters", station.MaxSourceNameLength))
 	}
@@ -113,7 +113,7 @@ func (r *row) parseProduct(today station.Day) station.Product {
 	if text := r.cells[ColumnPrice]; text != "" {
 		product.Price, product.PriceUpdatedAt = normalize.ParsePrice(text), product.VerifiedAt
 		if product.Price == 0 {
-			r.rejectValue(ColumnPrice, "rupees per litre from 40 to 400, such as 91.12, or nothing")
+			r.rejectValue(ColumnPrice, fmt.Sprintf("rupees per litre from %d to %d, such as 91.12, or nothing", station.MinPriceRupees, station.MaxPriceRupees))
 		}
 	}
 	return product

@@ -12,10 +12,10 @@ import (
 	"sahifuel/server/internal/storage"
 )
 
-// Dataset is the publishable view of the stored stations at one revision, with their
+// StationSet is the publishable view of the stored stations at one revision, with their
 // corrections. Its three lists are disjoint and in ID order, and hold no retired or
 // closed station, withheld product or shared phone number.
-type Dataset struct {
+type StationSet struct {
 	Revision int64
 	// Specialty holds the stations with an E0, E85 or E100 product.
 	Specialty []*station.Station
@@ -25,13 +25,13 @@ type Dataset struct {
 	WithoutPetrol []*station.Station
 }
 
-// LoadDataset reads one consistent state of the database. Every payload is built from its result.
-func LoadDataset(ctx context.Context, store *storage.Store) (*Dataset, error) {
-	dataset := &Dataset{}
+// LoadStationSet reads one consistent state of the database. Every payload is built from its result.
+func LoadStationSet(ctx context.Context, store *storage.Store) (*StationSet, error) {
+	stationSet := &StationSet{}
 	var stations []station.Station
 	var corrections storage.CorrectionsByStation
 	err := store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
-		if dataset.Revision, err = tx.GetRevision(ctx); err != nil {
+		if stationSet.Revision, err = tx.GetRevision(ctx); err != nil {
 			return err
 		}
 		if corrections, err = tx.GetFeedCorrections(ctx); err != nil {
@@ -45,20 +45,20 @@ func LoadDataset(ctx context.Context, store *storage.Store) (*Dataset, error) {
 	}
 	for _, stored := range stations {
 		if corrected := correction.Apply(stored, corrections[stored.ID]); !corrected.Retired && !corrected.Closed {
-			dataset.add(corrected.Station)
+			stationSet.add(corrected.Station)
 		}
 	}
-	return dataset, nil
+	return stationSet, nil
 }
 
 // IsEmpty reports whether there is no station to publish.
-func (d *Dataset) IsEmpty() bool {
-	return len(d.Specialty) == 0 && len(d.E20Only) == 0
+func (set *StationSet) IsEmpty() bool {
+	return len(set.Specialty) == 0 && len(set.E20Only) == 0
 }
 
-func (d *Dataset) add(s station.Station) {
+func (set *StationSet) add(s station.Station) {
 	s.Products = slices.DeleteFunc(s.Products, func(product station.Product) bool { return product.Withheld })
-	s.SourceName = describeSources(&s)
+	s.SourceName = formatSourceLabel(&s)
 	if s.PhoneShared {
 		s.Phone = ""
 	}
@@ -67,11 +67,11 @@ func (d *Dataset) add(s station.Station) {
 	}
 	switch {
 	case len(s.Products) == 0:
-		d.WithoutPetrol = append(d.WithoutPetrol, &s)
+		set.WithoutPetrol = append(set.WithoutPetrol, &s)
 	case s.Products[0].Grade.IsSpecialty():
-		d.Specialty = append(d.Specialty, &s)
+		set.Specialty = append(set.Specialty, &s)
 	default:
-		d.E20Only = append(d.E20Only, &s)
+		set.E20Only = append(set.E20Only, &s)
 	}
 }
 
