@@ -16,3 +16,9 @@ const CATEGORY_BY_GRADE: Record<Grade, FuelCategory> = {
 export function getFuelCategory(grade: Grade): FuelCategory {
   return CATEGORY_BY_GRADE[grade];
 }
+
+export type SpecialtyGrade = Exclude<Grade, 'E20'>;
+
+export function isSpecialty(grade: Grade): grade is SpecialtyGrade {
+  return getFuelCategory(grade) !== 'regular';
+}

@@ -1,3 +1,4 @@
+import { isSpecialty } from './grade';
 import type { Product, Station } from './station';
 
 /** A bookmark. It holds enough to describe a station that has left the dataset. */
@@ -12,7 +13,7 @@ export type SavedStatus =
 export function createSavedStation(station: Station): SavedStation {
   const { id, name, brand, city, state } = station;
   const products = station.products
-    .filter(({ grade }) => grade !== 'E20')
+    .filter(({ grade }) => isSpecialty(grade))
     .map(({ grade, productName }) => ({ grade, productName }));
   return { id, name, brand, city, state, products };
 }

@@ -12,13 +12,13 @@ interface StationActions {
   shareStation(): void;
 }
 
-/** Actions that open another app. When that fails, a toast offers the value to copy. */
+/** Actions that open another app. When that fails, a toast has an action that copies the value. */
 export function useStationActions(station: Station): StationActions {
   const { t } = useTranslation();
   const { linking, copyText } = useServices();
   const showToast = useShowToast();
 
-  function offerCopy(text: string, value: string): void {
+  function showCopyToast(text: string, value: string): void {
     const copyValue = (): void =>
       void copyText(value).then(
         () => showToast({ text: t('common.copied') }),
@@ -28,7 +28,7 @@ export function useStationActions(station: Station): StationActions {
   }
 
   function callPhone(phone: string): void {
-    linking.openDialler(phone).catch(() => offerCopy(t('station.noDialler', { phone }), phone));
+    linking.openDialler(phone).catch(() => showCopyToast(t('station.noDialler', { phone }), phone));
   }
 
   function openDirections(): void {
@@ -36,12 +36,12 @@ export function useStationActions(station: Station): StationActions {
     const coordinates = `${lat}, ${lng}`;
     linking
       .openDirections({ lat, lng }, name)
-      .catch(() => offerCopy(t('station.noMaps', { coordinates }), coordinates));
+      .catch(() => showCopyToast(t('station.noMaps', { coordinates }), coordinates));
   }
 
   function shareStation(): void {
     const text = getShareText(station, t);
-    linking.shareText(text).catch(() => offerCopy(t('share.unavailable'), text));
+    linking.shareText(text).catch(() => showCopyToast(t('share.unavailable'), text));
   }
 
   const { phone } = station;

@@ -10,8 +10,8 @@ import {
 import type { LocationFailure } from '../services/services';
 import { useStores } from './useAppContext';
 
-/** The stations on the preview card. `reason` says why the first one was chosen. */
-export interface Preview {
+/** The stations on the station card. `reason` says why the first one was chosen. */
+export interface CardState {
   stationIds: string[];
   reason: 'marker' | 'nearest' | 'nearestBeyondRadius';
 }
@@ -21,13 +21,13 @@ type NearMeFailure = LocationFailure | 'noMatch';
 type NearMeOutcome = NearMeFailure | 'found' | 'superseded';
 
 export interface StationFinder {
-  preview: Preview | null;
-  setPreview(preview: Preview | null): void;
+  card: CardState | null;
+  setCard(card: CardState | null): void;
   /** A new object for every requested camera move. */
   cameraBounds: Bounds | null;
   setCameraBounds(bounds: Bounds | null): void;
   failure: NearMeFailure | null;
-  /** Closes the preview card and the failure message. */
+  /** Closes the station card and the failure message. */
   clearResult(): void;
   /** Resolves to `superseded` if the user started a search while the position was awaited. */
   findNearUser(): Promise<NearMeOutcome>;
@@ -37,7 +37,7 @@ export interface StationFinder {
 /** Near Me, and its counterpart for a chosen town or PIN code. */
 export function useStationFinder(): StationFinder {
   const stores = useStores();
-  const [preview, setPreview] = useState<Preview | null>(null);
+  const [card, setCard] = useState<CardState | null>(null);
   const [cameraBounds, setCameraBounds] = useState<Bounds | null>(null);
   const [failure, setFailure] = useState<NearMeFailure | null>(null);
 
@@ -50,7 +50,7 @@ export function useStationFinder(): StationFinder {
         if (filter.grades === previousFilter.grades && filter.hideLow === previousFilter.hideLow) {
           return;
         }
-        setPreview((current) => (current?.reason === 'marker' ? current : null));
+        setCard((current) => (current?.reason === 'marker' ? current : null));
         setFailure((current) => (current === 'noMatch' ? null : current));
       }),
     [stores],
@@ -65,13 +65,13 @@ export function useStationFinder(): StationFinder {
   function showNearest(origin: Coordinates, match: StationMatch | null): void {
     const isBeyondRadius = (match?.distanceKm ?? 0) > NEAR_ME_RADIUS_KM;
     const reason = isBeyondRadius ? 'nearestBeyondRadius' : 'nearest';
-    setPreview(match && { stationIds: [match.station.id], reason });
+    setCard(match && { stationIds: [match.station.id], reason });
     setCameraBounds(getCenteredBounds(origin, match?.station ?? origin));
   }
 
   function clearResult(): void {
     latestSearchId.current += 1;
-    setPreview(null);
+    setCard(null);
     setFailure(null);
   }
 
@@ -105,8 +105,8 @@ export function useStationFinder(): StationFinder {
   }
 
   return {
-    preview,
-    setPreview,
+    card,
+    setCard,
     cameraBounds,
     setCameraBounds,
     failure,

@@ -13,7 +13,7 @@ export function useSubmitFeedback(): (outcome: SubmitOutcome) => boolean {
   return (outcome) => {
     const isStored = outcome === 'sending' || outcome === 'queuedOffline';
     if (isStored) haptics.signalSuccess();
-    // With a link but no server, the app shows itself as offline and the submission stays queued.
+    // With connectivity but no server, the app shows itself as offline and the submission stays queued.
     const isQueued = outcome === 'sending' && dataset.getState().isOffline;
     showToast({ text: t(`report.outcome.${isQueued ? 'queuedOffline' : outcome}`) });
     return isStored;

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFuelCategory } from '../../domain/grade';
+import { getFuelCategory, isSpecialty, type SpecialtyGrade } from '../../domain/grade';
 import { isConfirmedToday } from '../../domain/submission/report';
-import type { Grade, Product, Station } from '../../domain/station';
+import type { Product, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useSubmitFeedback } from '../../hooks/useSubmitFeedback';
 import { formatDate } from '../../i18n/format';
@@ -49,14 +49,14 @@ export function ProductRow({ station, product }: Props): ReactElement {
         </View>
       </View>
       <RiderConfirmationNote product={product} />
-      {grade !== 'E20' && <ConfirmationButton station={station} grade={grade} />}
+      {isSpecialty(grade) && <ConfirmationButton station={station} grade={grade} />}
     </View>
   );
 }
 
 interface ConfirmationProps {
   station: Station;
-  grade: Exclude<Grade, 'E20'>;
+  grade: SpecialtyGrade;
 }
 
 function ConfirmationButton({ station, grade }: ConfirmationProps): ReactElement {

@@ -17,7 +17,7 @@ interface Props {
   selection: StationSelection | null;
   selectedStation: Station | undefined;
   finder: StationFinder;
-  /** The height that the tab bar and the preview card cover. */
+  /** The height that the tab bar and the station card cover. */
   bottomInset: number;
 }
 
@@ -37,7 +37,7 @@ export function HomeMap({ selection, selectedStation, finder, bottomInset }: Pro
       <MapPane
         selection={selection}
         selectedStation={selectedStation}
-        onSelect={(stationIds) => finder.setPreview({ stationIds, reason: 'marker' })}
+        onSelect={(stationIds) => finder.setCard({ stationIds, reason: 'marker' })}
         initialViewport={initialViewport}
         cameraBounds={finder.cameraBounds}
         waypoints={waypoints}

@@ -12,12 +12,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getQueryWords } from '../../domain/search/searchQuery';
 import { useServices, useStoreValue } from '../../hooks/useAppContext';
-import { usePreviewMatches } from '../../hooks/usePreviewMatches';
+import { useCardMatches } from '../../hooks/useCardMatches';
 import { useStationFinder } from '../../hooks/useStationFinder';
 import { useStationSelection } from '../../hooks/useStationSelection';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { GradeChips } from './GradeChips';
-import { ESTIMATED_CARD_HEIGHT, PreviewCard } from './PreviewCard';
+import { ESTIMATED_CARD_HEIGHT, StationCard } from './StationCard';
 import type { TextFieldHandle } from '../ui/TextField';
 import { HomeMap } from './HomeMap';
 import { MapSearchPanel } from './MapSearchPanel';
@@ -43,10 +43,10 @@ export function StationBrowser(): ReactElement {
   const selection = useStationSelection({ query });
   const finder = useStationFinder();
   const isMapVisible = viewMode === 'map';
-  const previewMatches = usePreviewMatches(finder.preview?.stationIds);
-  const preview = previewMatches.length > 0 && (isMapVisible || !hasMap) ? finder.preview : null;
+  const cardMatches = useCardMatches(finder.card?.stationIds);
+  const card = cardMatches.length > 0 && (isMapVisible || !hasMap) ? finder.card : null;
 
-  const bottomInset = clearance + (preview ? cardHeight + 12 : 0);
+  const bottomInset = clearance + (card ? cardHeight + 12 : 0);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 
   const fitSearchResults = useEffectEvent(() => finder.setCameraBounds(selection.getBounds()));
@@ -69,7 +69,7 @@ export function StationBrowser(): ReactElement {
     <View className="flex-1 bg-canvas">
       <HomeMap
         selection={isMapVisible ? selection : null}
-        selectedStation={preview ? previewMatches[0].station : undefined}
+        selectedStation={card ? cardMatches[0].station : undefined}
         finder={finder}
         bottomInset={bottomInset}
       />
@@ -98,16 +98,16 @@ export function StationBrowser(): ReactElement {
       </View>
       <NearMeButton
         bottom={bottomInset}
-        isCompact={!isMapVisible || (preview !== null && isShortScreen)}
+        isCompact={!isMapVisible || (card !== null && isShortScreen)}
         onPress={() => void findNearUser()}
       />
-      {preview && (
-        <PreviewCard
-          matches={previewMatches}
-          reason={preview.reason}
+      {card && (
+        <StationCard
+          matches={cardMatches}
+          reason={card.reason}
           bottomInset={clearance}
           onHeightChange={setCardHeight}
-          onClose={() => finder.setPreview(null)}
+          onClose={() => finder.setCard(null)}
         />
       )}
     </View>

@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactElement {
       className="flex-1 bg-canvas"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom + SCREEN_MARGIN }}
     >
-      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-6 p-4">
+      <ScrollView contentContainerClassName="grow justify-center gap-6 p-4">
         <View className="h-[72px] w-[72px] items-center justify-center rounded-sheet bg-accent">
           <Icon icon={Fuel} color="on-accent" size={36} />
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getAgeDays, getConfidence } from '../../domain/confidence';
-import { getFuelCategory } from '../../domain/grade';
+import { getFuelCategory, isSpecialty } from '../../domain/grade';
 import type { Product, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { formatAge, formatLocality, joinPhrases } from '../../i18n/format';
@@ -25,7 +25,7 @@ interface Props {
   isEthanolStated?: boolean;
 }
 
-/** The content shared by list rows, the preview card, the trip timeline and saved stations. */
+/** The content shared by list rows, the station card, the trip timeline and saved stations. */
 export function StationSummary({
   station,
   product,
@@ -35,7 +35,9 @@ export function StationSummary({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useStoreValue('clock', (state) => state.today);
-  const otherProducts = station.products.filter(({ grade }) => !isEthanolStated || grade !== 'E20');
+  const otherProducts = station.products.filter(
+    ({ grade }) => !isEthanolStated || isSpecialty(grade),
+  );
   const categoriesByLabel = new Map(
     [product, ...otherProducts].map((listedProduct) => [
       getProductLabel(listedProduct, t),

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBounds, INDIA_VIEWPORT } from '../../domain/geo';
-import { usePreviewMatches } from '../../hooks/usePreviewMatches';
+import { useCardMatches } from '../../hooks/useCardMatches';
 import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/dimensions';
 import { MapPane } from '../home/MapPane';
-import { ESTIMATED_CARD_HEIGHT, PreviewCard } from '../home/PreviewCard';
+import { ESTIMATED_CARD_HEIGHT, StationCard } from '../home/StationCard';
 import { BackButton } from '../ui/BackButton';
 import { Text } from '../ui/Text';
 
@@ -26,8 +26,8 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
   const [cameraBounds] = useState(() => getBounds(waypoints));
   const [stationIds, setStationIds] = useState<string[]>([]);
   const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
-  const matches = usePreviewMatches(stationIds);
-  const hasPreview = matches.length > 0;
+  const matches = useCardMatches(stationIds);
+  const hasCard = matches.length > 0;
   const bottomInset = insets.bottom + SCREEN_MARGIN;
 
   return (
@@ -41,7 +41,7 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
         waypoints={waypoints}
         padding={{
           top: insets.top + HEADER_HEIGHT,
-          bottom: bottomInset + (hasPreview ? cardHeight : 0),
+          bottom: bottomInset + (hasCard ? cardHeight : 0),
         }}
       />
       <View className="absolute inset-x-4 flex-row gap-2" style={{ top: insets.top + 8 }}>
@@ -58,8 +58,8 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
           </Text>
         </View>
       </View>
-      {hasPreview && (
-        <PreviewCard
+      {hasCard && (
+        <StationCard
           matches={matches}
           reason="marker"
           bottomInset={bottomInset}

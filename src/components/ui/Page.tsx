@@ -38,11 +38,7 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactEl
   const insets = useSafeAreaInsets();
   return (
     <PageFrame actions={actions}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1 }}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
         <View
           className="grow gap-4 px-4 pt-1"
           style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}

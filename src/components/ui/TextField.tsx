@@ -19,7 +19,7 @@ export function TextField({ className = '', ...props }: Props): ReactElement {
   return (
     <TextInput
       className={`text-ink ${className}`}
-      style={{ fontFamily, fontSize, outlineStyle: 'solid', outlineWidth: 0 }}
+      style={{ fontFamily, fontSize }}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}

@@ -1,6 +1,6 @@
 import { findMatchingProduct, type ProductFilter } from '../filter';
 import { getDistanceKm, type Bounds, type Coordinates, type VisibleRegion } from '../geo';
-import { getFuelCategory } from '../grade';
+import { getFuelCategory, isSpecialty } from '../grade';
 import type { MapMarker } from '../markers/mapMarker';
 import { MarkerSource } from './markerQuery/markerSource';
 import { rankByDistance, rankByName } from './ranking';
@@ -77,7 +77,7 @@ export function createStationSelection(
     },
     findNearest(origin) {
       const candidates = filterByListing(groups, ({ products }) =>
-        products.some(({ grade }) => grade !== 'E20'),
+        products.some(({ grade }) => isSpecialty(grade)),
       );
       const [nearest] = rankByDistance(candidates, origin, 1);
       return nearest ? getMatch(nearest, origin) : null;

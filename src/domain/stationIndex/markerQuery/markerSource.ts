@@ -9,7 +9,7 @@ import { FUEL_CATEGORIES } from '../../grade';
 import { getStationMarkerKey, type ClusterMarker, type MapMarker } from '../../markers/mapMarker';
 import { countRows, type RowGroup } from '../rowGroup';
 import type { Cluster, GroupsByCategory } from './cluster';
-import { clusterPriorityStations } from './specialtyClusters';
+import { clusterSpecialtyStations } from './specialtyClusters';
 import { clusterRegularStations } from './regularClusters';
 import { createStationMarkers, fitsMarkerLimit, iterateRows } from './stationMarkers';
 
@@ -24,15 +24,15 @@ const ZOOM_TOLERANCE = 0.001;
 const NO_GROUPS: GroupsByCategory = { ethanolFree: [], flex: [], regular: [] };
 
 /**
- * The markers of one selection. Priority (E0 and flex) and regular (E20) stations are clustered
- * apart, so that a grey cluster never hides a priority station.
+ * The markers of one selection. Specialty (E0 and flex) and regular (E20) stations are clustered
+ * apart, so that a grey cluster never hides a specialty station.
  */
 export class MarkerSource {
-  private readonly priorityGroups: RowGroup[];
-  private readonly priorityClustersByZoom = new Map<number, Cluster[]>();
+  private readonly specialtyGroups: RowGroup[];
+  private readonly specialtyClustersByZoom = new Map<number, Cluster[]>();
 
   constructor(private readonly groups: GroupsByCategory) {
-    this.priorityGroups = [...groups.ethanolFree, ...groups.flex];
+    this.specialtyGroups = [...groups.ethanolFree, ...groups.flex];
   }
 
   /** The most detailed set of at most 150 markers, in key order. */
@@ -47,32 +47,32 @@ export class MarkerSource {
     return markers.sort((a, b) => (a.key < b.key ? -1 : 1));
   }
 
-  /** Every station, or else every priority station among grey clusters; null if neither fits. */
+  /** Every station, or else every specialty station among grey clusters; null if neither fits. */
   private getDetailedMarkers(bounds: Bounds, zoom: number): MapMarker[] | null {
-    const { groups, priorityGroups } = this;
-    if (fitsMarkerLimit([...priorityGroups, ...groups.regular], bounds, MAX_MARKER_COUNT)) {
+    const { groups, specialtyGroups } = this;
+    if (fitsMarkerLimit([...specialtyGroups, ...groups.regular], bounds, MAX_MARKER_COUNT)) {
       return createStationMarkers(groups, bounds);
     }
-    if (!fitsMarkerLimit(priorityGroups, bounds, MAX_MARKER_COUNT)) return null;
+    if (!fitsMarkerLimit(specialtyGroups, bounds, MAX_MARKER_COUNT)) return null;
 
     const findObstacles = (area: Bounds): Coordinates[] =>
-      Array.from(iterateRows(priorityGroups, area), ({ block, row }) => block.getStation(row));
+      Array.from(iterateRows(specialtyGroups, area), ({ block, row }) => block.getStation(row));
     const clusters = clusterRegularStations(groups.regular, bounds, zoom, findObstacles);
     return createMarkers(clusters, { ...groups, regular: [] }, bounds);
   }
 
   private getClusteredMarkers(bounds: Bounds, zoom: number): MapMarker[] {
     const { ethanolFree, flex, regular } = this.groups;
-    const priorityClusters =
-      this.priorityClustersByZoom.get(zoom) ?? clusterPriorityStations(ethanolFree, flex, zoom);
-    this.priorityClustersByZoom.set(zoom, priorityClusters);
+    const specialtyClusters =
+      this.specialtyClustersByZoom.get(zoom) ?? clusterSpecialtyStations(ethanolFree, flex, zoom);
+    this.specialtyClustersByZoom.set(zoom, specialtyClusters);
 
     const findObstacles = (area: Bounds): Coordinates[] =>
-      priorityClusters
+      specialtyClusters
         .map(({ coordinates }) => coordinates)
         .filter(({ lat, lng }) => containsPoint(area, lat, lng));
     const clusters = [
-      ...priorityClusters.filter((cluster) => intersectsBounds(cluster.bounds, bounds)),
+      ...specialtyClusters.filter((cluster) => intersectsBounds(cluster.bounds, bounds)),
       ...clusterRegularStations(regular, bounds, zoom, findObstacles),
     ];
     return createMarkers(clusters, NO_GROUPS, bounds);

@@ -10,7 +10,7 @@ const SPACING_POINTS = MARKER_SIZE_POINTS + 2;
  * From the fullest grid cell down, a cell joins the nearest cluster that its marker would touch,
  * or else starts one at its centroid.
  */
-export function clusterPriorityStations(
+export function clusterSpecialtyStations(
   ethanolFree: RowGroup[],
   flex: RowGroup[],
   zoom: number,
@@ -51,7 +51,7 @@ function createCell(
 ): { cellId: number; rowCount: number; cluster: Cluster } {
   const groups = ethanolFree.concat(flex);
   const cluster = {
-    key: `priority:${zoom}:${cellId}`,
+    key: `specialty:${zoom}:${cellId}`,
     coordinates: getCentroid(groups),
     bounds: getGroupBounds(groups),
     groups: { ethanolFree, flex, regular: [] },

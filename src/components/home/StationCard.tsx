@@ -5,12 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { isSpecialty } from '../../domain/grade';
 import { NEAR_ME_RADIUS_KM } from '../../domain/stationIndex/stationIndex';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
-import type { PreviewMatch } from '../../hooks/usePreviewMatches';
-import type { Preview } from '../../hooks/useStationFinder';
+import type { CardMatch } from '../../hooks/useCardMatches';
+import type { CardState } from '../../hooks/useStationFinder';
 import { useTheme } from '../../hooks/useTheme';
 import { joinPhrases } from '../../i18n/format';
 import { FLOATING_SHADOW, TAB_PILL_MARGIN } from '../../theme/dimensions';
@@ -28,14 +29,14 @@ const MAX_WINDOW_FRACTION = 0.48;
 
 interface Props {
   /** One station, or several at the same coordinates. */
-  matches: PreviewMatch[];
-  reason: Preview['reason'];
+  matches: CardMatch[];
+  reason: CardState['reason'];
   bottomInset: number;
   onHeightChange(height: number): void;
   onClose(): void;
 }
 
-export function PreviewCard({
+export function StationCard({
   matches,
   reason,
   bottomInset,
@@ -55,8 +56,8 @@ export function PreviewCard({
   useBackButton(useIsFocused(), onClose);
 
   // Near Me skips E20-only stations, even when the filter matches a station by its E20 product.
-  const isNearestOverall = product.grade !== 'E20' || station.products[0].grade === 'E20';
-  const nearestLabel = t(isNearestOverall ? 'nearMe.nearest' : 'nearMe.nearestSpecial');
+  const isNearestOverall = isSpecialty(product.grade) || !isSpecialty(station.products[0].grade);
+  const nearestLabel = t(isNearestOverall ? 'nearMe.nearest' : 'nearMe.nearestSpecialty');
 
   return (
     <BottomSheet
@@ -98,7 +99,10 @@ export function PreviewCard({
           {matches.length > 1 && (
             <Button
               variant="plain"
-              label={t('stations.nextAtSpot', { position: matchIndex + 1, total: matches.length })}
+              label={t('stations.nextAtPosition', {
+                position: matchIndex + 1,
+                total: matches.length,
+              })}
               onPress={() => setPageCount(pageCount + 1)}
               className="-my-2"
             />

@@ -4,13 +4,13 @@ import { findMatchingProduct } from '../domain/filter';
 import type { Product, Station } from '../domain/station';
 import { useStoreValue } from './useAppContext';
 
-export interface PreviewMatch {
+export interface CardMatch {
   station: Station;
   product: Product;
 }
 
 /** The stations among `stationIds` that still exist and pass the grade and confidence filter. */
-export function usePreviewMatches(stationIds: string[] | undefined): PreviewMatch[] {
+export function useCardMatches(stationIds: string[] | undefined): CardMatch[] {
   const index = useStoreValue('stationIndex', (state) => state.index);
   const grades = useStoreValue('filter', (state) => state.grades);
   const hideLow = useStoreValue('filter', (state) => state.hideLow);
