@@ -7,13 +7,13 @@ import (
 	"github.com/spf13/cobra"
 
 	"sahifuel/server/internal/collect"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 func newCollectCommand() *cobra.Command {
-	options := storage.CollectionOptions{Kind: storage.CollectionSweep}
+	options := collection.Options{Kind: collection.KindSweep}
 	var refresh bool
 	command := &cobra.Command{
 		Use:   "collect SOURCE",
@@ -28,7 +28,7 @@ func newCollectCommand() *cobra.Command {
 				return fmt.Errorf("--limit is %d: expected a positive number", options.OutletLimit)
 			}
 			if refresh {
-				options.Kind = storage.CollectionRefresh
+				options.Kind = collection.KindRefresh
 			}
 			return collectSource(command, station.Brand(arguments[0]), options)
 		},
@@ -39,7 +39,7 @@ func newCollectCommand() *cobra.Command {
 	return command
 }
 
-func collectSource(command *cobra.Command, brand station.Brand, options storage.CollectionOptions) error {
+func collectSource(command *cobra.Command, brand station.Brand, options collection.Options) error {
 	ctx := command.Context()
 	settings, store, err := loadSettingsAndStore[config.Collection](ctx)
 	if err != nil {
@@ -65,8 +65,8 @@ func collectSource(command *cobra.Command, brand station.Brand, options storage.
 }
 
 // newRunProgressLine shows no time estimate, because the total grows as tasks discover others.
-func newRunProgressLine(output io.Writer) func(storage.CollectionRun) {
-	return func(run storage.CollectionRun) {
+func newRunProgressLine(output io.Writer) func(collection.Run) {
+	return func(run collection.Run) {
 		fmt.Fprintf(output, "\rTasks: %d of %d found so far, %d failed. Outlets: %d ", run.FinishedTaskCount, run.TaskCount, run.FailedTaskCount, run.OutletCount)
 	}
 }
@@ -84,8 +84,8 @@ func printRunResult(output io.Writer, progress collect.Progress) {
 }
 
 // checkRunOutcome accepts a complete run, and one that is partial only because of its outlet limit.
-func checkRunOutcome(run storage.CollectionRun) error {
-	if run.Outcome == storage.OutcomeComplete || run.LastError == "" {
+func checkRunOutcome(run collection.Run) error {
+	if run.Outcome == collection.OutcomeComplete || run.LastError == "" {
 		return nil
 	}
 	return fmt.Errorf("run %d ended as %s: %s", run.ID, run.Outcome, run.LastError)

@@ -27,13 +27,21 @@ func executeCollectCommand(t *testing.T, arguments ...string) (string, error) {
 	return executeCommand(t, append([]string{"collect"}, arguments...)...)
 }
 
-func TestCollectPrintsProgressAndCounts(t *testing.T) {
+func TestCollectPrintsProgress(t *testing.T) {
 	prepareCollectCommand(t)
 
 	output, err := executeCollectCommand(t, "hpcl")
 
 	require.NoError(t, err)
 	assert.Contains(t, output, "Tasks: 9 of 9 found so far, 0 failed. Outlets: 6")
+}
+
+func TestCollectPrintsCounts(t *testing.T) {
+	prepareCollectCommand(t)
+
+	output, err := executeCollectCommand(t, "hpcl")
+
+	require.NoError(t, err)
 	assert.Contains(t, output, "Run 1: complete\nOutlets read: 6\nWithout products: 0\nFailed tasks: 0\nAdded: 6\n")
 }
 

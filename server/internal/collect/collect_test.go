@@ -11,10 +11,10 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"sahifuel/server/internal/collect"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/locatormock"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 	"sahifuel/server/internal/storage/storagetest"
 )
 
@@ -29,7 +29,7 @@ func TestSweepStoresTheSameStationsAsAnImport(t *testing.T) {
 
 			run := f.collectOutlets(sweep)
 
-			assert.Equal(t, storage.OutcomeComplete, run.Outcome)
+			assert.Equal(t, collection.OutcomeComplete, run.Outcome)
 			assert.Equal(t, outletCount, run.OutletCount)
 			assert.Equal(t, removeDates(listStations(t, imported)), removeDates(listStations(t, f.store)))
 		})
@@ -42,7 +42,7 @@ func TestRefreshRequestsOnlyThePricesOfSpecialtyStations(t *testing.T) {
 
 	run := f.collectOutlets(refresh)
 
-	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
+	assert.Equal(t, collection.OutcomeComplete, run.Outcome)
 	assert.Equal(t, []string{"hpcl-500000", "hpcl-500003"}, listRenewedIDs(before, listStations(t, f.store)))
 	assert.Zero(t, countRequests(f.mock.TakeRequests(), "/Home"))
 }
@@ -134,9 +134,9 @@ func TestDistantMoveKeepsTheStoredPosition(t *testing.T) {
 func TestOutletLimitEndsTheRunBeforeTheNextDistrict(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 10)
 
-	run := f.collectOutlets(storage.CollectionOptions{Kind: storage.CollectionSweep, OutletLimit: 2})
+	run := f.collectOutlets(collection.Options{Kind: collection.KindSweep, OutletLimit: 2})
 
-	assert.Equal(t, storage.OutcomePartial, run.Outcome)
+	assert.Equal(t, collection.OutcomePartial, run.Outcome)
 	assert.Len(t, listStations(t, f.store), 2)
 	assert.Equal(t, 1, countRequests(f.mock.TakeRequests(), ".xml.gz"))
 }
@@ -144,7 +144,7 @@ func TestOutletLimitEndsTheRunBeforeTheNextDistrict(t *testing.T) {
 func TestDryRunStoresNoStation(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 3)
 
-	run := f.collectOutlets(storage.CollectionOptions{Kind: storage.CollectionSweep, DryRun: true})
+	run := f.collectOutlets(collection.Options{Kind: collection.KindSweep, DryRun: true})
 
 	assert.Equal(t, 3, run.OutletCount)
 	assert.Empty(t, listStations(t, f.store))
@@ -163,7 +163,7 @@ func TestInterruptedRunResumesWithoutRepeatingTasks(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 10)
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
-	_, err := f.newRunner().CompleteRun(ctx, f.startRun(sweep), func(run storage.CollectionRun) {
+	_, err := f.newRunner().CompleteRun(ctx, f.startRun(sweep), func(run collection.Run) {
 		if run.OutletCount == 4 {
 			cancel()
 		}
@@ -172,7 +172,7 @@ func TestInterruptedRunResumesWithoutRepeatingTasks(t *testing.T) {
 
 	run := f.collectOutlets(sweep)
 
-	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
+	assert.Equal(t, collection.OutcomeComplete, run.Outcome)
 	assert.Len(t, listStations(t, f.store), 10)
 	assert.Equal(t, 10, countRequests(f.mock.TakeRequests(), "getPetrolPrices"))
 }

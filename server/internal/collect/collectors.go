@@ -1,22 +1,23 @@
 package collect
 
 import (
+	"fmt"
 	"log/slog"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/config"
-	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/locatorhttp"
 	"sahifuel/server/internal/source/bpcl"
 	"sahifuel/server/internal/source/singleinterface"
 	"sahifuel/server/internal/station"
 )
 
-func newCollector(brand station.Brand, settings config.Collection, throttle politehttp.Throttle, logger *slog.Logger) (crawl.Collector, error) {
+func newCollector(brand station.Brand, settings config.Collection, throttle locatorhttp.Throttle, logger *slog.Logger) (collection.Collector, error) {
 	origin, err := settings.GetOrigin(brand)
 	if err != nil {
 		return nil, err
 	}
-	client := politehttp.NewClient(politehttp.Options{
+	client := locatorhttp.NewClient(locatorhttp.Options{
 		Origin:          origin,
 		ContactAddress:  settings.ContactAddress,
 		RequestInterval: settings.RequestInterval,
@@ -29,7 +30,10 @@ func newCollector(brand station.Brand, settings config.Collection, throttle poli
 		return singleinterface.NewCollector(singleinterface.IOCL(), client), nil
 	case station.BrandHPCL:
 		return singleinterface.NewCollector(singleinterface.HPCL(), client), nil
-	default:
+	case station.BrandBPCL:
 		return bpcl.NewCollector(client), nil
+	case station.BrandJioBP, station.BrandNayara, station.BrandShell:
+		// Their outlets come only from imports.
 	}
+	return nil, fmt.Errorf("source %q has no collector", brand)
 }

@@ -9,10 +9,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/locatormock"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 func isEveryThird(requestNumber int) bool { return requestNumber%3 == 0 }
@@ -22,9 +21,9 @@ func TestFaultLosesNoStationAndRenewsOnlyConfirmedOnes(t *testing.T) {
 	redirectToErrorPage := http.RedirectHandler("/error.html", http.StatusFound).ServeHTTP
 	for name, test := range map[string]struct {
 		brand                station.Brand
-		options              storage.CollectionOptions
+		options              collection.Options
 		fault                locatormock.Fault
-		expectedOutcome      storage.CollectionOutcome
+		expectedOutcome      collection.Outcome
 		expectedRenewedCount int
 	}{
 		"403 mid-run":             {"iocl", sweep, locatormock.RespondWithStatus("500004", 403), "blocked", 8},
@@ -111,7 +110,7 @@ func TestRunOfAnotherFormatVersionFailsWithoutRequests(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 3)
 	task, err := f.store.FindNextCollectionTask(t.Context(), f.startRun(sweep))
 	require.NoError(t, err)
-	_, err = f.store.FinishCollectionTask(t.Context(), *task, crawl.Result{}, func(run *storage.CollectionRun) { run.FormatVersion = 99 })
+	_, err = f.store.FinishCollectionTask(t.Context(), *task, collection.Result{}, func(run *collection.Run) { run.FormatVersion = 99 })
 	require.NoError(t, err)
 
 	run := f.collectOutlets(sweep)
@@ -129,7 +128,7 @@ func TestSweepRetiresAnAbsentOutletButNoUnreadableOne(t *testing.T) {
 	run := f.collectOutlets(sweep)
 
 	after := listStations(t, f.store)
-	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
+	assert.Equal(t, collection.OutcomeComplete, run.Outcome)
 	assert.True(t, after[0].Retired)
 	assert.Equal(t, before[3], after[3])
 }
@@ -140,7 +139,7 @@ func TestStaleSlugOfANewOutletIsSkipped(t *testing.T) {
 
 	run := f.collectOutlets(sweep)
 
-	assert.Equal(t, storage.OutcomeComplete, run.Outcome)
+	assert.Equal(t, collection.OutcomeComplete, run.Outcome)
 	assert.Len(t, listStations(t, f.store), 2)
 }
 
@@ -148,5 +147,5 @@ func TestFirstSweepWithOnlyStaleSlugsFails(t *testing.T) {
 	f := newFixture(t, station.BrandIOCL, 3)
 	f.mock.SetFault(locatormock.RespondWithStatus("/Home", http.StatusNotFound))
 
-	assert.Equal(t, storage.OutcomeFailed, f.collectOutlets(sweep).Outcome)
+	assert.Equal(t, collection.OutcomeFailed, f.collectOutlets(sweep).Outcome)
 }

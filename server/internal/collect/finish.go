@@ -3,26 +3,25 @@ package collect
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 // A national run always has a few broken pages, and about 8% of IndianOil's replies are empty.
 const (
-	maxFailedTaskPercent    = 1
-	maxEmptyOutletPercent   = 20
-	minSweepCoveragePercent = 80
+	maxFailedTaskPercent  = 1
+	maxEmptyOutletPercent = 20
 )
 
 // finishRun ingests what the run has read, whatever its outcome, since each reply is evidence for
 // its own outlet. Only a complete sweep retires outlets, and none that the locator still lists.
 // After a crash between its two writes it runs again, and ingest then changes nothing.
-func (r *Runner) finishRun(ctx context.Context, run storage.CollectionRun, known crawl.KnownOutlets) (Progress, error) {
+func (r *Runner) finishRun(ctx context.Context, run collection.Run, known collection.KnownOutlets) (Progress, error) {
 	staged, err := r.store.ListStagedOutlets(ctx, run.ID)
 	if err != nil {
 		return Progress{}, err
@@ -30,22 +29,28 @@ func (r *Runner) finishRun(ctx context.Context, run storage.CollectionRun, known
 	if run.OutletLimit > 0 {
 		staged = staged[:min(len(staged), run.OutletLimit)]
 	}
-	screened := screenOutlets(staged, known, time.Now())
-	run.OutletCount, run.EmptyOutletCount = len(staged), screened.emptyCount
-	run.Outcome, run.LastError = assessRun(run, screened, len(known))
+	filtered := filterStagedOutlets(staged, known, time.Now())
+	run.OutletCount, run.EmptyOutletCount = len(staged), filtered.emptyCount
+	run.Outcome, run.LastError = assessRun(run, filtered)
 
 	listedIDs, err := r.collectListedIDs(ctx, run.ID, staged)
 	if err != nil {
 		return Progress{}, err
 	}
+	claimsComplete := run.Kind == collection.KindSweep && run.Outcome == collection.OutcomeComplete
 	summary, err := ingest.Apply(ctx, r.store, ingest.Run{
-		Outlets:   screened.outlets,
-		Complete:  run.Kind == storage.CollectionSweep && run.Outcome == storage.OutcomeComplete,
+		Outlets:   filtered.outlets,
+		Complete:  claimsComplete,
 		ListedIDs: listedIDs,
 		DryRun:    run.DryRun,
 	}, time.Now())
 	if err != nil {
 		return Progress{}, fmt.Errorf("ingest collection run %d: %w", run.ID, err)
+	}
+	// ingest decides whether a run covers enough of the stored outlets.
+	if claimsComplete && slices.Contains(summary.IncompleteBrands, r.brand) {
+		run.Outcome = collection.OutcomePartial
+		run.LastError = fmt.Sprintf("the locator confirmed %d outlets, and %d are stored", filtered.confirmedCount, len(known))
 	}
 	if len(summary.UnknownProducts) > 0 || len(summary.Dropped) > 0 {
 		r.logger.WarnContext(ctx, "run has unusable values", "run", run.ID, "unknownProducts", summary.UnknownProducts, "dropped", summary.Dropped)
@@ -71,7 +76,7 @@ func (r *Runner) collectListedIDs(ctx context.Context, runID int64, staged []sou
 	return listedIDs, nil
 }
 
-func (r *Runner) saveOutcome(ctx context.Context, run storage.CollectionRun, summary *ingest.Summary) (Progress, error) {
+func (r *Runner) saveOutcome(ctx context.Context, run collection.Run, summary *ingest.Summary) (Progress, error) {
 	run.FinishedAt = new(time.Now())
 	if err := r.store.FinishCollectionRun(ctx, run); err != nil {
 		return Progress{}, err
@@ -80,28 +85,26 @@ func (r *Runner) saveOutcome(ctx context.Context, run storage.CollectionRun, sum
 }
 
 // assessRun returns the outcome and the error that explains it.
-func assessRun(run storage.CollectionRun, screened screening, knownCount int) (storage.CollectionOutcome, string) {
+func assessRun(run collection.Run, filtered filterResult) (collection.Outcome, string) {
 	hasFailedTasks := run.FailedDiscoveryCount > 0 || run.FailedTaskCount*100 > run.TaskCount*maxFailedTaskPercent
-	degradedOutcome := storage.OutcomePartial
-	if screened.confirmedCount == 0 {
-		degradedOutcome = storage.OutcomeFailed
+	degradedOutcome := collection.OutcomePartial
+	if filtered.confirmedCount == 0 {
+		degradedOutcome = collection.OutcomeFailed
 	}
 	switch {
 	case run.Blocked:
-		return storage.OutcomeBlocked, run.LastError
+		return collection.OutcomeBlocked, run.LastError
 	case run.ConsecutiveFailureCount >= maxConsecutiveFailures:
-		return storage.OutcomeFailed, run.LastError
+		return collection.OutcomeFailed, run.LastError
 	case hasFailedTasks:
 		return degradedOutcome, run.LastError
-	case screened.ambiguity != "":
-		return degradedOutcome, screened.ambiguity
-	case screened.confirmedCount == 0 || run.EmptyOutletCount*100 > run.OutletCount*maxEmptyOutletPercent:
-		return degradedOutcome, fmt.Sprintf("%d of %d outlets had usable products", screened.confirmedCount, run.OutletCount)
+	case filtered.unknownProductError != "":
+		return degradedOutcome, filtered.unknownProductError
+	case filtered.confirmedCount == 0 || run.EmptyOutletCount*100 > run.OutletCount*maxEmptyOutletPercent:
+		return degradedOutcome, fmt.Sprintf("%d of %d outlets had usable products", filtered.confirmedCount, run.OutletCount)
 	case run.OutletLimit > 0:
-		return storage.OutcomePartial, run.LastError
-	case run.Kind == storage.CollectionSweep && run.OutletCount*100 < knownCount*minSweepCoveragePercent:
-		return storage.OutcomePartial, fmt.Sprintf("the locator listed %d outlets, and %d are stored", run.OutletCount, knownCount)
+		return collection.OutcomePartial, run.LastError
 	default:
-		return storage.OutcomeComplete, run.LastError
+		return collection.OutcomeComplete, run.LastError
 	}
 }

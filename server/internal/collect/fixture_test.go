@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sahifuel/server/internal/collect"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/locatormock"
 	"sahifuel/server/internal/source"
@@ -18,8 +19,8 @@ import (
 )
 
 var (
-	sweep   = storage.CollectionOptions{Kind: storage.CollectionSweep}
-	refresh = storage.CollectionOptions{Kind: storage.CollectionRefresh}
+	sweep   = collection.Options{Kind: collection.KindSweep}
+	refresh = collection.Options{Kind: collection.KindRefresh}
 )
 
 // fixture is a database and a mock that serves the outlets of one brand.
@@ -54,14 +55,14 @@ func (f *fixture) newRunner() *collect.Runner {
 	return runner
 }
 
-func (f *fixture) startRun(options storage.CollectionOptions) int64 {
+func (f *fixture) startRun(options collection.Options) int64 {
 	run, err := f.newRunner().StartRun(f.t.Context(), options)
 	require.NoError(f.t, err)
 	return run.ID
 }
 
 // collectOutlets executes a whole run and returns its stored record.
-func (f *fixture) collectOutlets(options storage.CollectionOptions) storage.CollectionRun {
+func (f *fixture) collectOutlets(options collection.Options) collection.Run {
 	runID := f.startRun(options)
 	_, err := f.newRunner().CompleteRun(f.t.Context(), runID, ignoreTask)
 	require.NoError(f.t, err)
@@ -70,7 +71,7 @@ func (f *fixture) collectOutlets(options storage.CollectionOptions) storage.Coll
 	return run
 }
 
-func ignoreTask(storage.CollectionRun) {}
+func ignoreTask(collection.Run) {}
 
 func listStations(t *testing.T, store *storage.Store) []station.Station {
 	stations, err := store.ListStations(t.Context())

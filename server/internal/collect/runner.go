@@ -10,10 +10,10 @@ import (
 	"maps"
 	"slices"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/ingest"
-	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/locatorhttp"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -31,14 +31,14 @@ var ErrNothingToRefresh = errors.New("no stored station lists E0 or flex fuel")
 // Runner starts and advances the runs of one brand.
 type Runner struct {
 	brand     station.Brand
-	collector crawl.Collector
+	collector collection.Collector
 	store     *storage.Store
 	logger    *slog.Logger
 }
 
 // Progress is the state of a run after a batch.
 type Progress struct {
-	Run storage.CollectionRun
+	Run collection.Run
 	// Summary is set only for the caller that finished the run.
 	Summary *ingest.Summary
 }
@@ -54,22 +54,22 @@ func NewRunner(brand station.Brand, settings config.Collection, store *storage.S
 }
 
 // StartRun stores a new run, or returns the unfinished run with equal options.
-func (r *Runner) StartRun(ctx context.Context, options storage.CollectionOptions) (storage.CollectionRun, error) {
-	if options.Kind == storage.CollectionSweep {
+func (r *Runner) StartRun(ctx context.Context, options collection.Options) (collection.Run, error) {
+	if options.Kind == collection.KindSweep {
 		return r.store.StartCollectionRun(ctx, r.brand, options, r.collector.PlanSweep())
 	}
 	known, err := r.store.ListKnownOutlets(ctx, r.brand)
 	if err != nil {
-		return storage.CollectionRun{}, err
+		return collection.Run{}, err
 	}
-	var tasks []crawl.Task
+	var tasks []collection.Task
 	for _, outletID := range slices.Sorted(maps.Keys(known)) {
 		if outlet := known[outletID]; outlet.HasSpecialty {
 			tasks = append(tasks, r.collector.PlanRefresh(outlet))
 		}
 	}
 	if len(tasks) == 0 {
-		return storage.CollectionRun{}, ErrNothingToRefresh
+		return collection.Run{}, ErrNothingToRefresh
 	}
 	return r.store.StartCollectionRun(ctx, r.brand, options, tasks)
 }
@@ -78,20 +78,20 @@ func (r *Runner) StartRun(ctx context.Context, options storage.CollectionOptions
 // storage.ErrLockHeld while another process executes a batch of the same run.
 func (r *Runner) AdvanceRun(ctx context.Context, runID int64) (progress Progress, err error) {
 	err = r.store.TryWithLock(ctx, formatLockName(runID), func() error {
-		progress, err = r.executeBatch(ctx, runID, func(storage.CollectionRun) {})
+		progress, err = r.executeBatch(ctx, runID, func(collection.Run) {})
 		return err
 	})
 	return progress, err
 }
 
 // CompleteRun executes batches until the run has finished, and calls onTask after each task.
-func (r *Runner) CompleteRun(ctx context.Context, runID int64, onTask func(storage.CollectionRun)) (progress Progress, err error) {
+func (r *Runner) CompleteRun(ctx context.Context, runID int64, onTask func(collection.Run)) (progress Progress, err error) {
 	for {
 		err = r.store.WithLock(ctx, formatLockName(runID), func() error {
 			progress, err = r.executeBatch(ctx, runID, onTask)
 			return err
 		})
-		if err != nil || progress.Run.Outcome != storage.OutcomeRunning {
+		if err != nil || progress.Run.Outcome != collection.OutcomeRunning {
 			return progress, err
 		}
 	}
@@ -101,14 +101,14 @@ func formatLockName(runID int64) string {
 	return fmt.Sprintf("collection-run:%d", runID)
 }
 
-func (r *Runner) executeBatch(ctx context.Context, runID int64, onTask func(storage.CollectionRun)) (Progress, error) {
+func (r *Runner) executeBatch(ctx context.Context, runID int64, onTask func(collection.Run)) (Progress, error) {
 	run, err := r.store.GetCollectionRun(ctx, runID)
-	if err != nil || run.Outcome != storage.OutcomeRunning {
+	if err != nil || run.Outcome != collection.OutcomeRunning {
 		return Progress{Run: run}, err
 	}
-	if run.FormatVersion != storage.CollectionFormatVersion {
-		run.Outcome = storage.OutcomeFailed
-		run.LastError = fmt.Sprintf("run has format version %d, expected %d", run.FormatVersion, storage.CollectionFormatVersion)
+	if run.FormatVersion != collection.FormatVersion {
+		run.Outcome = collection.OutcomeFailed
+		run.LastError = fmt.Sprintf("run has format version %d, expected %d", run.FormatVersion, collection.FormatVersion)
 		return r.saveOutcome(ctx, run, nil)
 	}
 	known, err := r.store.ListKnownOutlets(ctx, r.brand)
@@ -131,21 +131,21 @@ func (r *Runner) executeBatch(ctx context.Context, runID int64, onTask func(stor
 	return Progress{Run: run}, nil
 }
 
-func mustStopEarly(run storage.CollectionRun) bool {
+func mustStopEarly(run collection.Run) bool {
 	return run.Blocked || run.ConsecutiveFailureCount >= maxConsecutiveFailures ||
 		(run.OutletLimit > 0 && run.OutletCount >= run.OutletLimit)
 }
 
 // executeTask records a failure of the task in the run. An interrupted task stays unfinished.
-func (r *Runner) executeTask(ctx context.Context, task storage.CollectionTask, known crawl.KnownOutlets) (storage.CollectionRun, error) {
+func (r *Runner) executeTask(ctx context.Context, task collection.StoredTask, known collection.KnownOutlets) (collection.Run, error) {
 	result, failure := r.collector.ExecuteTask(ctx, task.Task, known)
 	if err := ctx.Err(); err != nil {
-		return storage.CollectionRun{}, err
+		return collection.Run{}, err
 	}
 	if failure != nil {
 		r.logger.WarnContext(ctx, "task failed", "run", task.RunID, "kind", task.Kind, "target", task.Target, "error", failure)
 	}
-	return r.store.FinishCollectionTask(ctx, task, result, func(run *storage.CollectionRun) {
+	return r.store.FinishCollectionTask(ctx, task, result, func(run *collection.Run) {
 		if failure == nil {
 			run.ConsecutiveFailureCount = 0
 			return
@@ -155,7 +155,7 @@ func (r *Runner) executeTask(ctx context.Context, task storage.CollectionTask, k
 		if task.Kind.IsDiscovery() {
 			run.FailedDiscoveryCount++
 		}
-		run.Blocked = errors.Is(failure, politehttp.ErrBlocked)
+		run.Blocked = errors.Is(failure, locatorhttp.ErrBlocked)
 		run.LastError = fmt.Sprintf("%s %s: %v", task.Kind, task.Target, failure)
 	})
 }

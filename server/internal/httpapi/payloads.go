@@ -86,7 +86,7 @@ func servePayload(c *gin.Context, payload *feed.Payload, ifNoneMatch *string) {
 		c.Header("Content-Encoding", "gzip")
 	}
 	c.Header("Content-Length", strconv.Itoa(len(body)))
-	writeBatched(c, http.StatusOK, payload.ContentType, body)
+	c.Data(http.StatusOK, payload.ContentType, body)
 }
 
 // acceptsEncoding reports whether an Accept-Encoding header lists encoding with a non-zero weight.

@@ -55,9 +55,23 @@ func TestCurrentETagAnswers304(t *testing.T) {
 
 	for _, path := range payloadPaths {
 		etag := s.get(path).header.Get("ETag")
-		require.Regexp(t, `^W/"[0-9a-f]{16}"$`, etag)
 		require.Equal(t, http.StatusNotModified, s.get(path, "If-None-Match", `"old", `+etag).status)
+	}
+}
+
+func TestOutdatedETagAnswers200(t *testing.T) {
+	s := startServer(t)
+
+	for _, path := range payloadPaths {
 		require.Equal(t, http.StatusOK, s.get(path, "If-None-Match", `W/"old"`).status)
+	}
+}
+
+func TestETagIsTheWeakVersion(t *testing.T) {
+	s := startServer(t)
+
+	for _, path := range payloadPaths {
+		require.Regexp(t, `^W/"[0-9a-f]{16}"$`, s.get(path).header.Get("ETag"))
 	}
 }
 
@@ -73,12 +87,20 @@ func TestE20MetaStatesDownloadSize(t *testing.T) {
 
 func TestFeedIsServedWhileDatabaseIsDown(t *testing.T) {
 	s := startServer(t)
+
+	require.NoError(t, s.store.Close())
+
+	s.waitUntil(func() bool { return !s.publisher.IsDatabaseUp() })
+	require.Contains(t, s.get("/stations").body, `"id":"iocl-1"`)
+}
+
+func TestHealthFollowsTheDatabase(t *testing.T) {
+	s := startServer(t)
 	require.Contains(t, s.get("/healthz").body, `"database":"up"`)
 
 	require.NoError(t, s.store.Close())
 
 	s.waitUntil(func() bool { return strings.Contains(s.get("/healthz").body, `"database":"down"`) })
-	require.Contains(t, s.get("/stations").body, `"id":"iocl-1"`)
 }
 
 func TestCORSIsOffByDefault(t *testing.T) {

@@ -37,7 +37,7 @@ type handlers struct {
 	writeErrorLog rate.Sometimes
 }
 
-// NewRouter returns the API's router, for Serve. Its WebSockets close when ctx ends.
+// NewRouter returns the API's router. Its WebSockets close when ctx ends.
 func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, publisher *feed.Publisher, logger *slog.Logger) (*gin.Engine, error) {
 	validate, err := newValidator()
 	if err != nil {

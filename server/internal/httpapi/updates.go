@@ -50,7 +50,7 @@ func (h *handlers) GetUpdates(c *gin.Context) {
 	}
 	defer connection.Close()
 	// A client that disconnects is routine, and the error would name its address.
-	_ = announceVersions(connection, h.publisher.WatchStations, h.shutdown)
+	_ = streamVersions(connection, h.publisher.WatchStations, h.shutdown)
 }
 
 // isOriginAllowed accepts native clients, which send no origin or the server's own, and CORS_ORIGINS.
@@ -63,19 +63,19 @@ func (h *handlers) isOriginAllowed(request *http.Request) bool {
 	return err == nil && strings.EqualFold(parsed.Host, request.Host)
 }
 
-// announceVersions writes until the client disconnects or stalls. Nothing is
+// streamVersions writes until the client disconnects or stalls. Nothing is
 // queued per client, and each has its own goroutine, so none can delay another.
-func announceVersions(connection *websocket.Conn, watchPayload watchFunc, shutdown <-chan struct{}) error {
+func streamVersions(connection *websocket.Conn, watchPayload watchFunc, shutdown <-chan struct{}) error {
 	disconnected := make(chan error, 1)
 	go func() { disconnected <- awaitDisconnect(connection) }()
 	pings := time.NewTicker(pingInterval)
 	defer pings.Stop()
 
-	changed, err := announceVersion(connection, watchPayload)
+	changed, err := sendVersion(connection, watchPayload)
 	for err == nil {
 		select {
 		case <-changed:
-			changed, err = announceVersion(connection, watchPayload)
+			changed, err = sendVersion(connection, watchPayload)
 		case <-pings.C:
 			err = connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
 		case err := <-disconnected:
@@ -88,7 +88,7 @@ func announceVersions(connection *websocket.Conn, watchPayload watchFunc, shutdo
 	return err
 }
 
-func announceVersion(connection *websocket.Conn, watchPayload watchFunc) (changed <-chan struct{}, err error) {
+func sendVersion(connection *websocket.Conn, watchPayload watchFunc) (changed <-chan struct{}, err error) {
 	payload, changed := watchPayload()
 	if err := connection.SetWriteDeadline(time.Now().Add(socketWriteTimeout)); err != nil {
 		return nil, err

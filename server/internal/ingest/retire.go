@@ -5,8 +5,8 @@ import (
 	"slices"
 	"time"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 const (
@@ -21,7 +21,7 @@ func isActiveOutlet(s *station.Station) bool {
 
 // summarizeBrandRuns describes each brand's share of the run, in brand order. A share is complete
 // when the run claims so and covers minCompletePercent of the brand's known outlets.
-func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsComplete bool, now time.Time) []storage.IngestRun {
+func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsComplete bool, now time.Time) []collection.IngestRun {
 	knownCounts, coveredCounts := map[station.Brand]int{}, map[station.Brand]int{}
 	for i := range stored {
 		if !isActiveOutlet(&stored[i]) {
@@ -33,7 +33,7 @@ func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsCom
 		}
 	}
 
-	runsByBrand := map[station.Brand]storage.IngestRun{}
+	runsByBrand := map[station.Brand]collection.IngestRun{}
 	for index, capturedAt := range merged.captureTimes {
 		brand := merged.stations[index].Brand
 		run := runsByBrand[brand]
@@ -44,7 +44,7 @@ func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsCom
 		runsByBrand[brand] = run
 	}
 
-	runs := make([]storage.IngestRun, 0, len(runsByBrand))
+	runs := make([]collection.IngestRun, 0, len(runsByBrand))
 	for _, brand := range slices.Sorted(maps.Keys(runsByBrand)) {
 		run := runsByBrand[brand]
 		run.Brand, run.AppliedAt = brand, now
@@ -58,7 +58,7 @@ func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsCom
 // before their brand's latest complete run, and restores those captured since.
 // Only that latest complete run retires a stored station, so that no later
 // partial run overrides an exemption through listedIDs.
-func retireAbsentStations(merged *mergeResult, earlierCompleteCaptures map[station.Brand]time.Time, runs []storage.IngestRun, listedIDs map[string]bool) {
+func retireAbsentStations(merged *mergeResult, earlierCompleteCaptures map[station.Brand]time.Time, runs []collection.IngestRun, listedIDs map[string]bool) {
 	completeCaptures := maps.Clone(earlierCompleteCaptures)
 	provesAbsence := map[station.Brand]bool{}
 	for _, run := range runs {

@@ -6,9 +6,9 @@ import (
 	"slices"
 	"strings"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/normalize"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 // DropUnknownOutlet is the reason for a price-only capture of an outlet that is not stored.
@@ -31,7 +31,7 @@ type Summary struct {
 	IncompleteBrands []station.Brand
 }
 
-func (s *Summary) addOutcome(stored []station.Station, merged *mergeResult, runs []storage.IngestRun, modifiedCount int) {
+func (s *Summary) addOutcome(stored []station.Station, merged *mergeResult, runs []collection.IngestRun, modifiedCount int) {
 	s.Added = len(merged.stations) - len(stored)
 	s.Changed = modifiedCount - s.Added
 	if merged.unknownOutletCount > 0 {

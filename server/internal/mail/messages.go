@@ -5,6 +5,7 @@ import (
 	"strings"
 	"time"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -12,17 +13,17 @@ import (
 const maxDigestLineCount = 50
 
 // composeDigest omits the riders' notes, which stay on the server.
-func composeDigest(tallies []storage.ReportTally) message {
+func composeDigest(counts []storage.ReportCount) message {
 	var body strings.Builder
 	reportCount := 0
-	for index, tally := range tallies {
-		reportCount += tally.ReportCount
+	for index, count := range counts {
+		reportCount += count.Count
 		if index < maxDigestLineCount {
-			label := strings.TrimSuffix(tally.StationName+", "+tally.City, ", ")
-			fmt.Fprintf(&body, "%d × %s: %s (%s)\n", tally.ReportCount, strings.ReplaceAll(tally.Reason, "_", " "), label, tally.StationID)
+			label := strings.TrimSuffix(count.StationName+", "+count.City, ", ")
+			fmt.Fprintf(&body, "%d × %s: %s (%s)\n", count.Count, strings.ReplaceAll(count.Reason, "_", " "), label, count.StationID)
 		}
 	}
-	if omittedCount := len(tallies) - maxDigestLineCount; omittedCount > 0 {
+	if omittedCount := len(counts) - maxDigestLineCount; omittedCount > 0 {
 		fmt.Fprintf(&body, "… and %d more\n", omittedCount)
 	}
 	body.WriteString("\nOpen the review page to read the notes and act on them.\n")
@@ -34,7 +35,7 @@ func composeDigest(tallies []storage.ReportTally) message {
 	return message{subject, body.String()}
 }
 
-func composeBlockedAlert(run storage.CollectionRun) message {
+func composeBlockedAlert(run collection.Run) message {
 	return message{
 		subject: run.Brand.DisplayName() + " has blocked collection",
 		body: fmt.Sprintf("The %s refused a request, so the run stopped.\n\n%s\n"+
@@ -43,7 +44,7 @@ func composeBlockedAlert(run storage.CollectionRun) message {
 	}
 }
 
-func composeStaleAlert(brand station.Brand, lastSuccess time.Time, latestRuns []storage.CollectionRun) message {
+func composeStaleAlert(brand station.Brand, lastSuccess time.Time, latestRuns []collection.Run) message {
 	var body strings.Builder
 	fmt.Fprintf(&body, "No run of the %s has completed since %s.\n\n", brand.LocatorName(), station.DayOf(lastSuccess))
 	for _, run := range latestRuns {
@@ -54,7 +55,7 @@ func composeStaleAlert(brand station.Brand, lastSuccess time.Time, latestRuns []
 	return message{brand.DisplayName() + " has had no successful run for three days", body.String()}
 }
 
-func describeRun(run storage.CollectionRun) string {
+func describeRun(run collection.Run) string {
 	description := fmt.Sprintf("Run %d (%s, started %s): %s, %d outlets read\n", run.ID, run.Kind, station.DayOf(run.StartedAt), run.Outcome, run.OutletCount)
 	if run.LastError != "" {
 		description += "  " + run.LastError + "\n"

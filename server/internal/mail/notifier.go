@@ -8,6 +8,7 @@ import (
 
 	gomail "github.com/wneessen/go-mail"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
@@ -62,11 +63,11 @@ func (n *Notifier) sendOnce(ctx context.Context, topic string, eventAt time.Time
 func (n *Notifier) sendDigest(ctx context.Context, now time.Time) error {
 	periodEnd := station.DayOf(now.Add(-digestTime)).Start().Add(digestTime)
 	return n.sendOnce(ctx, "digest", periodEnd, func(periodStart time.Time) error {
-		tallies, err := n.store.TallyReports(ctx, periodStart, periodEnd)
-		if err != nil || len(tallies) == 0 {
+		counts, err := n.store.CountReportsByReason(ctx, periodStart, periodEnd)
+		if err != nil || len(counts) == 0 {
 			return err
 		}
-		return n.sendMessage(ctx, composeDigest(tallies))
+		return n.sendMessage(ctx, composeDigest(counts))
 	})
 }
 
@@ -74,7 +75,7 @@ func (n *Notifier) sendBlockedAlerts(ctx context.Context) error {
 	runs, err := n.store.ListLatestCollectionRuns(ctx)
 	failures := []error{err}
 	for _, run := range runs {
-		if run.Outcome == storage.OutcomeBlocked {
+		if run.Outcome == collection.OutcomeBlocked {
 			topic := fmt.Sprintf("blocked:%s:%s", run.Brand, run.Kind)
 			failures = append(failures, n.sendOnce(ctx, topic, run.StartedAt, func(time.Time) error {
 				return n.sendMessage(ctx, composeBlockedAlert(run))

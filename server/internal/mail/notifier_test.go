@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/locatormock"
 	"sahifuel/server/internal/mail"
@@ -50,8 +51,8 @@ func (f *fixture) saveReport(stationID string, reason report.Reason, receivedAt 
 	require.NoError(f.t, err)
 }
 
-func (f *fixture) saveRun(outcome storage.CollectionOutcome, finishedAt time.Time, lastError string) {
-	run, err := f.store.StartCollectionRun(f.t.Context(), station.BrandIOCL, storage.CollectionOptions{Kind: storage.CollectionRefresh}, nil)
+func (f *fixture) saveRun(outcome collection.Outcome, finishedAt time.Time, lastError string) {
+	run, err := f.store.StartCollectionRun(f.t.Context(), station.BrandIOCL, collection.Options{Kind: collection.KindRefresh}, nil)
 	require.NoError(f.t, err)
 	run.Outcome, run.StartedAt, run.FinishedAt, run.LastError = outcome, finishedAt, &finishedAt, lastError
 	require.NoError(f.t, f.store.FinishCollectionRun(f.t.Context(), run))
@@ -134,7 +135,7 @@ func TestServerWithoutSTARTTLSGetsNoMail(t *testing.T) {
 
 func TestBlockedRunAlertsOnce(t *testing.T) {
 	f := newFixture(t, "none")
-	f.saveRun(storage.OutcomeBlocked, digestTime, "access refused with HTTP status 403")
+	f.saveRun(collection.OutcomeBlocked, digestTime, "access refused with HTTP status 403")
 
 	subjects := f.listSubjectsAfterSendingAt(digestTime, digestTime.Add(time.Hour))
 
@@ -144,8 +145,8 @@ func TestBlockedRunAlertsOnce(t *testing.T) {
 
 func TestThreeDaysWithoutACompleteRunAlertOnce(t *testing.T) {
 	f := newFixture(t, "none")
-	f.saveRun(storage.OutcomeComplete, digestTime, "")
-	f.saveRun(storage.OutcomePartial, digestTime.Add(2*day), "unknown response shape")
+	f.saveRun(collection.OutcomeComplete, digestTime, "")
+	f.saveRun(collection.OutcomePartial, digestTime.Add(2*day), "unknown response shape")
 
 	assert.Empty(t, f.listSubjectsAfterSendingAt(digestTime.Add(3*day-time.Minute)))
 	assert.Equal(t,
@@ -155,7 +156,7 @@ func TestThreeDaysWithoutACompleteRunAlertOnce(t *testing.T) {
 
 func TestSourceThatNeverCompletedAlertsThreeDaysAfterItsFirstRun(t *testing.T) {
 	f := newFixture(t, "none")
-	f.saveRun(storage.OutcomeFailed, digestTime, "unknown response shape")
+	f.saveRun(collection.OutcomeFailed, digestTime, "unknown response shape")
 
 	assert.Len(t, f.listSubjectsAfterSendingAt(digestTime.Add(3*day)), 1)
 }

@@ -67,13 +67,21 @@ func (b *bucket) downloadObject(key string) string {
 	return string(body)
 }
 
-func TestNewVersionBecomesCurrentAndKeepsTheEarlierOne(t *testing.T) {
+func TestNewVersionBecomesCurrent(t *testing.T) {
 	b := startBucket(t)
 
 	require.NoError(t, b.uploadVersion("v1"))
 	require.NoError(t, b.uploadVersion("v2"))
 
 	assert.Equal(t, "body v2", b.downloadObject("sahi/current/stations.json"))
+}
+
+func TestEveryVersionKeepsItsOwnObject(t *testing.T) {
+	b := startBucket(t)
+
+	require.NoError(t, b.uploadVersion("v1"))
+	require.NoError(t, b.uploadVersion("v2"))
+
 	assert.Equal(t, "body v2", b.downloadObject("sahi/versions/v2/stations.json"))
 	assert.Equal(t, "body v1", b.downloadObject("sahi/versions/v1/stations.json"))
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/storage"
 )
 
@@ -23,8 +24,8 @@ type withheldContent struct {
 }
 
 type sourceContent struct {
-	storage.IngestRun
-	Collections []storage.CollectionRun
+	collection.IngestRun
+	Collections []collection.Run
 }
 
 func (h *handlers) showReports(c *gin.Context) error {
@@ -129,7 +130,7 @@ func (h *handlers) showSources(c *gin.Context) error {
 		index := slices.IndexFunc(sources, func(source sourceContent) bool { return source.Brand == run.Brand })
 		if index < 0 {
 			// Every run of this brand has failed, or its first is still running.
-			index, sources = len(sources), append(sources, sourceContent{IngestRun: storage.IngestRun{Brand: run.Brand}})
+			index, sources = len(sources), append(sources, sourceContent{IngestRun: collection.IngestRun{Brand: run.Brand}})
 		}
 		sources[index].Collections = append(sources[index].Collections, run)
 	}

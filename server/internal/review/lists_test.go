@@ -8,10 +8,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/source/sourcetest"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 func TestReportsAreGroupedByStationAndPaged(t *testing.T) {
@@ -98,9 +98,9 @@ func TestSearchHasNoWildcard(t *testing.T) {
 
 func TestSourcesShowImportsAndCollectionRuns(t *testing.T) {
 	f := newFixture(t)
-	run, err := f.store.StartCollectionRun(t.Context(), station.BrandBPCL, storage.CollectionOptions{Kind: storage.CollectionSweep}, nil)
+	run, err := f.store.StartCollectionRun(t.Context(), station.BrandBPCL, collection.Options{Kind: collection.KindSweep}, nil)
 	require.NoError(t, err)
-	run.Outcome, run.LastError = storage.OutcomeBlocked, "HTTP status 403"
+	run.Outcome, run.LastError = collection.OutcomeBlocked, "HTTP status 403"
 	require.NoError(t, f.store.FinishCollectionRun(t.Context(), run))
 
 	cards := f.get("/review/sources").listTexts("article")

@@ -8,19 +8,14 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
-const collectionBatchSize = 500
-
-// CollectionTask is a stored task of a run.
-type CollectionTask struct {
-	ID    int64
-	RunID int64
-	crawl.Task
-	Finished bool
-}
+const (
+	collectionTasksTable = "collection_tasks"
+	collectionBatchSize  = 500
+)
 
 type collectionRecord struct {
 	RunID    int64
@@ -30,9 +25,9 @@ type collectionRecord struct {
 
 // FindNextCollectionTask returns the newest unfinished task of a run, or nil. That order is depth
 // first, so a run with an outlet limit reaches outlets without reading every sitemap.
-func (s *Store) FindNextCollectionTask(ctx context.Context, runID int64) (*CollectionTask, error) {
-	var tasks []CollectionTask
-	err := s.db.WithContext(ctx).Where("run_id = ? AND finished = FALSE", runID).Order("id DESC").Limit(1).Find(&tasks).Error
+func (s *Store) FindNextCollectionTask(ctx context.Context, runID int64) (*collection.StoredTask, error) {
+	var tasks []collection.StoredTask
+	err := s.db.WithContext(ctx).Table(collectionTasksTable).Where("run_id = ? AND finished = FALSE", runID).Order("id DESC").Limit(1).Find(&tasks).Error
 	if err != nil {
 		return nil, fmt.Errorf("find next task of collection run %d: %w", runID, err)
 	}
@@ -44,13 +39,13 @@ func (s *Store) FindNextCollectionTask(ctx context.Context, runID int64) (*Colle
 
 // FinishCollectionTask marks task as finished, stages its result, lets updateRun record a failure
 // and returns the run, all in one transaction. A repeated call for the same task changes nothing.
-func (s *Store) FinishCollectionTask(ctx context.Context, task CollectionTask, result crawl.Result, updateRun func(*CollectionRun)) (CollectionRun, error) {
-	var run CollectionRun
+func (s *Store) FinishCollectionTask(ctx context.Context, task collection.StoredTask, result collection.Result, updateRun func(*collection.Run)) (collection.Run, error) {
+	var run collection.Run
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&run, task.RunID).Error; err != nil {
+		if err := tx.Table(collectionRunsTable).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&run, task.RunID).Error; err != nil {
 			return err
 		}
-		update := tx.Model(&task).Where("finished = FALSE").Update("finished", true)
+		update := tx.Table(collectionTasksTable).Model(&task).Where("finished = FALSE").Update("finished", true)
 		if update.Error != nil || update.RowsAffected == 0 {
 			return update.Error
 		}
@@ -66,18 +61,18 @@ func (s *Store) FinishCollectionTask(ctx context.Context, task CollectionTask, r
 		run.TaskCount += taskCount
 		run.OutletCount += outletCount
 		updateRun(&run)
-		return tx.Save(&run).Error
+		return saveCollectionRun(tx, &run)
 	})
 	if err != nil {
-		return CollectionRun{}, fmt.Errorf("finish task %d of collection run %d: %w", task.ID, task.RunID, err)
+		return collection.Run{}, fmt.Errorf("finish task %d of collection run %d: %w", task.ID, task.RunID, err)
 	}
 	return run, nil
 }
 
 // ListCollectionTasks returns every task of a run.
-func (s *Store) ListCollectionTasks(ctx context.Context, runID int64) ([]CollectionTask, error) {
-	var tasks []CollectionTask
-	if err := s.db.WithContext(ctx).Where("run_id = ?", runID).Find(&tasks).Error; err != nil {
+func (s *Store) ListCollectionTasks(ctx context.Context, runID int64) ([]collection.StoredTask, error) {
+	var tasks []collection.StoredTask
+	if err := s.db.WithContext(ctx).Table(collectionTasksTable).Where("run_id = ?", runID).Find(&tasks).Error; err != nil {
 		return nil, fmt.Errorf("list tasks of collection run %d: %w", runID, err)
 	}
 	return tasks, nil
@@ -97,12 +92,12 @@ func (s *Store) ListStagedOutlets(ctx context.Context, runID int64) ([]source.Ou
 }
 
 // insertCollectionTasks inserts in reverse, so that the first of tasks is the next to run.
-func insertCollectionTasks(tx *gorm.DB, runID int64, tasks []crawl.Task) (int, error) {
-	rows := make([]CollectionTask, 0, len(tasks))
+func insertCollectionTasks(tx *gorm.DB, runID int64, tasks []collection.Task) (int, error) {
+	rows := make([]collection.StoredTask, 0, len(tasks))
 	for _, task := range slices.Backward(tasks) {
-		rows = append(rows, CollectionTask{RunID: runID, Task: task})
+		rows = append(rows, collection.StoredTask{RunID: runID, Task: task})
 	}
-	return insertNewRows(tx, rows)
+	return insertNewRows(tx.Table(collectionTasksTable), rows)
 }
 
 func insertCollectionRecords(tx *gorm.DB, runID int64, outlets []source.Outlet) (int, error) {

@@ -9,17 +9,17 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 	"sahifuel/server/internal/storage/storagetest"
 )
 
-var sweepOptions = storage.CollectionOptions{Kind: storage.CollectionSweep}
+var sweepOptions = collection.Options{Kind: collection.KindSweep}
 
-func startCollectionRun(t *testing.T, store *storage.Store, options storage.CollectionOptions) storage.CollectionRun {
-	run, err := store.StartCollectionRun(t.Context(), station.BrandIOCL, options, []crawl.Task{{Kind: crawl.TaskSitemap, Target: "/sitemap.xml"}})
+func startCollectionRun(t *testing.T, store *storage.Store, options collection.Options) collection.Run {
+	run, err := store.StartCollectionRun(t.Context(), station.BrandIOCL, options, []collection.Task{{Kind: collection.TaskSitemap, Target: "/sitemap.xml"}})
 	require.NoError(t, err)
 	return run
 }
@@ -39,13 +39,13 @@ func TestFinishingATaskTwiceCountsItsDistinctResultsOnce(t *testing.T) {
 	run := startCollectionRun(t, store, sweepOptions)
 	task, err := store.FindNextCollectionTask(t.Context(), run.ID)
 	require.NoError(t, err)
-	result := crawl.Result{
+	result := collection.Result{
 		Outlets: []source.Outlet{{OutletID: "1"}, {OutletID: "2"}, {OutletID: "1"}},
-		Tasks:   []crawl.Task{task.Task, {Kind: crawl.TaskPrice, Target: "3"}},
+		Tasks:   []collection.Task{task.Task, {Kind: collection.TaskPrice, Target: "3"}},
 	}
 
 	for range 2 {
-		run, err = store.FinishCollectionTask(t.Context(), *task, result, func(*storage.CollectionRun) {})
+		run, err = store.FinishCollectionTask(t.Context(), *task, result, func(*collection.Run) {})
 		require.NoError(t, err)
 	}
 
@@ -54,14 +54,14 @@ func TestFinishingATaskTwiceCountsItsDistinctResultsOnce(t *testing.T) {
 	assert.Equal(t, 2, run.OutletCount)
 }
 
-func TestLatestCollectionRunsOmitTrialRuns(t *testing.T) {
+func TestLatestCollectionRunsOmitDryAndLimitedRuns(t *testing.T) {
 	store := storagetest.Open(t)
 	earlier := startCollectionRun(t, store, sweepOptions)
-	earlier.Outcome = storage.OutcomeComplete
+	earlier.Outcome = collection.OutcomeComplete
 	require.NoError(t, store.FinishCollectionRun(t.Context(), earlier))
 	latest := startCollectionRun(t, store, sweepOptions)
-	startCollectionRun(t, store, storage.CollectionOptions{Kind: storage.CollectionSweep, DryRun: true})
-	startCollectionRun(t, store, storage.CollectionOptions{Kind: storage.CollectionSweep, OutletLimit: 5})
+	startCollectionRun(t, store, collection.Options{Kind: collection.KindSweep, DryRun: true})
+	startCollectionRun(t, store, collection.Options{Kind: collection.KindSweep, OutletLimit: 5})
 
 	runs, err := store.ListLatestCollectionRuns(t.Context())
 

@@ -5,20 +5,12 @@ import (
 	"fmt"
 	"time"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/station"
 )
 
-// IngestRun records one brand's share of an applied run.
-type IngestRun struct {
-	Brand           station.Brand
-	AppliedAt       time.Time
-	NewestCaptureAt time.Time
-	OutletCount     int
-	Complete        bool
-}
-
 // SaveIngestRuns appends runs to the history.
-func (s *Store) SaveIngestRuns(ctx context.Context, runs []IngestRun) error {
+func (s *Store) SaveIngestRuns(ctx context.Context, runs []collection.IngestRun) error {
 	if len(runs) == 0 {
 		return nil
 	}
@@ -30,7 +22,7 @@ func (s *Store) SaveIngestRuns(ctx context.Context, runs []IngestRun) error {
 
 // GetLatestCompleteCaptures returns, by brand, the newest capture time of any complete run.
 func (s *Store) GetLatestCompleteCaptures(ctx context.Context) (map[station.Brand]time.Time, error) {
-	var runs []IngestRun
+	var runs []collection.IngestRun
 	err := s.db.WithContext(ctx).
 		Select("brand, MAX(newest_capture_at) AS newest_capture_at").
 		Where("complete").Group("brand").Find(&runs).Error

@@ -6,12 +6,12 @@ import (
 	"strings"
 	"time"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/station"
 )
 
 // ListKnownOutlets returns the outlets of brand that came from its locator and are not retired.
-func (s *Store) ListKnownOutlets(ctx context.Context, brand station.Brand) (crawl.KnownOutlets, error) {
+func (s *Store) ListKnownOutlets(ctx context.Context, brand station.Brand) (collection.KnownOutlets, error) {
 	var rows []struct {
 		ID                string
 		Lat, Lng          float64
@@ -29,10 +29,10 @@ func (s *Store) ListKnownOutlets(ctx context.Context, brand station.Brand) (craw
 		return nil, fmt.Errorf("list outlets of %s: %w", brand, err)
 	}
 
-	outlets := make(crawl.KnownOutlets, len(rows))
+	outlets := make(collection.KnownOutlets, len(rows))
 	for _, row := range rows {
 		outletID := strings.TrimPrefix(row.ID, brand.IDPrefix())
-		outlets[outletID] = crawl.KnownOutlet{
+		outlets[outletID] = collection.KnownOutlet{
 			OutletID:          outletID,
 			Position:          station.Position{Lat: row.Lat, Lng: row.Lng},
 			DetailsCapturedAt: row.DetailsCapturedAt,

@@ -13,13 +13,13 @@ type notificationCheckpoint struct {
 	ReachedAt time.Time
 }
 
-// ReportTally counts the reports of one station and reason.
-type ReportTally struct {
+// ReportCount counts the reports of one station and reason.
+type ReportCount struct {
 	StationID   string
 	StationName string
 	City        string
 	Reason      string
-	ReportCount int
+	Count       int
 }
 
 // GetNotificationCheckpoint returns the instant up to which topic has been sent, or the Unix epoch.
@@ -40,18 +40,18 @@ func (s *Store) SetNotificationCheckpoint(ctx context.Context, topic string, rea
 	return nil
 }
 
-// TallyReports counts the reports received in [start, end), largest count first.
-func (s *Store) TallyReports(ctx context.Context, start, end time.Time) ([]ReportTally, error) {
-	var tallies []ReportTally
+// CountReportsByReason counts the reports received in [start, end), largest count first.
+func (s *Store) CountReportsByReason(ctx context.Context, start, end time.Time) ([]ReportCount, error) {
+	var counts []ReportCount
 	err := s.db.WithContext(ctx).Table("reports r").
-		Select("r.station_id, s.name AS station_name, s.city, r.reason, COUNT(*) AS report_count").
+		Select("r.station_id, s.name AS station_name, s.city, r.reason, COUNT(*) AS count").
 		Joins("JOIN stations s ON s.id = r.station_id").
 		Where("r.received_at >= ? AND r.received_at < ?", start, end).
 		Group("r.station_id, s.name, s.city, r.reason").
-		Order("report_count DESC, r.station_id, r.reason").
-		Scan(&tallies).Error
+		Order("count DESC, r.station_id, r.reason").
+		Scan(&counts).Error
 	if err != nil {
-		return nil, fmt.Errorf("tally reports: %w", err)
+		return nil, fmt.Errorf("count reports: %w", err)
 	}
-	return tallies, nil
+	return counts, nil
 }

@@ -9,6 +9,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/station"
 )
@@ -85,9 +86,9 @@ func (s *Store) GetStations(ctx context.Context, ids []string) ([]station.Statio
 }
 
 // ListLatestIngestRuns returns each brand's latest applied run, in brand order.
-func (s *Store) ListLatestIngestRuns(ctx context.Context) ([]IngestRun, error) {
-	var runs []IngestRun
-	latestIDs := s.db.Model(&IngestRun{}).Select("MAX(id)").Group("brand")
+func (s *Store) ListLatestIngestRuns(ctx context.Context) ([]collection.IngestRun, error) {
+	var runs []collection.IngestRun
+	latestIDs := s.db.Model(&collection.IngestRun{}).Select("MAX(id)").Group("brand")
 	if err := s.db.WithContext(ctx).Where("id IN (?)", latestIDs).Order("brand").Find(&runs).Error; err != nil {
 		return nil, fmt.Errorf("list latest ingest runs: %w", err)
 	}

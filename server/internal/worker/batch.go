@@ -8,13 +8,13 @@ import (
 
 	"github.com/hibiken/asynq"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 const (
 	batchTaskType = "collection:batch:v1"
-	// batchTimeout only interrupts a batch that waits out long pauses. The next one continues it.
+	// batchTimeout only interrupts a batch that is blocked by long host pauses. The next one continues it.
 	batchTimeout = time.Hour
 )
 
@@ -50,7 +50,7 @@ func (w *worker) executeBatch(ctx context.Context, task *asynq.Task) error {
 		return err
 	}
 	run := progress.Run
-	if run.Outcome == storage.OutcomeRunning {
+	if run.Outcome == collection.OutcomeRunning {
 		return w.enqueueBatch(ctx, payload)
 	}
 	if progress.Summary != nil {

@@ -95,9 +95,9 @@ func TestMySQLOutageLosesNoAcknowledgedReport(t *testing.T) {
 	load := startReportLoad(t, address)
 	load.waitForIncrease(&load.acknowledgedCount)
 
-	proxy.cutTraffic()
+	proxy.stopForwarding()
 	load.waitForIncrease(&load.failureCount)
-	proxy.resumeTraffic()
+	proxy.startForwarding()
 
 	load.requireEachStoredOnce(dsn)
 }
@@ -132,9 +132,9 @@ func TestRedisOutageDoesNotAffectReports(t *testing.T) {
 	d.waitForOutcomes(waitTimeout, "iocl refresh complete", "iocl sweep complete")
 	load.waitForIncrease(&load.acknowledgedCount)
 
-	proxy.cutTraffic()
+	proxy.stopForwarding()
 	load.waitForIncrease(&load.acknowledgedCount)
-	proxy.resumeTraffic()
+	proxy.startForwarding()
 
 	load.requireEachStoredOnce(d.environment["MYSQL_DSN"])
 }

@@ -25,7 +25,7 @@ func startProxy(t *testing.T, network, targetAddress string) *outageProxy {
 	require.NoError(t, err)
 	t.Cleanup(func() { listener.Close() })
 	p := &outageProxy{t: t, address: listener.Addr().String()}
-	p.resumeTraffic()
+	p.startForwarding()
 	go func() {
 		for {
 			client, err := listener.Accept()
@@ -55,14 +55,14 @@ func (p *outageProxy) forwardConnection(client net.Conn, network, targetAddress 
 	_, _ = io.Copy(client, server)
 }
 
-// cutTraffic closes every connection, and each new one until resumeTraffic.
-func (p *outageProxy) cutTraffic() {
+// stopForwarding closes every connection, and each new one until startForwarding.
+func (p *outageProxy) stopForwarding() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.endUptime()
 }
 
-func (p *outageProxy) resumeTraffic() {
+func (p *outageProxy) startForwarding() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.uptime, p.endUptime = context.WithCancel(context.Background())

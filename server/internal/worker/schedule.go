@@ -6,8 +6,8 @@ import (
 	"time"
 
 	"sahifuel/server/internal/collect"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 // Both times are measured from the Indian midnight. The companies revise their prices at 06:00.
@@ -18,8 +18,8 @@ const (
 )
 
 // getLatestDueTime returns the most recent scheduled start of kind, at or before now.
-func getLatestDueTime(kind storage.CollectionKind, now time.Time) time.Time {
-	if kind == storage.CollectionRefresh {
+func getLatestDueTime(kind collection.Kind, now time.Time) time.Time {
+	if kind == collection.KindRefresh {
 		return station.DayOf(now.Add(-refreshTime)).Start().Add(refreshTime)
 	}
 	dueTime := station.DayOf(now.Add(-sweepTime)).Start().Add(sweepTime)
@@ -39,19 +39,19 @@ func (w *worker) scheduleRuns(ctx context.Context) error {
 	}
 	var failures []error
 	for brand, runner := range w.options.Runners {
-		for _, kind := range []storage.CollectionKind{storage.CollectionRefresh, storage.CollectionSweep} {
+		for _, kind := range []collection.Kind{collection.KindRefresh, collection.KindSweep} {
 			failures = append(failures, w.scheduleRun(ctx, runner, kind, findRun(latestRuns, brand, kind)))
 		}
 	}
 	return errors.Join(failures...)
 }
 
-func (w *worker) scheduleRun(ctx context.Context, runner *collect.Runner, kind storage.CollectionKind, run storage.CollectionRun) (err error) {
-	if run.Outcome != storage.OutcomeRunning {
+func (w *worker) scheduleRun(ctx context.Context, runner *collect.Runner, kind collection.Kind, run collection.Run) (err error) {
+	if run.Outcome != collection.OutcomeRunning {
 		if !run.StartedAt.Before(getLatestDueTime(kind, time.Now())) {
 			return nil
 		}
-		run, err = runner.StartRun(ctx, storage.CollectionOptions{Kind: kind})
+		run, err = runner.StartRun(ctx, collection.Options{Kind: kind})
 		if errors.Is(err, collect.ErrNothingToRefresh) {
 			return nil
 		}
@@ -63,11 +63,11 @@ func (w *worker) scheduleRun(ctx context.Context, runner *collect.Runner, kind s
 }
 
 // findRun returns the zero run when runs has none of brand and kind.
-func findRun(runs []storage.CollectionRun, brand station.Brand, kind storage.CollectionKind) storage.CollectionRun {
+func findRun(runs []collection.Run, brand station.Brand, kind collection.Kind) collection.Run {
 	for _, run := range runs {
 		if run.Brand == brand && run.Kind == kind {
 			return run
 		}
 	}
-	return storage.CollectionRun{}
+	return collection.Run{}
 }

@@ -7,13 +7,13 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/storage"
+	"sahifuel/server/internal/collection"
 )
 
 func TestLatestDueTime(t *testing.T) {
 	// 2027-01-10 is a Sunday.
 	for name, test := range map[string]struct {
-		kind          storage.CollectionKind
+		kind          collection.Kind
 		now, expected string
 	}{
 		"refresh before the price revision": {"refresh", "2027-01-12T05:59:00+05:30", "2027-01-11T06:15:00+05:30"},

@@ -15,9 +15,9 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sahifuel/server/internal/collect"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/locatormock"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 func newIOCLDeployment(t *testing.T, outletCount int) *deployment {
@@ -96,13 +96,21 @@ func TestRunningWorkerTakesOverFromAKilledOne(t *testing.T) {
 	assert.Equal(t, 20, d.countStations())
 }
 
-func TestInterruptedWorkerExitsCleanlyAndLeavesItsRunUnfinished(t *testing.T) {
-	d := newIOCLDeployment(t, 20)
-	command := d.startWorkerAndStall()
+func TestInterruptedWorkerExitsWithStatusZero(t *testing.T) {
+	command := newIOCLDeployment(t, 20).startWorkerAndStall()
 
 	require.NoError(t, command.Process.Signal(os.Interrupt))
 
 	require.NoError(t, command.Wait())
+}
+
+func TestInterruptedWorkerLeavesItsRunUnfinished(t *testing.T) {
+	d := newIOCLDeployment(t, 20)
+	command := d.startWorkerAndStall()
+
+	require.NoError(t, command.Process.Signal(os.Interrupt))
+	_ = command.Wait()
+
 	d.waitForOutcomes(waitTimeout, "iocl sweep running")
 }
 
@@ -112,7 +120,7 @@ func TestBlockedSweepIsNotRestartedBeforeItsNextDueTime(t *testing.T) {
 	d.mock.SetFault(locatormock.RespondWithStatus("/", http.StatusForbidden))
 	runner, err := collect.NewRunner(station.BrandIOCL, d.mock.Settings, d.store, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
-	run, err := runner.StartRun(t.Context(), storage.CollectionOptions{Kind: storage.CollectionSweep})
+	run, err := runner.StartRun(t.Context(), collection.Options{Kind: collection.KindSweep})
 	require.NoError(t, err)
 	_, err = runner.AdvanceRun(t.Context(), run.ID)
 	require.NoError(t, err)

@@ -9,8 +9,8 @@ import (
 	"strconv"
 	"time"
 
-	"sahifuel/server/internal/collect/crawl"
-	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/collection"
+	"sahifuel/server/internal/locatorhttp"
 	"sahifuel/server/internal/source"
 )
 
@@ -20,47 +20,47 @@ const (
 	pageSize = 100
 )
 
-// Collector implements crawl.Collector.
+// Collector implements collection.Collector.
 type Collector struct {
-	client *politehttp.Client
+	client *locatorhttp.Client
 }
 
 // NewCollector returns a collector that reads the API through client.
-func NewCollector(client *politehttp.Client) *Collector {
+func NewCollector(client *locatorhttp.Client) *Collector {
 	return &Collector{client: client}
 }
 
 // PlanSweep covers India with a grid.
-func (c *Collector) PlanSweep() []crawl.Task {
+func (c *Collector) PlanSweep() []collection.Task {
 	return createTasks(listRootCells())
 }
 
 // PlanRefresh searches around the outlet, because the API has no public lookup by ID.
-func (c *Collector) PlanRefresh(outlet crawl.KnownOutlet) crawl.Task {
+func (c *Collector) PlanRefresh(outlet collection.KnownOutlet) collection.Task {
 	return cell{outlet.Position.Lat, outlet.Position.Lng, refreshDepth}.createTask()
 }
 
 // GetOutletID returns the empty string, because every task reads an area.
-func (c *Collector) GetOutletID(crawl.Task) string {
+func (c *Collector) GetOutletID(collection.Task) string {
 	return ""
 }
 
 // ExecuteTask reads one cell, and splits it when the reply may be truncated.
-func (c *Collector) ExecuteTask(ctx context.Context, task crawl.Task, _ crawl.KnownOutlets) (crawl.Result, error) {
+func (c *Collector) ExecuteTask(ctx context.Context, task collection.Task, _ collection.KnownOutlets) (collection.Result, error) {
 	area, err := parseCell(task.Target)
 	if err != nil {
-		return crawl.Result{}, err
+		return collection.Result{}, err
 	}
 	outlets, err := c.fetchOutlets(ctx, area)
 	switch {
 	case err != nil:
-		return crawl.Result{}, err
+		return collection.Result{}, err
 	case len(outlets) < pageSize:
-		return crawl.Result{Outlets: outlets}, nil
+		return collection.Result{Outlets: outlets}, nil
 	case area.depth >= maxDepth:
-		return crawl.Result{}, fmt.Errorf("reply has %d outlets at the minimum radius of %d m", len(outlets), area.getRadiusMetres())
+		return collection.Result{}, fmt.Errorf("reply has %d outlets at the minimum radius of %d m", len(outlets), area.getRadiusMetres())
 	default:
-		return crawl.Result{Outlets: outlets, Tasks: createTasks(area.splitIntoQuadrants())}, nil
+		return collection.Result{Outlets: outlets, Tasks: createTasks(area.splitIntoQuadrants())}, nil
 	}
 }
 

@@ -3,7 +3,7 @@ package bpcl
 import (
 	"fmt"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 )
 
 // The grid covers India's bounding box with cells of at most 100 km a side.
@@ -55,12 +55,12 @@ func (c cell) splitIntoQuadrants() []cell {
 	}
 }
 
-func (c cell) createTask() crawl.Task {
-	return crawl.Task{Kind: crawl.TaskArea, Target: fmt.Sprintf("%.6f,%.6f,%d", c.lat, c.lng, c.depth)}
+func (c cell) createTask() collection.Task {
+	return collection.Task{Kind: collection.TaskArea, Target: fmt.Sprintf("%.6f,%.6f,%d", c.lat, c.lng, c.depth)}
 }
 
-func createTasks(cells []cell) []crawl.Task {
-	tasks := make([]crawl.Task, len(cells))
+func createTasks(cells []cell) []collection.Task {
+	tasks := make([]collection.Task, len(cells))
 	for index, c := range cells {
 		tasks[index] = c.createTask()
 	}

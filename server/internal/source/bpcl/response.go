@@ -9,14 +9,14 @@ import (
 	"slices"
 	"time"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/station"
 )
 
 const priceDateLayout = "2006-01-02T15:04:05Z0700"
 
-var outletIDPattern = regexp.MustCompile(fmt.Sprintf(`^\d{1,%d}$`, crawl.MaxOutletIDLength))
+var outletIDPattern = regexp.MustCompile(fmt.Sprintf(`^\d{1,%d}$`, collection.MaxOutletIDLength))
 
 // pointOfService omits email and address.cellphone, which are personal data.
 type pointOfService struct {
@@ -50,16 +50,16 @@ func parseOutlets(body []byte, capturedAt time.Time) ([]source.Outlet, error) {
 		Points []pointOfService `json:"pointOfServices"`
 	}
 	if err := json.Unmarshal(body, &response); err != nil {
-		return nil, fmt.Errorf("%w: %w", crawl.ErrUnknownShape, err)
+		return nil, fmt.Errorf("%w: %w", collection.ErrUnknownShape, err)
 	}
 	if response.Points == nil {
-		return nil, fmt.Errorf("%w: no pointOfServices array", crawl.ErrUnknownShape)
+		return nil, fmt.Errorf("%w: no pointOfServices array", collection.ErrUnknownShape)
 	}
 	outlets := make([]source.Outlet, len(response.Points))
 	for index, point := range response.Points {
 		var err error
 		if outlets[index], err = convertPoint(point, capturedAt); err != nil {
-			return nil, fmt.Errorf("%w: pointOfServices[%d]: %w", crawl.ErrUnknownShape, index, err)
+			return nil, fmt.Errorf("%w: pointOfServices[%d]: %w", collection.ErrUnknownShape, index, err)
 		}
 	}
 	return outlets, nil

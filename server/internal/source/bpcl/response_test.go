@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
@@ -51,7 +51,7 @@ func TestUnknownResponseShapeIsAnError(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, err := parseOutlets([]byte(body), time.Time{})
 
-			require.ErrorIs(t, err, crawl.ErrUnknownShape)
+			require.ErrorIs(t, err, collection.ErrUnknownShape)
 		})
 	}
 }
@@ -103,7 +103,7 @@ func FuzzParseOutlets(f *testing.F) {
 	f.Fuzz(func(t *testing.T, body string) {
 		outlets, err := parseOutlets([]byte(body), time.Time{})
 		if err != nil {
-			require.ErrorIs(t, err, crawl.ErrUnknownShape)
+			require.ErrorIs(t, err, collection.ErrUnknownShape)
 		}
 		for _, outlet := range outlets {
 			require.Regexp(t, `^\d{1,20}$`, outlet.OutletID)

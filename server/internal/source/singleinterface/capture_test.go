@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
@@ -75,5 +75,5 @@ func TestCapturedPriceFragments(t *testing.T) {
 func TestCapturedOutletPageIsNotAPriceFragment(t *testing.T) {
 	_, err := parsePriceFragment(HPCL(), readCapture(t, "hpcl-outlet-97365.html"))
 
-	require.ErrorIs(t, err, crawl.ErrUnknownShape)
+	require.ErrorIs(t, err, collection.ErrUnknownShape)
 }

@@ -10,7 +10,7 @@ import (
 
 	"github.com/PuerkitoBio/goquery"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
@@ -50,14 +50,14 @@ type breadcrumbList struct {
 func parseOutletPage(body []byte, outletID string) (*source.Details, error) {
 	document, err := goquery.NewDocumentFromReader(bytes.NewReader(body))
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", crawl.ErrUnknownShape, err)
+		return nil, fmt.Errorf("%w: %w", collection.ErrUnknownShape, err)
 	}
 	if pageID := document.Find("input#jsOutletId").AttrOr("value", ""); pageID != outletID {
-		return nil, fmt.Errorf("%w: jsOutletId is %q, expected %q", crawl.ErrUnknownShape, pageID, outletID)
+		return nil, fmt.Errorf("%w: jsOutletId is %q, expected %q", collection.ErrUnknownShape, pageID, outletID)
 	}
 	details, err := decodeLinkedData(document.Find("script[type='application/ld+json']").First().Text())
 	if err != nil {
-		return nil, fmt.Errorf("%w: JSON-LD: %w", crawl.ErrUnknownShape, err)
+		return nil, fmt.Errorf("%w: JSON-LD: %w", collection.ErrUnknownShape, err)
 	}
 	return details, nil
 }

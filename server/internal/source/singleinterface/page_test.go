@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
@@ -54,7 +54,7 @@ func TestUnknownPageShapeIsAnError(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, err := parseOutletPage([]byte(strings.ReplaceAll(outletPage, replacement[0], replacement[1])), "500001")
 
-			require.ErrorIs(t, err, crawl.ErrUnknownShape)
+			require.ErrorIs(t, err, collection.ErrUnknownShape)
 		})
 	}
 }
@@ -65,7 +65,7 @@ func FuzzParseOutletPage(f *testing.F) {
 	f.Fuzz(func(t *testing.T, body string) {
 		details, err := parseOutletPage([]byte(body), "500001")
 		if err != nil {
-			require.ErrorIs(t, err, crawl.ErrUnknownShape)
+			require.ErrorIs(t, err, collection.ErrUnknownShape)
 			return
 		}
 		require.NotEmpty(t, details.Name)

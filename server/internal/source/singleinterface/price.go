@@ -9,7 +9,7 @@ import (
 
 	"github.com/PuerkitoBio/goquery"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
@@ -35,16 +35,16 @@ func parsePriceFragment(site Site, body []byte) ([]source.Product, error) {
 	}
 	document, err := goquery.NewDocumentFromReader(bytes.NewReader(body))
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", crawl.ErrUnknownShape, err)
+		return nil, fmt.Errorf("%w: %w", collection.ErrUnknownShape, err)
 	}
 	// Outlet pages reuse the card classes for promotional tiles.
 	if document.Find("head > *").Is("title, script[type='application/ld+json']") {
-		return nil, fmt.Errorf("%w: got a page, expected a price fragment", crawl.ErrUnknownShape)
+		return nil, fmt.Errorf("%w: got a page, expected a price fragment", collection.ErrUnknownShape)
 	}
 	items := document.Find(".fuel-section .fuel-wrapper").Children()
 	if items.Length() == 0 {
 		if document.Find(".fuel-section, #roNumber").Length() == 0 || strings.Contains(document.Text(), "₹") {
-			return nil, fmt.Errorf("%w: price fragment has no .fuel-wrapper items", crawl.ErrUnknownShape)
+			return nil, fmt.Errorf("%w: price fragment has no .fuel-wrapper items", collection.ErrUnknownShape)
 		}
 		return nil, nil
 	}
@@ -54,7 +54,7 @@ func parsePriceFragment(site Site, body []byte) ([]source.Product, error) {
 		card := item.Find(".fule-price-card") // The misspelling is the platform's.
 		name, price := site.readProductName(card), card.Find(".fuel-text")
 		if name == "" || price.Length() != 1 {
-			return nil, fmt.Errorf("%w: price card %d lacks a product or a price element", crawl.ErrUnknownShape, index)
+			return nil, fmt.Errorf("%w: price card %d lacks a product or a price element", collection.ErrUnknownShape, index)
 		}
 		products = append(products, source.Product{Name: name, PriceINR: parsePrice(price.Text())})
 	}

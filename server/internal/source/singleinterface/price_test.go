@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/source"
 )
 
@@ -71,7 +71,7 @@ func TestUnknownFragmentShapeIsAnError(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, err := parsePriceFragment(IOCL(), []byte(body))
 
-			require.ErrorIs(t, err, crawl.ErrUnknownShape)
+			require.ErrorIs(t, err, collection.ErrUnknownShape)
 		})
 	}
 }
@@ -84,7 +84,7 @@ func FuzzParsePriceFragment(f *testing.F) {
 		for _, site := range []Site{IOCL(), HPCL()} {
 			products, err := parsePriceFragment(site, []byte(body))
 			if err != nil {
-				require.ErrorIs(t, err, crawl.ErrUnknownShape)
+				require.ErrorIs(t, err, collection.ErrUnknownShape)
 				require.Empty(t, products)
 			}
 			for _, product := range products {

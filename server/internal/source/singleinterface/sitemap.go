@@ -8,8 +8,8 @@ import (
 	"regexp"
 	"strings"
 
-	"sahifuel/server/internal/collect/crawl"
-	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/collection"
+	"sahifuel/server/internal/locatorhttp"
 )
 
 const (
@@ -18,7 +18,7 @@ const (
 	lpgPathSegment = "/indane/"
 )
 
-var outletURLPattern = regexp.MustCompile(fmt.Sprintf(`-(\d{1,%d})/Home$`, crawl.MaxOutletIDLength))
+var outletURLPattern = regexp.MustCompile(fmt.Sprintf(`-(\d{1,%d})/Home$`, collection.MaxOutletIDLength))
 
 type sitemapDocument struct {
 	XMLName     xml.Name
@@ -27,23 +27,23 @@ type sitemapDocument struct {
 }
 
 // parseSitemap returns a task for each sitemap of an index, or for each outlet of a URL set.
-func parseSitemap(body []byte) ([]crawl.Task, error) {
+func parseSitemap(body []byte) ([]collection.Task, error) {
 	content, err := decompressSitemap(body)
 	if err != nil {
 		return nil, fmt.Errorf("decompress sitemap: %w", err)
 	}
 	var document sitemapDocument
 	if err := xml.Unmarshal(content, &document); err != nil {
-		return nil, fmt.Errorf("%w: sitemap: %w", crawl.ErrUnknownShape, err)
+		return nil, fmt.Errorf("%w: sitemap: %w", collection.ErrUnknownShape, err)
 	}
 
 	switch root := document.XMLName.Local; {
 	case root == "sitemapindex" && len(document.SitemapURLs) > 0:
-		return createTasks(crawl.TaskSitemap, document.SitemapURLs)
+		return createTasks(collection.TaskSitemap, document.SitemapURLs)
 	case root == "urlset":
-		return createTasks(crawl.TaskOutlet, document.PageURLs)
+		return createTasks(collection.TaskOutlet, document.PageURLs)
 	default:
-		return nil, fmt.Errorf("%w: root element <%s> lists no sitemaps or pages", crawl.ErrUnknownShape, root)
+		return nil, fmt.Errorf("%w: root element <%s> lists no sitemaps or pages", collection.ErrUnknownShape, root)
 	}
 }
 
@@ -56,20 +56,20 @@ func decompressSitemap(body []byte) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	return politehttp.ReadLimitedBody(reader)
+	return locatorhttp.ReadLimitedBody(reader)
 }
 
-func createTasks(kind crawl.TaskKind, locations []string) ([]crawl.Task, error) {
-	var tasks []crawl.Task
+func createTasks(kind collection.TaskKind, locations []string) ([]collection.Task, error) {
+	var tasks []collection.Task
 	for _, location := range locations {
 		location = strings.TrimSpace(location)
-		if len(location) > crawl.MaxTargetLength {
-			return nil, fmt.Errorf("%w: <loc> exceeds %d bytes", crawl.ErrUnknownShape, crawl.MaxTargetLength)
+		if len(location) > collection.MaxTargetLength {
+			return nil, fmt.Errorf("%w: <loc> exceeds %d bytes", collection.ErrUnknownShape, collection.MaxTargetLength)
 		}
-		if strings.Contains(location, lpgPathSegment) || (kind == crawl.TaskOutlet && findOutletID(location) == "") {
+		if strings.Contains(location, lpgPathSegment) || (kind == collection.TaskOutlet && findOutletID(location) == "") {
 			continue
 		}
-		tasks = append(tasks, crawl.Task{Kind: kind, Target: location})
+		tasks = append(tasks, collection.Task{Kind: kind, Target: location})
 	}
 	return tasks, nil
 }

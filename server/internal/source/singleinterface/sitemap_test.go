@@ -9,8 +9,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/collect/crawl"
-	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/collection"
+	"sahifuel/server/internal/locatorhttp"
 )
 
 const (
@@ -39,27 +39,27 @@ func TestSitemapIndexGivesFuelDistricts(t *testing.T) {
 	tasks, err := parseSitemap([]byte(sitemapIndex))
 
 	require.NoError(t, err)
-	assert.Equal(t, []crawl.Task{{Kind: "sitemap", Target: "https://locator.example/files/goa/north_goa.xml.gz"}}, tasks)
+	assert.Equal(t, []collection.Task{{Kind: "sitemap", Target: "https://locator.example/files/goa/north_goa.xml.gz"}}, tasks)
 }
 
 func TestCompressedDistrictGivesFuelHomePages(t *testing.T) {
 	tasks, err := parseSitemap(compressText(t, districtSitemap))
 
 	require.NoError(t, err)
-	assert.Equal(t, []crawl.Task{{Kind: "outlet", Target: "https://locator.example/indianoil-sector-8-500001/Home"}}, tasks)
+	assert.Equal(t, []collection.Task{{Kind: "outlet", Target: "https://locator.example/indianoil-sector-8-500001/Home"}}, tasks)
 }
 
 func TestDecompressedSitemapSizeIsLimited(t *testing.T) {
 	_, err := parseSitemap(compressText(t, strings.Repeat(" ", 9<<20)))
 
-	require.ErrorIs(t, err, politehttp.ErrBodyTooLarge)
+	require.ErrorIs(t, err, locatorhttp.ErrBodyTooLarge)
 }
 
 func TestUnknownSitemapShapeIsAnError(t *testing.T) {
 	for _, body := range []string{"", "<html></html>", "<sitemapindex/>", districtSitemap[:150]} {
 		_, err := parseSitemap([]byte(body))
 
-		require.ErrorIs(t, err, crawl.ErrUnknownShape, body)
+		require.ErrorIs(t, err, collection.ErrUnknownShape, body)
 	}
 }
 
@@ -70,8 +70,8 @@ func FuzzParseSitemap(f *testing.F) {
 	f.Fuzz(func(t *testing.T, body []byte) {
 		tasks, _ := parseSitemap(body)
 		for _, task := range tasks {
-			require.LessOrEqual(t, len(task.Target), crawl.MaxTargetLength)
-			require.True(t, task.Kind == crawl.TaskSitemap || findOutletID(task.Target) != "")
+			require.LessOrEqual(t, len(task.Target), collection.MaxTargetLength)
+			require.True(t, task.Kind == collection.TaskSitemap || findOutletID(task.Target) != "")
 		}
 	})
 }

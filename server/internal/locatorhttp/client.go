@@ -1,6 +1,6 @@
-// Package politehttp is the HTTP client of the collectors. It identifies its operator, obeys
+// Package locatorhttp is the HTTP client of the collectors. It identifies its operator, obeys
 // robots.txt, limits its request rate, backs off on overload and never leaves its origin.
-package politehttp
+package locatorhttp
 
 import (
 	"context"

@@ -1,4 +1,4 @@
-package politehttp_test
+package locatorhttp_test
 
 import (
 	"context"
@@ -15,7 +15,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sahifuel/server/internal/politehttp"
+	"sahifuel/server/internal/locatorhttp"
 )
 
 // recordingThrottle records pauses without enforcing them.
@@ -36,16 +36,16 @@ func (*recordingThrottle) GetHostPause(context.Context, string) (time.Duration, 
 	return 0, nil
 }
 
-type site struct {
-	options  politehttp.Options
+type testServer struct {
+	options  locatorhttp.Options
 	throttle *recordingThrottle
 
 	mutex sync.Mutex
 	paths []string
 }
 
-func startSite(t *testing.T, routes map[string]http.HandlerFunc) *site {
-	s := &site{throttle: &recordingThrottle{}}
+func startServer(t *testing.T, routes map[string]http.HandlerFunc) *testServer {
+	s := &testServer{throttle: &recordingThrottle{}}
 	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		s.mutex.Lock()
 		s.paths = append(s.paths, r.URL.Path)
@@ -59,7 +59,7 @@ func startSite(t *testing.T, routes map[string]http.HandlerFunc) *site {
 	t.Cleanup(server.Close)
 	origin, err := url.Parse(server.URL)
 	require.NoError(t, err)
-	s.options = politehttp.Options{
+	s.options = locatorhttp.Options{
 		Origin:          *origin,
 		ContactAddress:  "operator@example.com",
 		RequestInterval: time.Millisecond,
@@ -70,11 +70,11 @@ func startSite(t *testing.T, routes map[string]http.HandlerFunc) *site {
 	return s
 }
 
-func (s *site) getPage(t *testing.T, reference string) (politehttp.Response, error) {
-	return politehttp.NewClient(s.options).Get(t.Context(), reference, nil)
+func (s *testServer) getPage(t *testing.T, reference string) (locatorhttp.Response, error) {
+	return locatorhttp.NewClient(s.options).Get(t.Context(), reference, nil)
 }
 
-func (s *site) listPaths() []string {
+func (s *testServer) listPaths() []string {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return s.paths
@@ -92,7 +92,7 @@ func redirectTo(location string) http.HandlerFunc {
 }
 
 func TestUserAgentNamesTheOperator(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/page": func(w http.ResponseWriter, r *http.Request) {
+	s := startServer(t, map[string]http.HandlerFunc{"/page": func(w http.ResponseWriter, r *http.Request) {
 		_, _ = io.WriteString(w, r.UserAgent())
 	}})
 
@@ -103,8 +103,8 @@ func TestUserAgentNamesTheOperator(t *testing.T) {
 }
 
 func TestRobotsIsReadOnceBeforeTheFirstRequest(t *testing.T) {
-	s := startSite(t, nil)
-	client := politehttp.NewClient(s.options)
+	s := startServer(t, nil)
+	client := locatorhttp.NewClient(s.options)
 
 	for _, path := range []string{"/a", "/b"} {
 		_, err := client.Get(t.Context(), path, nil)
@@ -121,18 +121,18 @@ func TestDisallowedURLIsNotRequested(t *testing.T) {
 		"query":       "User-agent: *\nDisallow: /*?id=",
 	} {
 		t.Run(name, func(t *testing.T) {
-			s := startSite(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(200, robots)})
+			s := startServer(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(200, robots)})
 
 			_, err := s.getPage(t, "/price?id=1")
 
-			require.ErrorIs(t, err, politehttp.ErrBlocked)
+			require.ErrorIs(t, err, locatorhttp.ErrBlocked)
 			assert.Equal(t, []string{"/robots.txt"}, s.listPaths())
 		})
 	}
 }
 
 func TestUnavailableRobotsPreventsRequests(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(500, "")})
+	s := startServer(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(500, "")})
 
 	_, err := s.getPage(t, "/page")
 
@@ -141,11 +141,11 @@ func TestUnavailableRobotsPreventsRequests(t *testing.T) {
 }
 
 func TestCrawlDelayPostponesTheRequest(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(200, "User-agent: *\nCrawl-delay: 3600")})
+	s := startServer(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(200, "User-agent: *\nCrawl-delay: 3600")})
 	ctx, cancel := context.WithTimeout(t.Context(), 300*time.Millisecond)
 	defer cancel()
 
-	_, err := politehttp.NewClient(s.options).Get(ctx, "/page", nil)
+	_, err := locatorhttp.NewClient(s.options).Get(ctx, "/page", nil)
 
 	require.ErrorIs(t, err, context.DeadlineExceeded)
 	assert.NotContains(t, s.listPaths(), "/page")
@@ -153,17 +153,17 @@ func TestCrawlDelayPostponesTheRequest(t *testing.T) {
 
 func TestRefusalIsNotRetried(t *testing.T) {
 	for _, status := range []int{401, 403} {
-		s := startSite(t, map[string]http.HandlerFunc{"/page": respondWith(status, "")})
+		s := startServer(t, map[string]http.HandlerFunc{"/page": respondWith(status, "")})
 
 		_, err := s.getPage(t, "/page")
 
-		require.ErrorIs(t, err, politehttp.ErrBlocked)
+		require.ErrorIs(t, err, locatorhttp.ErrBlocked)
 		assert.Equal(t, []string{"/robots.txt", "/page"}, s.listPaths())
 	}
 }
 
 func TestServerErrorBacksOffExponentially(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/page": respondWith(502, "")})
+	s := startServer(t, map[string]http.HandlerFunc{"/page": respondWith(502, "")})
 
 	_, err := s.getPage(t, "/page")
 
@@ -181,7 +181,7 @@ func TestRetryAfterSetsThePause(t *testing.T) {
 	} {
 		t.Run(retryAfter, func(t *testing.T) {
 			var firstRequest sync.Once
-			s := startSite(t, map[string]http.HandlerFunc{"/page": func(w http.ResponseWriter, _ *http.Request) {
+			s := startServer(t, map[string]http.HandlerFunc{"/page": func(w http.ResponseWriter, _ *http.Request) {
 				firstRequest.Do(func() {
 					w.Header().Set("Retry-After", retryAfter)
 					w.WriteHeader(http.StatusTooManyRequests)
@@ -198,7 +198,7 @@ func TestRetryAfterSetsThePause(t *testing.T) {
 }
 
 func TestRedirectOnTheOriginIsFollowed(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/old": redirectTo("/new"), "/new": respondWith(200, "content")})
+	s := startServer(t, map[string]http.HandlerFunc{"/old": redirectTo("/new"), "/new": respondWith(200, "content")})
 
 	response, err := s.getPage(t, "/old")
 
@@ -207,33 +207,39 @@ func TestRedirectOnTheOriginIsFollowed(t *testing.T) {
 	assert.True(t, response.Redirected)
 }
 
-func TestOtherOriginIsNeverContacted(t *testing.T) {
-	other := startSite(t, nil)
-	otherURL := other.options.Origin.String() + "/page"
-	s := startSite(t, map[string]http.HandlerFunc{"/old": redirectTo(otherURL)})
+func TestURLOnAnotherOriginIsNotRequested(t *testing.T) {
+	other := startServer(t, nil)
 
-	_, linkErr := s.getPage(t, otherURL)
-	_, redirectErr := s.getPage(t, "/old")
+	_, err := startServer(t, nil).getPage(t, other.options.Origin.String()+"/page")
 
-	require.ErrorIs(t, linkErr, politehttp.ErrForeignOrigin)
-	require.ErrorIs(t, redirectErr, politehttp.ErrRedirectRefused)
+	require.ErrorIs(t, err, locatorhttp.ErrForeignOrigin)
+	assert.Empty(t, other.listPaths())
+}
+
+func TestRedirectToAnotherOriginIsNotFollowed(t *testing.T) {
+	other := startServer(t, nil)
+	s := startServer(t, map[string]http.HandlerFunc{"/old": redirectTo(other.options.Origin.String() + "/page")})
+
+	_, err := s.getPage(t, "/old")
+
+	require.ErrorIs(t, err, locatorhttp.ErrRedirectRefused)
 	assert.Empty(t, other.listPaths())
 }
 
 func TestRedirectToDisallowedURLIsRefusedWithoutBlocking(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{
+	s := startServer(t, map[string]http.HandlerFunc{
 		"/robots.txt": respondWith(200, "User-agent: *\nDisallow: /error.html"),
 		"/old":        redirectTo("/error.html"),
 	})
 
 	_, err := s.getPage(t, "/old")
 
-	require.ErrorIs(t, err, politehttp.ErrRedirectRefused)
-	assert.NotErrorIs(t, err, politehttp.ErrBlocked)
+	require.ErrorIs(t, err, locatorhttp.ErrRedirectRefused)
+	assert.NotErrorIs(t, err, locatorhttp.ErrBlocked)
 }
 
 func TestRedirectLoopEnds(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/loop": redirectTo("/loop")})
+	s := startServer(t, map[string]http.HandlerFunc{"/loop": redirectTo("/loop")})
 
 	_, err := s.getPage(t, "/loop")
 
@@ -241,15 +247,15 @@ func TestRedirectLoopEnds(t *testing.T) {
 }
 
 func TestOversizedBodyIsRefused(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/page": respondWith(200, strings.Repeat("x", 8<<20+1))})
+	s := startServer(t, map[string]http.HandlerFunc{"/page": respondWith(200, strings.Repeat("x", 8<<20+1))})
 
 	_, err := s.getPage(t, "/page")
 
-	require.ErrorIs(t, err, politehttp.ErrBodyTooLarge)
+	require.ErrorIs(t, err, locatorhttp.ErrBodyTooLarge)
 }
 
 func TestStalledBodyTimesOut(t *testing.T) {
-	s := startSite(t, map[string]http.HandlerFunc{"/page": func(w http.ResponseWriter, r *http.Request) {
+	s := startServer(t, map[string]http.HandlerFunc{"/page": func(w http.ResponseWriter, r *http.Request) {
 		_ = http.NewResponseController(w).Flush()
 		<-r.Context().Done()
 	}})

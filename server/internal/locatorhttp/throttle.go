@@ -1,4 +1,4 @@
-package politehttp
+package locatorhttp
 
 import (
 	"context"

@@ -1,5 +1,4 @@
-// Package crawl defines the contract between a locator's collector and the code that runs it.
-package crawl
+package collection
 
 import (
 	"context"

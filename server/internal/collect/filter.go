@@ -4,23 +4,23 @@ import (
 	"fmt"
 	"time"
 
-	"sahifuel/server/internal/collect/crawl"
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/normalize"
 	"sahifuel/server/internal/source"
 )
 
-// screening is the staged outlets without the replies that would distort a stored station.
-type screening struct {
+// filterResult is the staged outlets without the replies that would distort a stored station.
+type filterResult struct {
 	outlets []source.Outlet
 	// confirmedCount counts the accepted outlets that have products.
 	confirmedCount int
 	emptyCount     int
-	// ambiguity describes the last reply in which an unknown product name replaced a stored product.
-	ambiguity string
+	// unknownProductError describes the last reply in which an unknown product name replaced a stored product.
+	unknownProductError string
 }
 
-func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Time) screening {
-	var result screening
+func filterStagedOutlets(staged []source.Outlet, known collection.KnownOutlets, now time.Time) filterResult {
+	var result filterResult
 	for _, outlet := range staged {
 		stored, isStored := known[outlet.OutletID]
 		capture, dropReason := normalize.CleanOutlet(outlet, now)
@@ -36,7 +36,7 @@ func screenOutlets(staged []source.Outlet, known crawl.KnownOutlets, now time.Ti
 			}
 		case len(capture.UnknownProductNames) > 0 && len(capture.Products) < stored.ProductCount:
 			// The locator may have renamed a product, which must not read as its removal.
-			result.ambiguity = fmt.Sprintf("%s lists unknown products %q instead of stored ones", capture.StationID, capture.UnknownProductNames)
+			result.unknownProductError = fmt.Sprintf("%s lists unknown products %q instead of stored ones", capture.StationID, capture.UnknownProductNames)
 		default:
 			result.confirmedCount++
 			result.outlets = append(result.outlets, outlet)
