@@ -17,7 +17,7 @@ const (
 )
 
 // Confirmations holds the day of each listing's latest rider confirmation.
-type Confirmations map[report.Listing]station.Day
+type Confirmations map[report.StationGrade]station.Day
 
 // GetConfirmationCutoff returns the time before which received confirmations are
 // published. It advances once per interval, at the same moment on every instance,
@@ -42,7 +42,7 @@ func BuildStations(specialty []*station.Station, confirmations Confirmations, to
 		content.Stations = append(content.Stations, convertStation(s, today))
 		for _, product := range s.Products {
 			converted := convertProduct(s.ID, product)
-			day, confirmed := confirmations[report.Listing{StationID: s.ID, Grade: product.Grade}]
+			day, confirmed := confirmations[report.StationGrade{StationID: s.ID, Grade: product.Grade}]
 			if confirmed && today-day <= confirmationLifetimeDays {
 				converted.RiderConfirmedAt = new(day.String())
 			}

@@ -61,8 +61,8 @@ type Confirmation struct {
 	Grade station.Grade
 }
 
-// Listing identifies what a confirmation is about.
-type Listing struct {
+// StationGrade identifies the products of one grade at one station, which a confirmation is about.
+type StationGrade struct {
 	StationID string
 	Grade     station.Grade
 }

@@ -94,8 +94,16 @@ func (f *fixture) saveReport(stationID string, reason report.Reason, grade stati
 	require.NoError(f.t, err)
 }
 
-// send takes headers as alternating names and values.
-func (f *fixture) send(method, target, body string, headers ...string) response {
+// saveConfirmation confirms E0 at iocl-1.
+func (f *fixture) saveConfirmation(receivedAt time.Time) {
+	submitted := report.Confirmation{Submission: newSubmission("iocl-1"), Grade: station.GradeE0}
+	submitted.ReceivedAt = receivedAt
+	_, err := f.store.SaveConfirmation(f.t.Context(), submitted)
+	require.NoError(f.t, err)
+}
+
+// sendRequest takes headers as alternating names and values.
+func (f *fixture) sendRequest(method, target, body string, headers ...string) response {
 	request := httptest.NewRequest(method, target, strings.NewReader(body))
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
 	for i := 0; i < len(headers); i += 2 {
@@ -111,14 +119,14 @@ func (f *fixture) send(method, target, body string, headers ...string) response 
 	return response{recorder, document}
 }
 
-func (f *fixture) get(target string) response {
-	received := f.send(http.MethodGet, target, "")
+func (f *fixture) getPage(target string) response {
+	received := f.sendRequest(http.MethodGet, target, "")
 	require.NotContains(f.t, f.log.String(), "level=ERROR")
 	return received
 }
 
-// press submits the form of the first button labelled label on shown, as a browser does, with value in its text field.
-func (f *fixture) press(shown response, label, value string) response {
+// clickButton submits the form of the first button labelled label on shown, as a browser does, with value in its text field.
+func (f *fixture) clickButton(shown response, label, value string) response {
 	button := shown.document.Find("button").FilterFunction(func(_ int, s *goquery.Selection) bool { return s.Text() == label }).First()
 	require.Equal(f.t, 1, button.Length(), "no button %q", label)
 	form, values := button.Closest("form"), url.Values{}
@@ -128,9 +136,9 @@ func (f *fixture) press(shown response, label, value string) response {
 	if value != "" {
 		values.Set("value", value)
 	}
-	received := f.send(http.MethodPost, form.AttrOr("action", ""), values.Encode())
+	received := f.sendRequest(http.MethodPost, form.AttrOr("action", ""), values.Encode())
 	if received.Code == http.StatusSeeOther {
-		return f.get(received.Header().Get("Location"))
+		return f.getPage(received.Header().Get("Location"))
 	}
 	return received
 }

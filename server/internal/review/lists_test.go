@@ -14,19 +14,33 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-func TestReportsAreGroupedByStationAndPaged(t *testing.T) {
+// newPagedFixture has open reports at 21 stations, which fill two pages.
+func newPagedFixture(t *testing.T) *fixture {
 	f := newFixture(t)
 	f.importOutlets(sourcetest.NewOutlets(2, 21, 0, "Petrol")...)
 	for number := 1; number <= 21; number++ {
 		f.saveReport(fmt.Sprint("iocl-", number), report.ReasonOther, "", "")
 	}
+	return f
+}
+
+func TestMostReportedStationComesFirst(t *testing.T) {
+	f := newPagedFixture(t)
 	f.saveReport("iocl-7", report.ReasonOther, "", "")
 
-	first := f.get("/review")
+	assert.Equal(t, []string{"iocl-7", "iocl-1"}, f.getPage("/review").listTexts(".station-id")[:2])
+}
 
-	assert.Equal(t, []string{"iocl-7", "iocl-1"}, first.listTexts(".station-id")[:2])
-	assert.Equal(t, []string{"iocl-21"}, f.get(first.document.Find("[rel=next]").AttrOr("href", "")).listTexts(".station-id"))
-	assert.Equal(t, []string{"Page 2 of 2"}, f.get("/review?page=99").listTexts(".pager"))
+func TestNextPageContinuesTheList(t *testing.T) {
+	f := newPagedFixture(t)
+
+	nextURL := f.getPage("/review").document.Find("[rel=next]").AttrOr("href", "")
+
+	assert.Equal(t, []string{"iocl-21"}, f.getPage(nextURL).listTexts(".station-id"))
+}
+
+func TestPageNumberPastTheEndShowsTheLastPage(t *testing.T) {
+	assert.Equal(t, []string{"Page 2 of 2"}, newPagedFixture(t).getPage("/review?page=99").listTexts(".pager"))
 }
 
 func TestNoteIsShownAsText(t *testing.T) {
@@ -34,41 +48,51 @@ func TestNoteIsShownAsText(t *testing.T) {
 	f.saveReport("iocl-1", report.ReasonOther, "", "<script>alert(1)</script>")
 
 	for _, target := range []string{"/review", stationPath} {
-		assert.Equal(t, []string{"<script>alert(1)</script>"}, f.get(target).listTexts("blockquote"))
+		assert.Equal(t, []string{"<script>alert(1)</script>"}, f.getPage(target).listTexts("blockquote"))
 	}
 }
 
-func TestWithheldListingIsReleasedForOneStation(t *testing.T) {
+// newWithheldFixture has 30 withheld XP100 listings, at iocl-10 to iocl-39.
+func newWithheldFixture(t *testing.T) *fixture {
 	f := newFixture(t)
 	f.importOutlets(sourcetest.NewOutlets(10, 39, 0, "XP100")...)
-	shown := f.get("/review/withheld")
-	require.Equal(t, []string{"XP100 · Karnataka 30"}, shown.listTexts(".chips a"))
+	return f
+}
 
-	released := f.press(shown, "Release", "")
+func TestWithheldListingIsReleasedForOneStation(t *testing.T) {
+	f := newWithheldFixture(t)
+
+	f.clickButton(f.getPage("/review/withheld"), "Release", "")
 	f.importOutlets(sourcetest.NewOutlets(10, 39, 1, "XP100")...)
 
 	assert.Equal(t, []string{"iocl-1 XP100 110.5", "iocl-1 Petrol 110.5", "iocl-10 XP100 110.5"}, f.describeFeed())
 	assert.Equal(t, 29, f.countQueues().Withheld)
-	assert.Equal(t, []string{"XP100 · Karnataka 30"}, f.press(released, "Undo", "").listTexts(".chips a"))
+}
+
+func TestUndoReturnsAReleasedListingToItsQueue(t *testing.T) {
+	f := newWithheldFixture(t)
+	released := f.clickButton(f.getPage("/review/withheld"), "Release", "")
+
+	assert.Equal(t, []string{"XP100 · Karnataka 30"}, f.clickButton(released, "Undo", "").listTexts(".chips a"))
 }
 
 func TestReviewedMoveLeavesTheQueueUntilTheSourceMovesAgain(t *testing.T) {
 	for label, expectedLat := range map[string]float64{"Accept move": 14, "Keep current": 13} {
 		t.Run(label, func(t *testing.T) {
 			f := newFixture(t)
-			moveTo := func(dayOffset int, lat float64) {
+			importPosition := func(dayOffset int, lat float64) {
 				moved := newOutlet(1, dayOffset, "XP100")
 				moved.Details.Lat = lat
 				f.importOutlets(moved)
 			}
-			moveTo(1, 14.0000001)
+			importPosition(1, 14.0000001)
 
-			f.press(f.get("/review/moved"), label, "")
-			moveTo(2, 14.0000001)
+			f.clickButton(f.getPage("/review/moved"), label, "")
+			importPosition(2, 14.0000001)
 
 			assert.InDelta(t, expectedLat, f.buildFeed().Stations[0].Lat, 0)
 			assert.Zero(t, f.countQueues().Moved)
-			moveTo(3, 15)
+			importPosition(3, 15)
 			assert.Equal(t, 1, f.countQueues().Moved)
 		})
 	}
@@ -77,23 +101,23 @@ func TestReviewedMoveLeavesTheQueueUntilTheSourceMovesAgain(t *testing.T) {
 func TestHistoryTellsWhoAndWhen(t *testing.T) {
 	f := newFixture(t)
 	f.saveReport("iocl-1", report.ReasonWrongPrice, station.GradeE0, "")
-	f.press(f.press(f.get(stationPath), "Save price", "150"), "Undo", "")
+	f.clickButton(f.clickButton(f.getPage(stationPath), "Save price", "150"), "Undo", "")
 
 	const timePattern = `\d+ \w+ \d{4}, \d\d:\d\d IST`
 	assert.Regexp(t, `^Example Fuels 1, Hassan XP100 price set to ₹150.00 Undone Maintainer · `+timePattern+` · resolved 1 report Undone by Maintainer · `+timePattern+`$`,
-		f.get("/review/history").listTexts("main li")[0])
+		f.getPage("/review/history").listTexts("main li")[0])
 }
 
 func TestSearchForAnIDOpensItsStation(t *testing.T) {
-	assert.Equal(t, stationPath, newFixture(t).get("/review/stations?q=+iocl-1").Header().Get("Location"))
+	assert.Equal(t, stationPath, newFixture(t).getPage("/review/stations?q=+iocl-1").Header().Get("Location"))
 }
 
 func TestSearchMatchesWordsInAnyOrderAndCase(t *testing.T) {
-	assert.Equal(t, []string{"iocl-1"}, newFixture(t).get("/review/stations?q=HASSAN+example+hassan").listTexts(".station-id"))
+	assert.Equal(t, []string{"iocl-1"}, newFixture(t).getPage("/review/stations?q=HASSAN+example+hassan").listTexts(".station-id"))
 }
 
 func TestSearchHasNoWildcard(t *testing.T) {
-	assert.Empty(t, newFixture(t).get("/review/stations?q=%25").listTexts(".station-id"))
+	assert.Empty(t, newFixture(t).getPage("/review/stations?q=%25").listTexts(".station-id"))
 }
 
 func TestSourcesShowImportsAndCollectionRuns(t *testing.T) {
@@ -103,7 +127,7 @@ func TestSourcesShowImportsAndCollectionRuns(t *testing.T) {
 	run.Outcome, run.LastError = collection.OutcomeBlocked, "HTTP status 403"
 	require.NoError(t, f.store.FinishCollectionRun(t.Context(), run))
 
-	cards := f.get("/review/sources").listTexts("article")
+	cards := f.getPage("/review/sources").listTexts("article")
 
 	assert.Regexp(t, `^IndianOil Last stored.* 1 outlet Newest capture1 Jan 2026, 12:00 IST`, cards[0])
 	assert.Regexp(t, `^Bharat Petroleum Weekly sweep blocked .* HTTP status 403$`, cards[1])
@@ -113,7 +137,7 @@ func TestDatabaseFailureGetsAnExplanation(t *testing.T) {
 	f := newFixture(t)
 	require.NoError(t, f.store.Close())
 
-	received := f.send(http.MethodGet, "/review", "")
+	received := f.sendRequest(http.MethodGet, "/review", "")
 
 	assert.Equal(t, http.StatusServiceUnavailable, received.Code)
 	assert.Equal(t, []string{"The database did not answer"}, received.listTexts("h1"))

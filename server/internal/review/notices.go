@@ -19,9 +19,9 @@ type notice struct {
 }
 
 var (
-	noticeSignedOut = notice{http.StatusUnauthorized, "key-round", "You are signed out", "Open your sign-in link to continue."}
-	noticeExpired   = notice{http.StatusUnauthorized, "clock", "Your sign-in link has expired", "Links work for a limited time. Everything you saved is kept."}
-	noticeRefused   = notice{http.StatusUnauthorized, "shield-x", "This sign-in link is not valid",
+	noticeSignedOut    = notice{http.StatusUnauthorized, "key-round", "You are signed out", "Open your sign-in link to continue."}
+	noticeExpired      = notice{http.StatusUnauthorized, "clock", "Your sign-in link has expired", "Links work for a limited time. Everything you saved is kept."}
+	noticeInvalidToken = notice{http.StatusUnauthorized, "shield-x", "This sign-in link is not valid",
 		"It may have been cut short when it was copied, or the server’s signing key has changed."}
 	noticeCrossOrigin = notice{http.StatusForbidden, "shield-x", "That request came from another site", "Nothing was changed. Use the buttons on the review page."}
 	noticeInvalidForm = notice{http.StatusBadRequest, "triangle-alert", "That form could not be read", "Nothing was changed. Go back, reload the page and try again."}

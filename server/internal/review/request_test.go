@@ -62,7 +62,7 @@ func TestMalformedURLIsNoServerError(t *testing.T) {
 		"/review/history?page=9223372036854775807":      http.StatusOK,
 		"/review?page=NaN&changed=99999999999999999999": http.StatusOK,
 	} {
-		assert.Equal(t, expected, f.get(target).Code, target)
+		assert.Equal(t, expected, f.getPage(target).Code, target)
 	}
 }
 
@@ -70,5 +70,5 @@ func TestStylesheetNeedsNoSession(t *testing.T) {
 	f := newFixture(t)
 	f.token = ""
 
-	assert.Equal(t, "text/css; charset=utf-8", f.get("/review/assets/base.css").Header().Get("Content-Type"))
+	assert.Equal(t, "text/css; charset=utf-8", f.getPage("/review/assets/base.css").Header().Get("Content-Type"))
 }

@@ -55,7 +55,7 @@ func (h *handlers) verifyToken(c *gin.Context, token string) (access.Session, bo
 	if errors.Is(err, access.ErrExpired) {
 		h.renderNotice(c, noticeExpired)
 	} else if err != nil {
-		h.renderNotice(c, noticeRefused)
+		h.renderNotice(c, noticeInvalidToken)
 	}
 	return session, err == nil
 }

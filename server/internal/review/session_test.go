@@ -29,7 +29,7 @@ func TestSignInLinkIsExchangedForACookie(t *testing.T) {
 	link := review.FormatSignInLink("https://example.com/", f.token)
 	f.token = ""
 
-	received := f.get(link)
+	received := f.getPage(link)
 
 	assert.Equal(t, "/review", received.Header().Get("Location"))
 	assert.Regexp(t, `^review_session=[\w.-]+; Path=/review; Expires=.+; HttpOnly; Secure; SameSite=Lax$`, received.Header().Get("Set-Cookie"))
@@ -44,7 +44,7 @@ func TestRefusedTokenGetsAnExplanationAndIsNotLogged(t *testing.T) {
 	} {
 		f.token = token
 		for _, target := range []string{review.FormatSignInLink("", token), "/review"} {
-			received := f.get(target)
+			received := f.getPage(target)
 
 			assert.Equal(t, http.StatusUnauthorized, received.Code)
 			assert.Equal(t, []string{expected}, received.listTexts("h1"))
@@ -59,7 +59,7 @@ func TestEveryRouteWithDataNeedsASession(t *testing.T) {
 	f.token = ""
 	for _, route := range f.router.Routes() {
 		if route.Path != "/review/assets/:name" && route.Path != "/review/sign-out" {
-			assert.Equal(t, http.StatusUnauthorized, f.send(route.Method, route.Path, "").Code, route.Path)
+			assert.Equal(t, http.StatusUnauthorized, f.sendRequest(route.Method, route.Path, "").Code, route.Path)
 		}
 	}
 }
@@ -67,7 +67,7 @@ func TestEveryRouteWithDataNeedsASession(t *testing.T) {
 func TestCrossSiteFormIsRefused(t *testing.T) {
 	f := newFixture(t)
 	for name, value := range map[string]string{"Sec-Fetch-Site": "same-site", "Origin": "https://other.example"} {
-		assert.Equal(t, http.StatusForbidden, f.send(http.MethodPost, stationPath, "kind=close_station", name, value).Code)
+		assert.Equal(t, http.StatusForbidden, f.sendRequest(http.MethodPost, stationPath, "kind=close_station", name, value).Code)
 	}
 	assert.Len(t, f.buildFeed().Stations, 1)
 }
@@ -75,7 +75,7 @@ func TestCrossSiteFormIsRefused(t *testing.T) {
 func TestFormReturnsOnlyToAReviewPage(t *testing.T) {
 	f := newFixture(t)
 	for _, target := range []string{"https://other.example/", "//other.example", "/review/../stations", "/reviews"} {
-		received := f.send(http.MethodPost, stationPath, "kind=set_price&product=XP100&value=150&return="+target)
+		received := f.sendRequest(http.MethodPost, stationPath, "kind=set_price&product=XP100&value=150&return="+target)
 
 		assert.Regexp(t, `^/review\?changed=\d$`, received.Header().Get("Location"), target)
 	}
@@ -83,5 +83,5 @@ func TestFormReturnsOnlyToAReviewPage(t *testing.T) {
 
 func TestPagesAllowNoScript(t *testing.T) {
 	assert.Equal(t, "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'",
-		newFixture(t).get("/review").Header().Get("Content-Security-Policy"))
+		newFixture(t).getPage("/review").Header().Get("Content-Security-Policy"))
 }

@@ -29,7 +29,7 @@ type field struct {
 
 // GetConfirmationDate returns the date of the latest rider confirmation of grade, or the empty string.
 func (s stationContent) GetConfirmationDate(grade station.Grade) string {
-	day, confirmed := s.confirmations[report.Listing{StationID: s.Station.ID, Grade: grade}]
+	day, confirmed := s.confirmations[report.StationGrade{StationID: s.Station.ID, Grade: grade}]
 	if !confirmed {
 		return ""
 	}

@@ -45,10 +45,10 @@ func (s *Store) saveSubmission(ctx context.Context, stationID string, row any) (
 	return true, nil
 }
 
-// GetLatestConfirmations returns the day of each listing's latest confirmation,
+// GetLatestConfirmations returns the day of the latest confirmation of each station and grade,
 // among those created from createdFrom on and received before receivedBefore.
 // It skips those that a maintainer has cleared.
-func (s *Store) GetLatestConfirmations(ctx context.Context, createdFrom, receivedBefore time.Time) (map[report.Listing]station.Day, error) {
+func (s *Store) GetLatestConfirmations(ctx context.Context, createdFrom, receivedBefore time.Time) (map[report.StationGrade]station.Day, error) {
 	clearance := s.queryActiveCorrections(correction.KindClearConfirmation).
 		Where("c.station_id = confirmations.station_id AND c.grade = confirmations.grade AND c.created_at >= confirmations.received_at")
 	var latest []report.Confirmation
@@ -59,10 +59,10 @@ func (s *Store) GetLatestConfirmations(ctx context.Context, createdFrom, receive
 	if err != nil {
 		return nil, fmt.Errorf("read confirmations: %w", err)
 	}
-	daysByListing := make(map[report.Listing]station.Day, len(latest))
+	days := make(map[report.StationGrade]station.Day, len(latest))
 	for _, confirmation := range latest {
-		listing := report.Listing{StationID: confirmation.StationID, Grade: confirmation.Grade}
-		daysByListing[listing] = station.DayOf(confirmation.CreatedAt)
+		key := report.StationGrade{StationID: confirmation.StationID, Grade: confirmation.Grade}
+		days[key] = station.DayOf(confirmation.CreatedAt)
 	}
-	return daysByListing, nil
+	return days, nil
 }

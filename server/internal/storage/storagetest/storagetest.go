@@ -6,6 +6,7 @@ import (
 	"context"
 	"crypto/rand"
 	"database/sql"
+	"fmt"
 	"os"
 	"strings"
 	"testing"
@@ -37,13 +38,20 @@ func OpenDSN(t testing.TB, dsn string) *storage.Store {
 // names, and returns its DSN. The database is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return RestoreDatabase(t, "")
+}
+
+// RestoreDatabase is CreateDatabase, but executes the SQL statements in dump before it migrates.
+func RestoreDatabase(t testing.TB, dump string) string {
+	t.Helper()
 	settings, err := mysql.ParseDSN(cmp.Or(os.Getenv("MYSQL_DSN"), defaultServerDSN))
 	require.NoError(t, err)
 	settings.DBName = ""
-	serverDSN := settings.FormatDSN()
+	serverSettings := settings.Clone()
+	serverSettings.MultiStatements = true
 	settings.DBName = "sahifuel_test_" + strings.ToLower(rand.Text())
 
-	server, err := sql.Open("mysql", serverDSN)
+	server, err := sql.Open("mysql", serverSettings.FormatDSN())
 	require.NoError(t, err)
 	require.NoError(t, server.PingContext(t.Context()), "tests need MySQL at %s; set MYSQL_DSN", settings.Addr)
 	t.Cleanup(func() {
@@ -52,6 +60,8 @@ func CreateDatabase(t testing.TB) string {
 		require.NoError(t, err)
 	})
 
+	_, err = server.ExecContext(t.Context(), fmt.Sprintf("CREATE DATABASE %[1]s; USE %[1]s; %s", settings.DBName, dump))
+	require.NoError(t, err)
 	_, err = storage.Migrate(t.Context(), settings.FormatDSN())
 	require.NoError(t, err)
 	return settings.FormatDSN()
