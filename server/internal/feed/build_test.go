@@ -6,7 +6,9 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"sahifuel/server/internal/api"
 	"sahifuel/server/internal/feed"
+	"sahifuel/server/internal/sharedrules"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/source/sourcetest"
 	"sahifuel/server/internal/station"
@@ -49,16 +51,29 @@ func TestConfidenceFollowsProductNotStationCapture(t *testing.T) {
 	require.EqualValues(t, "low", published.Confidence)
 }
 
-func TestConfirmationShowsOnItsGradeFor14Days(t *testing.T) {
+// listConfirmedProducts confirms E0 on 2026-01-02, and returns XP100 and Petrol as published ageDays later.
+func listConfirmedProducts(t *testing.T, ageDays int) []api.StationProduct {
 	stationSet := createStationSet(t, newOutlet(1, 0, "XP100", "Petrol"))
 	confirmations := feed.Confirmations{{StationID: "iocl-1", Grade: "E0"}: station.DayOf(sourcetest.GetTime(1))}
+	return decodeStations(t, buildStations(t, stationSet, confirmations, 1+ageDays)).Products
+}
 
-	products := decodeStations(t, buildStations(t, stationSet, confirmations, 15)).Products
+func TestConfirmationShowsOnlyOnItsGrade(t *testing.T) {
+	products := listConfirmedProducts(t, 0)
 
 	require.Equal(t, new("2026-01-02"), products[0].RiderConfirmedAt)
-	require.Equal(t, "2026-01-01", products[0].LastVerifiedAt)
 	require.Nil(t, products[1].RiderConfirmedAt)
-	require.Nil(t, decodeStations(t, buildStations(t, stationSet, confirmations, 16)).Products[0].RiderConfirmedAt)
+}
+
+func TestConfirmationLeavesTheVerificationDate(t *testing.T) {
+	require.Equal(t, "2026-01-01", listConfirmedProducts(t, 0)[0].LastVerifiedAt)
+}
+
+func TestConfirmationExpiresAtTheLimitSharedWithTheApp(t *testing.T) {
+	maxAgeDays := sharedrules.Load(t).MaxRiderConfirmationAgeDays
+
+	require.Equal(t, new("2026-01-02"), listConfirmedProducts(t, maxAgeDays)[0].RiderConfirmedAt)
+	require.Nil(t, listConfirmedProducts(t, maxAgeDays+1)[0].RiderConfirmedAt)
 }
 
 func TestStationWithWithheldListingIsE20Only(t *testing.T) {

@@ -83,6 +83,14 @@ func TestConfidenceRollsOverAtMidnightWhileDatabaseIsDown(t *testing.T) {
 
 	require.EqualValues(t, "high", decodeStations(t, p.pollAt(midnight.Add(-time.Second))).Stations[0].Confidence)
 	require.EqualValues(t, "medium", decodeStations(t, p.pollAt(midnight)).Stations[0].Confidence)
+}
+
+func TestFailedPollReportsDatabaseDown(t *testing.T) {
+	p := startPublisher(t)
+	require.NoError(t, p.store.Close())
+
+	p.pollAt(sourcetest.GetTime(0))
+
 	require.False(t, p.IsDatabaseUp())
 }
 

@@ -35,6 +35,14 @@ func TestEmptyProductListKeepsProductsAndTheirDates(t *testing.T) {
 	f.applyComplete(newOutlet(1, 5))
 
 	require.Equal(t, []string{"XP100 2026-01-01"}, f.formatProducts("iocl-1"))
+}
+
+func TestEmptyProductListConfirmsStation(t *testing.T) {
+	f := newFixture(t)
+	f.applyComplete(newOutlet(1, 0, "XP100"))
+
+	f.applyComplete(newOutlet(1, 5))
+
 	require.Equal(t, sourcetest.GetTime(5), f.getStation("iocl-1").ConfirmedAt())
 }
 
@@ -47,15 +55,23 @@ func TestProductIsRemovedWhenOthersAreListedWithoutIt(t *testing.T) {
 	require.Empty(t, f.formatProducts("iocl-1"))
 }
 
-func TestPriceOnlyCaptureKeepsDetails(t *testing.T) {
+func applyPriceOnlyCapture(t *testing.T) fixture {
 	f := newFixture(t)
 	f.applyComplete(newOutlet(1, 0, "Petrol"))
-
 	f.applyPartial(removeDetails(newOutlet(1, 5, "Petrol", "XP100")))
+	return f
+}
 
-	require.Equal(t, []string{"XP100 2026-01-06", "Petrol 2026-01-06"}, f.formatProducts("iocl-1"))
-	require.Equal(t, "Example Fuels 1", f.getStation("iocl-1").Name)
-	require.Equal(t, sourcetest.GetTime(5), f.getStation("iocl-1").ConfirmedAt())
+func TestPriceOnlyCaptureReplacesProducts(t *testing.T) {
+	require.Equal(t, []string{"XP100 2026-01-06", "Petrol 2026-01-06"}, applyPriceOnlyCapture(t).formatProducts("iocl-1"))
+}
+
+func TestPriceOnlyCaptureKeepsDetails(t *testing.T) {
+	require.Equal(t, "Example Fuels 1", applyPriceOnlyCapture(t).getStation("iocl-1").Name)
+}
+
+func TestPriceOnlyCaptureConfirmsStation(t *testing.T) {
+	require.Equal(t, sourcetest.GetTime(5), applyPriceOnlyCapture(t).getStation("iocl-1").ConfirmedAt())
 }
 
 func TestPriceOnlyCaptureWithoutProductsConfirmsNothing(t *testing.T) {

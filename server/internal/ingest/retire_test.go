@@ -61,15 +61,27 @@ func TestManualStationIsNeverRetired(t *testing.T) {
 	require.Zero(t, f.applyComplete(newOutlets(1, 9, 100)...).Retired)
 }
 
-func TestListedButUnreadStationIsNotRetiredUntilItIsAbsent(t *testing.T) {
-	f := newFixture(t)
+// applyRunThatListsUnreadStation omits iocl-9 and iocl-10, but its source still lists iocl-10.
+func applyRunThatListsUnreadStation(f fixture) ingest.Summary {
 	f.applyComplete(newOutlets(1, 10, 0)...)
+	return f.applyRun(ingest.Run{Outlets: newOutlets(1, 8, 100), Complete: true, ListedIDs: map[string]bool{"iocl-10": true}})
+}
 
-	summary := f.applyRun(ingest.Run{Outlets: newOutlets(1, 8, 100), Complete: true, ListedIDs: map[string]bool{"iocl-10": true}})
+func TestListedButUnreadStationIsNotRetired(t *testing.T) {
+	f := newFixture(t)
+
+	summary := applyRunThatListsUnreadStation(f)
 	f.applyPartial(newOutlet(1, 101))
+
 	require.Equal(t, 1, summary.Retired)
 	require.False(t, f.getStation("iocl-10").Retired)
+}
+
+func TestUnreadStationIsRetiredOnceItIsAbsent(t *testing.T) {
+	f := newFixture(t)
+	applyRunThatListsUnreadStation(f)
 
 	f.applyComplete(newOutlets(1, 8, 107)...)
+
 	require.True(t, f.getStation("iocl-10").Retired)
 }

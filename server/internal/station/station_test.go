@@ -5,18 +5,26 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+
+	"sahifuel/server/internal/sharedrules"
 )
 
-func TestDayChangesAtIndianMidnight(t *testing.T) {
-	midnight := time.Date(2026, time.March, 1, 18, 30, 0, 0, time.UTC)
+var indianMidnight = time.Date(2026, time.March, 1, 18, 30, 0, 0, time.UTC)
 
-	assert.Equal(t, "2026-03-01", DayOf(midnight.Add(-time.Millisecond)).String())
-	assert.Equal(t, "2026-03-02", DayOf(midnight).String())
-	assert.Equal(t, midnight, DayOf(midnight.Add(time.Hour)).Start())
+func TestDayChangesAtIndianMidnight(t *testing.T) {
+	assert.Equal(t, "2026-03-01", DayOf(indianMidnight.Add(-time.Millisecond)).String())
+	assert.Equal(t, "2026-03-02", DayOf(indianMidnight).String())
 }
 
-func TestConfidenceFallsAfter7And30Days(t *testing.T) {
-	for ageDays, expected := range map[Day]Confidence{0: "high", 7: "high", 8: "medium", 30: "medium", 31: "low"} {
+func TestDayStartsAtIndianMidnight(t *testing.T) {
+	assert.Equal(t, indianMidnight, DayOf(indianMidnight.Add(time.Hour)).Start())
+}
+
+func TestConfidenceFallsAtTheLimitsSharedWithTheApp(t *testing.T) {
+	rules := sharedrules.Load(t)
+	high, medium := Day(rules.MaxHighConfidenceAgeDays), Day(rules.MaxMediumConfidenceAgeDays)
+
+	for ageDays, expected := range map[Day]Confidence{0: "high", high: "high", high + 1: "medium", medium: "medium", medium + 1: "low"} {
 		assert.Equal(t, expected, RateConfidence(20000, 20000+ageDays), "age %d", ageDays)
 	}
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {
+  createDateCheck,
   isProductRecord,
   isStationRecord,
   type ProductRecord,
@@ -32,14 +33,15 @@ export function parseStationFeed(payload: unknown): ParsedFeed | null {
   const { success, output: feed } = v.safeParse(feedSchema, payload);
   if (!success) return null;
 
+  const isDate = createDateCheck();
   let droppedCount = 0;
   const stationsById = new Map<string, Station>();
   for (const record of feed.stations) {
-    if (!isStationRecord(record) || stationsById.has(record.id)) droppedCount += 1;
+    if (!isStationRecord(record, isDate) || stationsById.has(record.id)) droppedCount += 1;
     else stationsById.set(record.id, toStation(record));
   }
   for (const record of feed.products) {
-    if (!isProductRecord(record)) droppedCount += 1;
+    if (!isProductRecord(record, isDate)) droppedCount += 1;
     else stationsById.get(record.stationId)?.products.push(toProduct(record));
   }
 

@@ -12,10 +12,20 @@ export type ProductRecord = WithOptional<
   'pricePerLitre' | 'priceUpdatedAt' | 'riderConfirmedAt'
 >;
 
-/** A feed repeats a few dates thousands of times. */
-const validDates = new Set<unknown>();
+export type DateCheck = (value: unknown) => boolean;
 
-export function isStationRecord(record: unknown): record is StationRecord {
+/** Remembers the valid dates, because a feed repeats a few of them thousands of times. */
+export function createDateCheck(): DateCheck {
+  const validDates = new Set<unknown>();
+  return (value) => {
+    if (validDates.has(value)) return true;
+    const isValid = typeof value === 'string' && isIsoDate(value);
+    if (isValid) validDates.add(value);
+    return isValid;
+  };
+}
+
+export function isStationRecord(record: unknown, isDate: DateCheck): record is StationRecord {
   return (
     isObject(record) &&
     typeof record.id === 'string' &&
@@ -34,7 +44,7 @@ export function isStationRecord(record: unknown): record is StationRecord {
   );
 }
 
-export function isProductRecord(record: unknown): record is ProductRecord {
+export function isProductRecord(record: unknown, isDate: DateCheck): record is ProductRecord {
   return (
     isObject(record) &&
     typeof record.stationId === 'string' &&
@@ -43,8 +53,8 @@ export function isProductRecord(record: unknown): record is ProductRecord {
     typeof record.ethanolFree === 'boolean' &&
     Number.isFinite(record.pricePerLitre ?? 0) &&
     isDate(record.lastVerifiedAt) &&
-    isOptionalDate(record.priceUpdatedAt) &&
-    isOptionalDate(record.riderConfirmedAt)
+    isOptionalDate(record.priceUpdatedAt, isDate) &&
+    isOptionalDate(record.riderConfirmedAt, isDate)
   );
 }
 
@@ -56,13 +66,6 @@ function isAngle(value: unknown, maxDegrees: number): boolean {
   return typeof value === 'number' && Math.abs(value) <= maxDegrees;
 }
 
-function isDate(value: unknown): boolean {
-  if (validDates.has(value)) return true;
-  const isValid = typeof value === 'string' && isIsoDate(value);
-  if (isValid) validDates.add(value);
-  return isValid;
-}
-
-function isOptionalDate(value: unknown): boolean {
+function isOptionalDate(value: unknown, isDate: DateCheck): boolean {
   return value === undefined || value === null || isDate(value);
 }
