@@ -74,7 +74,10 @@ export default function createConfig(): ExpoConfig {
       ['expo-router', { sitemap: false }],
       // The bar's buttons follow the app's appearance setting only without the system's scrim.
       ['expo-navigation-bar', { enforceContrast: false }],
-      ['expo-localization', { supportedLocales: ['en', 'hi'], supportsRTL: false }],
+      [
+        'expo-localization',
+        { supportedLocales: Object.keys(LOCATION_PURPOSE), supportsRTL: false },
+      ],
       [
         'expo-location',
         {

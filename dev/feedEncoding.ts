@@ -3,10 +3,10 @@ import type { components } from '../src/api/schema';
 import { countDaysBetween, toEpochDay } from '../src/domain/calendar';
 import { getConfidence } from '../src/domain/confidence';
 import type { Coordinates } from '../src/domain/geo';
-import type { DatasetMeta, Station } from '../src/domain/station';
+import type { FeedMeta, Station } from '../src/domain/station';
 
 type Schemas = components['schemas'];
-type PayloadMeta = Pick<DatasetMeta, 'version' | 'generatedAt'>;
+type PayloadMeta = Pick<FeedMeta, 'version' | 'generatedAt'>;
 
 const E20_BLOCK_SIZE = 2048;
 

@@ -15,7 +15,7 @@ interface MemoryFeedOptions {
   today?: IsoDate;
   /** Stations of every grade. Defaults to the fixture. */
   stations?: Station[];
-  /** While this returns false, requests and sockets fail as they do without a link. */
+  /** While this returns false, requests and sockets fail as they do without a connection. */
   isConnected?(): boolean;
 }
 
@@ -34,7 +34,7 @@ export interface MemoryFeed extends FeedTransport {
   acceptsSockets: boolean;
   /** Replaces the normal response for a path such as `/stations`. */
   overrides: Map<string, (request: RecordedRequest) => Response | Promise<Response>>;
-  /** Every request made with a link, in order, whatever its outcome. */
+  /** Every request made with a connection, in order, whatever its outcome. */
   requests: RecordedRequest[];
   /** The bodies of the stored reports and confirmations, by `localId`. */
   submissions: Map<string, Record<string, unknown>>;

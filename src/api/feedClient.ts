@@ -1,10 +1,10 @@
 import type { Client } from 'openapi-fetch';
 import * as v from 'valibot';
-import type { Submission } from '../domain/submission/report';
+import type { Submission } from '../domain/submission/submission';
 import type { SendResult } from '../domain/submission/retry';
 import { positiveCountSchema } from '../domain/schemas';
 import type { FeedTransport, Unsubscribe } from '../services/services';
-import { runExchange } from './exchange';
+import { runRequest } from './request';
 import { parseJson } from './json';
 import { readBody, withTimeout } from './responseBody';
 import type { components, paths } from './schema';
@@ -70,7 +70,7 @@ function postSubmission(
 export function createFeedClient(transport: FeedTransport): FeedClient {
   return {
     getDocument: (path, etag) =>
-      runExchange(transport, async (client) => {
+      runRequest(transport, async (client) => {
         const header = { 'If-None-Match': etag ?? undefined };
         const { data, response } = await withTimeout(
           client.GET(path, { params: { header }, parseAs: 'stream' }),
@@ -83,7 +83,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
       }),
 
     getE20Meta: (signal) =>
-      runExchange(
+      runRequest(
         transport,
         async (client) => {
           const { data } = await withTimeout(client.GET('/stations/e20/meta'));
@@ -93,7 +93,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
       ),
 
     streamE20Lines: ({ onLine, onProgress }, signal) =>
-      runExchange(
+      runRequest(
         transport,
         async (client) => {
           const { data, response } = await withTimeout(
@@ -113,7 +113,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
       ),
 
     sendSubmission: (submission) =>
-      runExchange<SendResult>(transport, async (client) => {
+      runRequest<SendResult>(transport, async (client) => {
         const { data, response } = await withTimeout(postSubmission(client, submission));
         // A 200 without the receipt comes from an intermediary, such as a captive portal.
         if (data?.localId === submission.localId) return 'accepted';

@@ -8,7 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppContext, type AppContextValue } from '../hooks/useAppContext';
 import type { Services } from '../services/services';
 import { createAppStores, loadAppStores, startAppStores } from '../store/appStores';
-import { createInterfaceStores } from '../store/interfaceStores';
+import { createUiStores } from '../store/uiStores';
 import { FONT_ASSETS } from '../theme/typography';
 import { LanguageProvider } from './shell/LanguageProvider';
 import { ThemeProvider } from './shell/ThemeProvider';
@@ -22,7 +22,7 @@ interface Props {
 export function AppProviders({ services, children }: Props): ReactElement | null {
   const [context] = useState<AppContextValue>(() => ({
     services,
-    stores: { ...createAppStores(services), ...createInterfaceStores() },
+    stores: { ...createAppStores(services), ...createUiStores() },
   }));
   const [areStoresLoaded, setStoresLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

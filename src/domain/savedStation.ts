@@ -1,7 +1,7 @@
 import { isSpecialty } from './grade';
 import type { Product, Station } from './station';
 
-/** A bookmark. It holds enough to describe a station that has left the dataset. */
+/** A bookmark. It holds enough to describe a station that has left the feed. */
 export interface SavedStation extends Pick<Station, 'id' | 'name' | 'brand' | 'city' | 'state'> {
   /** The station's E0 and flex-fuel products when it was saved. */
   products: Pick<Product, 'grade' | 'productName'>[];
@@ -18,7 +18,7 @@ export function createSavedStation(station: Station): SavedStation {
   return { id, name, brand, city, state, products };
 }
 
-/** Compares `saved` with `station`, the dataset's current record for the same ID. */
+/** Compares `saved` with `station`, the feed's current record for the same ID. */
 export function getSavedStatus(saved: SavedStation, station: Station | undefined): SavedStatus {
   if (!station) return { kind: 'missing' };
   const listedNames = new Set(station.products.map(({ productName }) => productName));

@@ -35,7 +35,7 @@ export interface Station extends Coordinates {
   products: Product[];
 }
 
-export interface DatasetMeta {
+export interface FeedMeta {
   version: string;
   generatedAt: string;
   stationCount: number;

@@ -3,9 +3,9 @@ import { type ExtractState, useStore } from 'zustand';
 
 import type { Services } from '../services/services';
 import type { AppStores } from '../store/appStores';
-import type { InterfaceStores } from '../store/interfaceStores';
+import type { UiStores } from '../store/uiStores';
 
-export type Stores = AppStores & InterfaceStores;
+export type Stores = AppStores & UiStores;
 
 export interface AppContextValue {
   services: Services;

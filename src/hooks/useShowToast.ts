@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { ToastMessage } from '../store/interfaceStores';
+import type { ToastMessage } from '../store/uiStores';
 import { useStores } from './useAppContext';
 
 export function useShowToast(): (toast: ToastMessage) => void {

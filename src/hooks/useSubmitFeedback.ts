@@ -8,13 +8,13 @@ import { useShowToast } from './useShowToast';
 export function useSubmitFeedback(): (outcome: SubmitOutcome) => boolean {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { dataset } = useStores();
+  const { feed } = useStores();
   const showToast = useShowToast();
   return (outcome) => {
     const isStored = outcome === 'sending' || outcome === 'queuedOffline';
     if (isStored) haptics.signalSuccess();
-    // With connectivity but no server, the app shows itself as offline and the submission stays queued.
-    const isQueued = outcome === 'sending' && dataset.getState().isOffline;
+    // With a connection but no server, the app shows itself as offline and the submission stays queued.
+    const isQueued = outcome === 'sending' && feed.getState().isOffline;
     showToast({ text: t(`report.outcome.${isQueued ? 'queuedOffline' : outcome}`) });
     return isStored;
   };

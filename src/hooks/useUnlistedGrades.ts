@@ -5,7 +5,7 @@ import { useStoreValue } from './useAppContext';
 
 /** The filter grades that no station in the main feed lists. */
 export function useUnlistedGrades(): FilterGrade[] {
-  const stations = useStoreValue('dataset', (state) => state.stations);
+  const stations = useStoreValue('feed', (state) => state.stations);
   const today = useStoreValue('clock', (state) => state.today);
   return useMemo(
     () =>

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
+import { type Language, type LanguagePreference, LANGUAGES } from '../domain/language';
 import { en } from './locales/en';
 import { hi } from './locales/hi';
 
@@ -11,13 +12,14 @@ declare module 'i18next' {
   }
 }
 
-const LANGUAGES = ['en', 'hi'] as const;
-
-export type Language = (typeof LANGUAGES)[number];
+const RESOURCES: Record<Language, { translation: object }> = {
+  en: { translation: en },
+  hi: { translation: hi },
+};
 
 /** `system` selects the first of `deviceLanguages` that the app supports, or English. */
 export function resolveLanguage(
-  preference: Language | 'system',
+  preference: LanguagePreference,
   deviceLanguages: string[],
 ): Language {
   if (preference !== 'system') return preference;
@@ -33,7 +35,7 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en }, hi: { translation: hi } },
+    resources: RESOURCES,
     initAsync: false,
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },

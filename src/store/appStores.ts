@@ -2,10 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import { createFeedClient } from '../api/feedClient';
 import type { Services, Unsubscribe } from '../services/services';
 import { createClockStore, startClock, type ClockState } from './clockStore';
-import { createDatasetStore, type DatasetState } from './datasetStore';
+import { createFeedStore, type FeedState } from './feedStore';
 import { createE20Store, type E20State } from './e20Store';
 import { createFilterStore, type FilterStoreState } from './filterStore';
-import { createLocationStore, type PositionState } from './locationStore';
+import { createLocationStore, type LocationState } from './locationStore';
 import { createNetworkStore, type NetworkState } from './networkStore';
 import { createOutboxStore, type OutboxState } from './outboxStore';
 import { createE20Cache } from './persistence/e20Cache';
@@ -15,19 +15,20 @@ import { createPreferencesStore, type PreferencesState } from './preferencesStor
 import { createSavedStore, type SavedState } from './savedStore';
 import { createStationIndexStore, type StationIndexState } from './stationIndexStore';
 import { startDeviceSync } from './sync/deviceSync';
+import { startE20Sync } from './sync/e20Sync';
 import { startOutboxRetries } from './sync/outboxRetries';
-import { startSecondaryData } from './sync/secondaryData';
+import { startPlacesSync } from './sync/placesSync';
 
 export interface AppStores {
   preferences: StoreApi<PreferencesState>;
   filter: StoreApi<FilterStoreState>;
   clock: StoreApi<ClockState>;
   network: StoreApi<NetworkState>;
-  dataset: StoreApi<DatasetState>;
+  feed: StoreApi<FeedState>;
   e20: StoreApi<E20State>;
   stationIndex: StoreApi<StationIndexState>;
   places: StoreApi<PlacesState>;
-  location: StoreApi<PositionState>;
+  location: StoreApi<LocationState>;
   outbox: StoreApi<OutboxState>;
   saved: StoreApi<SavedState>;
 }
@@ -36,16 +37,16 @@ export interface AppStores {
 export function createAppStores(services: Services): AppStores {
   const client = createFeedClient(services.feedTransport);
   const network = createNetworkStore();
-  const dataset = createDatasetStore(client, createFeedCache(services), network);
+  const feed = createFeedStore(client, createFeedCache(services), network);
   const e20 = createE20Store(client, createE20Cache(services, client));
   return {
     preferences: createPreferencesStore(services.storage),
     filter: createFilterStore(services.storage),
     clock: createClockStore(),
     network,
-    dataset,
+    feed,
     e20,
-    stationIndex: createStationIndexStore(dataset, e20),
+    stationIndex: createStationIndexStore(feed, e20),
     places: createPlacesStore(services, client),
     location: createLocationStore(services.location),
     outbox: createOutboxStore(services, client, network),
@@ -69,7 +70,8 @@ export function startAppStores(stores: AppStores, services: Services): Unsubscri
   const subscriptions = [
     startClock(stores.clock, services.lifecycle),
     startOutboxRetries(stores.outbox),
-    startSecondaryData(stores),
+    startPlacesSync(stores.feed, stores.places),
+    startE20Sync(stores),
     startDeviceSync(stores, services),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { E20Meta, FeedClient } from '../api/feedClient';
 import type { GroupedBlock } from '../domain/stationIndex/stationIndex';
 import { coalesceCalls, createSerialQueue } from './concurrency';
-import type { RefreshOutcome } from './datasetStore';
+import type { RefreshOutcome } from './feedStore';
 import type { E20Cache, E20Data, E20Metadata } from './persistence/e20Cache';
 import { CacheWriteError } from './persistence/partitionedCache';
 import { attemptStorage } from './persistence/storedValue';
-import { isWeeklyCheckDue } from './weeklyCheck';
+import { isRevalidationDue } from './revalidation';
 
 export type E20Transfer =
   | { kind: 'idle' }
@@ -22,13 +22,13 @@ export interface E20State {
   status: 'absent' | 'stored' | 'loading' | 'ready';
   blocks: GroupedBlock[];
   stored: Pick<E20Metadata, 'generatedAt' | 'stationCount' | 'sizeBytes'> | null;
-  offer: Pick<E20Meta, 'stationCount' | 'downloadBytes'> | null;
+  downloadInfo: Pick<E20Meta, 'stationCount' | 'downloadBytes'> | null;
   transfer: E20Transfer;
   /** Sets `status` and `stored` from the manifest, without reading a block. */
   loadManifest(): Promise<void>;
   /** Reads the stored blocks, unless they are absent or already read. */
   load(): Promise<void>;
-  fetchOffer(): Promise<void>;
+  fetchDownloadInfo(): Promise<void>;
   download(): Promise<DownloadOutcome>;
   /** Updates loaded data that was last checked a week ago or more. A failure is not shown. */
   refreshIfDue(): Promise<void>;
@@ -38,7 +38,11 @@ export interface E20State {
 
 const IDLE: E20Transfer = { kind: 'idle' };
 
-function describeStored({ generatedAt, stationCount, sizeBytes }: E20Metadata): E20State['stored'] {
+function toStoredSummary({
+  generatedAt,
+  stationCount,
+  sizeBytes,
+}: E20Metadata): E20State['stored'] {
   return { generatedAt, stationCount, sizeBytes };
 }
 
@@ -48,7 +52,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
 
   return createStore<E20State>()((set, get) => {
     function setData({ metadata, blocks }: E20Data): void {
-      set({ status: 'ready', blocks, stored: describeStored(metadata) });
+      set({ status: 'ready', blocks, stored: toStoredSummary(metadata) });
     }
 
     function setAbsent(): void {
@@ -63,7 +67,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
 
     async function fetchMeta(signal?: AbortSignal): Promise<E20Meta> {
       const meta = await client.getE20Meta(signal);
-      set({ offer: { stationCount: meta.stationCount, downloadBytes: meta.downloadBytes } });
+      set({ downloadInfo: { stationCount: meta.stationCount, downloadBytes: meta.downloadBytes } });
       return meta;
     }
 
@@ -110,13 +114,13 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
       status: 'absent',
       blocks: [],
       stored: null,
-      offer: null,
+      downloadInfo: null,
       transfer: IDLE,
 
       async loadManifest() {
         const metadata = await cache.readMetadata();
         if (metadata && get().status === 'absent') {
-          set({ status: 'stored', stored: describeStored(metadata) });
+          set({ status: 'stored', stored: toStoredSummary(metadata) });
         }
       },
 
@@ -125,7 +129,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
         if (status === 'stored' || status === 'loading') await enqueue(readBlocks);
       }),
 
-      fetchOffer: coalesceCalls(async () => {
+      fetchDownloadInfo: coalesceCalls(async () => {
         if (downloadController) return;
         const checking: E20Transfer = { kind: 'checking' };
         set({ transfer: checking });
@@ -141,7 +145,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
 
       async refreshIfDue() {
         const metadata = await cache.readMetadata();
-        if (!metadata || !isWeeklyCheckDue(metadata.checkedAtMs)) return;
+        if (!metadata || !isRevalidationDue(metadata.checkedAtMs)) return;
         if (get().status !== 'ready' || downloadController) return;
         if ((await download()) === 'failed') set({ transfer: IDLE });
       },

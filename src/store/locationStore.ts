@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationResult, LocationService, UserPosition } from '../services/services';
 import { coalesceCalls } from './concurrency';
 
-export interface PositionState {
+export interface LocationState {
   /** Held in memory only. */
   position: UserPosition | null;
   isLocating: boolean;
@@ -12,8 +12,8 @@ export interface PositionState {
   refreshPosition(): Promise<void>;
 }
 
-export function createLocationStore(location: LocationService): StoreApi<PositionState> {
-  return createStore<PositionState>()((set, get) => ({
+export function createLocationStore(location: LocationService): StoreApi<LocationState> {
+  return createStore<LocationState>()((set, get) => ({
     position: null,
     isLocating: false,
 

@@ -4,7 +4,7 @@ export interface NetworkState {
   isConnected: boolean;
 }
 
-/** Assumes a link until the monitor reports, so that no offline banner flashes at start-up. */
+/** Assumes a connection until the monitor reports, so that no offline banner flashes at start-up. */
 export function createNetworkStore(): StoreApi<NetworkState> {
   return createStore<NetworkState>()(() => ({ isConnected: true }));
 }

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
-import type { Submission } from '../domain/submission/report';
+import type { Submission } from '../domain/submission/submission';
 import { getTimeUntilDueMs, recordAttempt } from '../domain/submission/retry';
 import { createSerialQueue } from './concurrency';
 import type { NetworkState } from './networkStore';
@@ -19,10 +19,10 @@ export function createOutboxSender(
   network: StoreApi<NetworkState>,
 ): OutboxSender {
   const enqueue = createSerialQueue();
-  let inFlight: { submission: Submission; hasLostLink: boolean } | null = null;
+  let inFlight: { submission: Submission; wasDisconnected: boolean } | null = null;
 
   network.subscribe(({ isConnected }) => {
-    if (inFlight && !isConnected) inFlight.hasLostLink = true;
+    if (inFlight && !isConnected) inFlight.wasDisconnected = true;
   });
 
   /** Runs inside `stored.update`, which orders it with respect to every deletion. */
@@ -32,7 +32,7 @@ export function createOutboxSender(
         .filter((entry) => getTimeUntilDueMs(entry, Date.now()) === 0)
         .pop();
       if (submission && network.getState().isConnected) {
-        inFlight = { submission, hasLostLink: false };
+        inFlight = { submission, wasDisconnected: false };
       }
       return submissions;
     });
@@ -44,7 +44,7 @@ export function createOutboxSender(
       try {
         const result = await client.sendSubmission(claim.submission);
         // Time offline uses no attempts.
-        if (result === 'unavailable' && claim.hasLostLink) continue;
+        if (result === 'unavailable' && claim.wasDisconnected) continue;
         await updateSubmission(stored, claim.submission.localId, (submission) =>
           recordAttempt(submission, result, Date.now()),
         );

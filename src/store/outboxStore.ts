@@ -7,7 +7,7 @@ import {
   type BaseSubmission,
   type ReportReason,
   type Submission,
-} from '../domain/submission/report';
+} from '../domain/submission/submission';
 import { clearBackoff, requeueSubmission } from '../domain/submission/retry';
 import type { Grade, Station } from '../domain/station';
 import type { Services } from '../services/services';

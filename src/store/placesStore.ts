@@ -7,7 +7,7 @@ import type { Services } from '../services/services';
 import { coalesceCalls, createSerialQueue } from './concurrency';
 import { createPartitionedCache } from './persistence/partitionedCache';
 import { attemptStorage } from './persistence/storedValue';
-import { isWeeklyCheckDue } from './weeklyCheck';
+import { isRevalidationDue } from './revalidation';
 
 /** No action rejects. */
 export interface PlacesState {
@@ -77,7 +77,7 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
         enqueue(async () => {
           const metadata = (await cache.readManifest())?.metadata;
           if (!metadata || get().status === 'unavailable') await downloadPlaces(null);
-          else if (isWeeklyCheckDue(metadata.checkedAtMs)) await downloadPlaces(metadata.etag);
+          else if (isRevalidationDue(metadata.checkedAtMs)) await downloadPlaces(metadata.etag);
         }),
       ),
     };

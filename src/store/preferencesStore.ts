@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { coarsenViewport, type Viewport } from '../domain/geo';
+import { LANGUAGE_PREFERENCES, type LanguagePreference } from '../domain/language';
 import type { KeyValueStorage } from '../services/services';
 import { attemptStorage, createStoredValue } from './persistence/storedValue';
 
@@ -12,14 +13,13 @@ const preferencesSchema = v.object({
     null,
   ),
   appearance: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
-  language: v.fallback(v.picklist(['system', 'en', 'hi']), 'system'),
+  language: v.fallback(v.picklist(LANGUAGE_PREFERENCES), 'system'),
   rangeKm: v.fallback(v.pipe(v.number(), v.gtValue(0)), 250),
 });
 
 type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export type Appearance = Preferences['appearance'];
-export type LanguagePreference = Preferences['language'];
 
 export interface PreferencesState extends Preferences {
   load(): Promise<void>;

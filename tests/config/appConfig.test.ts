@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import createConfig from '../../app.config';
+import { LANGUAGES } from '../../src/domain/language';
 import { COLORS } from '../../src/theme/colors';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
@@ -97,7 +98,7 @@ describe('without Google Maps keys', () => {
   });
 
   test('the app declares English and Hindi', () => {
-    expect(resolved.infoPlist.CFBundleLocalizations).toEqual(['en', 'hi']);
+    expect(resolved.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
   });
 
   test('the app is told that no key exists', () => {

@@ -33,6 +33,6 @@ test('a dropped fuel is named', () => {
   });
 });
 
-test('a station that left the dataset is missing', () => {
+test('a station that left the feed is missing', () => {
   expect(getSavedStatus(saved, undefined)).toEqual({ kind: 'missing' });
 });

@@ -133,7 +133,7 @@ test('acceptance check 10: a report filed offline is saved, and sent on reconnec
   expect(services.feedTransport.submissions.size).toBe(1);
 });
 
-test('acceptance check 11: an offline relaunch shows the cached map and the dataset date', async () => {
+test('acceptance check 11: an offline relaunch shows the cached map and the feed date', async () => {
   const services = await launchApp();
   await setConnected(services, false);
   jest.setSystemTime(new Date('2027-01-13T06:30:00Z'));

@@ -68,7 +68,7 @@ test('a station that stops listing its fuel says so', async () => {
   expectText('No longer lists XP100');
 });
 
-test('a station that leaves the dataset stays, with a warning', async () => {
+test('a station that leaves the feed stays, with a warning', async () => {
   const services = await launchWithSavedStation();
 
   await publishStations(services, omitStation('Kaveri Fuels'));

@@ -48,9 +48,9 @@ async function startPartialUpdate(app) {
   const [header, firstBlock, lastBlock] = (await getSecondVersionBody('/stations/e20')).split(
     /(?<=\n)/,
   );
-  app.feed.overrides.set('/stations/e20', () => stream.response);
-  app.feed.publish(STATIONS);
-  const fetchSpy = jest.spyOn(app.feed, 'fetch');
+  app.server.overrides.set('/stations/e20', () => stream.response);
+  app.server.publish(STATIONS);
+  const fetchSpy = jest.spyOn(app.server, 'fetch');
   const outcome = app.e20.getState().download();
   stream.send(header + firstBlock);
   await advanceTime();
@@ -61,24 +61,24 @@ async function startPartialUpdate(app) {
 }
 
 describe('the first download', () => {
-  test('selecting E20 fetches the offer and downloads nothing', async () => {
+  test('selecting E20 fetches the download info and downloads nothing', async () => {
     const app = await launchApp();
     await selectE20(app);
     expect(app.e20.getState()).toMatchObject({
       status: 'absent',
-      offer: { stationCount: 4 },
+      downloadInfo: { stationCount: 4 },
       transfer: { kind: 'idle' },
     });
     expect(countDownloads(app)).toBe(0);
   });
 
-  test('an offer that failed offline is fetched on reconnect', async () => {
+  test('download info that failed offline is fetched on reconnect', async () => {
     const app = await launchOfflineApp();
     await selectE20(app);
     expect(app.e20.getState().transfer).toEqual({ kind: 'failed', cause: 'network' });
     await setConnected(app, true);
     expect(app.e20.getState()).toMatchObject({
-      offer: { stationCount: 4 },
+      downloadInfo: { stationCount: 4 },
       transfer: { kind: 'idle' },
     });
   });
@@ -87,7 +87,7 @@ describe('the first download', () => {
     const app = await launchApp();
     const body = Buffer.from(await getSecondVersionBody('/stations/e20'));
     const stream = createStreamedResponse();
-    app.feed.overrides.set('/stations/e20', () => stream.response);
+    app.server.overrides.set('/stations/e20', () => stream.response);
     void app.e20.getState().download();
     stream.send(body.subarray(0, Math.ceil(body.length / 2)));
     await advanceTime();
@@ -138,7 +138,10 @@ describe('stored data', () => {
     const { entries } = firstRun.services.files;
     entries.set(findKey(entries, /^e20\..*\.2$/), '{"count":');
     const app = await relaunchApp(firstRun);
-    expect(app.e20.getState()).toMatchObject({ status: 'absent', offer: { stationCount: 4 } });
+    expect(app.e20.getState()).toMatchObject({
+      status: 'absent',
+      downloadInfo: { stationCount: 4 },
+    });
     expect(await downloadE20(app)).toBe('updated');
   });
 
@@ -169,7 +172,7 @@ describe('updates', () => {
 
   test('a new version is downloaded automatically only after a week', async () => {
     const app = await launchWithE20();
-    app.feed.publish(STATIONS.slice(0, 16));
+    app.server.publish(STATIONS.slice(0, 16));
     await resumeAfter(app, 6.9 * DAY_DURATION_MS);
     expect(app.e20.getState().stored.stationCount).toBe(4);
     await resumeAfter(app, 0.1 * DAY_DURATION_MS);
@@ -178,15 +181,15 @@ describe('updates', () => {
 
   test('with E20 off there is no automatic download', async () => {
     const app = await relaunchWithE20Off(await launchWithE20());
-    app.feed.publish(STATIONS);
+    app.server.publish(STATIONS);
     await resumeAfter(app, 30 * DAY_DURATION_MS);
     expect(countDownloads(app)).toBe(1);
   });
 
   async function launchWithFailedWeeklyUpdate() {
     const app = await launchWithE20();
-    app.feed.publish(STATIONS);
-    app.feed.overrides.set('/stations/e20', () => new Response(null, { status: 500 }));
+    app.server.publish(STATIONS);
+    app.server.overrides.set('/stations/e20', () => new Response(null, { status: 500 }));
     await resumeAfter(app, 7 * DAY_DURATION_MS);
     return app;
   }

@@ -38,7 +38,7 @@ export async function launchApp(services = createStandInServices()) {
   await loadAppStores(stores);
   const stop = startAppStores(stores, services);
   await advanceTime();
-  return { ...stores, services, feed: services.feedTransport, stop };
+  return { ...stores, services, server: services.feedTransport, stop };
 }
 
 export type App = Awaited<ReturnType<typeof launchApp>>;

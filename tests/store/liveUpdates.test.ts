@@ -12,7 +12,7 @@ import {
 
 installFakeTimers();
 
-const getVersion = (app) => app.dataset.getState().meta.version;
+const getVersion = (app) => app.feed.getState().meta.version;
 
 function launchWithoutSockets() {
   const services = createStandInServices();
@@ -23,7 +23,7 @@ function launchWithoutSockets() {
 test('an announced version is fetched after a random delay of at most 3 seconds', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(0.999);
   const app = await launchApp();
-  app.feed.publish(STATIONS);
+  app.server.publish(STATIONS);
   await advanceTime(2_900);
   expect(getVersion(app)).toBe('v1');
   await advanceTime(100);
@@ -39,23 +39,23 @@ test('an announcement of the version shown causes no request', async () => {
 test('a version announced during a refresh is still fetched', async () => {
   const app = await launchApp();
   const body = await getSecondVersionBody('/stations');
-  app.feed.overrides.set(
+  app.server.overrides.set(
     '/stations',
     () => new Promise((resolve) => setTimeout(() => resolve(new Response(body)), 10_000)),
   );
-  app.feed.publish(STATIONS);
+  app.server.publish(STATIONS);
   await advanceTime(3_000);
-  app.feed.overrides.clear();
-  app.feed.publish(STATIONS);
+  app.server.overrides.clear();
+  app.server.publish(STATIONS);
   await advanceTime(13_000);
   expect(getVersion(app)).toBe('v3');
 });
 
 test('a version that is announced but never served causes three requests', async () => {
   const app = await launchApp();
-  app.feed.overrides.set('/stations', () => new Response(null, { status: 304 }));
-  app.feed.requests.length = 0;
-  app.feed.publish(STATIONS);
+  app.server.overrides.set('/stations', () => new Response(null, { status: 304 }));
+  app.server.requests.length = 0;
+  app.server.publish(STATIONS);
   await advanceTime(10 * MINUTE_MS);
   expect(listRequests(app.services, '/stations')).toHaveLength(3);
 });
@@ -63,25 +63,25 @@ test('a version that is announced but never served causes three requests', async
 test('in the background there is no socket and no request', async () => {
   const app = await launchApp();
   app.services.lifecycle.set(false);
-  app.feed.requests.length = 0;
+  app.server.requests.length = 0;
   await advanceTime(120 * MINUTE_MS);
-  expect([app.feed.sockets.size, app.feed.requests.length]).toEqual([0, 0]);
+  expect([app.server.sockets.size, app.server.requests.length]).toEqual([0, 0]);
 });
 
-test('the socket closes with the link and reopens with it', async () => {
+test('the socket closes with the connection and reopens with it', async () => {
   const app = await launchApp();
   await setConnected(app, false);
-  expect(app.feed.sockets.size).toBe(0);
+  expect(app.server.sockets.size).toBe(0);
   await setConnected(app, true);
-  expect(app.feed.sockets.size).toBe(1);
+  expect(app.server.sockets.size).toBe(1);
 });
 
 test('a dropped socket reconnects and catches up', async () => {
   const app = await launchApp();
-  app.feed.dropSockets();
-  app.feed.publish(STATIONS);
+  app.server.dropSockets();
+  app.server.publish(STATIONS);
   await advanceTime(7_000);
-  expect([app.feed.sockets.size, getVersion(app)]).toEqual([1, 'v2']);
+  expect([app.server.sockets.size, getVersion(app)]).toEqual([1, 'v2']);
 });
 
 test.each([
@@ -107,9 +107,9 @@ test.each([
 
 test('when the socket never connects the app is not offline, and polls every 30 minutes', async () => {
   const app = await launchWithoutSockets();
-  app.feed.publish(STATIONS);
+  app.server.publish(STATIONS);
   await advanceTime(29 * MINUTE_MS);
-  expect([app.dataset.getState().isOffline, getVersion(app)]).toEqual([false, 'v1']);
+  expect([app.feed.getState().isOffline, getVersion(app)]).toEqual([false, 'v1']);
   await advanceTime(MINUTE_MS);
   expect(getVersion(app)).toBe('v2');
 });
@@ -117,5 +117,5 @@ test('when the socket never connects the app is not offline, and polls every 30 
 test('stopping the stores leaves no timer or socket', async () => {
   const app = await launchApp();
   app.stop();
-  expect([jest.getTimerCount(), app.feed.sockets.size]).toEqual([0, 0]);
+  expect([jest.getTimerCount(), app.server.sockets.size]).toEqual([0, 0]);
 });

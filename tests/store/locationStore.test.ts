@@ -71,11 +71,11 @@ test('after Near Me and a report, no storage value or request holds the position
   const recordedText = JSON.stringify([
     [...storage.entries],
     [...files.entries],
-    app.feed.requests,
+    app.server.requests,
   ]);
   expect(recordedText).toContain('"reason":"other"');
   expect(recordedText).not.toMatch(/12\.975|77\.60[56]/);
-  expect(app.feed.requests.flatMap(({ headers }) => Object.keys(headers))).toEqual([
+  expect(app.server.requests.flatMap(({ headers }) => Object.keys(headers))).toEqual([
     'content-type',
   ]);
 });

@@ -3,7 +3,7 @@ import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createStandInServices } from '../../dev/standIns/standInServices';
 import { createControlledSignal } from '../../dev/standIns/controlledSignal';
-import { REPORT_REASONS } from '../../src/domain/submission/report';
+import { REPORT_REASONS } from '../../src/domain/submission/submission';
 import { createAppStores, loadAppStores, startAppStores } from '../../src/store/appStores';
 import {
   DAY_DURATION_MS,

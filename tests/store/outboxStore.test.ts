@@ -24,7 +24,7 @@ async function submitReport(app, reason = 'wrong_price') {
 
 async function launchWithReport(status, delayMs = 0) {
   const app = await launchApp();
-  Object.assign(app.feed, { status, delayMs });
+  Object.assign(app.server, { status, delayMs });
   await submitReport(app);
   return app;
 }
@@ -44,7 +44,7 @@ describe('submitting', () => {
 
   test('the outcome resolves when the report is on disk, before the server responds', async () => {
     const app = await launchApp();
-    app.feed.delayMs = 20_000;
+    app.server.delayMs = 20_000;
     await app.outbox
       .getState()
       .submitReport({ station: KAVERI, reason: 'other', grade: null, note: null });
@@ -104,7 +104,7 @@ describe('retrying', () => {
     expect(reasons).toEqual(['wrong_price', 'other']);
   });
 
-  test('a launch uses no attempt before the link state is known', async () => {
+  test('a launch uses no attempt before connectivity is known', async () => {
     const firstRun = await launchOfflineApp();
     await submitReport(firstRun);
     firstRun.services.network.subscribe = (listener) => {
@@ -114,7 +114,7 @@ describe('retrying', () => {
     expect(getNewest(await relaunchApp(firstRun)).attempts).toBe(0);
   });
 
-  test('losing the link during a request uses no attempt', async () => {
+  test('losing the connection during a request uses no attempt', async () => {
     const app = await launchWithReport(200, 5_000);
     await setConnected(app, false);
     await advanceTime(5_000);
@@ -140,7 +140,7 @@ describe('retrying', () => {
 
   test('a manual retry sends a failed report', async () => {
     const app = await launchWithReport(400);
-    app.feed.status = 200;
+    app.server.status = 200;
     await app.outbox.getState().retrySubmission(getNewest(app).localId);
     await advanceTime();
     expect(getNewest(app)).toMatchObject({ status: 'sent', attempts: 1 });
@@ -172,7 +172,7 @@ describe('retrying', () => {
     const app = await launchWithReport(500);
     await setConnected(app, false);
     await advanceTime(59_000);
-    Object.assign(app.feed, { status: 200, delayMs: 5_000 });
+    Object.assign(app.server, { status: 200, delayMs: 5_000 });
     app.services.network.set(true);
     void app.outbox.getState().retrySubmission(getNewest(app).localId);
     await advanceTime(DAY_DURATION_MS);
@@ -186,12 +186,12 @@ describe('retrying', () => {
     expect(countPosts(app)).toBe(1);
     app.services.storage.failWrites = false;
     await advanceTime(MINUTE_MS);
-    expect([getNewest(app).status, app.feed.submissions.size]).toEqual(['sent', 1]);
+    expect([getNewest(app).status, app.server.submissions.size]).toEqual(['sent', 1]);
   });
 });
 
 describe('deleting', () => {
-  test('a report deleted as the link returns is never sent', async () => {
+  test('a report deleted as the connection returns is never sent', async () => {
     const app = await launchOfflineApp();
     await submitReport(app);
     const deletion = deleteNewest(app);

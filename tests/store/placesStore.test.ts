@@ -28,7 +28,7 @@ const countDownloads = (app) => listRequests(app.services, '/places').length;
 
 test('the file is downloaded after the main feed', async () => {
   const app = await launchApp();
-  expect(app.feed.requests.map(({ path }) => path)).toEqual(['/stations', '/places']);
+  expect(app.server.requests.map(({ path }) => path)).toEqual(['/stations', '/places']);
 });
 
 test('no index is kept until load', async () => {
@@ -40,7 +40,7 @@ test('the cached file works offline', async () => {
   expect(await searchTowns(await relaunchOffline(await launchApp()), 'hass')).toEqual(['Hassan']);
 });
 
-test('without a file or a link, places are unavailable until a reconnect', async () => {
+test('without a file or a connection, places are unavailable until a reconnect', async () => {
   const app = await launchOfflineApp();
   await app.places.getState().load();
   expect(app.places.getState().status).toBe('unavailable');
@@ -68,14 +68,14 @@ test('the file is revalidated once a week', async () => {
 test('a new version replaces a loaded index', async () => {
   const app = await launchApp();
   await app.places.getState().load();
-  app.feed.publish(STATIONS.filter(({ city }) => city !== 'Hassan'));
+  app.server.publish(STATIONS.filter(({ city }) => city !== 'Hassan'));
   await resumeAfter(app, 7 * DAY_DURATION_MS);
   expect(await searchTowns(app, 'hass')).toEqual([]);
 });
 
 test('a bad download does not replace the file', async () => {
   const app = await launchApp();
-  app.feed.overrides.set('/places', () => Response.json({ formatVersion: 1 }));
+  app.server.overrides.set('/places', () => Response.json({ formatVersion: 1 }));
   await resumeAfter(app, 7 * DAY_DURATION_MS);
   expect(await searchTowns(await relaunchOffline(app), 'hass')).toEqual(['Hassan']);
 });

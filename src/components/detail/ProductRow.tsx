@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFuelCategory, isSpecialty, type SpecialtyGrade } from '../../domain/grade';
-import { isConfirmedToday } from '../../domain/submission/report';
+import { isConfirmedToday } from '../../domain/submission/submission';
 import type { Product, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useSubmitFeedback } from '../../hooks/useSubmitFeedback';

@@ -20,7 +20,7 @@ export function E20DataScreen(): ReactElement {
   const isAbsent = stored === null;
 
   useEffect(() => {
-    if (isAbsent) void e20.getState().fetchOffer();
+    if (isAbsent) void e20.getState().fetchDownloadInfo();
   }, [isAbsent, e20]);
 
   async function removeData(): Promise<void> {

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 export function E20Download(): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { offer, stored, transfer, fetchOffer, download, cancel } = useStoreValue(
+  const { downloadInfo, stored, transfer, fetchDownloadInfo, download, cancel } = useStoreValue(
     'e20',
     (state) => state,
   );
@@ -30,7 +30,8 @@ export function E20Download(): ReactElement {
   }
 
   // A first download starts only after its size has been shown.
-  const runNextStep = (): void => void (offer || stored ? startDownload() : fetchOffer());
+  const runNextStep = (): void =>
+    void (downloadInfo || stored ? startDownload() : fetchDownloadInfo());
   if (transfer.kind === 'failed') {
     return (
       <View className="gap-2">
@@ -42,19 +43,19 @@ export function E20Download(): ReactElement {
     );
   }
 
-  const offerLabel = offer
-    ? t('e20.download', { size: formatSize(offer.downloadBytes, t) })
+  const downloadLabel = downloadInfo
+    ? t('e20.download', { size: formatSize(downloadInfo.downloadBytes, t) })
     : t('e20.checkSize');
   return (
     <View className="gap-2">
-      {offer && !stored && (
+      {downloadInfo && !stored && (
         <Text variant="secondary" color="muted">
-          {t('e20.offer', { count: offer.stationCount })}
+          {t('e20.offer', { count: downloadInfo.stationCount })}
         </Text>
       )}
       <Button
         icon={Download}
-        label={stored ? t('e20.update') : offerLabel}
+        label={stored ? t('e20.update') : downloadLabel}
         isBusy={transfer.kind === 'checking'}
         onPress={runNextStep}
       />

@@ -12,13 +12,13 @@ import { StationBrowser } from './StationBrowser';
 export function StationsScreen(): ReactElement {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
-  const status = useStoreValue('dataset', (state) => state.status);
+  const status = useStoreValue('feed', (state) => state.status);
   const insets = useSafeAreaInsets();
   if (status === 'ready') return <StationBrowser />;
   return (
     <ScrollView className="bg-canvas" contentContainerClassName="grow">
       <View className="grow px-4" style={{ paddingTop: insets.top + 16, paddingBottom: clearance }}>
-        {status === 'loading' ? <Skeleton label={t('dataset.loading')} /> : <NoDataMessage />}
+        {status === 'loading' ? <Skeleton label={t('feed.loading')} /> : <NoDataMessage />}
       </View>
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { countNoteCharacters, NOTE_MAX_LENGTH } from '../../domain/submission/report';
+import { countNoteCharacters, NOTE_MAX_LENGTH } from '../../domain/submission/submission';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SectionTitle } from '../ui/Section';
 import { Text } from '../ui/Text';

@@ -2,7 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isReportLimited, REPORT_REASONS, type ReportReason } from '../../domain/submission/report';
+import {
+  isReportLimited,
+  REPORT_REASONS,
+  type ReportReason,
+} from '../../domain/submission/submission';
 import { useStores } from '../../hooks/useAppContext';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Section } from '../ui/Section';

@@ -7,7 +7,7 @@ import {
   countNoteCharacters,
   NOTE_MAX_LENGTH,
   type ReportReason,
-} from '../../domain/submission/report';
+} from '../../domain/submission/submission';
 import type { Grade, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useSubmitFeedback } from '../../hooks/useSubmitFeedback';

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Submission } from '../../domain/submission/report';
+import type { Submission } from '../../domain/submission/submission';
 import { useStores } from '../../hooks/useAppContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { formatTimestamp, joinPhrases } from '../../i18n/format';

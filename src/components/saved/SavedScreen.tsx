@@ -20,15 +20,15 @@ export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
   const savedStations = useStoreValue('saved', (state) => state.stations);
-  const hasDataset = useStoreValue('dataset', (state) => state.status === 'ready');
+  const hasFeed = useStoreValue('feed', (state) => state.status === 'ready');
   const { stations, isLoading } = useStationLookup(savedStations.map(({ id }) => id));
 
-  // Without the dataset, every saved station would wrongly read as no longer listed.
-  const canShowCards = hasDataset && !isLoading;
+  // Without the feed, every saved station would wrongly read as no longer listed.
+  const canShowCards = hasFeed && !isLoading;
   const entries = savedStations.map((saved, index) => ({ saved, station: stations[index] }));
 
   function renderEmptyState(): ReactElement {
-    if (isLoading) return <Skeleton label={t('dataset.loading')} />;
+    if (isLoading) return <Skeleton label={t('feed.loading')} />;
     if (savedStations.length > 0) return <NoDataMessage />;
     return (
       <StatusMessage icon={Bookmark} title={t('saved.empty')} detail={t('saved.emptyDetail')}>

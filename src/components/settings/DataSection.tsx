@@ -16,7 +16,7 @@ const PENDING_STATUSES = ['queued', 'failed'] as const;
 export function DataSection(): ReactElement {
   const { t, i18n } = useTranslation();
   const showToast = useShowToast();
-  const { meta, isRefreshing, refresh } = useStoreValue('dataset', (state) => state);
+  const { meta, isRefreshing, refresh } = useStoreValue('feed', (state) => state);
   const storedE20 = useStoreValue('e20', (state) => state.stored);
   const submissions = useStoreValue('outbox', (state) => state.submissions);
 
@@ -25,8 +25,8 @@ export function DataSection(): ReactElement {
     return count > 0 && t(`myReports.summary.${status}`, { total: count });
   });
 
-  async function refreshDataset(): Promise<void> {
-    showToast({ text: t(`dataset.outcome.${await refresh()}`) });
+  async function refreshFeed(): Promise<void> {
+    showToast({ text: t(`feed.outcome.${await refresh()}`) });
   }
 
   return (
@@ -38,7 +38,7 @@ export function DataSection(): ReactElement {
           meta ? formatTimestamp(meta.generatedAt, i18n.language) : t('settings.notDownloaded')
         }
         isBusy={isRefreshing}
-        onPress={() => void refreshDataset()}
+        onPress={() => void refreshFeed()}
       />
       <LinkRow
         icon={Database}

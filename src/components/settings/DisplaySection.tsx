@@ -4,6 +4,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LANGUAGE_PREFERENCES } from '../../domain/language';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { LinkRow } from '../ui/LinkRow';
 import { Section } from '../ui/Section';
@@ -20,7 +21,7 @@ export function DisplaySection(): ReactElement {
       <OptionSetting
         icon={Languages}
         title={t('settings.language')}
-        options={['system', 'en', 'hi']}
+        options={LANGUAGE_PREFERENCES}
         getLabel={(option) => t(`settings.languageOption.${option}`)}
         value={language}
         onChange={setLanguage}

@@ -12,7 +12,7 @@ const SHEET_HEIGHT = 240;
 interface Props<Option extends string> {
   icon: LucideIcon;
   title: string;
-  options: Option[];
+  options: readonly Option[];
   getLabel(option: Option): string;
   value: Option;
   onChange(option: Option): void;

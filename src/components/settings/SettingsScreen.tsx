@@ -27,7 +27,7 @@ const ABOUT_LINKS = [
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
-  const droppedCount = useStoreValue('dataset', (state) => state.droppedCount);
+  const droppedCount = useStoreValue('feed', (state) => state.droppedCount);
   return (
     <TabPage title={t('tabs.settings')}>
       <ScrollView>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import type { ToastMessage } from '../../store/interfaceStores';
+import type { ToastMessage } from '../../store/uiStores';
 import { FLOATING_SHADOW, NEAR_ME_BUTTON_HEIGHT, SCREEN_MARGIN } from '../../theme/dimensions';
 import { Text } from '../ui/Text';
 

@@ -7,22 +7,22 @@ import { useShowToast } from '../../hooks/useShowToast';
 import { Button } from '../ui/Button';
 import { StatusMessage } from '../ui/StatusMessage';
 
-/** The state without a cached dataset and without a connection. */
+/** The state without a cached feed and without a connection. */
 export function NoDataMessage(): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const isRefreshing = useStoreValue('dataset', (state) => state.isRefreshing);
-  const refresh = useStoreValue('dataset', (state) => state.refresh);
+  const isRefreshing = useStoreValue('feed', (state) => state.isRefreshing);
+  const refresh = useStoreValue('feed', (state) => state.refresh);
 
   async function retryDownload(): Promise<void> {
-    if ((await refresh()) === 'failed') showToast({ text: t('dataset.outcome.failed') });
+    if ((await refresh()) === 'failed') showToast({ text: t('feed.outcome.failed') });
   }
 
   return (
     <StatusMessage
       icon={CloudDownload}
-      title={t('dataset.unavailable')}
-      detail={t('dataset.unavailableDetail')}
+      title={t('feed.unavailable')}
+      detail={t('feed.unavailableDetail')}
     >
       <Button
         label={t('common.retry')}

@@ -8,9 +8,9 @@ import { Banner } from '../ui/Banner';
 
 export function OfflineBanner(): ReactElement | null {
   const { t, i18n } = useTranslation();
-  const isOffline = useStoreValue('dataset', (state) => state.isOffline);
-  const meta = useStoreValue('dataset', (state) => state.meta);
+  const isOffline = useStoreValue('feed', (state) => state.isOffline);
+  const meta = useStoreValue('feed', (state) => state.meta);
   if (!isOffline || !meta) return null;
   const date = formatTimestamp(meta.generatedAt, i18n.language);
-  return <Banner icon={WifiOff} message={t('dataset.offline', { date })} />;
+  return <Banner icon={WifiOff} message={t('feed.offline', { date })} />;
 }

@@ -35,9 +35,9 @@ export function StationRoute({ Screen, retainsStation }: Props): ReactElement {
 
 function AbsentStationMessage({ isLoading }: { isLoading: boolean }): ReactElement {
   const { t } = useTranslation();
-  const datasetStatus = useStoreValue('dataset', (state) => state.status);
-  if (isLoading) return <Skeleton label={t('dataset.loading')} />;
-  if (datasetStatus === 'unavailable') return <NoDataMessage />;
+  const feedStatus = useStoreValue('feed', (state) => state.status);
+  if (isLoading) return <Skeleton label={t('feed.loading')} />;
+  if (feedStatus === 'unavailable') return <NoDataMessage />;
   return (
     <StatusMessage icon={MapPinOff} title={t('station.gone')} detail={t('station.goneDetail')}>
       <Button label={t('common.backToStations')} onPress={() => router.dismissTo('/')} />

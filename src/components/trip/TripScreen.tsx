@@ -22,11 +22,11 @@ import { TripSummary } from './TripSummary';
 export function TripScreen(): ReactElement {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
-  const hasDataset = useStoreValue('dataset', (state) => state.status === 'ready');
+  const hasFeed = useStoreValue('feed', (state) => state.status === 'ready');
   const hasWaypoint = useStoreValue('trip', (state) => Boolean(state.start ?? state.destination));
   const clearTrip = useStoreValue('trip', (state) => state.clearTrip);
   const plannedTrip = useTripPlan();
-  const trip = hasDataset ? plannedTrip : null;
+  const trip = hasFeed ? plannedTrip : null;
 
   return (
     <TabPage
@@ -47,8 +47,8 @@ export function TripScreen(): ReactElement {
 
 function TripHeader({ trip }: { trip: Trip | null }): ReactElement {
   const { t } = useTranslation();
-  const status = useStoreValue('dataset', (state) => state.status);
-  if (status === 'loading') return <Skeleton label={t('dataset.loading')} />;
+  const status = useStoreValue('feed', (state) => state.status);
+  if (status === 'loading') return <Skeleton label={t('feed.loading')} />;
   if (status === 'unavailable') return <NoDataMessage />;
   return (
     <View className="gap-2 pt-1">

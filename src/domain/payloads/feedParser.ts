@@ -9,10 +9,10 @@ import {
 } from './feedRecords';
 import { GRADES } from '../grade';
 import { timestampSchema } from '../schemas';
-import type { DatasetMeta, Product, Station } from '../station';
+import type { FeedMeta, Product, Station } from '../station';
 
 export interface ParsedFeed {
-  meta: DatasetMeta;
+  meta: FeedMeta;
   stations: Station[];
   /** Malformed or repeated records. Valid records that depend on one are not counted again. */
   droppedCount: number;

@@ -1,4 +1,4 @@
-import type { Submission } from './report';
+import type { Submission } from './submission';
 
 /** `rejected` is a 4xx. `unavailable` is any other failure: a 5xx, a timeout or no connection. */
 export type SendResult = 'accepted' | 'rejected' | 'unavailable';

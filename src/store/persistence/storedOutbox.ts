@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { GRADES } from '../../domain/grade';
-import { REPORT_REASONS, type Submission } from '../../domain/submission/report';
+import { REPORT_REASONS, type Submission } from '../../domain/submission/submission';
 import { countSchema, createListSchema, timestampSchema } from '../../domain/schemas';
 import type { KeyValueStorage } from '../../services/services';
 import { createStoredValue, type StoredValue } from './storedValue';

@@ -1,16 +1,29 @@
+import type { StoreApi } from 'zustand/vanilla';
 import { createFeedClient } from '../../api/feedClient';
 import type { Services, Unsubscribe } from '../../services/services';
-import type { AppStores } from '../appStores';
-import { startDatasetPolling } from './datasetPolling';
+import type { FeedState } from '../feedStore';
+import type { LocationState } from '../locationStore';
+import type { NetworkState } from '../networkStore';
+import type { OutboxState } from '../outboxStore';
+import type { SavedState } from '../savedStore';
+import { startFeedPolling } from './feedPolling';
 import { startLiveUpdates } from './liveUpdates';
 
+interface DeviceSyncStores {
+  feed: StoreApi<FeedState>;
+  location: StoreApi<LocationState>;
+  network: StoreApi<NetworkState>;
+  outbox: StoreApi<OutboxState>;
+  saved: StoreApi<SavedState>;
+}
+
 /** Reacts to the start, to changes of connectivity, and to moves to and from the foreground. */
-export function startDeviceSync(stores: AppStores, services: Services): Unsubscribe {
-  const { dataset, location, network, outbox, saved } = stores;
+export function startDeviceSync(stores: DeviceSyncStores, services: Services): Unsubscribe {
+  const { feed, location, network, outbox, saved } = stores;
   const client = createFeedClient(services.feedTransport);
   let isForeground = true;
   /** Sending before the monitor's first report could use an attempt while offline. */
-  let isLinkKnown = false;
+  let isConnectivityKnown = false;
   let feedSubscriptions: Unsubscribe[] = [];
 
   function stopFeedSync(): void {
@@ -18,19 +31,19 @@ export function startDeviceSync(stores: AppStores, services: Services): Unsubscr
     feedSubscriptions = [];
   }
 
-  /** Polling and the socket run only in the foreground, with a link. */
+  /** Polling and the socket run only in the foreground, with a connection. */
   function restartFeedSync(): void {
     stopFeedSync();
     if (isForeground && network.getState().isConnected) {
-      feedSubscriptions = [startDatasetPolling(dataset), startLiveUpdates(client, dataset)];
+      feedSubscriptions = [startFeedPolling(feed), startLiveUpdates(client, feed)];
     }
   }
 
   function enterForeground(): void {
     // Offline too, since the first refresh is what shows the cache.
-    if (dataset.getState().status !== 'ready') void dataset.getState().refresh();
+    if (feed.getState().status !== 'ready') void feed.getState().refresh();
     void location.getState().refreshPosition();
-    if (isLinkKnown) void outbox.getState().sendDue();
+    if (isConnectivityKnown) void outbox.getState().sendDue();
     // Reads storage only if the read at start-up failed.
     void saved.getState().load();
   }
@@ -40,8 +53,8 @@ export function startDeviceSync(stores: AppStores, services: Services): Unsubscr
 
   const subscriptions = [
     services.network.subscribe((isConnected) => {
-      if (isConnected && !isLinkKnown) void outbox.getState().sendDue();
-      isLinkKnown = true;
+      if (isConnected && !isConnectivityKnown) void outbox.getState().sendDue();
+      isConnectivityKnown = true;
       if (isConnected === network.getState().isConnected) return;
       network.setState({ isConnected });
       if (isConnected) void outbox.getState().sendAll();

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../../api/feedClient';
 import type { Unsubscribe } from '../../services/services';
 import { createTimer } from '../concurrency';
-import type { DatasetState } from '../datasetStore';
+import type { FeedState } from '../feedStore';
 import { getJitteredBackoffMs } from './backoff';
 
 const RECONNECT_BASE_MS = 4_000;
@@ -17,8 +17,8 @@ const REFRESH_JITTER_MS = 3_000;
 /** A refresh can miss the announced version: it began earlier, or reached a lagging instance. */
 const MAX_REFRESH_COUNT = 3;
 
-/** Refreshes `dataset` whenever the server announces a version other than the one shown. */
-export function startLiveUpdates(client: FeedClient, dataset: StoreApi<DatasetState>): Unsubscribe {
+/** Refreshes `feed` whenever the server announces a version other than the one shown. */
+export function startLiveUpdates(client: FeedClient, feed: StoreApi<FeedState>): Unsubscribe {
   const reconnectTimer = createTimer(connectSocket);
   const refreshTimer = createTimer(() => void refreshToAnnouncedVersion());
   let closeSocket: Unsubscribe | undefined;
@@ -30,7 +30,7 @@ export function startLiveUpdates(client: FeedClient, dataset: StoreApi<DatasetSt
   }
 
   async function refreshToAnnouncedVersion(): Promise<void> {
-    const { meta, isOffline, refresh } = dataset.getState();
+    const { meta, isOffline, refresh } = feed.getState();
     if (!announcement || (announcement.version === meta?.version && !isOffline)) return;
     announcement.refreshCount += 1;
     await refresh();

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createI18n, type Language } from '../../../src/i18n/createI18n';
+import type { Language } from '../../../src/domain/language';
+import { createI18n } from '../../../src/i18n/createI18n';
 
 /** Operates the app through its visible labels, in `language`. */
 export function createAppDriver(page: Page, language: Language = 'en') {

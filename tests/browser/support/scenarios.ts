@@ -31,7 +31,7 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await capture('loading');
     await updateSettings({ isOnline: false });
     await page.reload();
-    await expectText(t('dataset.unavailable'));
+    await expectText(t('feed.unavailable'));
     await capture('no-data');
   },
 

@@ -1,5 +1,5 @@
 import common from './common.json';
-import dataset from './dataset.json';
+import feed from './feed.json';
 import guide from './guide.json';
 import home from './home.json';
 import info from './info.json';
@@ -12,7 +12,7 @@ import trip from './trip.json';
 
 export const en = {
   ...common,
-  ...dataset,
+  ...feed,
   ...guide,
   ...home,
   ...info,

@@ -4,7 +4,7 @@ import {
   isReportLimited,
   normalizeNote,
   pruneSubmissions,
-} from '../../src/domain/submission/report';
+} from '../../src/domain/submission/submission';
 
 const CREATED_MS = Date.parse('2027-01-10T06:30:00Z');
 const DAY_DURATION_MS = 86_400_000;

@@ -2,10 +2,10 @@ import createClient, { type Client } from 'openapi-fetch';
 import type { FeedTransport } from '../services/services';
 import type { paths } from './schema';
 
-/** Runs one request, and aborts it when `exchange` rejects or `signal` is aborted. */
-export async function runExchange<Result>(
+/** Runs one request, and aborts it when `send` rejects or `signal` is aborted. */
+export async function runRequest<Result>(
   transport: FeedTransport,
-  exchange: (client: Client<paths>) => Promise<Result>,
+  send: (client: Client<paths>) => Promise<Result>,
   signal?: AbortSignal,
 ): Promise<Result> {
   const controller = new AbortController();
@@ -25,7 +25,7 @@ export async function runExchange<Result>(
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   try {
-    return await exchange(client);
+    return await send(client);
   } catch (error) {
     abort();
     throw error;

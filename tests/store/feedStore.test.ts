@@ -16,11 +16,11 @@ import {
 
 installFakeTimers();
 
-const getVersion = (app) => app.dataset.getState().meta?.version;
+const getVersion = (app) => app.feed.getState().meta?.version;
 
 test('a first launch downloads the feed and indexes it', async () => {
   const app = await launchApp();
-  expect(app.dataset.getState()).toMatchObject({
+  expect(app.feed.getState()).toMatchObject({
     status: 'ready',
     isOffline: false,
     isRefreshing: false,
@@ -29,16 +29,16 @@ test('a first launch downloads the feed and indexes it', async () => {
   expect(app.stationIndex.getState().index.getStation('iocl-900001').name).toBe('Kaveri Fuels');
 });
 
-test('without a cache or a link the dataset is unavailable until a reconnect', async () => {
+test('without a cache or a connection the feed is unavailable until a reconnect', async () => {
   const app = await launchOfflineApp();
-  expect(app.dataset.getState()).toMatchObject({ status: 'unavailable', isOffline: true });
+  expect(app.feed.getState()).toMatchObject({ status: 'unavailable', isOffline: true });
   await setConnected(app, true);
-  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isOffline: false });
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', isOffline: false });
 });
 
 test('an offline relaunch shows the cache', async () => {
   const app = await relaunchOffline(await launchApp());
-  expect(app.dataset.getState()).toMatchObject({
+  expect(app.feed.getState()).toMatchObject({
     status: 'ready',
     isOffline: true,
     stations: STATIONS.slice(0, 13),
@@ -47,9 +47,9 @@ test('an offline relaunch shows the cache', async () => {
 
 test('the cache is shown before a slow server responds', async () => {
   const firstRun = await launchApp();
-  firstRun.feed.delayMs = 20_000;
+  firstRun.server.delayMs = 20_000;
   const app = await relaunchApp(firstRun);
-  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isRefreshing: true });
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', isRefreshing: true });
 });
 
 test('a relaunch revalidates with the cached ETag', async () => {
@@ -62,18 +62,18 @@ test('a relaunch revalidates with the cached ETag', async () => {
 
 test('a 200 with the current version keeps the same stations array', async () => {
   const app = await launchApp();
-  app.feed.publish(STATIONS);
-  expect(await app.dataset.getState().refresh()).toBe('updated');
-  const { stations } = app.dataset.getState();
+  app.server.publish(STATIONS);
+  expect(await app.feed.getState().refresh()).toBe('updated');
+  const { stations } = app.feed.getState();
   const body = await getSecondVersionBody('/stations');
-  app.feed.overrides.set('/stations', () => new Response(body, { headers: { ETag: 'W/"v2"' } }));
-  expect(await app.dataset.getState().refresh()).toBe('current');
-  expect(app.dataset.getState().stations).toBe(stations);
+  app.server.overrides.set('/stations', () => new Response(body, { headers: { ETag: 'W/"v2"' } }));
+  expect(await app.feed.getState().refresh()).toBe('current');
+  expect(app.feed.getState().stations).toBe(stations);
 });
 
 test('simultaneous refreshes share one request', async () => {
   const app = await launchApp();
-  const { refresh } = app.dataset.getState();
+  const { refresh } = app.feed.getState();
   expect(await Promise.all([refresh(), refresh()])).toEqual(['current', 'current']);
   expect(listRequests(app.services, '/stations')).toHaveLength(2);
 });
@@ -85,7 +85,7 @@ test('malformed records are dropped and counted, also from the cache', async () 
   services.feedTransport.overrides.set('/stations', () => Response.json(payload));
   const { stations, droppedCount } = (
     await relaunchOffline(await launchApp(services))
-  ).dataset.getState();
+  ).feed.getState();
   expect([stations.length, droppedCount]).toEqual([12, 1]);
 });
 
@@ -98,9 +98,9 @@ test.each([
 ])('%s leaves the cache in place and counts as offline', async (_, createResponse) => {
   const app = await launchApp();
   const body = await getSecondVersionBody('/stations');
-  app.feed.overrides.set('/stations', () => createResponse(body));
-  expect(await app.dataset.getState().refresh()).toBe('failed');
-  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isOffline: true });
+  app.server.overrides.set('/stations', () => createResponse(body));
+  expect(await app.feed.getState().refresh()).toBe('failed');
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', isOffline: true });
   expect(getVersion(await relaunchOffline(app))).toBe('v1');
 });
 
@@ -119,11 +119,11 @@ test.each([/^stations\.manifest$/, /^stations\.part\./])(
 
 test('after a failed cache write the data is shown, and the next refresh caches it', async () => {
   const app = await launchApp();
-  app.feed.publish(STATIONS);
+  app.server.publish(STATIONS);
   app.services.storage.failWrites = true;
-  expect(await app.dataset.getState().refresh()).toBe('updated');
+  expect(await app.feed.getState().refresh()).toBe('updated');
   app.services.storage.failWrites = false;
-  expect(await app.dataset.getState().refresh()).toBe('current');
+  expect(await app.feed.getState().refresh()).toBe('current');
   expect(getVersion(await relaunchOffline(app))).toBe('v2');
 });
 
@@ -131,16 +131,16 @@ test('a failed refresh is retried within 15 seconds', async () => {
   const services = createStandInServices();
   Object.assign(services.feedTransport, { status: 503, acceptsSockets: false });
   const app = await launchApp(services);
-  app.feed.status = 200;
+  app.server.status = 200;
   await advanceTime(15_000);
-  expect(app.dataset.getState()).toMatchObject({ status: 'ready', isOffline: false });
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', isOffline: false });
 });
 
-test('a resume refreshes the dataset', async () => {
+test('a resume refreshes the feed', async () => {
   const app = await launchApp();
-  app.feed.acceptsSockets = false;
+  app.server.acceptsSockets = false;
   app.services.lifecycle.set(false);
-  app.feed.publish(STATIONS);
+  app.server.publish(STATIONS);
   await resumeAfter(app, 0);
   expect(getVersion(app)).toBe('v2');
 });

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { createFeedClient } from '../../src/api/feedClient';
 import { createStandInServices } from '../../dev/standIns/standInServices';
-import { createDatasetStore } from '../../src/store/datasetStore';
+import { createFeedStore } from '../../src/store/feedStore';
 import { createNetworkStore } from '../../src/store/networkStore';
 import { createFeedCache } from '../../src/store/persistence/feedCache';
 import { getSecondVersionBody } from './harness';
 
-function openDataset(services, isConnected) {
+function openFeed(services, isConnected) {
   const network = createNetworkStore();
   network.setState({ isConnected });
-  return createDatasetStore(
+  return createFeedStore(
     createFeedClient(services.feedTransport),
     createFeedCache(services),
     network,
@@ -51,16 +51,16 @@ test('no response body crashes a refresh or replaces a good cache with a bad one
     createBodyArbitrary(await getSecondVersionBody('/stations')),
     async (body) => {
       const services = createStandInServices();
-      const dataset = openDataset(services, true);
-      await dataset.getState().refresh();
+      const feed = openFeed(services, true);
+      await feed.getState().refresh();
       services.feedTransport.overrides.set('/stations', () => new Response(body));
-      const outcome = await dataset.getState().refresh();
+      const outcome = await feed.getState().refresh();
       outcomes.add(outcome);
 
-      const relaunched = openDataset(services, false);
+      const relaunched = openFeed(services, false);
       await relaunched.getState().refresh();
       const { meta, stations } = relaunched.getState();
-      expect(stations).toEqual(dataset.getState().stations);
+      expect(stations).toEqual(feed.getState().stations);
       expect(meta.version === 'v1').toBe(outcome === 'failed');
       // One replaced value invalidates at most one of the 13 stations.
       expect(stations.length).toBeGreaterThanOrEqual(12);

@@ -19,13 +19,13 @@ interface OriginState {
 }
 
 /** State that several screens share and that is never persisted. */
-export interface InterfaceStores {
+export interface UiStores {
   overlay: StoreApi<OverlayState>;
   origin: StoreApi<OriginState>;
   trip: StoreApi<TripState>;
 }
 
-export function createInterfaceStores(): InterfaceStores {
+export function createUiStores(): UiStores {
   return {
     overlay: createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0 })),
     origin: createStore<OriginState>(() => ({ place: null })),

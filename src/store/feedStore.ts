@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
 import { parseJson } from '../api/json';
 import { parseStationFeed } from '../domain/payloads/feedParser';
-import type { DatasetMeta, Station } from '../domain/station';
+import type { FeedMeta, Station } from '../domain/station';
 import { coalesceCalls } from './concurrency';
 import type { NetworkState } from './networkStore';
 import type { FeedCache } from './persistence/feedCache';
@@ -10,28 +10,33 @@ import { attemptStorage } from './persistence/storedValue';
 
 export type RefreshOutcome = 'updated' | 'current' | 'failed';
 
-export interface DatasetState {
+export interface FeedState {
   status: 'loading' | 'ready' | 'unavailable';
-  meta: DatasetMeta | null;
+  meta: FeedMeta | null;
   stations: Station[];
   droppedCount: number;
   isRefreshing: boolean;
-  /** True when there is no link, or the last refresh failed. */
+  /** True when there is no connection, or the last refresh failed. */
   isOffline: boolean;
   /** Shows the cache first if nothing is shown yet, then revalidates. Never rejects. */
   refresh(): Promise<RefreshOutcome>;
 }
 
-export function createDatasetStore(
+/** Whether the change from `previous` to `state` is the end of a successful refresh. */
+export function isRefreshSuccess(state: FeedState, previous: FeedState): boolean {
+  return previous.isRefreshing && !state.isRefreshing && !state.isOffline;
+}
+
+export function createFeedStore(
   client: FeedClient,
   cache: FeedCache,
   network: StoreApi<NetworkState>,
-): StoreApi<DatasetState> {
+): StoreApi<FeedState> {
   /** Set only while the data shown is also cached, so that a failed write is repeated. */
   let cachedEtag: string | null = null;
   let hasRefreshFailed = false;
 
-  const store = createStore<DatasetState>()(() => ({
+  const store = createStore<FeedState>()(() => ({
     status: 'loading',
     meta: null,
     stations: [],
@@ -47,22 +52,22 @@ export function createDatasetStore(
 
   async function loadCache(): Promise<void> {
     const document = await cache.read();
-    const feed = document && parseStationFeed(parseJson(document.text));
-    if (!feed) return;
+    const payload = document && parseStationFeed(parseJson(document.text));
+    if (!payload) return;
     cachedEtag = document.etag;
-    store.setState({ ...feed, status: 'ready' });
+    store.setState({ ...payload, status: 'ready' });
   }
 
   async function downloadFeed(): Promise<RefreshOutcome> {
     if (!network.getState().isConnected) return 'failed';
     const document = await client.getDocument('/stations', cachedEtag).catch(() => undefined);
     if (document === null) return 'current';
-    const feed = document && parseStationFeed(parseJson(document.text));
-    if (!feed) return 'failed';
+    const payload = document && parseStationFeed(parseJson(document.text));
+    if (!payload) return 'failed';
 
     // Android's HTTP cache can present a revalidation as a 200 with the same version.
-    const isNewVersion = feed.meta.version !== store.getState().meta?.version;
-    if (isNewVersion) store.setState({ ...feed, status: 'ready' });
+    const isNewVersion = payload.meta.version !== store.getState().meta?.version;
+    if (isNewVersion) store.setState({ ...payload, status: 'ready' });
     if (isNewVersion || document.etag !== cachedEtag) {
       cachedEtag = (await attemptStorage(cache.write(document))) ? document.etag : null;
     }
