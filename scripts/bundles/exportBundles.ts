@@ -35,9 +35,18 @@ export function exportBundles(): Bundle[] {
   }
 }
 
+/** Bundles `entryFile` into one script, transformed as for an Android release but not minified. */
+export function exportScript(entryFile: string, outputFile: string): void {
+  runExpo([
+    'export:embed',
+    ...['--platform', 'android', '--dev', 'false', '--minify', 'false'],
+    ...['--unstable-transform-profile', 'hermes-stable'],
+    ...['--entry-file', entryFile, '--bundle-output', outputFile],
+  ]);
+}
+
 function runExport(outputDirectory: string): void {
-  const cliArguments = [
-    require.resolve('expo/bin/cli'),
+  runExpo([
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
@@ -45,9 +54,12 @@ function runExport(outputDirectory: string): void {
     '--no-bytecode',
     '--output-dir',
     outputDirectory,
-  ];
+  ]);
+}
+
+function runExpo(cliArguments: string[]): void {
   mkdirSync(CACHE_DIRECTORY, { recursive: true });
-  execFileSync(process.execPath, cliArguments, {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: PROJECT_ROOT,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
