@@ -133,16 +133,22 @@ describe('stored data', () => {
     expect(await stateAtFirstTimer).toEqual(['loading', 2]);
   });
 
-  test('a corrupt file is offered again, and the same version is downloaded', async () => {
+  async function relaunchWithCorruptFile() {
     const firstRun = await launchWithE20();
     const { entries } = firstRun.services.files;
     entries.set(findKey(entries, /^e20\..*\.2$/), '{"count":');
-    const app = await relaunchApp(firstRun);
-    expect(app.e20.getState()).toMatchObject({
+    return relaunchApp(firstRun);
+  }
+
+  test('a corrupt file counts as absent', async () => {
+    expect((await relaunchWithCorruptFile()).e20.getState()).toMatchObject({
       status: 'absent',
       downloadInfo: { stationCount: 4 },
     });
-    expect(await downloadE20(app)).toBe('updated');
+  });
+
+  test('after a corrupt file the same version is downloaded again', async () => {
+    expect(await downloadE20(await relaunchWithCorruptFile())).toBe('updated');
   });
 
   test('remove deletes the files and the stations', async () => {

@@ -18,7 +18,7 @@ installFakeTimers();
 
 const getVersion = (app) => app.feed.getState().meta?.version;
 
-test('a first launch downloads the feed and indexes it', async () => {
+test('a first launch downloads the feed', async () => {
   const app = await launchApp();
   expect(app.feed.getState()).toMatchObject({
     status: 'ready',
@@ -26,6 +26,10 @@ test('a first launch downloads the feed and indexes it', async () => {
     isRefreshing: false,
     stations: STATIONS.slice(0, 13),
   });
+});
+
+test('the downloaded stations join the index', async () => {
+  const app = await launchApp();
   expect(app.stationIndex.getState().index.getStation('iocl-900001').name).toBe('Kaveri Fuels');
 });
 

@@ -68,15 +68,20 @@ test('on a full disk a change lasts for the session', async () => {
   expect(app.preferences.getState().caveatsAcknowledged).toBe(true);
 });
 
-test('grades and hideLow survive a relaunch, and the query does not', async () => {
+test('grades and hideLow survive a relaunch', async () => {
   const app = await launchApp();
   const filter = app.filter.getState();
-  filter.setQuery('Hassan');
   filter.applyFilter({ grades: ['E85'], hideLow: true });
   filter.setGrades(['XP100']);
   expect((await relaunchAfterWrites(app)).filter.getState()).toMatchObject({
     grades: ['XP100'],
     hideLow: true,
-    query: '',
   });
+});
+
+test('the query does not survive a relaunch', async () => {
+  const app = await launchApp();
+  app.filter.getState().setQuery('Hassan');
+  app.filter.getState().setGrades(['XP100']);
+  expect((await relaunchAfterWrites(app)).filter.getState().query).toBe('');
 });

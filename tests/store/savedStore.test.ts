@@ -51,11 +51,20 @@ test('a failed write is reported and changes nothing', async () => {
   expect(listIds(app)).toEqual(['iocl-900001']);
 });
 
-test('a read failure at launch overwrites nothing, and a resume reads again', async () => {
+async function relaunchWithReadFailure() {
   const firstRun = await launchWithSaved(KAVERI);
   firstRun.services.storage.failReads = true;
-  const app = await relaunchApp(firstRun);
+  return relaunchApp(firstRun);
+}
+
+test('a read failure at launch overwrites nothing', async () => {
+  const app = await relaunchWithReadFailure();
   expect(await app.saved.getState().save(LALBAGH)).toBe(false);
+  expect(app.services.storage.entries.get('saved')).toContain('iocl-900001');
+});
+
+test('a resume repeats a read that failed at launch', async () => {
+  const app = await relaunchWithReadFailure();
   app.services.storage.failReads = false;
   await resumeAfter(app, 0);
   expect(listIds(app)).toEqual(['iocl-900001']);
