@@ -57,14 +57,18 @@ function postSubmission(
   submission: Submission,
 ): Promise<{ data?: components['schemas']['Receipt']; response: Response }> {
   const { localId, stationId, createdAt } = submission;
-  if (submission.kind === 'report') {
-    const { reason, grade, note } = submission;
-    return client.POST('/reports', {
-      body: { localId, stationId, reason, grade, note, createdAt },
-    });
+  switch (submission.kind) {
+    case 'report': {
+      const { reason, grade, note } = submission;
+      return client.POST('/reports', {
+        body: { localId, stationId, reason, grade, note, createdAt },
+      });
+    }
+    case 'confirmation': {
+      const { grade } = submission;
+      return client.POST('/confirmations', { body: { localId, stationId, grade, createdAt } });
+    }
   }
-  const grade = submission.grade as components['schemas']['ConfirmationRequest']['grade'];
-  return client.POST('/confirmations', { body: { localId, stationId, grade, createdAt } });
 }
 
 export function createFeedClient(transport: FeedTransport): FeedClient {

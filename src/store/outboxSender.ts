@@ -10,7 +10,8 @@ import { attemptStorage, type StoredValue } from './persistence/storedValue';
 interface OutboxSender {
   /** Sends the due submissions one at a time, oldest first. Never rejects. */
   sendDue(): Promise<void>;
-  isSending(localId: string): boolean;
+  /** Runs `task` while no submission can start to be sent, with the ID of the one being sent. */
+  runWithLock<Result>(task: (sendingId?: string) => Promise<Result>): Promise<Result>;
 }
 
 export function createOutboxSender(
@@ -19,28 +20,27 @@ export function createOutboxSender(
   network: StoreApi<NetworkState>,
 ): OutboxSender {
   const enqueue = createSerialQueue();
+  const runExclusive = createSerialQueue();
   let inFlight: { submission: Submission; wasDisconnected: boolean } | null = null;
 
   network.subscribe(({ isConnected }) => {
     if (inFlight && !isConnected) inFlight.wasDisconnected = true;
   });
 
-  /** Runs inside `stored.update`, which orders it with respect to every deletion. */
   async function claimOldestDue(): Promise<typeof inFlight> {
-    await stored.update((submissions) => {
-      const submission = submissions
-        .filter((entry) => getTimeUntilDueMs(entry, Date.now()) === 0)
-        .pop();
-      if (submission && network.getState().isConnected) {
-        inFlight = { submission, wasDisconnected: false };
-      }
-      return submissions;
-    });
+    const submission = (await stored.read())
+      .filter((entry) => getTimeUntilDueMs(entry, Date.now()) === 0)
+      .pop();
+    if (submission && network.getState().isConnected) {
+      inFlight = { submission, wasDisconnected: false };
+    }
     return inFlight;
   }
 
   async function drainQueue(): Promise<void> {
-    for (let claim = await claimOldestDue(); claim; claim = await claimOldestDue()) {
+    for (;;) {
+      const claim = await runExclusive(claimOldestDue);
+      if (!claim) return;
       try {
         const result = await client.sendSubmission(claim.submission);
         // Time offline uses no attempts.
@@ -58,6 +58,6 @@ export function createOutboxSender(
     async sendDue() {
       await attemptStorage(enqueue(drainQueue));
     },
-    isSending: (localId) => inFlight?.submission.localId === localId,
+    runWithLock: (task) => runExclusive(() => task(inFlight?.submission.localId)),
   };
 }

@@ -9,6 +9,7 @@ import {
   type Submission,
 } from '../domain/submission/submission';
 import { clearBackoff, requeueSubmission } from '../domain/submission/retry';
+import type { SpecialtyGrade } from '../domain/grade';
 import type { Grade, Station } from '../domain/station';
 import type { Services } from '../services/services';
 import type { NetworkState } from './networkStore';
@@ -33,7 +34,10 @@ export interface OutboxState {
   submissions: Submission[];
   load(): Promise<void>;
   submitReport(input: ReportInput): Promise<SubmitOutcome>;
-  submitConfirmation(input: { station: StationReference; grade: Grade }): Promise<SubmitOutcome>;
+  submitConfirmation(input: {
+    station: StationReference;
+    grade: SpecialtyGrade;
+  }): Promise<SubmitOutcome>;
   /** Resolves to false when the submission is being sent or was sent, or storage failed. */
   deleteSubmission(localId: string): Promise<boolean>;
   retrySubmission(localId: string): Promise<void>;
@@ -62,7 +66,7 @@ export function createOutboxStore(
 
   return createStore<OutboxState>()((set) => {
     const stored = createStoredOutbox(storage, (submissions) => set({ submissions }));
-    const { sendDue, isSending } = createOutboxSender(stored, client, network);
+    const { sendDue, runWithLock } = createOutboxSender(stored, client, network);
 
     async function enqueueSubmission(submission: Submission): Promise<SubmitOutcome> {
       try {
@@ -99,13 +103,13 @@ export function createOutboxStore(
         enqueueSubmission({ ...createBaseSubmission(station), kind: 'confirmation', grade }),
 
       async deleteSubmission(localId) {
-        const remaining = await stored
-          .update((submissions) =>
-            isSending(localId)
+        const remaining = await runWithLock((sendingId) =>
+          stored.update((submissions) =>
+            localId === sendingId
               ? submissions
               : submissions.filter((entry) => entry.localId !== localId || entry.status === 'sent'),
-          )
-          .catch(() => null);
+          ),
+        ).catch(() => null);
         return remaining?.every((entry) => entry.localId !== localId) ?? false;
       },
 

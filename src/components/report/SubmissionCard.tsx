@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -21,14 +22,25 @@ const STATUS_STYLES = {
   failed: { icon: CircleAlert, color: 'error' },
 } as const;
 
+function describeSubmission(
+  submission: Submission,
+  t: TFunction,
+): { subject: string; note: string | null } {
+  switch (submission.kind) {
+    case 'report':
+      return { subject: t(`report.reason.${submission.reason}`), note: submission.note };
+    case 'confirmation':
+      return { subject: t('confirmation.action'), note: null };
+  }
+}
+
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t, i18n } = useTranslation();
   const { outbox } = useStores();
   const showToast = useShowToast();
   const { localId, status } = submission;
   const { icon, color } = STATUS_STYLES[status];
-  const isReport = submission.kind === 'report';
-  const subject = isReport ? t(`report.reason.${submission.reason}`) : t('confirmation.action');
+  const { subject, note } = describeSubmission(submission, t);
 
   async function deleteSubmission(): Promise<void> {
     const isDeleted = await outbox.getState().deleteSubmission(localId);
@@ -47,7 +59,7 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
           )}
         </Text>
       </View>
-      {isReport && submission.note && <Text variant="secondary">{submission.note}</Text>}
+      {note && <Text variant="secondary">{note}</Text>}
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="flex-row items-center gap-1.5">
           <Icon icon={icon} color={color} size={16} />

@@ -1,4 +1,5 @@
 import { DAY_DURATION_MS, toIndianDate } from '../calendar';
+import type { SpecialtyGrade } from '../grade';
 import type { Grade, IsoDate } from '../station';
 
 export const REPORT_REASONS = [
@@ -37,7 +38,7 @@ export interface Report extends BaseSubmission {
 
 export interface Confirmation extends BaseSubmission {
   kind: 'confirmation';
-  grade: Grade;
+  grade: SpecialtyGrade;
 }
 
 export type Submission = Report | Confirmation;
@@ -94,9 +95,17 @@ export function isSubmissionLimited(
   candidate: Submission,
 ): boolean {
   const nowMs = Date.parse(candidate.createdAt);
-  return candidate.kind === 'report'
-    ? isReportLimited(submissions, candidate.stationId, candidate.reason, nowMs)
-    : isConfirmedToday(submissions, candidate.stationId, candidate.grade, toIndianDate(nowMs));
+  switch (candidate.kind) {
+    case 'report':
+      return isReportLimited(submissions, candidate.stationId, candidate.reason, nowMs);
+    case 'confirmation':
+      return isConfirmedToday(
+        submissions,
+        candidate.stationId,
+        candidate.grade,
+        toIndianDate(nowMs),
+      );
+  }
 }
 
 /**
