@@ -22,7 +22,6 @@ export function createFilterStore(storage: KeyValueStorage): StoreApi<FilterStor
   const stored = createStoredValue({
     storage,
     key: 'filter',
-    formatVersion: 1,
     schema: v.object({ grades: v.array(v.picklist(FILTER_GRADES)), hideLow: v.boolean() }),
     defaultValue,
   });

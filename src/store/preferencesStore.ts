@@ -36,7 +36,6 @@ export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Prefe
   const stored = createStoredValue({
     storage,
     key: 'preferences',
-    formatVersion: 1,
     schema: preferencesSchema,
     defaultValue,
   });

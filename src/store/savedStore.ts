@@ -37,11 +37,18 @@ export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState>
     const stored = createStoredValue<SavedStation[]>({
       storage,
       key: 'saved',
-      formatVersion: 1,
       schema: createListSchema(savedStationSchema),
       defaultValue: [],
       onCommit: (stations) => set({ stations }),
     });
+
+    async function restoreEntry(formerStations: SavedStation[], id: string): Promise<boolean> {
+      const index = formerStations.findIndex((entry) => entry.id === id);
+      if (index === -1) return true;
+      return attemptStorage(
+        stored.update((stations) => insertEntry(stations, formerStations[index], index)),
+      );
+    }
 
     return {
       stations: [],
@@ -56,16 +63,13 @@ export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState>
         ),
 
       async remove(id) {
-        let restoreEntry = (stations: SavedStation[]): SavedStation[] => stations;
-        const isRemoved = await attemptStorage(
-          stored.update((stations) => {
-            const index = stations.findIndex((entry) => entry.id === id);
-            if (index === -1) return stations;
-            restoreEntry = (current) => insertEntry(current, stations[index], index);
-            return stations.filter((entry) => entry.id !== id);
-          }),
-        );
-        return isRemoved ? { undo: () => attemptStorage(stored.update(restoreEntry)) } : null;
+        try {
+          const stations = await stored.read();
+          await stored.update((current) => current.filter((entry) => entry.id !== id));
+          return { undo: () => restoreEntry(stations, id) };
+        } catch {
+          return null;
+        }
       },
     };
   });

@@ -3,8 +3,6 @@ import { positiveCountSchema } from '../../domain/schemas';
 import type { FileStorage, KeyValueStorage } from '../../services/services';
 import { attemptStorage, createStoredValue } from './storedValue';
 
-const FORMAT_VERSION = 1;
-
 /** Tells a failed write apart from a failure of the download that feeds it. */
 export class CacheWriteError extends Error {}
 
@@ -51,7 +49,6 @@ export function createPartitionedCache<Metadata>(
   const storedManifest = createStoredValue<Manifest<Metadata> | null>({
     storage,
     key: `${name}.manifest`,
-    formatVersion: FORMAT_VERSION,
     schema: v.nullable(
       v.object({
         generation: v.string(),
@@ -81,6 +78,8 @@ export function createPartitionedCache<Metadata>(
       partStorage.readText(getPartName(manifest.generation, partIndex)),
 
     async replace(write) {
+      // Parts written beside an unreadable manifest could be neither committed nor deleted.
+      await storedManifest.read().catch(throwWriteError);
       // Frees the space of a write that was cut short by process termination.
       await attemptStorage(deleteUncommittedParts());
       const generation = createUuid();

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { GRADES } from '../../domain/grade';
+import { GRADES, isSpecialty } from '../../domain/grade';
 import { REPORT_REASONS, type Submission } from '../../domain/submission/submission';
 import { countSchema, createListSchema, timestampSchema } from '../../domain/schemas';
 import type { KeyValueStorage } from '../../services/services';
@@ -23,7 +23,11 @@ const submissionSchema = v.variant('kind', [
     grade: v.nullable(v.picklist(GRADES)),
     note: v.nullable(v.string()),
   }),
-  v.object({ ...baseShape, kind: v.literal('confirmation'), grade: v.picklist(GRADES) }),
+  v.object({
+    ...baseShape,
+    kind: v.literal('confirmation'),
+    grade: v.picklist(GRADES.filter(isSpecialty)),
+  }),
 ]);
 
 export function createStoredOutbox(
@@ -33,7 +37,6 @@ export function createStoredOutbox(
   return createStoredValue<Submission[]>({
     storage,
     key: 'outbox',
-    formatVersion: 1,
     schema: createListSchema(submissionSchema),
     defaultValue: [],
     onCommit,

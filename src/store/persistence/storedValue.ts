@@ -1,14 +1,17 @@
 import * as v from 'valibot';
 import { parseJson } from '../../api/json';
+import { positiveCountSchema } from '../../domain/schemas';
 import type { KeyValueStorage } from '../../services/services';
 import { createSerialQueue } from '../concurrency';
 
 interface StoredValueOptions<Value> {
   storage: KeyValueStorage;
   key: string;
-  formatVersion: number;
+  /** The current format, whose `formatVersion` is `migrations.length + 1`. */
   schema: v.GenericSchema<unknown, Value>;
-  /** Stands for a value that is missing, corrupt or of another `formatVersion`. */
+  /** Item `i` parses a value of format `i + 1` and outputs it in format `i + 2`. Append only. */
+  migrations?: readonly v.GenericSchema[];
+  /** Stands for a value that is missing or corrupt. */
   defaultValue: Value;
   /** Called with each value that was read from or written to `storage`. */
   onCommit?(value: Value): void;
@@ -17,6 +20,7 @@ interface StoredValueOptions<Value> {
 /**
  * One JSON value in storage. Operations run one at a time and reject when storage fails. Nothing
  * is written until a read has succeeded, so a transient read failure cannot erase the value.
+ * Reading a value of a newer format rejects, so that value is never overwritten either.
  */
 export interface StoredValue<Value> {
   read(): Promise<Value>;
@@ -24,9 +28,11 @@ export interface StoredValue<Value> {
   update(transform: (current: Value) => Value): Promise<Value>;
 }
 
+const envelopeSchema = v.object({ formatVersion: positiveCountSchema, value: v.unknown() });
+
 export function createStoredValue<Value>(options: StoredValueOptions<Value>): StoredValue<Value> {
-  const { storage, key, formatVersion, schema, defaultValue, onCommit } = options;
-  const envelopeSchema = v.object({ formatVersion: v.literal(formatVersion), value: schema });
+  const { storage, key, schema, migrations = [], defaultValue, onCommit } = options;
+  const formatVersion = migrations.length + 1;
   const enqueue = createSerialQueue();
   let committed: { value: Value } | null = null;
 
@@ -36,10 +42,27 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
     return value;
   }
 
+  function decodeValue(text: string): Value {
+    const envelope = parseJson(text);
+    if (!v.is(envelopeSchema, envelope)) return defaultValue;
+    if (envelope.formatVersion > formatVersion) {
+      throw new Error(
+        `Key ${key} has formatVersion ${envelope.formatVersion}; the newest supported is ${formatVersion}`,
+      );
+    }
+    let { value } = envelope;
+    for (const migration of migrations.slice(envelope.formatVersion - 1)) {
+      const migrated = v.safeParse(migration, value);
+      if (!migrated.success) return defaultValue;
+      value = migrated.output;
+    }
+    const parsed = v.safeParse(schema, value);
+    return parsed.success ? parsed.output : defaultValue;
+  }
+
   async function readOnce(): Promise<Value> {
     if (committed) return committed.value;
-    const envelope = v.safeParse(envelopeSchema, parseJson((await storage.getItem(key)) ?? ''));
-    return commitValue(envelope.success ? envelope.output.value : defaultValue);
+    return commitValue(decodeValue((await storage.getItem(key)) ?? ''));
   }
 
   return {
