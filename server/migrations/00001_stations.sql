@@ -52,7 +52,7 @@ CREATE TABLE dataset_revision (
     id       TINYINT NOT NULL PRIMARY KEY,
     revision BIGINT  NOT NULL
 );
-INSERT INTO dataset_revision (id, revision) VALUES (1, 0);
+INSERT IGNORE INTO dataset_revision (id, revision) VALUES (1, 0);
 
 -- +goose Down
 DROP TABLE dataset_revision;

@@ -41,7 +41,7 @@ func newCollectCommand() *cobra.Command {
 
 func collectSource(command *cobra.Command, brand station.Brand, options collection.Options) error {
 	ctx := command.Context()
-	settings, store, err := loadSettingsAndStore[config.Collection](ctx)
+	settings, store, err := loadSettingsAndStore[config.Collection](command)
 	if err != nil {
 		return err
 	}

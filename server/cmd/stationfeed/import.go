@@ -40,7 +40,7 @@ func restoreDefaultSignals(*cobra.Command, []string) {
 
 func importDataset(command *cobra.Command, directory string, run ingest.Run) error {
 	ctx := command.Context()
-	store, err := openStore(ctx)
+	store, err := openStore(command)
 	if err != nil {
 		return err
 	}

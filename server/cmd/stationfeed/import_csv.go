@@ -64,7 +64,7 @@ func importCSV(command *cobra.Command, path string, dryRun bool) error {
 	if len(file.IgnoredHeadings) > 0 {
 		fmt.Fprintf(command.ErrOrStderr(), "Ignored columns, which the template does not have: %q\n", file.IgnoredHeadings)
 	}
-	store, err := openStore(command.Context())
+	store, err := openStore(command)
 	if err != nil {
 		return err
 	}

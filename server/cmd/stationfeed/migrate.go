@@ -20,7 +20,7 @@ func newMigrateCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			appliedCount, err := storage.Migrate(command.Context(), settings.DSN)
+			appliedCount, err := storage.Migrate(command.Context(), settings.DSN, newLogger(command))
 			if err != nil {
 				return err
 			}

@@ -1,9 +1,7 @@
 package main
 
 import (
-	"context"
 	"fmt"
-	"log/slog"
 	"net"
 	"time"
 
@@ -30,13 +28,14 @@ func newServeCommand() *cobra.Command {
 			"REVIEW_SIGNING_KEY and REVIEW_PUBLIC_URL turn on the review page. docs/api.md lists the other settings.",
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return serveAPI(command.Context(), newLogger(command))
+			return serveAPI(command)
 		},
 	}
 }
 
-func serveAPI(ctx context.Context, logger *slog.Logger) error {
-	settings, store, err := loadSettingsAndStore[serveSettings](ctx)
+func serveAPI(command *cobra.Command) error {
+	ctx, logger := command.Context(), newLogger(command)
+	settings, store, err := loadSettingsAndStore[serveSettings](command)
 	if err != nil {
 		return err
 	}

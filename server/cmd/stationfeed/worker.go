@@ -34,13 +34,14 @@ func newWorkerCommand() *cobra.Command {
 			"LOCATOR_CONTACT_ADDRESS is required. SMTP_HOST turns on mail, and S3_BUCKET turns on uploads.",
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return runWorker(command.Context(), newLogger(command))
+			return runWorker(command)
 		},
 	}
 }
 
-func runWorker(ctx context.Context, logger *slog.Logger) error {
-	settings, store, err := loadSettingsAndStore[workerSettings](ctx)
+func runWorker(command *cobra.Command) error {
+	ctx, logger := command.Context(), newLogger(command)
+	settings, store, err := loadSettingsAndStore[workerSettings](command)
 	if err != nil {
 		return err
 	}

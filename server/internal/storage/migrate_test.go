@@ -2,6 +2,7 @@ package storage_test
 
 import (
 	"context"
+	"log/slog"
 	"net"
 	"strings"
 	"testing"
@@ -12,10 +13,12 @@ import (
 	"sahifuel/server/internal/storage/storagetest"
 )
 
+var discardLogger = slog.New(slog.DiscardHandler)
+
 func TestRepeatedMigrationAppliesNothing(t *testing.T) {
 	dsn := storagetest.CreateDatabase(t)
 
-	appliedCount, err := storage.Migrate(t.Context(), dsn)
+	appliedCount, err := storage.Migrate(t.Context(), dsn, discardLogger)
 
 	require.NoError(t, err)
 	require.Zero(t, appliedCount)
@@ -23,7 +26,7 @@ func TestRepeatedMigrationAppliesNothing(t *testing.T) {
 }
 
 func TestOpenRejectsDSNWithoutDatabase(t *testing.T) {
-	_, err := storage.Open(t.Context(), "root@tcp(127.0.0.1:3306)/")
+	_, err := storage.Open(t.Context(), "root@tcp(127.0.0.1:3306)/", discardLogger)
 
 	require.ErrorContains(t, err, "MYSQL_DSN names no database")
 }
@@ -31,7 +34,7 @@ func TestOpenRejectsDSNWithoutDatabase(t *testing.T) {
 func TestOpenOfMissingDatabaseSuggestsMigration(t *testing.T) {
 	dsn := strings.Replace(storagetest.CreateDatabase(t), "sahifuel_test_", "sahifuel_test_missing_", 1)
 
-	_, err := storage.Open(t.Context(), dsn)
+	_, err := storage.Open(t.Context(), dsn, discardLogger)
 
 	require.ErrorContains(t, err, "run `stationfeed migrate`")
 }
@@ -41,7 +44,7 @@ func TestOpenTimesOutOnServerThatNeverResponds(t *testing.T) {
 	require.NoError(t, err)
 	defer listener.Close()
 
-	_, err = storage.Open(t.Context(), "root@tcp("+listener.Addr().String()+")/sahifuel?timeout=10ms")
+	_, err = storage.Open(t.Context(), "root@tcp("+listener.Addr().String()+")/sahifuel?timeout=10ms", discardLogger)
 
 	require.ErrorIs(t, err, context.DeadlineExceeded)
 }

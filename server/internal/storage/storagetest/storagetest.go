@@ -7,6 +7,7 @@ import (
 	"crypto/rand"
 	"database/sql"
 	"fmt"
+	"log/slog"
 	"os"
 	"strings"
 	"testing"
@@ -28,7 +29,7 @@ func Open(t testing.TB) *storage.Store {
 // OpenDSN returns a store on dsn, which is closed when the test ends.
 func OpenDSN(t testing.TB, dsn string) *storage.Store {
 	t.Helper()
-	store, err := storage.Open(t.Context(), dsn)
+	store, err := storage.Open(t.Context(), dsn, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, store.Close()) })
 	return store
@@ -43,6 +44,15 @@ func CreateDatabase(t testing.TB) string {
 
 // RestoreDatabase is CreateDatabase, but executes the SQL statements in dump before it migrates.
 func RestoreDatabase(t testing.TB, dump string) string {
+	t.Helper()
+	dsn := CreateUnmigratedDatabase(t, dump)
+	_, err := storage.Migrate(t.Context(), dsn, slog.New(slog.DiscardHandler))
+	require.NoError(t, err)
+	return dsn
+}
+
+// CreateUnmigratedDatabase is RestoreDatabase without the migration.
+func CreateUnmigratedDatabase(t testing.TB, dump string) string {
 	t.Helper()
 	settings, err := mysql.ParseDSN(cmp.Or(os.Getenv("MYSQL_DSN"), defaultServerDSN))
 	require.NoError(t, err)
@@ -61,8 +71,6 @@ func RestoreDatabase(t testing.TB, dump string) string {
 	})
 
 	_, err = server.ExecContext(t.Context(), fmt.Sprintf("CREATE DATABASE %[1]s; USE %[1]s; %s", settings.DBName, dump))
-	require.NoError(t, err)
-	_, err = storage.Migrate(t.Context(), settings.FormatDSN())
 	require.NoError(t, err)
 	return settings.FormatDSN()
 }
