@@ -11,6 +11,8 @@ import (
 	"syscall"
 
 	"github.com/spf13/cobra"
+
+	"sahifuel/server/internal/storage"
 )
 
 func main() {
@@ -18,7 +20,7 @@ func main() {
 	err := newRootCommand().ExecuteContext(ctx)
 	stop()
 	if err != nil {
-		fmt.Fprintln(os.Stderr, "stationfeed:", strings.ReplaceAll(err.Error(), "\n", "; "))
+		fmt.Fprintln(os.Stderr, "stationfeed:", strings.ReplaceAll(storage.ExplainError(err).Error(), "\n", "; "))
 		os.Exit(1)
 	}
 }

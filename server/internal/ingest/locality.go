@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"sahifuel/server/internal/normalize"
+	"sahifuel/server/internal/spatial"
 	"sahifuel/server/internal/station"
 )
 
@@ -23,7 +24,7 @@ const (
 // neighbouring outlets, or leaves it empty where they disagree. Only values that
 // a source stated count as evidence, so the result does not depend on earlier runs.
 func inferLocalities(stations []station.Station) {
-	var complete spatialIndex
+	var complete spatial.Index
 	var incomplete []*station.Station
 	for i := range stations {
 		s := &stations[i]
@@ -36,13 +37,13 @@ func inferLocalities(stations []station.Station) {
 		if s.City == "" || s.State == "" {
 			incomplete = append(incomplete, s)
 		} else if !s.Retired {
-			complete.add(s)
+			complete.Add(s)
 		}
 	}
 	for _, s := range incomplete {
-		neighbours := complete.findNearest(s.Position, neighbourCount, neighbourRadiusKm)
+		neighbours := complete.FindNearest(s.Position, neighbourCount, neighbourRadiusKm)
 		if s.State == "" {
-			s.State = findMajorityValue(neighbours, minStatePercent, func(n neighbour) string { return n.State })
+			s.State = findMajorityValue(neighbours, minStatePercent, func(n spatial.Neighbour) string { return n.State })
 			s.StateInferred = s.State != ""
 		}
 		if s.City == "" {
@@ -53,18 +54,18 @@ func inferLocalities(stations []station.Station) {
 }
 
 // inferCity prefers a neighbour's city that the address names.
-func inferCity(s *station.Station, neighbours []neighbour) string {
-	neighbours = slices.DeleteFunc(neighbours, func(n neighbour) bool { return n.State != s.State })
+func inferCity(s *station.Station, neighbours []spatial.Neighbour) string {
+	neighbours = slices.DeleteFunc(neighbours, func(n spatial.Neighbour) bool { return n.State != s.State })
 	for _, placeName := range slices.Backward(normalize.ListPlaceNames(s.Address, s.State)) {
-		if slices.ContainsFunc(neighbours, func(n neighbour) bool { return n.City == placeName }) {
+		if slices.ContainsFunc(neighbours, func(n spatial.Neighbour) bool { return n.City == placeName }) {
 			return placeName
 		}
 	}
-	return findMajorityValue(neighbours, minCityPercent, func(n neighbour) string { return n.City })
+	return findMajorityValue(neighbours, minCityPercent, func(n spatial.Neighbour) string { return n.City })
 }
 
 // findMajorityValue returns the value that minPercent (over 50) of the nearest neighbours share, or the empty string.
-func findMajorityValue(neighbours []neighbour, minPercent int, getValue func(neighbour) string) string {
+func findMajorityValue(neighbours []spatial.Neighbour, minPercent int, getValue func(spatial.Neighbour) string) string {
 	sample := neighbours[:min(majoritySampleSize, len(neighbours))]
 	valueCounts := map[string]int{}
 	for _, n := range sample {

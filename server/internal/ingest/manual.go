@@ -7,6 +7,7 @@ import (
 
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/source/manual"
+	"sahifuel/server/internal/spatial"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -84,7 +85,7 @@ type manualMerger struct {
 	corrections storage.CorrectionsByStation
 	// stationsByID is keyed in lower case, because spreadsheets capitalise a cell's first letter.
 	stationsByID map[string]*station.Station
-	openStations spatialIndex
+	openStations spatial.Index
 	// firstDescriptions and firstListings hold the first row about each station, and about each product and date.
 	firstDescriptions map[string]*manual.Listing
 	firstListings     map[datedProduct]*manual.Listing
@@ -116,7 +117,7 @@ func newManualMerger(stored []station.Station, corrections storage.CorrectionsBy
 func (m *manualMerger) indexStation(s *station.Station) {
 	m.stationsByID[strings.ToLower(s.ID)] = s
 	if corrected := m.getCorrected(s); !s.Retired && !corrected.Closed {
-		m.openStations.add(&corrected.Station)
+		m.openStations.Add(&corrected.Station)
 	}
 }
 

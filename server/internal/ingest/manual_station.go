@@ -60,14 +60,14 @@ func (m *manualMerger) upsertManualStation(listing *manual.Listing) *station.Sta
 }
 
 func (m *manualMerger) checkNotDuplicate(listing *manual.Listing) bool {
-	for _, nearby := range m.openStations.findNearest(listing.Details.Position, duplicateCandidateCount, duplicateRadiusKm) {
+	for _, nearby := range m.openStations.FindNearest(listing.Details.Position, duplicateCandidateCount, duplicateRadiusKm) {
 		if nearby.Brand != listing.Brand {
 			continue
 		}
 		if first, isInFile := m.firstDescriptions[nearby.ID]; isInFile {
-			m.reject(listing, manual.ColumnLatitude, "the station of row %d is %.0f m away: give both rows the same position", first.RowNumber, nearby.distanceKm*1000)
+			m.reject(listing, manual.ColumnLatitude, "the station of row %d is %.0f m away: give both rows the same position", first.RowNumber, nearby.DistanceKm*1000)
 		} else {
-			m.reject(listing, manual.ColumnStationID, "%s is stored %.0f m from this position: enter its ID, %s", nearby.Name, nearby.distanceKm*1000, nearby.ID)
+			m.reject(listing, manual.ColumnStationID, "%s is stored %.0f m from this position: enter its ID, %s", nearby.Name, nearby.DistanceKm*1000, nearby.ID)
 		}
 		return false
 	}

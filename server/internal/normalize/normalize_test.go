@@ -107,7 +107,7 @@ func TestPhonesAreE164OrEmpty(t *testing.T) {
 		"12345":                 "",
 		"+44 20 7946 0000":      "",
 	} {
-		assert.Equal(t, expected, cleanPhone(raw), raw)
+		assert.Equal(t, expected, CleanPhone(raw), raw)
 	}
 }
 

@@ -74,7 +74,7 @@ func CleanDetails(brand station.Brand, raw source.Details) station.Details {
 	details := station.Details{
 		Name:     cleanName(raw.Name),
 		Position: station.Position{Lat: raw.Lat, Lng: raw.Lng},
-		Phone:    cleanPhone(raw.Phone),
+		Phone:    CleanPhone(raw.Phone),
 	}
 	if details.Name == "" {
 		details.Name = brand.DisplayName()

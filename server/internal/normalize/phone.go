@@ -8,9 +8,9 @@ import (
 
 const indiaRegion = "IN"
 
-// cleanPhone returns the E.164 form of an Indian mobile or landline number, and
+// CleanPhone returns the E.164 form of an Indian mobile or landline number, and
 // the empty string for anything else, such as a helpline or a placeholder.
-func cleanPhone(raw string) string {
+func CleanPhone(raw string) string {
 	number, err := phonenumbers.Parse(cleanText(raw), indiaRegion)
 	if err != nil || !phonenumbers.IsValidNumberForRegion(number, indiaRegion) {
 		return ""

@@ -1,4 +1,4 @@
-package ingest
+package spatial
 
 import (
 	"slices"
@@ -17,16 +17,16 @@ func TestIndexFindsWhatFullScanFinds(t *testing.T) {
 	})
 	rapid.Check(t, func(t *rapid.T) {
 		origin := positions.Draw(t, "origin")
-		var index spatialIndex
+		var index Index
 		var expected, actual []float64
 		for _, position := range rapid.SliceOfN(positions, 100, 200).Draw(t, "stations") {
-			index.add(&station.Station{Details: station.Details{Position: position}})
+			index.Add(&station.Station{Details: station.Details{Position: position}})
 			expected = append(expected, origin.DistanceKm(position))
 		}
 		slices.Sort(expected)
 
-		for _, found := range index.findNearest(origin, 3, 25) {
-			actual = append(actual, found.distanceKm)
+		for _, found := range index.FindNearest(origin, 3, 25) {
+			actual = append(actual, found.DistanceKm)
 		}
 
 		require.Len(t, actual, 3)
@@ -36,12 +36,12 @@ func TestIndexFindsWhatFullScanFinds(t *testing.T) {
 
 func TestLowestIDIsFirstAmongEquallyNearStations(t *testing.T) {
 	position := station.Position{Lat: 13, Lng: 76}
-	var index spatialIndex
+	var index Index
 	for _, number := range []int{5, 3, 1, 4, 2} {
-		index.add(&station.Station{ID: strconv.Itoa(number), Details: station.Details{Position: position}})
+		index.Add(&station.Station{ID: strconv.Itoa(number), Details: station.Details{Position: position}})
 	}
 
-	nearest := index.findNearest(position, 1, 25)
+	nearest := index.FindNearest(position, 1, 25)
 
 	require.Len(t, nearest, 1)
 	require.Equal(t, "1", nearest[0].ID)
