@@ -1,0 +1,59 @@
+// Package road turns an operator's highway lines into the junction graph on which phones plan trips.
+package road
+
+import (
+	"errors"
+	"fmt"
+
+	"github.com/paulmach/orb"
+)
+
+// minReplacementShare is the least length of a new network, as a share of the stored one's.
+const minReplacementShare = 0.8
+
+// Line is a road as the operator's file draws it.
+type Line struct {
+	Name   string
+	Points orb.LineString
+	// LengthKm is the length before the file was simplified, or zero when it is unknown.
+	LengthKm float64
+}
+
+// Edge is a two-way road between two junctions, which are numbered from zero.
+type Edge struct {
+	From, To int
+	Path     Path
+}
+
+// Network is a junction graph. A dead end counts as a junction.
+type Network struct {
+	Edges []Edge
+}
+
+// Summary describes a built network.
+type Summary struct {
+	// InputKm counts both carriageways of a divided road, and LengthKm counts one.
+	InputKm, LengthKm          float64
+	JunctionCount, BridgeCount int
+	// ConnectedShare is the share of LengthKm that lies in the largest component.
+	ConnectedShare float64
+}
+
+// String formats the summary for the operator.
+func (s Summary) String() string {
+	return fmt.Sprintf("Kilometres: %.0f (%.0f before merging parallel carriageways)\n"+
+		"Junctions: %d\nBridged gaps: %d\nConnected: %.1f%%\n",
+		s.LengthKm, s.InputKm, s.JunctionCount, s.BridgeCount, 100*s.ConnectedShare)
+}
+
+// ErrMuchSmaller is the cause of CheckReplacement's error.
+var ErrMuchSmaller = errors.New("the new road network is far smaller than the stored one")
+
+// CheckReplacement refuses a network of lengthKm that is probably only a part of the stored one.
+func CheckReplacement(storedKm, lengthKm float64) error {
+	if lengthKm < minReplacementShare*storedKm {
+		return fmt.Errorf("%w: %.0f km is under %.0f%% of %.0f km",
+			ErrMuchSmaller, lengthKm, 100*minReplacementShare, storedKm)
+	}
+	return nil
+}
