@@ -72,6 +72,27 @@ paths:
               schema: { $ref: '#/components/schemas/Places' }
         '304': { $ref: '#/components/responses/NotModified' }
         '503': { $ref: '#/components/responses/Unavailable' }
+  /roads:
+    get:
+      operationId: getRoads
+      summary: The highway network as a junction graph, on which the app plans trips.
+      parameters:
+        - $ref: '#/components/parameters/IfNoneMatch'
+      responses:
+        '200':
+          description: The network, encoded as Brotli, gzip or identity.
+          headers:
+            ETag: { $ref: '#/components/headers/ETag' }
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Roads' }
+        '304': { $ref: '#/components/responses/NotModified' }
+        '404':
+          description: The operator has imported no roads.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Error' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /reports:
     post:
       operationId: createReport
@@ -373,6 +394,38 @@ components:
         codeDeltas: { type: array, items: { type: integer } }
         latDeltas: { type: array, items: { type: integer } }
         lngDeltas: { type: array, items: { type: integer } }
+    Roads:
+      type: object
+      required: [formatVersion, version, names, edges, vertices]
+      properties:
+        formatVersion: { type: integer, example: 1 }
+        version: { type: string }
+        names:
+          type: array
+          description: Road names, such as `NH 48`. The first is empty.
+          items: { type: string }
+        edges: { $ref: '#/components/schemas/RoadEdgeColumns' }
+        vertices: { $ref: '#/components/schemas/RoadVertexColumns' }
+    RoadEdgeColumns:
+      type: object
+      description: One row per two-way road between two junctions, which are numbered from 0.
+      required: [fromJunctions, toJunctions, vertexCounts]
+      properties:
+        fromJunctions: { type: array, items: { type: integer } }
+        toJunctions: { type: array, items: { type: integer } }
+        vertexCounts: { type: array, items: { type: integer, minimum: 2 } }
+    RoadVertexColumns:
+      type: object
+      description: >-
+        The vertices of every edge, in edge order, each edge's from its first junction to its second.
+        Delta columns hold the difference from the previous row in 0.001°; the first row is absolute.
+        The length by road and the name belong to the segment that ends at the vertex, and are 0 at an edge's first vertex.
+      required: [latDeltas, lngDeltas, lengthsDecametres, nameIndexes]
+      properties:
+        latDeltas: { type: array, items: { type: integer } }
+        lngDeltas: { type: array, items: { type: integer } }
+        lengthsDecametres: { type: array, items: { type: integer } }
+        nameIndexes: { type: array, items: { type: integer } }
     ReportReason:
       type: string
       enum: [grade_not_available, wrong_price, closed_permanently, wrong_location, other]

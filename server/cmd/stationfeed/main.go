@@ -38,6 +38,7 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newImportCommand(),
 		newImportCSVCommand(),
+		newImportRoadsCommand(),
 		newServeCommand(),
 		newCollectCommand(),
 		newWorkerCommand(),

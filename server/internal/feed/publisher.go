@@ -35,6 +35,7 @@ type Publisher struct {
 	stations   watchedPayload
 	e20        atomic.Pointer[E20Payload]
 	places     atomic.Pointer[Payload]
+	roads      atomic.Pointer[publishedRoads]
 	databaseUp atomic.Bool
 
 	// pendingSet hands the newest station set to the goroutine that builds the large payloads.
@@ -86,6 +87,7 @@ func (p *Publisher) IsDatabaseUp() bool { return p.databaseUp.Load() }
 
 // Run polls the database and rebuilds the payloads until ctx ends.
 func (p *Publisher) Run(ctx context.Context) {
+	go p.pollRoads(ctx)
 	go p.publishLargePayloads()
 	defer close(p.pendingSet)
 

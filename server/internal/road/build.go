@@ -2,7 +2,6 @@ package road
 
 import (
 	"cmp"
-	"errors"
 	"fmt"
 	"slices"
 
@@ -39,7 +38,7 @@ func Build(lines []Line, onProgress func(done, total int)) (Network, Summary, er
 
 	components := slices.DeleteFunc(g.listComponents(), func(edges []*edge) bool { return sumLengthsKm(edges) < minComponentKm })
 	if len(components) == 0 {
-		return Network{}, Summary{}, fmt.Errorf("%w of %d km or more", ErrNoRoads, minComponentKm)
+		return Network{}, Summary{}, fmt.Errorf("the file holds no road of %d km or more", minComponentKm)
 	}
 	slices.SortStableFunc(components, func(a, b []*edge) int { return cmp.Compare(sumLengthsKm(b), sumLengthsKm(a)) })
 	edges := slices.Concat(components...)
@@ -49,9 +48,6 @@ func Build(lines []Line, onProgress func(done, total int)) (Network, Summary, er
 	summary.ConnectedShare = sumLengthsKm(components[0]) / summary.LengthKm
 	return network, summary, nil
 }
-
-// ErrNoRoads is the cause of Build's error.
-var ErrNoRoads = errors.New("the file holds no road")
 
 // addLines returns the nodes at the lines' ends. It splits lines at the vertices that they share,
 // because that is how OpenStreetMap draws a crossroads.

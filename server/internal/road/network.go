@@ -2,7 +2,6 @@
 package road
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/paulmach/orb"
@@ -30,6 +29,15 @@ type Network struct {
 	Edges []Edge
 }
 
+// LengthKm returns the length of all edges.
+func (n Network) LengthKm() float64 {
+	totalKm := 0.0
+	for _, edge := range n.Edges {
+		totalKm += edge.Path.LengthKm()
+	}
+	return totalKm
+}
+
 // Summary describes a built network.
 type Summary struct {
 	// InputKm counts both carriageways of a divided road, and LengthKm counts one.
@@ -46,14 +54,7 @@ func (s Summary) String() string {
 		s.LengthKm, s.InputKm, s.JunctionCount, s.BridgeCount, 100*s.ConnectedShare)
 }
 
-// ErrMuchSmaller is the cause of CheckReplacement's error.
-var ErrMuchSmaller = errors.New("the new road network is far smaller than the stored one")
-
-// CheckReplacement refuses a network of lengthKm that is probably only a part of the stored one.
-func CheckReplacement(storedKm, lengthKm float64) error {
-	if lengthKm < minReplacementShare*storedKm {
-		return fmt.Errorf("%w: %.0f km is under %.0f%% of %.0f km",
-			ErrMuchSmaller, lengthKm, 100*minReplacementShare, storedKm)
-	}
-	return nil
+// IsFarSmaller reports whether a network of lengthKm is probably only a part of the stored one.
+func IsFarSmaller(lengthKm, storedKm float64) bool {
+	return lengthKm < minReplacementShare*storedKm
 }
