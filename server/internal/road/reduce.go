@@ -21,10 +21,10 @@ const (
 func (g *graph) reduce() {
 	for previousCount := -1; previousCount != len(g.listEdges()); {
 		previousCount = len(g.edges)
+		// First, because two carriageways that end together would merge into one road out and back.
+		g.removeDuplicates()
 		g.mergeChains()
 		g.removeSpurs()
-		g.mergeChains()
-		g.removeDuplicates()
 	}
 }
 

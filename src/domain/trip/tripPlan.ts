@@ -1,6 +1,5 @@
 import type { Coordinates } from '../geo';
 import type { FuelCategory, Product, Station } from '../station';
-import type { StationSelection } from '../stationIndex/stationIndex';
 
 /** `flex` stops at E85 and E100 pumps, so only a flex-fuel vehicle may request it. */
 export type TripFuel = Exclude<FuelCategory, 'regular'>;
@@ -154,8 +153,6 @@ export interface RoutePlan {
   pumplessStretches: Stretch[];
   /** The pumps with the trip's fuel near the route, in travel order; twice if passed twice. */
   pumps: RoutePump[];
-  /** The stations of `pumps`, for the map's markers. */
-  pumpSelection: StationSelection;
   path: Coordinates[];
 }
 
@@ -165,7 +162,6 @@ export interface ShortTripPlan {
   straightKm: number;
   /** By ascending `extraKm`. */
   pumps: DetourPump[];
-  pumpSelection: StationSelection;
 }
 
 export interface NoRoadPlan {
