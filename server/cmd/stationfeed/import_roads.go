@@ -30,7 +30,7 @@ func newImportRoadsCommand() *cobra.Command {
 
 func importRoads(command *cobra.Command, path string, allowSmaller bool) error {
 	ctx := command.Context()
-	store, err := openStore(ctx)
+	store, err := openStore(command)
 	if err != nil {
 		return err
 	}
