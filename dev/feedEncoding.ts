@@ -14,16 +14,19 @@ const E20_BLOCK_SIZE = 2048;
 export function encodeStationFeed(stations: Station[], meta: PayloadMeta): Schemas['StationFeed'] {
   return {
     meta: { version: meta.version, generatedAt: meta.generatedAt, stationCount: stations.length },
-    stations: stations.map(({ products, pincode, ...station }) => ({
+    stations: stations.map(({ products, pincode, openingHours, ...station }) => ({
       ...station,
       ...(pincode !== null && { pincode }),
+      ...(openingHours !== null && { openingHours }),
       confidence: getConfidence(products[0].lastVerifiedAt, meta.generatedAt.slice(0, 10)),
     })),
     products: stations.flatMap((station) =>
-      station.products.map(({ riderConfirmedAt, ...product }) => ({
+      station.products.map(({ riderConfirmedAt, riderUnavailableAt, areaWide, ...product }) => ({
         stationId: station.id,
         ...product,
         ...(riderConfirmedAt !== null && { riderConfirmedAt }),
+        ...(riderUnavailableAt !== null && { riderUnavailableAt }),
+        ...(areaWide && { areaWide }),
       })),
     ),
   };

@@ -248,9 +248,20 @@ components:
         state: { type: string, description: Empty when unknown. }
         pincode: { type: string, description: Six digits. Absent when unknown. }
         phone: { type: string, nullable: true, description: E.164. }
+        openingHours: { $ref: '#/components/schemas/OpeningHours' }
         sourceName: { type: string }
         sourceConfirmedAt: { type: string, format: date }
         confidence: { $ref: '#/components/schemas/Confidence' }
+    OpeningHours:
+      type: object
+      description: |
+        The hours that the source lists for every day, in Indian time. Absent when
+        it lists none, or they vary by day. Equal times mean 24 hours; an earlier
+        `closesAt` is on the next day.
+      required: [opensAt, closesAt]
+      properties:
+        opensAt: { type: string, example: '06:00' }
+        closesAt: { type: string, example: '22:00' }
     StationProduct:
       type: object
       required:
@@ -267,6 +278,13 @@ components:
           type: string
           format: date
           description: The latest unverified rider confirmation. Absent when none is within 14 days.
+        riderUnavailableAt:
+          type: string
+          format: date
+          description: The latest unverified report that the product was not available. Absent when none is current.
+        areaWide:
+          type: boolean
+          description: True when the brand lists the product across the station's city, which does not prove stock. Otherwise absent.
     E20Meta:
       type: object
       required:

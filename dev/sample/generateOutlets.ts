@@ -21,7 +21,7 @@ const SPEED_100: Listing = {
   products: [{ name: 'SPEED 100 BS IV', priceInr: 169 }],
 };
 
-const SPECIAL_LISTINGS: Listing[] = [
+const SPECIALTY_LISTINGS: Listing[] = [
   ...Array.from({ length: 6 }, () => [XP100, POWER_100, SPEED_100]).flat(),
   { brand: 'IOCL', products: [{ name: 'XP100', priceInr: null }] },
   { brand: 'IOCL', products: [{ name: 'ETHANOL 100', priceInr: 79.5 }] },
@@ -68,6 +68,16 @@ const STREETS = [
 /** High, medium and low confidence. All stay under the 90 days that retire a station. */
 const AGES_DAYS = [1, 1, 2, 3, 4, 5, 6, 9, 14, 21, 27, 38, 61];
 
+/** Only IndianOil and HP list hours. */
+const BRANDS_WITH_HOURS: DatasetBrand[] = ['IOCL', 'HPCL'];
+const HOURS = [
+  '12:00 AM - 11:59 PM',
+  '12:00 AM - 11:59 PM',
+  '06:00 AM - 10:00 PM',
+  '05:00 AM - 11:00 PM',
+  '05:00 AM - 01:00 AM',
+];
+
 const KM_PER_DEGREE = 111.2;
 const RESERVED_RADIUS_KM = 1;
 const MISSING_PHONE_RATE = 0.05;
@@ -84,7 +94,7 @@ function generateTownOutlets(town: Town, townIndex: number): SampleOutlet[] {
     generateOutlet(
       town,
       100_000 + 1000 * townIndex + outletIndex,
-      outletIndex < town.specialOutletCount ? SPECIAL_LISTINGS : E20_LISTINGS,
+      outletIndex < town.specialOutletCount ? SPECIALTY_LISTINGS : E20_LISTINGS,
     ),
   );
 }
@@ -109,6 +119,7 @@ function generateOutlet(town: Town, serialNumber: number, listings: Listing[]): 
       { name: 'Petrol', priceInr: (10_200 + (town.firstPincode % 997)) / 100 },
     ],
     ageDays: pickItem(AGES_DAYS, random),
+    hours: BRANDS_WITH_HOURS.includes(brand) ? pickItem(HOURS, random) : undefined,
   };
 }
 

@@ -18,6 +18,7 @@ export interface SampleOutlet extends Coordinates {
   state: string;
   pincode: string;
   contact: string | null;
+  hours?: string;
   products: SampleProduct[];
   ageDays: number;
 }

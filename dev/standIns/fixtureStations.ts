@@ -98,6 +98,7 @@ function createStation(row: Row, today: IsoDate): Station {
     state,
     pincode,
     phone: hasPhone ? `+915550${outletId}` : null,
+    openingHours: null,
     sourceName: 'Sample data',
     sourceConfirmedAt: verifiedAt,
     products: productNames.map((productName, index) => {
@@ -109,6 +110,8 @@ function createStation(row: Row, today: IsoDate): Station {
         pricePerLitre: hasPrices ? price : null,
         priceUpdatedAt: hasPrices ? verifiedAt : null,
         lastVerifiedAt: verifiedAt,
+        riderUnavailableAt: null,
+        areaWide: false,
         riderConfirmedAt:
           index === 0 && riderConfirmedAgeDays !== undefined
             ? subtractDays(today, riderConfirmedAgeDays)

@@ -18,6 +18,18 @@ export interface Product {
   priceUpdatedAt: IsoDate | null;
   lastVerifiedAt: IsoDate;
   riderConfirmedAt: IsoDate | null;
+  riderUnavailableAt: IsoDate | null;
+  /** The brand lists the product across the station's city, which does not prove stock. */
+  areaWide: boolean;
+}
+
+/**
+ * The listed hours of every day, each as `HH:MM` in Indian time. Equal times mean 24 hours; an
+ * earlier `closesAt` is on the next day.
+ */
+export interface OpeningHours {
+  opensAt: string;
+  closesAt: string;
 }
 
 export interface Station extends Coordinates {
@@ -29,6 +41,7 @@ export interface Station extends Coordinates {
   state: string;
   pincode: string | null;
   phone: string | null;
+  openingHours: OpeningHours | null;
   sourceName: string;
   sourceConfirmedAt: IsoDate;
   /** Non-empty, best grade first. */

@@ -9,7 +9,12 @@ import { createStation, E85, META, PETROL, TODAY, XP100 } from './support/fixtur
 
 const STATIONS = [
   createStation('iocl-1', { products: [{ ...XP100, riderConfirmedAt: TODAY }, PETROL] }),
-  createStation('iocl-2', { pincode: null, phone: null, products: [E85] }),
+  createStation('iocl-2', {
+    pincode: null,
+    phone: null,
+    openingHours: { opensAt: '05:00', closesAt: '01:30' },
+    products: [{ ...E85, riderUnavailableAt: TODAY, areaWide: true }],
+  }),
 ];
 const FEED = encodeStationFeed(STATIONS, META);
 
@@ -66,6 +71,13 @@ test('omits a station without products', () => {
   const feed = { ...FEED, products: FEED.products.slice(0, 2) };
   expect(parseStationFeed(feed)?.stations).toEqual([STATIONS[0]]);
 });
+
+test.each(['24 hours', { opensAt: '06:00' }, { opensAt: '6 am', closesAt: '25:00' }])(
+  'keeps a station whose openingHours are %p, without hours',
+  (openingHours) => {
+    expect(parseWithFirstRecord('stations', { openingHours })?.stations).toEqual(STATIONS);
+  },
+);
 
 test('reads a price of zero as not listed', () => {
   const feed = parseWithFirstRecord('products', { pricePerLitre: 0 });

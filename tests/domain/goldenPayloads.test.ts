@@ -6,17 +6,22 @@ import { parseStationFeed } from '../../src/domain/payloads/feedParser';
 import { parsePlaces } from '../../src/domain/search/places';
 import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 
+function readPayload(directory: string, fileName: string) {
+  return readFileSync(
+    path.join(__dirname, '../../server/testdata/payloads', directory, fileName),
+    'utf8',
+  );
+}
+
+function readStationFeed(directory: string) {
+  return parseStationFeed(JSON.parse(readPayload(directory, 'stations.json')));
+}
+
 // The server's golden_test.go produces `current`. A `released-*` directory never changes: phones
 // have payloads of that release in their caches.
 describe.each(['current', 'released-1'])('the %s payload', (directory) => {
-  const readPayload = (fileName: string) =>
-    readFileSync(
-      path.join(__dirname, '../../server/testdata/payloads', directory, fileName),
-      'utf8',
-    );
-
   test('of the main feed is decoded', () => {
-    expect(parseStationFeed(JSON.parse(readPayload('stations.json')))).toMatchObject({
+    expect(readStationFeed(directory)).toMatchObject({
       meta: { generatedAt: '2026-01-10T06:30:00Z', stationCount: 2 },
       droppedCount: 0,
       stations: [
@@ -78,7 +83,8 @@ describe.each(['current', 'released-1'])('the %s payload', (directory) => {
 
   test('of the E20 stations is decoded', () => {
     const parser = new E20PayloadParser();
-    for (const line of readPayload('e20.ndjson').trimEnd().split('\n')) parser.parseLine(line);
+    for (const line of readPayload(directory, 'e20.ndjson').trimEnd().split('\n'))
+      parser.parseLine(line);
     const index = createStationIndex([], parser.getPayload().blocks);
 
     expect([index.getStation('iocl-3'), index.getStation('hpcl-4')]).toMatchObject([
@@ -140,8 +146,15 @@ describe.each(['current', 'released-1'])('the %s payload', (directory) => {
     ['panaji', { name: 'Panaji', state: 'Goa', lat: 15.499, lng: 73.828 }],
     ['573201', { name: '573201', lat: 13.006, lng: 76.028 }],
   ])('of the places locates %s', (query, expected) => {
-    const places = parsePlaces(JSON.parse(readPayload('places.json')));
+    const places = parsePlaces(JSON.parse(readPayload(directory, 'places.json')));
 
     expect(places?.search(query, 1)).toMatchObject([expected]);
   });
+});
+
+test('the current main feed has listed hours', () => {
+  expect(readStationFeed('current')?.stations.map(({ openingHours }) => openingHours)).toEqual([
+    null,
+    { opensAt: '05:30', closesAt: '23:00' },
+  ]);
 });

@@ -19,6 +19,7 @@ var updateGolden = flag.Bool("update", false, "rewrite the golden payloads")
 // createGoldenStationSet has two stations in each of the main feed and the E20 payload.
 func createGoldenStationSet(t *testing.T) *feed.StationSet {
 	ethanolFree := newOutlet(1, 9)
+	ethanolFree.Details.Hours = "05:30 AM - 11:00 PM"
 	ethanolFree.Products = []source.Product{{Name: "XP100", PriceINR: 167.35}, {Name: "Petrol", PriceINR: 102.92}}
 
 	flex := newOutlet(2, 4)

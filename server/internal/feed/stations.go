@@ -66,10 +66,19 @@ func convertStation(s *station.Station, today station.Day) api.Station {
 		State:             s.State,
 		Pincode:           nilIfEmpty(s.Pincode),
 		Phone:             nilIfEmpty(s.Phone),
+		OpeningHours:      convertHours(s.OpeningHours),
 		SourceName:        s.SourceName,
 		SourceConfirmedAt: station.DayOf(getSourceConfirmedAt(s)).String(),
 		Confidence:        api.Confidence(confidence),
 	}
+}
+
+func convertHours(hours station.OpeningHours) *api.OpeningHours {
+	if hours == "" {
+		return nil
+	}
+	opensAt, closesAt := hours.Split()
+	return &api.OpeningHours{OpensAt: opensAt, ClosesAt: closesAt}
 }
 
 func convertProduct(stationID string, product station.Product) api.StationProduct {

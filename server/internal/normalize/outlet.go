@@ -72,9 +72,10 @@ func CleanOutlet(outlet source.Outlet, now time.Time) (Capture, DropReason) {
 // CleanDetails cleans the text of an outlet. It does not validate the position.
 func CleanDetails(brand station.Brand, raw source.Details) station.Details {
 	details := station.Details{
-		Name:     cleanName(raw.Name),
-		Position: station.Position{Lat: raw.Lat, Lng: raw.Lng},
-		Phone:    CleanPhone(raw.Phone),
+		Name:         cleanName(raw.Name),
+		Position:     station.Position{Lat: raw.Lat, Lng: raw.Lng},
+		Phone:        CleanPhone(raw.Phone),
+		OpeningHours: cleanHours(raw.Hours),
 	}
 	if details.Name == "" {
 		details.Name = brand.DisplayName()

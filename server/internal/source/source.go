@@ -29,6 +29,7 @@ type Details struct {
 	State   string
 	Pincode string
 	Phone   string
+	Hours   string
 	Lat     float64
 	Lng     float64
 }

@@ -26,7 +26,8 @@ type Details struct {
 	State   string
 	Pincode string
 	// Phone is in E.164 form.
-	Phone string
+	Phone        string
+	OpeningHours OpeningHours
 	// CityInferred and StateInferred mark values taken from neighbouring outlets.
 	CityInferred  bool
 	StateInferred bool

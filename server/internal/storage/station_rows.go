@@ -23,6 +23,7 @@ type stationRow struct {
 	Pincode            string
 	Phone              string
 	PhoneShared        bool
+	OpeningHours       string
 	MovedLat           *float64
 	MovedLng           *float64
 	DetailsCapturedAt  time.Time
@@ -63,6 +64,7 @@ func newStationRow(s *station.Station) stationRow {
 		Pincode:            s.Pincode,
 		Phone:              s.Phone,
 		PhoneShared:        s.PhoneShared,
+		OpeningHours:       string(s.OpeningHours),
 		DetailsCapturedAt:  s.DetailsCapturedAt,
 		ProductsCapturedAt: toNullTime(s.ProductsCapturedAt),
 		Retired:            s.Retired,
@@ -87,6 +89,7 @@ func (r *stationRow) toStation() station.Station {
 			State:         r.State,
 			Pincode:       r.Pincode,
 			Phone:         r.Phone,
+			OpeningHours:  station.OpeningHours(r.OpeningHours),
 			CityInferred:  r.CityInferred,
 			StateInferred: r.StateInferred,
 		},

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {
   createDateCheck,
+  isOpeningHours,
   isProductRecord,
   isStationRecord,
   type ProductRecord,
@@ -64,6 +65,8 @@ function toStation(record: StationRecord): Station {
     state: record.state,
     pincode: record.pincode || null,
     phone: record.phone || null,
+    // Unreadable hours do not cost the rider the station.
+    openingHours: isOpeningHours(record.openingHours) ? record.openingHours : null,
     sourceName: record.sourceName,
     sourceConfirmedAt: record.sourceConfirmedAt,
     products: [],
@@ -80,5 +83,7 @@ function toProduct(record: ProductRecord): Product {
     priceUpdatedAt: record.priceUpdatedAt ?? null,
     lastVerifiedAt: record.lastVerifiedAt,
     riderConfirmedAt: record.riderConfirmedAt ?? null,
+    riderUnavailableAt: record.riderUnavailableAt ?? null,
+    areaWide: record.areaWide === true,
   };
 }

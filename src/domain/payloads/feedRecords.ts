@@ -1,16 +1,21 @@
 /** Type guards for the records of `GET /stations`. Without a JIT, a schema is far slower. */
 import { isIsoDate } from '../calendar';
 import { GRADES } from '../grade';
-import type { Grade, Product, Station } from '../station';
+import type { Grade, OpeningHours, Product, Station } from '../station';
 
 type WithOptional<T, Key extends keyof T> = Omit<T, Key> & Partial<Pick<T, Key>>;
 
-export type StationRecord = WithOptional<Omit<Station, 'products'>, 'pincode' | 'phone'>;
+export type StationRecord = WithOptional<
+  Omit<Station, 'products'>,
+  'pincode' | 'phone' | 'openingHours'
+>;
 
 export type ProductRecord = WithOptional<
   Product & { stationId: string },
-  'pricePerLitre' | 'priceUpdatedAt' | 'riderConfirmedAt'
+  'pricePerLitre' | 'priceUpdatedAt' | 'riderConfirmedAt' | 'riderUnavailableAt' | 'areaWide'
 >;
+
+const CLOCK_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 export type DateCheck = (value: unknown) => boolean;
 
@@ -54,8 +59,17 @@ export function isProductRecord(record: unknown, isDate: DateCheck): record is P
     Number.isFinite(record.pricePerLitre ?? 0) &&
     isDate(record.lastVerifiedAt) &&
     isOptionalDate(record.priceUpdatedAt, isDate) &&
-    isOptionalDate(record.riderConfirmedAt, isDate)
+    isOptionalDate(record.riderConfirmedAt, isDate) &&
+    isOptionalDate(record.riderUnavailableAt, isDate)
   );
+}
+
+export function isOpeningHours(value: unknown): value is OpeningHours {
+  return isObject(value) && isClockTime(value.opensAt) && isClockTime(value.closesAt);
+}
+
+function isClockTime(value: unknown): boolean {
+  return typeof value === 'string' && CLOCK_TIME_PATTERN.test(value);
 }
 
 function isObject(value: unknown): value is Record<string, unknown> {

@@ -124,6 +124,7 @@ export class E20Columns {
       state: this.header.states[this.stateIndexes[row]],
       pincode: this.pincodes.getValue(row) || null,
       phone: phone ? `+91${phone}` : null,
+      openingHours: null,
       sourceName,
       sourceConfirmedAt: fromEpochDay(this.confirmedDays[row]),
       products,
@@ -140,6 +141,8 @@ export class E20Columns {
       priceUpdatedAt: hasPrice ? fromEpochDay(confirmedDay - this.priceDayOffsets[index]) : null,
       lastVerifiedAt: fromEpochDay(confirmedDay - this.verifiedDayOffsets[index]),
       riderConfirmedAt: null,
+      riderUnavailableAt: null,
+      areaWide: false,
     };
   }
 }

@@ -15,6 +15,8 @@ export const PETROL: Product = {
   priceUpdatedAt: TODAY,
   lastVerifiedAt: TODAY,
   riderConfirmedAt: null,
+  riderUnavailableAt: null,
+  areaWide: false,
 };
 export const XP100: Product = { ...PETROL, grade: 'E0', productName: 'XP100', ethanolFree: true };
 export const POWER_100: Product = { ...XP100, productName: 'Power 100' };
@@ -32,6 +34,7 @@ export function createStation(id: string, overrides: Partial<Station> = {}): Sta
     state: 'Karnataka',
     pincode: '560001',
     phone: '+919000000001',
+    openingHours: null,
     sourceName: 'Test locator',
     sourceConfirmedAt: TODAY,
     products: [XP100],

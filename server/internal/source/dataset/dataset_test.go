@@ -16,7 +16,7 @@ import (
 const (
 	validIndex = `{"schemaVersion":1,"totalOutlets":1,"shards":[{"file":"shards/a.json","count":1}]}`
 	validShard = `{"outlets":[{"schemaVersion":1,"brand":"JioBP","outletId":"AB1","capturedAt":"2026-01-01T06:30:00.000Z",
-		"name":"Example","address":null,"city":null,"state":"Goa","pincode":null,"contact":"9000012345","lat":15.5,"lng":73.8,
+		"name":"Example","address":null,"city":null,"state":"Goa","pincode":null,"contact":"9000012345","hours":"06:00 AM - 10:00 PM","lat":15.5,"lng":73.8,
 		"products":[{"name":"Petrol","priceInr":101.5},{"name":"CNG","priceInr":null}]}]}`
 )
 
@@ -37,7 +37,7 @@ func TestRecordBecomesOutlet(t *testing.T) {
 		Brand:      "jiobp",
 		OutletID:   "AB1",
 		CapturedAt: time.Date(2026, time.January, 1, 6, 30, 0, 0, time.UTC),
-		Details:    &source.Details{Name: "Example", State: "Goa", Phone: "9000012345", Lat: 15.5, Lng: 73.8},
+		Details:    &source.Details{Name: "Example", State: "Goa", Phone: "9000012345", Hours: "06:00 AM - 10:00 PM", Lat: 15.5, Lng: 73.8},
 		Products:   []source.Product{{Name: "Petrol", PriceINR: 101.5}, {Name: "CNG"}},
 	}}, outlets)
 }

@@ -21,6 +21,7 @@ type record struct {
 	State         string    `json:"state"`
 	Pincode       string    `json:"pincode"`
 	Contact       string    `json:"contact"`
+	Hours         string    `json:"hours"`
 	Lat           float64   `json:"lat"`
 	Lng           float64   `json:"lng"`
 	Products      []struct {
@@ -56,6 +57,7 @@ func (r *record) toOutlet() source.Outlet {
 			State:   r.State,
 			Pincode: r.Pincode,
 			Phone:   r.Contact,
+			Hours:   r.Hours,
 			Lat:     r.Lat,
 			Lng:     r.Lng,
 		},

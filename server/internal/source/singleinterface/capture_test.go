@@ -29,11 +29,11 @@ func TestCapturedOutletPages(t *testing.T) {
 	}{
 		"iocl-outlet-102595.html": {"102595", source.Details{
 			Name: "Car Care", Address: "Ground Floor, RK Puram, Sector 8", City: "New Delhi", State: "Delhi",
-			Pincode: "110022", Lat: 28.57078333, Lng: 77.16345,
+			Pincode: "110022", Hours: "12:00 AM - 11:30 PM", Lat: 28.57078333, Lng: 77.16345,
 		}},
 		"hpcl-outlet-97365.html": {"97365", source.Details{
 			Name: "Angra HP Centre", Address: "Ground Floor, Vinay Marg, Chanakyapuri", City: "New Delhi", State: "Delhi",
-			Pincode: "110021", Lat: 28.59091433, Lng: 77.19598105,
+			Pincode: "110021", Hours: "05:00 AM - 11:00 PM", Lat: 28.59091433, Lng: 77.19598105,
 		}},
 	} {
 		t.Run(name, func(t *testing.T) {

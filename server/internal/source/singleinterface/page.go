@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"html"
+	"slices"
 	"strings"
 
 	"github.com/PuerkitoBio/goquery"
@@ -16,6 +17,7 @@ import (
 
 const (
 	stateBreadcrumbPosition = 2
+	daysPerWeek             = 7
 	hpclBreadcrumbPrefix    = "Fuel station in "
 )
 
@@ -34,6 +36,13 @@ type gasStation struct {
 		City       string `json:"addressRegion"`
 		PostalCode string `json:"postalCode"`
 	} `json:"address"`
+}
+
+type localBusiness struct {
+	Days []struct {
+		Opens  string `json:"opens"`
+		Closes string `json:"closes"`
+	} `json:"openingHoursSpecification"`
 }
 
 type breadcrumbList struct {
@@ -87,6 +96,7 @@ func decodeLinkedData(script string) (*source.Details, error) {
 		State:   html.UnescapeString(breadcrumbs.findState()),
 		Pincode: outlet.Address.PostalCode,
 		Phone:   decodeFirstPhone(outlet.Telephone),
+		Hours:   decodeHours(objects),
 		Lat:     lat,
 		Lng:     lng,
 	}, nil
@@ -104,6 +114,19 @@ func decodeObject(objects []json.RawMessage, objectType string, target any) erro
 		}
 	}
 	return fmt.Errorf("no %s object", objectType)
+}
+
+// decodeHours returns "06:00 AM - 10:00 PM" when the page lists those hours for all seven days, and
+// otherwise "". Hours are optional, so an unreadable object does not fail the page.
+func decodeHours(objects []json.RawMessage) string {
+	var business localBusiness
+	if decodeObject(objects, "LocalBusiness", &business) != nil || len(business.Days) != daysPerWeek {
+		return ""
+	}
+	if days := slices.Compact(business.Days); len(days) == 1 {
+		return days[0].Opens + " - " + days[0].Closes
+	}
+	return ""
 }
 
 func (b breadcrumbList) findState() string {

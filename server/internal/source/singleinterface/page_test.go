@@ -43,6 +43,24 @@ func TestTelephoneCanBeAStringOrAbsent(t *testing.T) {
 	}
 }
 
+func TestHoursAreReadWhenEqualOnAllSevenDays(t *testing.T) {
+	const day = `{"opens": "06:00 AM", "closes": "10:00 PM"}`
+	sixDays := strings.Repeat(day+",", 5) + day
+	for name, test := range map[string]struct{ specification, expected string }{
+		"equal":          {"[" + sixDays + "," + day + "]", "06:00 AM - 10:00 PM"},
+		"shorter Sunday": {"[" + sixDays + `,{"opens": "06:00 AM", "closes": "01:00 PM"}]`, ""},
+		"no Sunday":      {"[" + sixDays + "]", ""},
+		"not an array":   {`"always"`, ""},
+	} {
+		page := strings.Replace(outletPage, `"LocalBusiness",`, `"LocalBusiness", "openingHoursSpecification": `+test.specification+",", 1)
+
+		details, err := parseOutletPage([]byte(page), "500001")
+
+		require.NoError(t, err, name)
+		assert.Equal(t, test.expected, details.Hours, name)
+	}
+}
+
 func TestUnknownPageShapeIsAnError(t *testing.T) {
 	for name, replacement := range map[string][2]string{
 		"another outlet":     {"500001", "500002"},
