@@ -45,3 +45,13 @@ func TestUnusablePositionNamesItsCause(t *testing.T) {
 		assert.ErrorContains(t, err, expected, text)
 	}
 }
+
+func TestTypedNameIsKept(t *testing.T) {
+	for _, name := range []string{"Sharma Bharat Petroleum Pump", "MS. Dhoni Fuels", "M/s McLeod & Co.", "Adhoc Fuel St", "Neem F/S (North", "शर्मा फ्यूल्स"} {
+		assert.Equal(t, name, normalize.CleanTypedName(name))
+	}
+}
+
+func TestTypedNameInOneCaseIsCapitalised(t *testing.T) {
+	assert.Equal(t, "KR Neem Fuels", normalize.CleanTypedName("KR  NEEM FUELS"))
+}
