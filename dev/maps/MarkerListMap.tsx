@@ -20,6 +20,8 @@ const PHONE_SIZE = { width: 390, height: 844 };
  * | `map-zoom`          | `13.0`                                         |
  * | `map-user-position` | `12.9716,77.5946`; absent without a position   |
  * | `map-waypoint`      | `12.9716,77.5946`; one per waypoint            |
+ * | `map-route-line`    | The key of each line of `route`                |
+ * | `map-route-pin`     | One per pin of `route`, with its label         |
  */
 export function MarkerListMap({ ref, padding, ...props }: StationMapProps): ReactElement {
   const { top, bottom } = padding;
@@ -44,6 +46,22 @@ export function MarkerListMap({ ref, padding, ...props }: StationMapProps): Reac
         <Text key={index} testID="map-waypoint">
           {formatCoordinates(waypoint)}
         </Text>
+      ))}
+      {props.route?.lines.map(({ key }) => (
+        <Text key={key} testID="map-route-line">
+          {key}
+        </Text>
+      ))}
+      {props.route?.pins.map(({ key, label, symbol, onPress }) => (
+        <Pressable
+          key={key}
+          testID="map-route-pin"
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+        >
+          {symbol}
+        </Pressable>
       ))}
       {props.markers.map((marker) => (
         <Pressable

@@ -13,8 +13,8 @@ import { useMapFrame } from '../../src/services/device/map/useMapFrame';
 import { UserDot } from '../../src/services/device/map/UserDot';
 import { WaypointDot } from '../../src/services/device/map/WaypointDot';
 import type { StationMapProps } from '../../src/services/stationMap';
-import { COLORS } from '../../src/theme/colors';
 import { Basemap } from './Basemap';
+import { PreviewRoute } from './PreviewRoute';
 import { usePointerGestures } from './usePointerGestures';
 import { usePreviewCamera } from './usePreviewCamera';
 
@@ -57,14 +57,8 @@ function MapLayers({ map, viewport, frame }: MapLayersProps): ReactElement {
     <>
       <svg aria-hidden width="100%" height="100%" onClick={() => map.onBackgroundPress()}>
         <Basemap origin={origin} zoom={viewport.zoom} colorScheme={colorScheme} />
-        <polyline
-          points={waypointPoints.map(({ x, y }) => `${x},${y}`).join(' ')}
-          fill="none"
-          stroke={COLORS[colorScheme].accent}
-          strokeWidth={3}
-          strokeDasharray="8 6"
-        />
       </svg>
+      {map.route && <PreviewRoute route={map.route} toViewPoint={toViewPoint} />}
       {userPosition && (
         <div
           data-testid="map-user-position"

@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { Bounds, Coordinates, Viewport, VisibleRegion } from '../domain/geo';
 import type { MapMarker } from '../domain/markers/mapMarker';
+import type { MapRoute } from './mapRoute';
 
 /** Camera commands. A command issued before the map is ready runs once it is. */
 export interface StationMapHandle {
@@ -17,8 +18,9 @@ export interface StationMapProps {
   markers: MapMarker[];
   selectedMarkerKey: string | null;
   userPosition: Coordinates | null;
-  /** Points joined by straight dashed lines, each drawn as a dot. One point draws only the dot. */
+  /** Each is drawn as a dot. */
   waypoints: Coordinates[];
+  route?: MapRoute;
   /** Heights, in points, that floating controls cover. */
   padding: { top: number; bottom: number };
   colorScheme: 'light' | 'dark';

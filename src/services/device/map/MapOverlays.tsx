@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { Polyline } from 'react-native-maps';
 
 import type { MapMarker } from '../../../domain/markers/mapMarker';
-import { COLORS } from '../../../theme/colors';
 import type { StationMapProps } from '../../stationMap';
-import { toLatLng } from './region';
+import { RouteOverlay } from './RouteOverlay';
 import { getMarkerZIndex, Z_INDEX } from './stackingOrder';
 import { StaticMarker } from './StaticMarker';
 import { UserDot } from './UserDot';
@@ -21,17 +19,7 @@ export function MapOverlays(props: MapOverlaysProps): ReactElement {
 
   return (
     <>
-      {waypoints.length > 1 && (
-        <Polyline
-          coordinates={waypoints.map(toLatLng)}
-          strokeColor={COLORS[colorScheme].accent}
-          strokeWidth={3}
-          geodesic
-          // With the default round cap, Android draws dots in place of dashes.
-          lineCap="butt"
-          lineDashPattern={props.dashPattern}
-        />
-      )}
+      {props.route && <RouteOverlay route={props.route} dashPattern={props.dashPattern} />}
       {waypoints.map((waypoint, index) => (
         <StaticMarker
           key={`${colorScheme}:${index}`}
