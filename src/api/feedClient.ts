@@ -7,9 +7,12 @@ import type { FeedTransport, Unsubscribe } from '../services/services';
 import { runRequest } from './request';
 import { parseJson } from './json';
 import { readBody, withTimeout } from './responseBody';
+import { ResponseError } from './responseError';
 import type { components, paths } from './schema';
 
 export type E20Meta = components['schemas']['E20Meta'];
+
+export type DocumentPath = '/stations' | '/places';
 
 export interface FeedDocument {
   text: string;
@@ -31,7 +34,7 @@ interface UpdateListeners {
 /** Downloads reject on no connection, a stall, an abort and any unexpected status. */
 export interface FeedClient {
   /** Resolves to null when `etag` is still current. */
-  getDocument(path: '/stations' | '/places', etag: string | null): Promise<FeedDocument | null>;
+  getDocument(path: DocumentPath, etag: string | null): Promise<FeedDocument | null>;
   getE20Meta(signal?: AbortSignal): Promise<E20Meta>;
   /** Delivers each line that ends with a line feed. */
   streamE20Lines(listeners: LineListeners, signal: AbortSignal): Promise<void>;
@@ -80,7 +83,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
           client.GET(path, { params: { header }, parseAs: 'stream' }),
         );
         if (response.status === 304 && etag !== null) return null;
-        if (!data) throw new Error(`GET ${path} returned status ${response.status}`);
+        if (!data) throw new ResponseError(path, response.status);
         const chunks: string[] = [];
         await readBody(data, (text) => void chunks.push(text));
         return { text: chunks.join(''), etag: response.headers.get('ETag') };

@@ -17,7 +17,7 @@ import { createStationIndexStore, type StationIndexState } from './stationIndexS
 import { startDeviceSync } from './sync/deviceSync';
 import { startE20Sync } from './sync/e20Sync';
 import { startOutboxRetries } from './sync/outboxRetries';
-import { startPlacesSync } from './sync/placesSync';
+import { startPayloadSync } from './sync/payloadSync';
 
 export interface AppStores {
   preferences: StoreApi<PreferencesState>;
@@ -70,7 +70,7 @@ export function startAppStores(stores: AppStores, services: Services): Unsubscri
   const subscriptions = [
     startClock(stores.clock, services.lifecycle),
     startOutboxRetries(stores.outbox),
-    startPlacesSync(stores.feed, stores.places),
+    startPayloadSync(stores.feed, [stores.places]),
     startE20Sync(stores),
     startDeviceSync(stores, services),
   ];

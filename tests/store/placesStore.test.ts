@@ -20,7 +20,7 @@ async function searchTowns(app, query) {
   await awaitWithTimers(app.places.getState().load());
   return app.places
     .getState()
-    .index?.search(query, 5)
+    .value?.search(query, 5)
     .map(({ name }) => name);
 }
 
@@ -33,7 +33,7 @@ test('the file is downloaded after the main feed', async () => {
 
 test('no index is kept until load', async () => {
   const app = await launchApp();
-  expect(app.places.getState()).toMatchObject({ status: 'idle', index: null });
+  expect(app.places.getState()).toMatchObject({ status: 'idle', value: null });
 });
 
 test('the cached file works offline', async () => {
@@ -43,7 +43,7 @@ test('the cached file works offline', async () => {
 test('without a file or a connection, places are unavailable until a reconnect', async () => {
   const app = await launchOfflineApp();
   await app.places.getState().load();
-  expect(app.places.getState().status).toBe('unavailable');
+  expect(app.places.getState().status).toBe('offline');
   await setConnected(app, true);
   expect(app.places.getState().status).toBe('ready');
 });
@@ -91,4 +91,16 @@ test('on a full disk the download still serves the session', async () => {
   const services = createStandInServices();
   services.files.failWrites = true;
   expect(await searchTowns(await launchApp(services), 'hass')).toEqual(['Hassan']);
+});
+
+test.each([
+  ['an error', () => new Response(null, { status: 503 }), 'failed'],
+  ['an unusable body', () => new Response('<html>'), 'failed'],
+  ['404', () => new Response(null, { status: 404 }), 'absent'],
+])('a server that answers %s is not reported as offline', async (_, respond, expectedStatus) => {
+  const services = createStandInServices();
+  services.feedTransport.overrides.set('/places', respond);
+  const app = await launchApp(services);
+  await awaitWithTimers(app.places.getState().load());
+  expect(app.places.getState().status).toBe(expectedStatus);
 });

@@ -10,6 +10,7 @@ import { useStoreValue } from '../../hooks/useAppContext';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { getPlaceLabel } from '../../i18n/labels';
 import { getQueryWords } from '../../domain/search/searchQuery';
+import { isPayloadFailure } from '../../store/payloadStore';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
 import { Section } from '../ui/Section';
@@ -29,7 +30,7 @@ export function PlaceResults({ query, onSelect }: Props): ReactElement {
   const places = usePlaceSearch(query, RESULT_LIMIT);
   useEffect(() => void load(), [load]);
 
-  if (status === 'unavailable') {
+  if (isPayloadFailure(status)) {
     return (
       <StatusMessage icon={WifiOff} title={t('trip.placesUnavailable')}>
         <Button label={t('common.retry')} onPress={() => void load()} />
