@@ -9,6 +9,11 @@ export function formatPrice(pricePerLitre: number): string {
   return `₹${pricePerLitre.toFixed(2)}`;
 }
 
+/** In whole rupees. */
+export function formatRupees(amount: number): string {
+  return `₹${Math.round(amount).toLocaleString('en-IN')}`;
+}
+
 /** Formats in UTC, because the `Asia/Kolkata` time zone can throw on Hermes for iOS. */
 export function formatDate(date: IsoDate, language: string): string {
   return new Intl.DateTimeFormat(`${language}-IN`, {

@@ -3,8 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { coarsenViewport, type Viewport } from '../domain/geo';
 import { LANGUAGE_PREFERENCES, type LanguagePreference } from '../domain/language';
+import type { Grade } from '../domain/station';
+import type { Vehicle } from '../domain/vehicle/vehicle';
 import type { KeyValueStorage } from '../services/services';
 import { attemptStorage, createStoredValue } from './persistence/storedValue';
+import { rangeToVehicleMigration, vehicleEntries } from './persistence/storedVehicle';
 
 const preferencesSchema = v.object({
   caveatsAcknowledged: v.fallback(v.boolean(), false),
@@ -14,7 +17,7 @@ const preferencesSchema = v.object({
   ),
   appearance: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
   language: v.fallback(v.picklist(LANGUAGE_PREFERENCES), 'system'),
-  rangeKm: v.fallback(v.pipe(v.number(), v.gtValue(0)), 250),
+  ...vehicleEntries,
 });
 
 type Preferences = v.InferOutput<typeof preferencesSchema>;
@@ -28,7 +31,9 @@ export interface PreferencesState extends Preferences {
   saveViewport(viewport: Viewport): void;
   setAppearance(appearance: Appearance): void;
   setLanguage(language: LanguagePreference): void;
-  setRangeKm(rangeKm: number): void;
+  updateVehicle(changes: Partial<Vehicle>): void;
+  /** Null returns to the listed price. */
+  setOwnPrice(grade: Grade, pricePerLitre: number | null): void;
 }
 
 export function createPreferencesStore(storage: KeyValueStorage): StoreApi<PreferencesState> {
@@ -37,14 +42,19 @@ export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Prefe
     storage,
     key: 'preferences',
     schema: preferencesSchema,
+    migrations: [rangeToVehicleMigration],
     defaultValue,
   });
 
   return createStore<PreferencesState>()((set, get) => {
     /** Takes effect at once, and lasts for the session even when the write fails. */
+    function applyUpdate(getChanges: (current: Preferences) => Partial<Preferences>): void {
+      set(getChanges);
+      void attemptStorage(stored.update((current) => ({ ...current, ...getChanges(current) })));
+    }
+
     function applyChanges(changes: Partial<Preferences>): void {
-      set(changes);
-      void attemptStorage(stored.update((current) => ({ ...current, ...changes })));
+      applyUpdate(() => changes);
     }
 
     return {
@@ -59,7 +69,10 @@ export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Prefe
       },
       setAppearance: (appearance) => applyChanges({ appearance }),
       setLanguage: (language) => applyChanges({ language }),
-      setRangeKm: (rangeKm) => applyChanges({ rangeKm }),
+      updateVehicle: (changes) =>
+        applyUpdate(({ vehicle }) => ({ vehicle: { ...vehicle, ...changes } })),
+      setOwnPrice: (grade, pricePerLitre) =>
+        applyUpdate(({ ownPrices }) => ({ ownPrices: { ...ownPrices, [grade]: pricePerLitre } })),
     };
   });
 }

@@ -14,13 +14,13 @@ test('preferences survive a relaunch', async () => {
   preferences.acknowledgeCaveats();
   preferences.setAppearance('dark');
   preferences.setLanguage('hi');
-  preferences.setRangeKm(180);
+  preferences.updateVehicle({ fuelType: 'flex', tankLitres: 13 });
   preferences.saveViewport({ lat: 12.97531, lng: 77.60573, zoom: 14 });
   expect((await relaunchAfterWrites(app)).preferences.getState()).toMatchObject({
     caveatsAcknowledged: true,
     appearance: 'dark',
     language: 'hi',
-    rangeKm: 180,
+    vehicle: { fuelType: 'flex', tankLitres: 13, mileageKmPerLitre: 25 },
     lastViewport: { lat: 13, lng: 77.6, zoom: 10 },
   });
 });
@@ -41,7 +41,7 @@ test('an invalid stored field falls back to its default, and the others stay', a
     '{"formatVersion":1,"value":{"rangeKm":-1,"language":"hi"}}',
   );
   expect((await launchApp(services)).preferences.getState()).toMatchObject({
-    rangeKm: 250,
+    vehicle: { tankLitres: 10, mileageKmPerLitre: 25 },
     language: 'hi',
   });
 });

@@ -5,6 +5,7 @@
 import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createStandInServices } from '../../dev/standIns/standInServices';
+import { getRangeKm } from '../../src/domain/vehicle/vehicle';
 import release1 from '../fixtures/storage/release1.json';
 import {
   KAVERI,
@@ -49,7 +50,7 @@ describe('storage of the first release', () => {
   });
 
   test('keeps the range', async () => {
-    expect((await launchOffline()).preferences.getState().rangeKm).toBe(180);
+    expect(getRangeKm((await launchOffline()).preferences.getState().vehicle)).toBe(180);
   });
 
   test('keeps the filter', async () => {
@@ -150,7 +151,7 @@ describe('storage of the first release', () => {
   test('keeps the places', async () => {
     const app = await launchOffline();
     await awaitWithTimers(app.places.getState().load());
-    expect(app.places.getState().index.search('Hassan', 1)).toMatchObject([
+    expect(app.places.getState().value.search('Hassan', 1)).toMatchObject([
       { name: 'Hassan', state: 'Karnataka', lat: 13.009, lng: 76.1 },
     ]);
   });

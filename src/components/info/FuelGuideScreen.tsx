@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GradeBadge } from '../station/GradeBadge';
+import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -22,18 +25,55 @@ export function FuelGuideScreen(): ReactElement {
           <GradeBadge category={category} label={t(`fuel.category.${category}`)} />
           <Section footer={t(`guide.note.${category}`)}>
             {entries.map((entry) => (
-              <View key={entry} className="gap-0.5 py-3">
-                <Text role="heading" variant="name">
-                  {t(`guide.${entry}.title`)}
-                </Text>
-                <Text variant="secondary" color="muted">
-                  {t(`guide.${entry}.body`)}
-                </Text>
-              </View>
+              <Entry
+                key={entry}
+                title={t(`guide.${entry}.title`)}
+                body={t(`guide.${entry}.body`)}
+              />
             ))}
           </Section>
         </View>
       ))}
+      <Section title={t('guide.mileage.title')}>
+        <Entry {...t('guide.mileage.energy', { returnObjects: true })} />
+        <Entry {...t('guide.mileage.loss', { returnObjects: true })} />
+      </Section>
+      <Section title={t('guide.olderVehicles.title')}>
+        <Entry {...t('guide.olderVehicles.cutoff', { returnObjects: true })} />
+        <Entry {...t('guide.olderVehicles.wear', { returnObjects: true })} />
+        <Entry {...t('guide.olderVehicles.mix', { returnObjects: true })} />
+      </Section>
+      <Button
+        variant="tonal"
+        icon={Gauge}
+        label={t('guide.mileage.compare')}
+        onPress={() => router.navigate('/vehicle')}
+      />
     </Page>
+  );
+}
+
+interface EntryProps {
+  title: string;
+  body: string;
+  source?: string;
+}
+
+function Entry({ title, body, source }: EntryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-0.5 py-3">
+      <Text role="heading" variant="name">
+        {title}
+      </Text>
+      <Text variant="secondary" color="muted">
+        {body}
+      </Text>
+      {source && (
+        <Text variant="caption" color="muted" className="pt-1">
+          {t('guide.source', { source })}
+        </Text>
+      )}
+    </View>
   );
 }

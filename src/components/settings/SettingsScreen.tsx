@@ -14,6 +14,7 @@ import { LinkRow } from '../ui/LinkRow';
 import { Section } from '../ui/Section';
 import { TabPage } from '../ui/TabPage';
 import { Text } from '../ui/Text';
+import { VehicleLink } from '../vehicle/VehicleLink';
 import { DataSection } from './DataSection';
 import { DisplaySection } from './DisplaySection';
 
@@ -32,6 +33,9 @@ export function SettingsScreen(): ReactElement {
     <TabPage title={t('tabs.settings')}>
       <ScrollView>
         <View className="gap-4 px-4 pt-1" style={{ paddingBottom: clearance }}>
+          <Section>
+            <VehicleLink />
+          </Section>
           <DataSection />
           <DisplaySection />
           <Section title={t('settings.about')}>

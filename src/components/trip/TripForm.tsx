@@ -18,7 +18,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { RangeStepper } from './RangeStepper';
+import { VehicleLink } from '../vehicle/VehicleLink';
 
 function openPlacePicker(role: WaypointRole): void {
   router.navigate({ pathname: '/trip-place', params: { role } });
@@ -59,7 +59,7 @@ export function TripForm(): ReactElement {
           onPress={() => openPlacePicker('stop')}
         />
       </WaypointRow>
-      <RangeStepper />
+      <VehicleLink />
     </Section>
   );
 }

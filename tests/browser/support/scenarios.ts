@@ -153,7 +153,6 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await press(t('common.back'));
     await chooseWaypoint('start', 'Bengaluru');
     await chooseWaypoint('destination', 'Hyderabad');
-    for (let step = 0; step < 5; step++) await press(t('trip.decreaseRange'));
     await capture('trip');
     await press(t('trip.showMap'));
     await capture('trip-map');

@@ -9,6 +9,7 @@ import settings from './settings.json';
 import station from './station.json';
 import submission from './submission.json';
 import trip from './trip.json';
+import vehicle from './vehicle.json';
 
 export const en = {
   ...common,
@@ -22,4 +23,5 @@ export const en = {
   ...station,
   ...submission,
   ...trip,
+  ...vehicle,
 };

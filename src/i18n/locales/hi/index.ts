@@ -9,6 +9,7 @@ import settings from './settings.json';
 import station from './station.json';
 import submission from './submission.json';
 import trip from './trip.json';
+import vehicle from './vehicle.json';
 
 export const hi = {
   ...common,
@@ -22,4 +23,5 @@ export const hi = {
   ...station,
   ...submission,
   ...trip,
+  ...vehicle,
 };

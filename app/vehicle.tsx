@@ -1,0 +1,1 @@
+export { VehicleScreen as default } from '../src/components/vehicle/VehicleScreen';
