@@ -1,0 +1,58 @@
+package place
+
+import (
+	"math"
+	"slices"
+
+	"sahifuel/server/internal/station"
+)
+
+const (
+	kmPerLatitudeDegree = 111.195
+	// maxCandidateCount bounds the time that one search takes to a multiple of the sample count.
+	maxCandidateCount = 1000
+)
+
+// sample is one piece of evidence for where a place lies.
+type sample struct {
+	station.Position
+	weight float64
+}
+
+// findDensestCentre returns the median position of the densest group of samples, whose
+// radius is about radiusKm. Of equally dense groups it takes the first. samples must not be empty.
+func findDensestCentre(samples []sample, radiusKm float64) station.Position {
+	var peak station.Position
+	maxDensity := 0.0
+	for i := 0; i < len(samples); i += 1 + len(samples)/maxCandidateCount {
+		if density := getDensity(samples, samples[i].Position, radiusKm); density > maxDensity {
+			peak, maxDensity = samples[i].Position, density
+		}
+	}
+	var lats, lngs []float64
+	for _, s := range samples {
+		if s.DistanceKm(peak) <= 2*radiusKm {
+			lats, lngs = append(lats, s.Lat), append(lngs, s.Lng)
+		}
+	}
+	return station.Position{Lat: findMedian(lats), Lng: findMedian(lngs)}
+}
+
+// getDensity sums the weights of samples under a kernel that falls to a quarter at radiusKm from centre.
+func getDensity(samples []sample, centre station.Position, radiusKm float64) float64 {
+	latScale := kmPerLatitudeDegree / radiusKm
+	lngScale := latScale * math.Cos(centre.Lat*math.Pi/180)
+	density := 0.0
+	for _, s := range samples {
+		north, east := (s.Lat-centre.Lat)*latScale, (s.Lng-centre.Lng)*lngScale
+		falloff := 1 + north*north + east*east
+		density += s.weight / (falloff * falloff)
+	}
+	return density
+}
+
+// findMedian sorts values in place.
+func findMedian(values []float64) float64 {
+	slices.Sort(values)
+	return (values[(len(values)-1)/2] + values[len(values)/2]) / 2
+}
