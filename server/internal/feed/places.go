@@ -16,7 +16,7 @@ const (
 
 // BuildPlaces returns the body of GET /places.
 func BuildPlaces(stationSet *StationSet) (Document, error) {
-	gazetteer := place.BuildGazetteer(slices.Concat(stationSet.Specialty, stationSet.E20Only, stationSet.WithoutPetrol))
+	gazetteer := place.BuildGazetteer(slices.Concat(stationSet.Specialty, stationSet.E20Only, stationSet.WithoutPetrol), nil)
 	towns, pincodes := gazetteer.Towns, gazetteer.Pincodes
 
 	states := dictionary[string]{}

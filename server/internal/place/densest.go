@@ -19,6 +19,14 @@ type sample struct {
 	weight float64
 }
 
+func createSamples(outlets []*station.Station) []sample {
+	samples := make([]sample, len(outlets))
+	for i, outlet := range outlets {
+		samples[i] = sample{outlet.Position, 1}
+	}
+	return samples
+}
+
 // findDensestCentre returns the median position of the densest group of samples, whose
 // radius is about radiusKm. Of equally dense groups it takes the first. samples must not be empty.
 func findDensestCentre(samples []sample, radiusKm float64) station.Position {
@@ -29,13 +37,7 @@ func findDensestCentre(samples []sample, radiusKm float64) station.Position {
 			peak, maxDensity = samples[i].Position, density
 		}
 	}
-	var lats, lngs []float64
-	for _, s := range samples {
-		if s.DistanceKm(peak) <= 2*radiusKm {
-			lats, lngs = append(lats, s.Lat), append(lngs, s.Lng)
-		}
-	}
-	return station.Position{Lat: findMedian(lats), Lng: findMedian(lngs)}
+	return findMedianPosition(slices.DeleteFunc(slices.Clone(samples), func(s sample) bool { return s.DistanceKm(peak) > 2*radiusKm }))
 }
 
 // getDensity sums the weights of samples under a kernel that falls to a quarter at radiusKm from centre.
@@ -49,6 +51,14 @@ func getDensity(samples []sample, centre station.Position, radiusKm float64) flo
 		density += s.weight / (falloff * falloff)
 	}
 	return density
+}
+
+func findMedianPosition(samples []sample) station.Position {
+	lats, lngs := make([]float64, len(samples)), make([]float64, len(samples))
+	for i, s := range samples {
+		lats[i], lngs[i] = s.Lat, s.Lng
+	}
+	return station.Position{Lat: findMedian(lats), Lng: findMedian(lngs)}
 }
 
 // findMedian sorts values in place.

@@ -1,25 +1,142 @@
 package place
 
 import (
+	"cmp"
 	"maps"
+	"math"
 	"slices"
 	"strconv"
 
 	"sahifuel/server/internal/station"
 )
 
-const pincodeRadiusKm = 3
+const (
+	pincodeRadiusKm = 4
+	// codesPerRegion codes share their first three digits, and lie in a city or a few districts.
+	codesPerRegion    = 1000
+	minRegionRadiusKm = 40
+	// regionRadiusFactor multiplies the median distance of a region's outlets from its centre.
+	regionRadiusFactor = 5
+	adjacentCodeCount  = 5
+	adjacentRadiusKm   = 8
+)
 
-func buildPincodes(outlets []*station.Station) []*Pincode {
-	samplesByCode := map[int][]sample{}
-	for _, outlet := range outlets {
-		if code, err := strconv.Atoi(outlet.Pincode); err == nil {
-			samplesByCode[code] = append(samplesByCode[code], sample{outlet.Position, 1})
+type pincodeIndex map[int]*Pincode
+
+// region is the area of the PIN codes that share their first three digits.
+type region struct {
+	centre   station.Position
+	radiusKm float64
+	// located holds the PIN codes that have outlets, in ascending order.
+	located []*Pincode
+}
+
+// buildPincodes places each PIN code at its outlets, and estimates those that only the directory has.
+func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townIndex, mentions mentionIndex) pincodeIndex {
+	pincodes, regions := pincodeIndex{}, map[int]region{}
+	for prefix, regionOutlets := range groupBy(outlets, func(s *station.Station) int { return getCode(s) / codesPerRegion }) {
+		if prefix == 0 {
+			continue
+		}
+		regions[prefix] = buildRegion(regionOutlets, towns)
+		for _, pincode := range regions[prefix].located {
+			pincodes[pincode.Code] = pincode
 		}
 	}
-	var pincodes []*Pincode
-	for _, code := range slices.Sorted(maps.Keys(samplesByCode)) {
-		pincodes = append(pincodes, &Pincode{Code: code, Position: findDensestCentre(samplesByCode[code], pincodeRadiusKm)})
+	officesByCode := groupBy(offices, func(office PostOffice) int { return office.Pincode })
+	for code := range officesByCode {
+		if r := regions[code/codesPerRegion]; pincodes[code] == nil && len(r.located) > 0 {
+			pincodes[code] = r.estimatePincode(code, officesByCode, mentions)
+		}
 	}
 	return pincodes
+}
+
+// getCode returns zero for an outlet without a PIN code.
+func getCode(outlet *station.Station) int {
+	code, _ := strconv.Atoi(outlet.Pincode)
+	return code
+}
+
+// buildRegion ignores the outlets far outside the region, whose PIN code is mistyped.
+func buildRegion(outlets []*station.Station, towns townIndex) region {
+	r := region{centre: findMedianPosition(createSamples(outlets))}
+	distancesKm := make([]float64, len(outlets))
+	for i, outlet := range outlets {
+		distancesKm[i] = outlet.Position.DistanceKm(r.centre)
+	}
+	r.radiusKm = max(minRegionRadiusKm, regionRadiusFactor*findMedian(distancesKm))
+
+	outletsByCode := groupBy(slices.DeleteFunc(outlets, func(s *station.Station) bool { return !r.contains(s.Position) }), getCode)
+	for _, code := range slices.Sorted(maps.Keys(outletsByCode)) {
+		if town := electTown(outletsByCode[code], towns); town != nil {
+			r.located = append(r.located, &Pincode{code, findDensestCentre(createSamples(outletsByCode[code]), pincodeRadiusKm), town})
+		}
+	}
+	return r
+}
+
+func (r region) contains(position station.Position) bool {
+	return position.DistanceKm(r.centre) <= r.radiusKm
+}
+
+// electTown gives the votes of a larger town more weight. It returns nil when no outlet has a town.
+func electTown(outlets []*station.Station, towns townIndex) (winner *Town) {
+	votes := map[*Town]float64{}
+	for _, outlet := range outlets {
+		if town := towns[townKey{outlet.State, outlet.City}]; town != nil {
+			votes[&town.Town] += math.Log1p(float64(len(town.samples)))
+			if votes[&town.Town] > votes[winner] {
+				winner = &town.Town
+			}
+		}
+	}
+	return winner
+}
+
+// estimatePincode places a PIN code without outlets by its offices' coordinates, else
+// by the outlets whose address names its sub or head offices, else by the adjacent codes.
+func (r region) estimatePincode(code int, officesByCode map[int][]PostOffice, mentions mentionIndex) *Pincode {
+	var listed, mentioned []sample
+	for _, office := range officesByCode[code] {
+		if r.contains(office.Position) {
+			listed = append(listed, sample{office.Position, 1})
+		}
+		if office.Type != BranchOffice {
+			mentioned = append(mentioned, mentions.findNear(office.Name, r.centre, r.radiusKm)...)
+		}
+	}
+	var position station.Position
+	if samples := slices.Concat(listed, mentioned); len(samples) > 0 {
+		position = findDensestCentre(samples, pincodeRadiusKm)
+	} else {
+		position = findDensestCentre(r.sampleAdjacentCodes(code, officesByCode), adjacentRadiusKm)
+	}
+	return &Pincode{code, position, findNearestPincode(r.located, position).Town}
+}
+
+func findNearestPincode(pincodes []*Pincode, position station.Position) *Pincode {
+	return slices.MinFunc(pincodes, func(a, b *Pincode) int {
+		return cmp.Compare(a.Position.DistanceKm(position), b.Position.DistanceKm(position))
+	})
+}
+
+// sampleAdjacentCodes returns the located codes nearest to code by number, those of its district first.
+func (r region) sampleAdjacentCodes(code int, officesByCode map[int][]PostOffice) (samples []sample) {
+	getGap := func(other *Pincode) int {
+		gap := max(other.Code-code, code-other.Code)
+		if offices := officesByCode[other.Code]; len(offices) == 0 || offices[0].District != officesByCode[code][0].District {
+			gap += codesPerRegion
+		}
+		return gap
+	}
+	adjacent := slices.SortedStableFunc(slices.Values(r.located), func(a, b *Pincode) int { return cmp.Compare(getGap(a), getGap(b)) })
+	for _, other := range adjacent[:min(adjacentCodeCount, len(adjacent))] {
+		samples = append(samples, sample{other.Position, 1 / math.Sqrt(float64(getGap(other)))})
+	}
+	return samples
+}
+
+func (pincodes pincodeIndex) list() []*Pincode {
+	return slices.SortedFunc(maps.Values(pincodes), func(a, b *Pincode) int { return cmp.Compare(a.Code, b.Code) })
 }

@@ -2,6 +2,7 @@ package place
 
 import (
 	"cmp"
+	"maps"
 	"slices"
 
 	"sahifuel/server/internal/station"
@@ -12,12 +13,23 @@ const (
 	// The PIN codes of a district's main town end in 001 to 009.
 	mainTownSuffix = "00"
 	mainTownWeight = 2
+	// namesakeRadiusKm is how far apart two places of one name can be and still be one place.
+	namesakeRadiusKm = 12
 )
+
+type townKey struct{ state, name string }
+
+type townEvidence struct {
+	Town
+	samples []sample
+}
+
+type townIndex map[townKey]*townEvidence
 
 // buildTowns places each town at the densest group of its outlets, because the
 // sources often give the district as the city, and a district's median is open country.
-func buildTowns(outlets []*station.Station) []*Town {
-	samplesByTown := map[Town][]sample{}
+func buildTowns(outlets []*station.Station) townIndex {
+	towns := townIndex{}
 	for _, outlet := range outlets {
 		if outlet.City == "" || outlet.State == "" {
 			continue
@@ -26,16 +38,57 @@ func buildTowns(outlets []*station.Station) []*Town {
 		if outlet.Pincode != "" && outlet.Pincode[3:5] == mainTownSuffix {
 			weight = mainTownWeight
 		}
-		key := Town{Name: outlet.City, State: outlet.State}
-		samplesByTown[key] = append(samplesByTown[key], sample{outlet.Position, weight})
+		key := townKey{outlet.State, outlet.City}
+		if towns[key] == nil {
+			towns[key] = &townEvidence{Town: Town{Name: outlet.City, State: outlet.State}}
+		}
+		towns[key].samples = append(towns[key].samples, sample{outlet.Position, weight})
 	}
-	towns := make([]*Town, 0, len(samplesByTown))
-	for town, samples := range samplesByTown {
-		town.Position, town.OutletCount = findDensestCentre(samples, townRadiusKm), len(samples)
-		towns = append(towns, &town)
+	for _, town := range towns {
+		town.Position, town.OutletCount = findDensestCentre(town.samples, townRadiusKm), len(town.samples)
 	}
-	slices.SortFunc(towns, func(a, b *Town) int {
-		return cmp.Or(cmp.Compare(a.State, b.State), cmp.Compare(a.Name, b.Name))
-	})
 	return towns
+}
+
+// refine moves a town to the post office of its name, where its district's densest
+// group is another town. It also counts the outlets that name a town in their address.
+func (towns townIndex) refine(officePlaces []candidate, mentions mentionIndex) {
+	officesByKey := groupBy(officePlaces, func(c candidate) string { return station.FoldKey(c.Name) })
+	for _, town := range towns {
+		namesakes := slices.DeleteFunc(slices.Clone(officesByKey[station.FoldKey(town.Name)]), func(office candidate) bool {
+			return office.rank > rankSubOffice || !slices.ContainsFunc(town.samples, func(s sample) bool {
+				return s.DistanceKm(office.Position) <= townRadiusKm
+			})
+		})
+		if len(namesakes) > 0 {
+			office := slices.MinFunc(namesakes, func(a, b candidate) int {
+				return cmp.Or(cmp.Compare(a.rank, b.rank), cmp.Compare(a.Position.DistanceKm(town.Position), b.Position.DistanceKm(town.Position)))
+			})
+			if office.Position.DistanceKm(town.Position) > namesakeRadiusKm {
+				town.Position = office.Position
+			}
+		}
+		town.OutletCount = max(town.OutletCount, len(mentions.findNear(town.Name, town.Position, namesakeRadiusKm)))
+	}
+}
+
+func (towns townIndex) list() []*Town {
+	keys := slices.SortedFunc(maps.Keys(towns), func(a, b townKey) int {
+		return cmp.Or(cmp.Compare(a.state, b.state), cmp.Compare(a.name, b.name))
+	})
+	list := make([]*Town, len(keys))
+	for i, key := range keys {
+		list[i] = &towns[key].Town
+	}
+	return list
+}
+
+// groupBy keeps the order of values within each group.
+func groupBy[Key comparable, Value any](values []Value, getKey func(Value) Key) map[Key][]Value {
+	groups := map[Key][]Value{}
+	for _, value := range values {
+		key := getKey(value)
+		groups[key] = append(groups[key], value)
+	}
+	return groups
 }

@@ -26,7 +26,7 @@ func newOutlets(city, pincode, address string, lats ...float64) (outlets []*stat
 func TestTownIsAtItsDensestOutletsAndNotAtItsDistrictsMedian(t *testing.T) {
 	outlets := newOutlets("Hassan", "573201", "", 13.9, 13.7, 13.5, 13.3, 13.02, 13.01, 13)
 
-	towns := place.BuildGazetteer(outlets).Towns
+	towns := place.BuildGazetteer(outlets, nil).Towns
 
 	require.Equal(t, []*place.Town{
 		{Name: "Hassan", State: "Karnataka", Position: station.Position{Lat: 13.01, Lng: 76}, OutletCount: 7},
@@ -36,5 +36,5 @@ func TestTownIsAtItsDensestOutletsAndNotAtItsDistrictsMedian(t *testing.T) {
 func TestMainTownPincodeOutweighsASlightlyLargerGroup(t *testing.T) {
 	outlets := append(newOutlets("Mandya", "571428", "", 12.9, 12.9, 12.9), newOutlets("Mandya", "571001", "", 12.5, 12.5)...)
 
-	require.InDelta(t, 12.5, place.BuildGazetteer(outlets).Towns[0].Position.Lat, 1e-9)
+	require.InDelta(t, 12.5, place.BuildGazetteer(outlets, nil).Towns[0].Position.Lat, 1e-9)
 }
