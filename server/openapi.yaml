@@ -123,6 +123,22 @@ paths:
         '400': { $ref: '#/components/responses/Invalid' }
         '413': { $ref: '#/components/responses/TooLarge' }
         '503': { $ref: '#/components/responses/Unavailable' }
+  /finds:
+    post:
+      operationId: createFind
+      summary: State that a station sells a product that it does not list. Idempotent on `localId`.
+      description: A find waits for a maintainer, and alone publishes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FindRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/AlreadyStored' }
+        '201': { $ref: '#/components/responses/Stored' }
+        '400': { $ref: '#/components/responses/Invalid' }
+        '413': { $ref: '#/components/responses/TooLarge' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /updates:
     get:
       operationId: getUpdates
@@ -468,6 +484,12 @@ components:
           enum: [E0, E20, E85, E100, null]
           x-go-type: Grade
           x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+        productName:
+          type: string
+          nullable: true
+          maxLength: 40
+          description: The product that the rider picked, as the feed names it.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=40' }
         note:
           type: string
           nullable: true
@@ -500,6 +522,35 @@ components:
           format: date-time
           description: A time later than the receipt counts as the time of receipt.
           x-oapi-codegen-extra-tags: { validate: 'required,datetime=2006-01-02T15:04:05Z07:00' }
+    FindProductName:
+      type: string
+      enum: [XP100, Power 100, Speed 100, E85, Ethanol 100]
+    FindRequest:
+      type: object
+      required: [localId, stationId, productName, createdAt]
+      properties:
+        localId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { validate: 'required,uuid_rfc4122' }
+        stationId:
+          type: string
+          maxLength: 64
+          x-oapi-codegen-extra-tags: { validate: 'required,max=64' }
+        productName:
+          allOf: [{ $ref: '#/components/schemas/FindProductName' }]
+          x-oapi-codegen-extra-tags: { validate: 'required,enum' }
+        note:
+          type: string
+          nullable: true
+          maxLength: 300
+          description: Counted in Unicode code points.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=300' }
+        createdAt:
+          type: string
+          format: date-time
+          description: The phone's clock. Any time is accepted.
+          x-oapi-codegen-extra-tags: { validate: 'required,datetime=2006-01-02T15:04:05Z07:00' }
     Receipt:
       type: object
       required: [localId]
@@ -520,6 +571,9 @@ components:
       type: object
       required: [code, message]
       properties:
-        code: { type: string, enum: [invalid, too_large, not_found, unavailable, internal] }
+        code:
+          type: string
+          description: '`limit_reached` is a 503 for a submission past the daily limit of its address.'
+          enum: [invalid, too_large, not_found, unavailable, limit_reached, internal]
         message: { type: string }
         field: { type: string, description: The JSON name of the invalid field. }

@@ -10,8 +10,6 @@ import (
 	"sahifuel/server/internal/feed"
 	"sahifuel/server/internal/sharedrules"
 	"sahifuel/server/internal/source"
-	"sahifuel/server/internal/source/sourcetest"
-	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage/storagetest"
 )
 
@@ -54,7 +52,7 @@ func TestConfidenceFollowsProductNotStationCapture(t *testing.T) {
 // listConfirmedProducts confirms E0 on 2026-01-02, and returns XP100 and Petrol as published ageDays later.
 func listConfirmedProducts(t *testing.T, ageDays int) []api.StationProduct {
 	stationSet := createStationSet(t, newOutlet(1, 0, "XP100", "Petrol"))
-	confirmations := feed.Confirmations{{StationID: "iocl-1", Grade: "E0"}: station.DayOf(sourcetest.GetTime(1))}
+	confirmations := confirmE0(1)
 	return decodeStations(t, buildStations(t, stationSet, confirmations, 1+ageDays)).Products
 }
 

@@ -10,6 +10,7 @@ import (
 	"sahifuel/server/internal/api"
 	"sahifuel/server/internal/feed"
 	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/source/sourcetest"
 	"sahifuel/server/internal/station"
@@ -40,8 +41,13 @@ func createStationSet(t *testing.T, outlets ...source.Outlet) *feed.StationSet {
 	return loadStationSet(t, store)
 }
 
-func buildStations(t *testing.T, stationSet *feed.StationSet, confirmations feed.Confirmations, dayOffset int) feed.Document {
-	document, err := feed.BuildStations(stationSet.Specialty, confirmations, station.DayOf(sourcetest.GetTime(dayOffset)))
+// confirmE0 returns one confirmation of E0 at iocl-1.
+func confirmE0(dayOffset int) report.Evidence {
+	return report.Evidence{"iocl-1": {{Subject: report.Subject{Grade: station.GradeE0}, IsConfirmation: true, CreatedAt: sourcetest.GetTime(dayOffset)}}}
+}
+
+func buildStations(t *testing.T, stationSet *feed.StationSet, evidence report.Evidence, dayOffset int) feed.Document {
+	document, err := feed.BuildStations(stationSet.Specialty, evidence, station.DayOf(sourcetest.GetTime(dayOffset)))
 	require.NoError(t, err)
 	return document
 }

@@ -53,7 +53,7 @@ func requireGolden(t *testing.T, fileName string, document feed.Document) {
 }
 
 func TestStationFeedEqualsGoldenFile(t *testing.T) {
-	confirmations := feed.Confirmations{{StationID: "iocl-1", Grade: "E0"}: station.DayOf(sourcetest.GetTime(11))}
+	confirmations := confirmE0(11)
 
 	requireGolden(t, "stations.json", buildStations(t, createGoldenStationSet(t), confirmations, 12))
 }

@@ -9,6 +9,7 @@ import (
 
 	"sahifuel/server/internal/api"
 	"sahifuel/server/internal/config"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -46,11 +47,11 @@ type Publisher struct {
 
 // stationInputs is what GET /stations is built from.
 type stationInputs struct {
-	revision      int64
-	specialty     []*station.Station
-	hasStations   bool
-	cutoff        time.Time
-	confirmations Confirmations
+	revision    int64
+	specialty   []*station.Station
+	hasStations bool
+	cutoff      time.Time
+	evidence    report.Evidence
 	// builtOn is the day of the last build, and zero after the other fields change.
 	builtOn station.Day
 }
@@ -121,7 +122,7 @@ func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
 		return err
 	}
 	next := p.inputs
-	next.cutoff, next.builtOn = GetConfirmationCutoff(now, p.settings.ConfirmationInterval), 0
+	next.cutoff, next.builtOn = GetEvidenceCutoff(now, p.settings.ConfirmationInterval), 0
 	if revision == p.inputs.revision && next.cutoff.Equal(p.inputs.cutoff) {
 		return nil
 	}
@@ -138,7 +139,7 @@ func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
 			p.queueLargePayloads(stationSet)
 		}
 	}
-	if next.confirmations, err = LoadConfirmations(loadCtx, p.store, next.cutoff); err != nil {
+	if next.evidence, err = p.store.GetEvidence(loadCtx, next.cutoff); err != nil {
 		return err
 	}
 	p.inputs = next
@@ -149,7 +150,7 @@ func (p *Publisher) publishStations(today station.Day) error {
 	if !p.inputs.hasStations || p.inputs.builtOn == today {
 		return nil
 	}
-	document, err := BuildStations(p.inputs.specialty, p.inputs.confirmations, today)
+	document, err := BuildStations(p.inputs.specialty, p.inputs.evidence, today)
 	if err != nil {
 		return err
 	}

@@ -1,38 +1,13 @@
 package feed
 
 import (
-	"context"
-	"time"
-
 	"sahifuel/server/internal/api"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
-
-const (
-	confirmationLifetimeDays = 14
-	// maxCommitDelay exceeds the time from receiving a confirmation to committing it.
-	maxCommitDelay = 10 * time.Second
-)
-
-// Confirmations holds the day of each listing's latest rider confirmation.
-type Confirmations map[report.StationGrade]station.Day
-
-// GetConfirmationCutoff returns the time before which received confirmations are
-// published. It advances once per interval, at the same moment on every instance,
-// and trails now so that no confirmation before it is still being committed.
-func GetConfirmationCutoff(now time.Time, interval time.Duration) time.Time {
-	return now.Add(-min(maxCommitDelay, interval)).Truncate(interval)
-}
-
-// LoadConfirmations reads the confirmations received before cutoff that had not expired by then.
-func LoadConfirmations(ctx context.Context, store *storage.Store, cutoff time.Time) (Confirmations, error) {
-	return store.GetLatestConfirmations(ctx, (station.DayOf(cutoff) - confirmationLifetimeDays).Start(), cutoff)
-}
 
 // BuildStations returns the body of GET /stations as of today.
-func BuildStations(specialty []*station.Station, confirmations Confirmations, today station.Day) (Document, error) {
+func BuildStations(specialty []*station.Station, evidence report.Evidence, today station.Day) (Document, error) {
 	content := api.StationFeed{
 		Meta:     api.DatasetMeta{GeneratedAt: formatNewestCapture(specialty), StationCount: len(specialty)},
 		Stations: make([]api.Station, 0, len(specialty)),
@@ -42,10 +17,8 @@ func BuildStations(specialty []*station.Station, confirmations Confirmations, to
 		content.Stations = append(content.Stations, convertStation(s, today))
 		for _, product := range s.Products {
 			converted := convertProduct(s.ID, product)
-			day, confirmed := confirmations[report.StationGrade{StationID: s.ID, Grade: product.Grade}]
-			if confirmed && today-day <= confirmationLifetimeDays {
-				converted.RiderConfirmedAt = new(day.String())
-			}
+			summary := evidence.Summarize(s, product, today)
+			converted.RiderConfirmedAt, converted.RiderUnavailableAt = formatOptionalDay(summary.ConfirmedOn), formatOptionalDay(summary.UnavailableOn)
 			content.Products = append(content.Products, converted)
 		}
 	}

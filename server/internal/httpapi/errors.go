@@ -3,7 +3,10 @@ package httpapi
 import (
 	"encoding/json"
 	"fmt"
+	"math"
 	"net/http"
+	"strconv"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -17,6 +20,12 @@ const retryAfterSeconds = "30"
 func respondUnavailable(c *gin.Context, message string) {
 	c.Header("Retry-After", retryAfterSeconds)
 	c.JSON(http.StatusServiceUnavailable, api.Error{Code: api.ErrorCodeUnavailable, Message: message})
+}
+
+// respondLimitReached has its own code, so that the app uses none of a submission's attempts on it.
+func respondLimitReached(c *gin.Context, retryAfter time.Duration) {
+	c.Header("Retry-After", strconv.Itoa(int(math.Ceil(retryAfter.Seconds()))))
+	c.JSON(http.StatusServiceUnavailable, api.Error{Code: api.ErrorCodeLimitReached, Message: "this address has reached its daily limit of submissions"})
 }
 
 // respondInvalid answers 400. field is empty when the request as a whole is invalid.

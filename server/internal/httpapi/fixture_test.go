@@ -49,7 +49,10 @@ func TestMain(m *testing.M) {
 
 func startEmptyServer(t *testing.T, changes ...func(*config.HTTP)) *testServer {
 	t.Parallel()
-	settings := config.HTTP{RateLimitPerMinute: 1, RateLimitBurst: 1000, MaxPendingWrites: 100, MaxUpdateConnections: 10}
+	settings := config.HTTP{
+		RateLimitPerMinute: 1, RateLimitBurst: 1000, DailySubmissionLimit: 500, DailyEvidenceStationLimit: 20,
+		MaxPendingWrites: 100, MaxUpdateConnections: 10,
+	}
 	for _, change := range changes {
 		change(&settings)
 	}

@@ -30,11 +30,12 @@ type handlers struct {
 	shutdown       <-chan struct{}
 	allowedOrigins []string
 
-	rateLimiter       *clientRateLimiter
+	limits            *clientLimits
 	pendingWrites     *semaphore.Weighted
 	updateConnections *semaphore.Weighted
 	// writeErrorLog keeps a database outage under load from flooding the log.
-	writeErrorLog rate.Sometimes
+	writeErrorLog   rate.Sometimes
+	proxyWarningLog rate.Sometimes
 }
 
 // NewRouter returns the API's router. Its WebSockets close when ctx ends.
@@ -49,10 +50,11 @@ func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, 
 		logger:            logger,
 		validate:          validate,
 		shutdown:          ctx.Done(),
-		rateLimiter:       newClientRateLimiter(settings.RateLimitPerMinute, settings.RateLimitBurst),
+		limits:            newClientLimits(settings),
 		pendingWrites:     semaphore.NewWeighted(int64(settings.MaxPendingWrites)),
 		updateConnections: semaphore.NewWeighted(int64(settings.MaxUpdateConnections)),
 		writeErrorLog:     rate.Sometimes{Interval: time.Second},
+		proxyWarningLog:   rate.Sometimes{Interval: time.Hour},
 		allowedOrigins:    settings.CORSOrigins,
 	}
 

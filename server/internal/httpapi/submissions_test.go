@@ -104,6 +104,9 @@ func TestInvalidFieldIsNamed(t *testing.T) {
 		{"/reports", "note", strings.Repeat("क", 301), "note must have at most 300 characters"},
 		{"/reports", "note", 5, "note must be a string"},
 		{"/reports", "createdAt", "yesterday", "createdAt must be an RFC 3339 date-time"},
+		{"/reports", "productName", strings.Repeat("x", 41), "productName must have at most 40 characters"},
+		{"/finds", "productName", "Petrol", "productName is not one of the allowed values"},
+		{"/finds", "productName", nil, "productName is required"},
 		{"/confirmations", "grade", "E20", "grade is not one of the allowed values"},
 		{"/confirmations", "stationId", "iocl-9", "stationId is not a known station"},
 	} {

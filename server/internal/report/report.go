@@ -12,7 +12,7 @@ import (
 // ErrUnknownStation rejects a submission for a station ID that was never stored.
 var ErrUnknownStation = errors.New("unknown station")
 
-// Reason is one of the values of ReportReason in openapi.yaml.
+// Reason is ReasonAlsoSells or one of the values of ReportReason in openapi.yaml.
 type Reason string
 
 // The reasons.
@@ -22,9 +22,11 @@ const (
 	ReasonClosedPermanently Reason = "closed_permanently"
 	ReasonWrongLocation     Reason = "wrong_location"
 	ReasonOther             Reason = "other"
+	// ReasonAlsoSells marks a find, which POST /finds stores.
+	ReasonAlsoSells Reason = "also_sells"
 )
 
-// Reasons lists every reason.
+// Reasons lists every reason but ReasonAlsoSells.
 var Reasons = []Reason{ReasonGradeNotAvailable, ReasonWrongPrice, ReasonClosedPermanently, ReasonWrongLocation, ReasonOther}
 
 // Submission is the part that reports and confirmations share.
@@ -35,6 +37,8 @@ type Submission struct {
 	// CreatedAt is the phone's clock, limited to the range from 1970 to ReceivedAt.
 	CreatedAt  time.Time
 	ReceivedAt time.Time
+	// OverLimit marks evidence from a client past its daily limit of stations. It is never published.
+	OverLimit bool
 }
 
 // NewSubmission limits createdAt, so that a wrong phone clock causes no rejection and no future date.
@@ -47,22 +51,23 @@ func NewSubmission(localID, stationID string, createdAt, receivedAt time.Time) S
 	}
 }
 
-// Report states that a station's listing is wrong.
+// Report states that a station's listing is wrong or missing.
 type Report struct {
 	Submission
 	Reason Reason
 	Grade  *station.Grade
-	Note   *string
+	// ProductName is empty when the rider named none.
+	ProductName string
+	Note        *string
+}
+
+// IsEvidence reports whether the feed may publish r as riderUnavailableAt.
+func (r *Report) IsEvidence() bool {
+	return r.Reason == ReasonGradeNotAvailable && (r.Grade != nil || r.ProductName != "")
 }
 
 // Confirmation states that a rider found a grade at a station.
 type Confirmation struct {
 	Submission
 	Grade station.Grade
-}
-
-// StationGrade identifies the products of one grade at one station, which a confirmation is about.
-type StationGrade struct {
-	StationID string
-	Grade     station.Grade
 }

@@ -152,9 +152,9 @@ func (r response) listTexts(selector string) []string {
 func (f *fixture) buildFeed() api.StationFeed {
 	dataset, err := feed.LoadStationSet(f.t.Context(), f.store)
 	require.NoError(f.t, err)
-	confirmations, err := feed.LoadConfirmations(f.t.Context(), f.store, time.Now().Add(time.Second))
+	evidence, err := f.store.GetEvidence(f.t.Context(), time.Now().Add(time.Second))
 	require.NoError(f.t, err)
-	document, err := feed.BuildStations(dataset.Specialty, confirmations, station.DayOf(time.Now()))
+	document, err := feed.BuildStations(dataset.Specialty, evidence, station.DayOf(time.Now()))
 	require.NoError(f.t, err)
 	var content api.StationFeed
 	require.NoError(f.t, json.Unmarshal(document.Body, &content))

@@ -22,6 +22,7 @@ var reasonLabels = map[report.Reason]string{
 	report.ReasonClosedPermanently: "Closed permanently",
 	report.ReasonWrongLocation:     "Wrong location",
 	report.ReasonOther:             "Other",
+	report.ReasonAlsoSells:         "Also sells",
 }
 
 var templateFunctions = template.FuncMap{

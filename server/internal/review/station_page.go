@@ -7,7 +7,6 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/correction"
-	"sahifuel/server/internal/feed"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
@@ -17,8 +16,8 @@ type stationContent struct {
 	Station *stationView
 	Reports []storage.OpenReport
 	// Rejection is nil unless the page answers a form that was not saved.
-	Rejection     *rejection
-	confirmations feed.Confirmations
+	Rejection *rejection
+	evidence  report.Evidence
 }
 
 // field is the state of a form's text input.
@@ -29,8 +28,8 @@ type field struct {
 
 // GetConfirmationDate returns the date of the latest rider confirmation of grade, or the empty string.
 func (s stationContent) GetConfirmationDate(grade station.Grade) string {
-	day, confirmed := s.confirmations[report.StationGrade{StationID: s.Station.ID, Grade: grade}]
-	if !confirmed {
+	day := s.evidence.Summarize(&s.Station.Station, station.Product{Grade: grade}, station.DayOf(time.Now())).ConfirmedOn
+	if day == 0 {
 		return ""
 	}
 	return day.FormatLong()
@@ -58,10 +57,10 @@ func (h *handlers) renderStation(c *gin.Context, status int, rejected *rejection
 	if err != nil {
 		return err
 	}
-	confirmations, err := feed.LoadConfirmations(ctx, h.store, time.Now())
+	evidence, err := h.store.GetEvidence(ctx, time.Now())
 	if err != nil {
 		return err
 	}
-	content := stationContent{views[0], reports.Items, rejected, confirmations}
+	content := stationContent{views[0], reports.Items, rejected, evidence}
 	return h.renderPage(c, status, page{Name: "station", Title: views[0].Name, Pagination: reports.Pagination, Content: content})
 }

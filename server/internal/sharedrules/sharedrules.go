@@ -14,10 +14,11 @@ var rulesJSON []byte
 
 // Rules is the content of testdata/rules.json, which the app's tests read too.
 type Rules struct {
-	MaxHighConfidenceAgeDays    int
-	MaxMediumConfidenceAgeDays  int
-	MaxRiderConfirmationAgeDays int
-	StateNames                  []string
+	MaxHighConfidenceAgeDays      int
+	MaxMediumConfidenceAgeDays    int
+	MaxRiderConfirmationAgeDays   int
+	MaxRiderUnavailabilityAgeDays int
+	StateNames                    []string
 	// CityVariants maps a current city name to the names that the server rewrites to it.
 	CityVariants map[string][]string
 }
