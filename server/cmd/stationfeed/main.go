@@ -39,6 +39,7 @@ func newRootCommand() *cobra.Command {
 		newImportCommand(),
 		newImportCSVCommand(),
 		newImportRoadsCommand(),
+		newImportPostOfficesCommand(),
 		newServeCommand(),
 		newCollectCommand(),
 		newWorkerCommand(),
