@@ -44,6 +44,7 @@ export default function createConfig(): ExpoConfig {
       buildNumber: '1',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
+        LSApplicationQueriesSchemes: ['tel', 'maps'],
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
     },

@@ -29,6 +29,7 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/{screens,device,config,i18n}/**/*.test.{ts,tsx}'],
+      globalSetup: '<rootDir>/tests/support/compileStylesheet.js',
       resolver: 'react-native-reanimated/jest/resolver',
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       transformIgnorePatterns: [
@@ -37,7 +38,6 @@ module.exports = {
         '/node_modules/@react-native/babel-preset/',
       ],
       moduleNameMapper: {
-        '\\.css$': '<rootDir>/tests/support/jestEmptyStylesheet.js',
         // The entry that Metro uses. In the CommonJS build, worklets capture all of react-native.
         '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       },

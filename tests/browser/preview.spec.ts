@@ -47,3 +47,12 @@ test.describe('the dev control', () => {
     await expect(page.getByRole('combobox', { name: 'Location' })).toHaveValue('Leh');
   });
 });
+
+test("the preview keeps content below a phone's status bar", async ({ page }) => {
+  await page.goto('/privacy');
+  await page.getByRole('button', { name: 'Got it' }).click();
+
+  const backButton = page.getByRole('button', { name: 'Back' });
+
+  await expect.poll(async () => (await backButton.boundingBox())?.y).toBe(52);
+});

@@ -27,7 +27,22 @@ test('iOS directions set the destination', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('maps://?daddr=12.9716,77.5946');
 });
 
-test('a missing handler rejects, without a canOpenURL check', async () => {
+test('a call that the user cancels on iOS is not a failure', async () => {
+  setPlatform('ios');
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
+  await expect(linkingService.openDialler('+918012345678')).resolves.toBeUndefined();
+});
+
+test('an iOS device without a dialler rejects', async () => {
+  setPlatform('ios');
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(false);
+  await expect(linkingService.openDialler('+918012345678')).rejects.toThrow('Unable to open URL');
+});
+
+test('a missing handler on Android rejects, without a canOpenURL check', async () => {
+  setPlatform('android');
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('No activity found'));
   await expect(linkingService.openDialler('+918012345678')).rejects.toThrow('No activity found');
   expect(Linking.canOpenURL).not.toHaveBeenCalled();

@@ -43,6 +43,17 @@ describe('requestPosition', () => {
     expect(native.getCurrentPositionAsync).not.toHaveBeenCalled();
   });
 
+  test('does not ask a rider who granted approximate access again', async () => {
+    setPermission({ granted: true, android: { accuracy: 'coarse' } });
+    await locationService.requestPosition();
+    expect(native.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('asks for a permission that is not granted yet', async () => {
+    native.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+    expect(await locationService.requestPosition()).toEqual(FOUND);
+  });
+
   test('uses GPS when the network provider fails', async () => {
     native.getCurrentPositionAsync.mockImplementation(async ({ accuracy }) => {
       if (accuracy === Location.Accuracy.High) return FIX;

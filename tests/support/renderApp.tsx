@@ -7,6 +7,7 @@ import { createStandInServices, type StandInServices } from '../../dev/standIns/
 import { AppProviders } from '../../src/components/AppProviders';
 import type { Station } from '../../src/domain/station';
 import { createPreferencesStore } from '../../src/store/preferencesStore';
+import './nativeStyles';
 
 /** 12:00 in India. */
 const START_TIME = new Date('2027-01-10T06:30:00Z');

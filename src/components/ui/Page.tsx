@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../../theme/dimensions';
@@ -12,12 +12,20 @@ interface FrameProps {
   children: ReactNode;
 }
 
-/** A pushed screen: a back button above content that stays clear of the keyboard. */
+/**
+ * A pushed screen: a back button above content that stays clear of the keyboard. Android scrolls to
+ * the focused field when the content shrinks. iOS does not, so there the scrolling child sets
+ * `automaticallyAdjustKeyboardInsets`.
+ */
 export function PageFrame({ actions, children }: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-canvas">
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        style={{ flex: 1 }}
+      >
         <View className="flex-row gap-2 px-4 pb-2" style={{ paddingTop: insets.top + 8 }}>
           <BackButton />
           <View className="flex-1 flex-row justify-end gap-2">{actions}</View>
@@ -38,7 +46,11 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactEl
   const insets = useSafeAreaInsets();
   return (
     <PageFrame actions={actions}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <View
           className="grow gap-4 px-4 pt-1"
           style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}

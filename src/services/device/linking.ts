@@ -3,15 +3,9 @@ import { Linking, Platform, Share } from 'react-native';
 import type { Coordinates } from '../../domain/geo';
 import type { LinkingService } from '../services';
 
-// `canOpenURL` is not used: it reports false for working schemes that the app does not declare.
-// `openURL` needs no declaration and rejects when no app handles the URL.
 export const linkingService: LinkingService = {
-  async openDialler(phone) {
-    await Linking.openURL(`tel:${phone}`);
-  },
-  async openDirections(destination, label) {
-    await Linking.openURL(createDirectionsUrl(destination, label));
-  },
+  openDialler: (phone) => openUrl(`tel:${phone}`),
+  openDirections: (destination, label) => openUrl(createDirectionsUrl(destination, label)),
   async openAppSettings() {
     await Linking.openSettings();
   },
@@ -19,6 +13,20 @@ export const linkingService: LinkingService = {
     await Share.share({ message: text });
   },
 };
+
+/**
+ * Rejects when no app handles `url`. `canOpenURL` is not asked first, because on Android it reports
+ * false for working schemes that the app does not declare.
+ */
+async function openUrl(url: string): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    // iOS also rejects when the user cancels its prompt. app.config.ts declares the schemes.
+    const wasCancelled = Platform.OS === 'ios' && (await Linking.canOpenURL(url));
+    if (!wasCancelled) throw error;
+  }
+}
 
 function createDirectionsUrl({ lat, lng }: Coordinates, label: string): string {
   if (Platform.OS === 'ios') return `maps://?daddr=${lat},${lng}`;

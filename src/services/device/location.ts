@@ -17,7 +17,7 @@ export const locationService: LocationService = {
 };
 
 async function requestPosition(): Promise<LocationResult> {
-  const permission = await Location.requestForegroundPermissionsAsync();
+  const permission = await requestPermission();
   if (!permission.granted) {
     // iOS reports every app's permission as denied while location services are off.
     if (Platform.OS === 'ios' && !(await Location.hasServicesEnabledAsync())) {
@@ -38,6 +38,12 @@ async function getPermittedPosition(): Promise<UserPosition | null> {
   if (!permission.granted || !(await Location.hasServicesEnabledAsync())) return null;
   const fix = await getFix([Location.Accuracy.Balanced]);
   return fix && toPosition(fix, permission);
+}
+
+/** On Android 12 and later, a request after an approximate grant asks for precise access again. */
+async function requestPermission(): Promise<Permission> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  return permission.granted ? permission : Location.requestForegroundPermissionsAsync();
 }
 
 /** Resolves to whether location services are on, after Android's dialog that turns them on. */
