@@ -8,6 +8,13 @@ import type { FeedMeta, Station } from '../src/domain/station';
 type Schemas = components['schemas'];
 type PayloadMeta = Pick<FeedMeta, 'version' | 'generatedAt'>;
 
+/** It is left out of `GET /places` unless a station has its PIN code. */
+export interface Neighbourhood extends Coordinates {
+  name: string;
+  pincode: string;
+  weight: number;
+}
+
 const E20_BLOCK_SIZE = 2048;
 
 /** The body of `GET /stations`, with every one of `stations`. */
@@ -58,9 +65,13 @@ export function encodeE20Payload(
 }
 
 /** The body of `GET /places`: the median position of the stations of each town and PIN code. */
-export function encodePlaces(stations: Station[], version: string): Schemas['Places'] {
+export function encodePlaces(
+  stations: Station[],
+  version: string,
+  neighbourhoods: Neighbourhood[] = [],
+): Schemas['Places'] {
   const towns = groupStations(stations, ({ city, state }) => city && `${state}\n${city}`);
-  const pincodes = groupStations(stations, ({ pincode }) => pincode);
+  const pincodes = groupStations(stations, ({ city, pincode }) => city && pincode);
   const states = listDistinct(towns.map(([{ state }]) => state));
   return {
     formatVersion: 1,
@@ -74,8 +85,29 @@ export function encodePlaces(stations: Station[], version: string): Schemas['Pla
     },
     pincodes: {
       codeDeltas: encodeDeltas(pincodes.map(([{ pincode }]) => Number(pincode))),
+      townIndexes: pincodes.map(([station]) => towns.findIndex((town) => town.includes(station))),
       ...encodeCoordinates(pincodes.map(getMedianPosition), 1e3),
     },
+    neighbourhoods: encodeNeighbourhoods(neighbourhoods, pincodes),
+  };
+}
+
+function encodeNeighbourhoods(
+  neighbourhoods: Neighbourhood[],
+  pincodes: Station[][],
+): Schemas['NeighbourhoodColumns'] {
+  const groups = pincodes.map((stations) =>
+    neighbourhoods
+      .filter(({ pincode }) => pincode === stations[0].pincode)
+      .map((neighbourhood) => ({ ...neighbourhood, centre: getMedianPosition(stations) })),
+  );
+  const rows = groups.flat();
+  return {
+    countsByPincode: groups.map((group) => group.length),
+    names: rows.map(({ name }) => name).join('\n'),
+    weights: rows.map(({ weight }) => weight),
+    latOffsets: rows.map(({ lat, centre }) => Math.round((lat - centre.lat) * 200)),
+    lngOffsets: rows.map(({ lng, centre }) => Math.round((lng - centre.lng) * 200)),
   };
 }
 

@@ -403,13 +403,14 @@ components:
           items: { type: integer }
     Places:
       type: object
-      required: [formatVersion, version, states, towns, pincodes]
+      required: [formatVersion, version, states, towns, pincodes, neighbourhoods]
       properties:
         formatVersion: { type: integer, example: 1 }
         version: { type: string }
         states: { type: array, items: { type: string } }
         towns: { $ref: '#/components/schemas/TownColumns' }
         pincodes: { $ref: '#/components/schemas/PincodeColumns' }
+        neighbourhoods: { $ref: '#/components/schemas/NeighbourhoodColumns' }
     TownColumns:
       type: object
       description: Delta columns hold the difference from the previous row in 0.001°; the first row is absolute.
@@ -417,17 +418,40 @@ components:
       properties:
         names: { type: string, description: 'One name per town, joined by line feeds.' }
         stateIndexes: { type: array, items: { type: integer } }
-        outletCounts: { type: array, items: { type: integer } }
+        outletCounts:
+          type: array
+          description: The outlets that name the town, as their city or in their address.
+          items: { type: integer }
         latDeltas: { type: array, items: { type: integer } }
         lngDeltas: { type: array, items: { type: integer } }
     PincodeColumns:
       type: object
       description: In ascending PIN code order. Delta columns are as in `TownColumns`.
-      required: [codeDeltas, latDeltas, lngDeltas]
+      required: [codeDeltas, townIndexes, latDeltas, lngDeltas]
       properties:
         codeDeltas: { type: array, items: { type: integer } }
+        townIndexes:
+          type: array
+          description: The row in `towns` of each PIN code's city or district.
+          items: { type: integer }
         latDeltas: { type: array, items: { type: integer } }
         lngDeltas: { type: array, items: { type: integer } }
+    NeighbourhoodColumns:
+      type: object
+      description: Places that `towns` lacks, in the order of their PIN codes. Offsets are from the PIN code's centre, in 0.005°.
+      required: [countsByPincode, names, weights, latOffsets, lngOffsets]
+      properties:
+        countsByPincode:
+          type: array
+          description: For each row of `pincodes`, how many neighbourhoods it has.
+          items: { type: integer }
+        names: { type: string, description: 'One name per neighbourhood, joined by line feeds.' }
+        weights:
+          type: array
+          description: Ranks places of one name, on the scale of `outletCounts`.
+          items: { type: integer }
+        latOffsets: { type: array, items: { type: integer } }
+        lngOffsets: { type: array, items: { type: integer } }
     Roads:
       type: object
       required: [formatVersion, version, names, edges, vertices]

@@ -139,5 +139,6 @@ func TestPlaceCentresComeFromAllOutlets(t *testing.T) {
 	require.JSONEq(t, `{"formatVersion": 1, "version": "`+document.Version+`", "states": ["Goa", "Karnataka"],
 		"towns": {"names": "Panaji\nHassan", "stateIndexes": [0, 1], "outletCounts": [1, 3],
 			"latDeltas": [15500, -2490], "lngDeltas": [73800, 2200]},
-		"pincodes": {"codeDeltas": [573201, 12], "latDeltas": [13010, 290], "lngDeltas": [76000, 0]}}`, string(document.Body))
+		"pincodes": {"codeDeltas": [573201, 12], "townIndexes": [1, 1], "latDeltas": [13010, 290], "lngDeltas": [76000, 0]},
+		"neighbourhoods": {"countsByPincode": [0, 0], "names": "", "weights": [], "latOffsets": [], "lngOffsets": []}}`, string(document.Body))
 }

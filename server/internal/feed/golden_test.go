@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sahifuel/server/internal/feed"
+	"sahifuel/server/internal/place"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/source/sourcetest"
 	"sahifuel/server/internal/station"
@@ -66,7 +67,13 @@ func TestE20PayloadEqualsGoldenFile(t *testing.T) {
 }
 
 func TestPlacesEqualGoldenFile(t *testing.T) {
-	document, err := feed.BuildPlaces(createGoldenStationSet(t))
+	stationSet := createGoldenStationSet(t)
+	stationSet.PostOffices = []place.PostOffice{
+		{Name: "Market Road", Pincode: 573201, Type: place.SubOffice},
+		{Name: "Vidyanagar", Pincode: 573202, Type: place.SubOffice, Position: station.Position{Lat: 13.02, Lng: 76.11}},
+	}
+
+	document, err := feed.BuildPlaces(stationSet)
 
 	require.NoError(t, err)
 	requireGolden(t, "places.json", document)

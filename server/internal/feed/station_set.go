@@ -8,6 +8,7 @@ import (
 
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/normalize"
+	"sahifuel/server/internal/place"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -23,6 +24,8 @@ type StationSet struct {
 	E20Only []*station.Station
 	// WithoutPetrol holds the rest, which only contribute to town and PIN code centres.
 	WithoutPetrol []*station.Station
+	// PostOffices names the neighbourhoods of GET /places. It is empty until a directory is imported.
+	PostOffices []place.PostOffice
 }
 
 // LoadStationSet reads one consistent state of the database. Every payload is built from its result.
@@ -35,6 +38,9 @@ func LoadStationSet(ctx context.Context, store *storage.Store) (*StationSet, err
 			return err
 		}
 		if corrections, err = tx.GetFeedCorrections(ctx); err != nil {
+			return err
+		}
+		if stationSet.PostOffices, err = tx.ListPostOffices(ctx); err != nil {
 			return err
 		}
 		stations, err = tx.ListStations(ctx)
