@@ -61,6 +61,10 @@ func describeRequirement(failure validator.FieldError, settingsType reflect.Type
 		}
 		return "be set together with " + strings.Join(names, " or ")
 	}
+	if failure.Tag() == "excluded_if" {
+		fieldName, value, _ := strings.Cut(failure.Param(), " ")
+		return fmt.Sprintf("be unset while %s is %s", findVariableName(settingsType, fieldName), value)
+	}
 	requirement, found := requirementsByTag[failure.Tag()]
 	if !found {
 		requirement = "satisfy " + failure.Tag()

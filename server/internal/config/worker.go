@@ -18,10 +18,11 @@ type Worker struct {
 
 // Mail holds the SMTP settings. Mail is off while Host is empty.
 type Mail struct {
-	Host       string   `env:"SMTP_HOST" validate:"required_with=From Recipients"`
-	Port       int      `env:"SMTP_PORT" envDefault:"587" validate:"min=1,max=65535"`
-	TLSMode    string   `env:"SMTP_TLS" envDefault:"starttls" validate:"oneof=starttls implicit none"`
-	Username   string   `env:"SMTP_USERNAME" validate:"required_with=Password"`
+	Host    string `env:"SMTP_HOST" validate:"required_with=From Recipients"`
+	Port    int    `env:"SMTP_PORT" envDefault:"587" validate:"min=1,max=65535"`
+	TLSMode string `env:"SMTP_TLS" envDefault:"starttls" validate:"oneof=starttls implicit none"`
+	// Username needs TLS: go-mail refuses to send a plain password without it.
+	Username   string   `env:"SMTP_USERNAME" validate:"required_with=Password,excluded_if=TLSMode none"`
 	Password   string   `env:"SMTP_PASSWORD" validate:"required_with=Username"`
 	From       string   `env:"MAIL_FROM" validate:"required_with=Host,omitempty,email"`
 	Recipients []string `env:"MAIL_TO" validate:"required_with=Host,dive,email"`

@@ -2,14 +2,18 @@ package httpapi_test
 
 import (
 	"compress/gzip"
+	"encoding/json"
 	"fmt"
 	"io"
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/andybalholm/brotli"
 	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/api"
 )
 
 var payloadPaths = []string{"/stations", "/stations/e20", "/places"}
@@ -125,4 +129,28 @@ func TestUnknownRouteAnswersJSON404(t *testing.T) {
 
 	require.Equal(t, http.StatusNotFound, received.status)
 	require.JSONEq(t, `{"code": "not_found", "message": "no such route"}`, received.body)
+}
+
+func TestHeadGivesTheHeadersOfGet(t *testing.T) {
+	s := startServer(t)
+
+	for _, path := range append(payloadPaths, "/stations/e20/meta", "/healthz") {
+		head, get := s.send(http.MethodHead, path, ""), s.get(path)
+
+		require.Equal(t, http.StatusOK, head.status, path)
+		require.Empty(t, head.body, path)
+		for _, name := range []string{"ETag", "Content-Type", "Content-Length"} {
+			require.Equal(t, get.header.Get(name), head.header.Get(name), path)
+		}
+	}
+}
+
+func TestHealthGivesTheAgeOfEachBrand(t *testing.T) {
+	var health api.Health
+
+	require.NoError(t, json.Unmarshal([]byte(startServer(t).get("/healthz").body), &health))
+
+	require.Len(t, health.Brands, 1)
+	require.Equal(t, "2026-01-01T06:30:00Z", health.Brands["iocl"].CapturedAt)
+	require.InDelta(t, time.Since(time.Date(2026, 1, 1, 6, 30, 0, 0, time.UTC)).Seconds(), health.Brands["iocl"].AgeSeconds, 3600)
 }

@@ -24,7 +24,7 @@ const (
 // Serve handles requests until ctx ends, then lets running requests finish for up to shutdownTimeout.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
-		Handler:           recoverPanics(handler, logger),
+		Handler:           recoverPanics(routeHeadAsGet(handler), logger),
 		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelError),
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
@@ -48,6 +48,17 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler, log
 		return server.Close()
 	}
 	return err
+}
+
+// routeHeadAsGet answers HEAD on every GET route. net/http keeps the original request, and so drops the body.
+func routeHeadAsGet(handler http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if request.Method == http.MethodHead {
+			request = request.Clone(request.Context())
+			request.Method = http.MethodGet
+		}
+		handler.ServeHTTP(writer, request)
+	})
 }
 
 // recoverPanics replaces the recovery of net/http, which logs the client's address,

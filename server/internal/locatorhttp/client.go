@@ -12,7 +12,7 @@ import (
 	"net/url"
 	"time"
 
-	"github.com/temoto/robotstxt"
+	"sahifuel/server/internal/robots"
 )
 
 const (
@@ -101,7 +101,7 @@ func (c *Client) Get(ctx context.Context, reference string, header http.Header) 
 	return response, nil
 }
 
-func (c *Client) followRedirects(ctx context.Context, target *url.URL, header http.Header, rules *robotstxt.Group) (Response, error) {
+func (c *Client) followRedirects(ctx context.Context, target *url.URL, header http.Header, rules robots.Rules) (Response, error) {
 	if err := c.checkTarget(target, rules); err != nil {
 		return Response{}, err
 	}
@@ -122,12 +122,12 @@ func (c *Client) followRedirects(ctx context.Context, target *url.URL, header ht
 	return Response{}, fmt.Errorf("%w: more than %d redirects", ErrRedirectRefused, maxRedirectCount)
 }
 
-func (c *Client) checkTarget(target *url.URL, rules *robotstxt.Group) error {
+func (c *Client) checkTarget(target *url.URL, rules robots.Rules) error {
 	origin := c.options.Origin
 	if target.Scheme != origin.Scheme || target.Host != origin.Host || target.User != nil {
 		return ErrForeignOrigin
 	}
-	if !rules.Test(target.RequestURI()) {
+	if !rules.Allows(target.RequestURI()) {
 		return fmt.Errorf("%w by robots.txt", ErrBlocked)
 	}
 	return nil

@@ -116,9 +116,11 @@ func TestRobotsIsReadOnceBeforeTheFirstRequest(t *testing.T) {
 
 func TestDisallowedURLIsNotRequested(t *testing.T) {
 	for name, robots := range map[string]string{
-		"every agent": "User-agent: *\nDisallow: /",
-		"this agent":  "User-agent: *\nAllow: /\n\nUser-agent: sahifuelbot\nDisallow: /price",
-		"query":       "User-agent: *\nDisallow: /*?id=",
+		"every agent":     "User-agent: *\nDisallow: /",
+		"this agent":      "User-agent: *\nAllow: /\n\nUser-agent: sahifuelbot\nDisallow: /price",
+		"any path":        "User-agent: *\nDisallow: *",
+		"versioned token": "User-agent: SahiFuelBot/1.0\nDisallow: /",
+		"query":           "User-agent: *\nDisallow: /*?id=",
 	} {
 		t.Run(name, func(t *testing.T) {
 			s := startServer(t, map[string]http.HandlerFunc{"/robots.txt": respondWith(200, robots)})

@@ -7,7 +7,7 @@ import (
 	"sync"
 	"time"
 
-	"github.com/temoto/robotstxt"
+	"sahifuel/server/internal/robots"
 )
 
 // robotsLifetime is shorter than the time between runs, so every run reads robots.txt again.
@@ -15,13 +15,13 @@ const robotsLifetime = time.Hour
 
 type robotsCache struct {
 	mutex     sync.Mutex
-	rules     *robotstxt.Group
+	rules     robots.Rules
 	expiresAt time.Time
 }
 
-// loadRobotsRules returns an error when robots.txt is unreachable or malformed, so that nothing
+// loadRobotsRules returns an error when robots.txt is unreachable, so that nothing
 // is requested under unknown rules. An absent file allows every URL (RFC 9309, section 2.3.1).
-func (c *Client) loadRobotsRules(ctx context.Context) (*robotstxt.Group, error) {
+func (c *Client) loadRobotsRules(ctx context.Context) (robots.Rules, error) {
 	c.robots.mutex.Lock()
 	defer c.robots.mutex.Unlock()
 	if time.Now().Before(c.robots.expiresAt) {
@@ -29,15 +29,18 @@ func (c *Client) loadRobotsRules(ctx context.Context) (*robotstxt.Group, error) 
 	}
 
 	target := c.options.Origin.ResolveReference(&url.URL{Path: "/robots.txt"})
-	response, err := c.followRedirects(ctx, target, nil, &robotstxt.Group{})
+	response, err := c.followRedirects(ctx, target, nil, robots.Rules{})
 	if err != nil {
-		return nil, fmt.Errorf("GET %s: %w", target, err)
+		return robots.Rules{}, fmt.Errorf("GET %s: %w", target, err)
 	}
-	robots, err := robotstxt.FromStatusAndBytes(response.StatusCode, response.Body)
-	if err != nil {
-		return nil, fmt.Errorf("parse %s: %w", target, err)
+	switch response.StatusCode / 100 {
+	case 2:
+		c.robots.rules = robots.Parse(string(response.Body), botName)
+	case 4:
+		c.robots.rules = robots.Rules{}
+	default:
+		return robots.Rules{}, fmt.Errorf("GET %s: %w", target, response.RequireOK())
 	}
-	c.robots.rules = robots.FindGroup(botName)
 	c.robots.expiresAt = time.Now().Add(robotsLifetime)
 	return c.robots.rules, nil
 }
