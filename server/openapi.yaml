@@ -587,10 +587,20 @@ components:
         version: { type: string }
     Health:
       type: object
-      required: [version, database]
+      required: [version, database, brands]
       properties:
         version: { type: string }
         database: { type: string, enum: [up, down] }
+        brands:
+          type: object
+          description: The newest locator capture of each brand that has one, by brand code.
+          additionalProperties: { $ref: '#/components/schemas/BrandHealth' }
+    BrandHealth:
+      type: object
+      required: [capturedAt, ageSeconds]
+      properties:
+        capturedAt: { type: string, description: An RFC 3339 time. }
+        ageSeconds: { type: integer }
     Error:
       type: object
       required: [code, message]

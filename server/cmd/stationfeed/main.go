@@ -44,6 +44,7 @@ func newRootCommand() *cobra.Command {
 		newCollectCommand(),
 		newWorkerCommand(),
 		newIssueTokenCommand(),
+		newVersionCommand(),
 	)
 	for _, command := range root.Commands() {
 		command.Args = appendUsageToError(command.Args)

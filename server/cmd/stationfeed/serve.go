@@ -1,16 +1,21 @@
 package main
 
 import (
+	"context"
 	"fmt"
+	"log/slog"
 	"net"
+	"net/http"
 	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
 
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/feed"
 	"sahifuel/server/internal/httpapi"
+	"sahifuel/server/internal/metrics"
 	"sahifuel/server/internal/review"
 )
 
@@ -43,18 +48,35 @@ func serveAPI(command *cobra.Command) error {
 
 	gin.SetMode(gin.ReleaseMode)
 	publisher := feed.NewPublisher(store, settings.Feed, logger, time.Now)
-	router, err := httpapi.NewRouter(ctx, settings.HTTP, store, publisher, logger)
+	servers, ctx := errgroup.WithContext(ctx)
+	var middleware []gin.HandlerFunc
+	if settings.HTTP.MetricsAddress != "" {
+		registry := metrics.New(publisher, getVersion())
+		middleware = append(middleware, registry.RecordRequest)
+		servers.Go(func() error {
+			return listenAndServe(ctx, "METRICS_ADDRESS", settings.HTTP.MetricsAddress, registry.NewHandler(), logger.With("serves", "metrics"))
+		})
+	}
+	router, err := httpapi.NewRouter(ctx, settings.HTTP, store, publisher, logger, middleware...)
 	if err != nil {
 		return err
 	}
 	if err := review.RegisterRoutes(router, settings.Review, store, logger); err != nil {
 		return err
 	}
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTP.ListenAddress)
+	servers.Go(func() error {
+		return listenAndServe(ctx, "LISTEN_ADDRESS", settings.HTTP.ListenAddress, router, logger)
+	})
+	go publisher.Run(ctx)
+	return servers.Wait()
+}
+
+// listenAndServe names variableName, the setting that holds address, in the error of a failed listen.
+func listenAndServe(ctx context.Context, variableName, address string, handler http.Handler, logger *slog.Logger) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return fmt.Errorf("LISTEN_ADDRESS: %w", err)
+		return fmt.Errorf("%s: %w", variableName, err)
 	}
 	logger.Info("listening", "address", listener.Addr().String())
-	go publisher.Run(ctx)
-	return httpapi.Serve(ctx, listener, router, logger)
+	return httpapi.Serve(ctx, listener, handler, logger)
 }

@@ -11,7 +11,9 @@ type Feed struct {
 
 // HTTP holds the settings of the HTTP server.
 type HTTP struct {
-	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	// MetricsAddress is a second listener, so that metrics never appear on the public one. Empty turns them off.
+	MetricsAddress string   `env:"METRICS_ADDRESS"`
 	CORSOrigins    []string `env:"CORS_ORIGINS" validate:"dive,http_url,origin,lowercase"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES" validate:"dive,ip|cidr"`
 	// These four limits apply to each client address. A carrier puts many phones behind one.

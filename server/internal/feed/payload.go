@@ -20,6 +20,8 @@ const (
 
 	// Quality 10 is 14% smaller than 9; quality 11 saves another 6% in six times the time.
 	brotliQuality = 10
+	// draftBrotliQuality takes a twentieth of that time, for a payload about a quarter larger.
+	draftBrotliQuality = 4
 	// A 4 MB window, which the decoder of a cheap phone can afford.
 	brotliWindowBits = 22
 )
@@ -41,7 +43,11 @@ type Payload struct {
 
 // Compress encodes the document with gzip and Brotli.
 func (d Document) Compress() (*Payload, error) {
-	options := brotli.WriterOptions{Quality: brotliQuality, LGWin: brotliWindowBits}
+	return d.compressAt(brotliQuality)
+}
+
+func (d Document) compressAt(quality int) (*Payload, error) {
+	options := brotli.WriterOptions{Quality: quality, LGWin: brotliWindowBits}
 	var gzipBody, brotliBody bytes.Buffer
 	err := errors.Join(
 		writeAndClose(gzip.NewWriter(&gzipBody), d.Body),

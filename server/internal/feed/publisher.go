@@ -33,11 +33,12 @@ type Publisher struct {
 	logger   *slog.Logger
 	getTime  func() time.Time
 
-	stations   watchedPayload
-	e20        atomic.Pointer[E20Payload]
-	places     atomic.Pointer[Payload]
-	roads      atomic.Pointer[publishedRoads]
-	databaseUp atomic.Bool
+	stations     watchedPayload
+	e20          atomic.Pointer[E20Payload]
+	places       atomic.Pointer[Payload]
+	roads        atomic.Pointer[publishedRoads]
+	databaseUp   atomic.Bool
+	captureTimes atomic.Pointer[CaptureTimes]
 
 	// pendingSet hands the newest station set to the goroutine that builds the large payloads.
 	pendingSet chan *StationSet
@@ -134,6 +135,7 @@ func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
 		if err != nil {
 			return err
 		}
+		p.captureTimes.Store(findCaptureTimes(stationSet))
 		next.revision, next.specialty, next.hasStations = stationSet.Revision, stationSet.Specialty, !stationSet.IsEmpty()
 		if next.hasStations {
 			p.queueLargePayloads(stationSet)

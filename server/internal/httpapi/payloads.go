@@ -47,20 +47,6 @@ func (h *handlers) GetE20Meta(c *gin.Context) {
 	})
 }
 
-func (h *handlers) GetHealth(c *gin.Context) {
-	payload := h.publisher.GetStations()
-	if payload == nil {
-		respondUnavailable(c, noDataMessage)
-		return
-	}
-	health := api.Health{Version: payload.Version, Database: api.HealthDatabaseDown}
-	if h.publisher.IsDatabaseUp() {
-		health.Database = api.HealthDatabaseUp
-	}
-	c.Header("Cache-Control", "no-store")
-	c.JSON(http.StatusOK, health)
-}
-
 func servePayload(c *gin.Context, payload *feed.Payload, ifNoneMatch *string) {
 	if payload == nil {
 		respondUnavailable(c, noDataMessage)

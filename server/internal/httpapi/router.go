@@ -39,7 +39,7 @@ type handlers struct {
 }
 
 // NewRouter returns the API's router. Its WebSockets close when ctx ends.
-func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, publisher *feed.Publisher, logger *slog.Logger) (*gin.Engine, error) {
+func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, publisher *feed.Publisher, logger *slog.Logger, middleware ...gin.HandlerFunc) (*gin.Engine, error) {
 	validate, err := newValidator()
 	if err != nil {
 		return nil, err
@@ -59,6 +59,7 @@ func NewRouter(ctx context.Context, settings config.HTTP, store *storage.Store, 
 	}
 
 	router := gin.New()
+	router.Use(middleware...)
 	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}

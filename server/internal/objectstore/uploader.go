@@ -46,16 +46,9 @@ func NewUploader(settings config.ObjectStorage) *Uploader {
 
 // UploadPayloads uploads each payload of publisher that is built and is not the bucket's current one.
 func (u *Uploader) UploadPayloads(ctx context.Context, publisher *feed.Publisher) error {
-	payloads := map[string]*feed.Payload{"stations.json": publisher.GetStations(), "places.json": publisher.GetPlaces()}
-	payloads["roads.json"], _ = publisher.GetRoads()
-	if e20 := publisher.GetE20(); e20 != nil {
-		payloads["e20.ndjson"] = e20.Payload
-	}
 	var failures []error
-	for fileName, payload := range payloads {
-		if payload != nil {
-			failures = append(failures, u.uploadPayload(ctx, fileName, payload))
-		}
+	for fileName, payload := range publisher.ListPayloads() {
+		failures = append(failures, u.uploadPayload(ctx, fileName, payload))
 	}
 	return errors.Join(failures...)
 }
