@@ -37,7 +37,7 @@ func startPublisher(t *testing.T) *runningPublisher {
 		return *p.now.Load()
 	})
 	go p.Run(t.Context())
-	p.waitUntil(func() bool { return p.GetStations() != nil && p.GetE20() != nil })
+	p.waitUntil(func() bool { return p.GetStations() != nil && p.GetE20() != nil && p.GetPlaces() != nil })
 	return p
 }
 
