@@ -31,10 +31,14 @@ interface UpdateListeners {
   onClose(): void;
 }
 
-/** Downloads reject on no connection, a stall, an abort and any unexpected status. */
+/** Downloads reject on no connection, a stall, an abort and any unexpected status; see `getRequestFailure`. */
 export interface FeedClient {
   /** Resolves to null when `etag` is still current. */
-  getDocument(path: DocumentPath, etag: string | null): Promise<FeedDocument | null>;
+  getDocument(
+    path: DocumentPath,
+    etag: string | null,
+    stallTimeoutMs?: number,
+  ): Promise<FeedDocument | null>;
   getE20Meta(signal?: AbortSignal): Promise<E20Meta>;
   /** Delivers each line that ends with a line feed. */
   streamE20Lines(listeners: LineListeners, signal: AbortSignal): Promise<void>;
@@ -76,16 +80,17 @@ function postSubmission(
 
 export function createFeedClient(transport: FeedTransport): FeedClient {
   return {
-    getDocument: (path, etag) =>
+    getDocument: (path, etag, stallTimeoutMs) =>
       runRequest(transport, async (client) => {
         const header = { 'If-None-Match': etag ?? undefined };
         const { data, response } = await withTimeout(
           client.GET(path, { params: { header }, parseAs: 'stream' }),
+          stallTimeoutMs,
         );
         if (response.status === 304 && etag !== null) return null;
         if (!data) throw new ResponseError(path, response.status);
         const chunks: string[] = [];
-        await readBody(data, (text) => void chunks.push(text));
+        await readBody(data, (text) => void chunks.push(text), stallTimeoutMs);
         return { text: chunks.join(''), etag: response.headers.get('ETag') };
       }),
 

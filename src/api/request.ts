@@ -1,5 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 import type { FeedTransport } from '../services/services';
+import { throwNetworkError } from './requestFailure';
 import type { paths } from './schema';
 
 /** Runs one request, and aborts it when `send` rejects or `signal` is aborted. */
@@ -13,14 +14,16 @@ export async function runRequest<Result>(
   const client = createClient<paths>({
     baseUrl: transport.baseUrl,
     fetch: async (request) =>
-      transport.fetch(request.url, {
-        method: request.method,
-        headers: request.headers,
-        body: request.method === 'POST' ? await request.text() : undefined,
-        // A cookie from a proxy or CDN would be a device identifier.
-        credentials: 'omit',
-        signal: controller.signal,
-      }),
+      transport
+        .fetch(request.url, {
+          method: request.method,
+          headers: request.headers,
+          body: request.method === 'POST' ? await request.text() : undefined,
+          // A cookie from a proxy or CDN would be a device identifier.
+          credentials: 'omit',
+          signal: controller.signal,
+        })
+        .catch(throwNetworkError),
   });
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);

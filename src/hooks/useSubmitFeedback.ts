@@ -14,7 +14,7 @@ export function useSubmitFeedback(): (outcome: SubmitOutcome) => boolean {
     const isStored = outcome === 'sending' || outcome === 'queuedOffline';
     if (isStored) haptics.signalSuccess();
     // With a connection but no server, the app shows itself as offline and the submission stays queued.
-    const isQueued = outcome === 'sending' && feed.getState().isOffline;
+    const isQueued = outcome === 'sending' && feed.getState().failure === 'network';
     showToast({ text: t(`report.outcome.${isQueued ? 'queuedOffline' : outcome}`) });
     return isStored;
   };

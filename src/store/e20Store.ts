@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { E20Meta, FeedClient } from '../api/feedClient';
+import { getRequestFailure, type RequestFailure } from '../api/requestFailure';
 import type { GroupedBlock } from '../domain/stationIndex/stationIndex';
 import { coalesceCalls, createSerialQueue } from './concurrency';
-import type { RefreshOutcome } from './feedStore';
 import type { E20Cache, E20Data, E20Metadata } from './persistence/e20Cache';
 import { CacheWriteError } from './persistence/partitionedCache';
 import { attemptStorage } from './persistence/storedValue';
@@ -12,9 +12,9 @@ export type E20Transfer =
   | { kind: 'idle' }
   | { kind: 'checking' }
   | { kind: 'downloading'; progress: number }
-  | { kind: 'failed'; cause: 'network' | 'storage' };
+  | { kind: 'failed'; cause: RequestFailure | 'storage' };
 
-type DownloadOutcome = RefreshOutcome | 'cancelled';
+type DownloadOutcome = 'updated' | 'current' | 'failed' | 'cancelled';
 
 /** No action rejects. */
 export interface E20State {
@@ -22,13 +22,17 @@ export interface E20State {
   status: 'absent' | 'stored' | 'loading' | 'ready';
   blocks: GroupedBlock[];
   stored: Pick<E20Metadata, 'generatedAt' | 'stationCount' | 'sizeBytes'> | null;
-  downloadInfo: Pick<E20Meta, 'stationCount' | 'downloadBytes'> | null;
+  downloadInfo: Pick<E20Meta, 'stationCount' | 'downloadBytes' | 'uncompressedBytes'> | null;
   transfer: E20Transfer;
   /** Sets `status` and `stored` from the manifest, without reading a block. */
   loadManifest(): Promise<void>;
   /** Reads the stored blocks, unless they are absent or already read. */
   load(): Promise<void>;
+  /** On the user's request, so a failure is shown in `transfer`. */
   fetchDownloadInfo(): Promise<void>;
+  /** Without the user's request, so a failure is not shown. */
+  prefetchDownloadInfo(): Promise<void>;
+  clearFailure(): void;
   download(): Promise<DownloadOutcome>;
   /** Updates loaded data that was last checked a week ago or more. A failure is not shown. */
   refreshIfDue(): Promise<void>;
@@ -67,7 +71,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
 
     async function fetchMeta(signal?: AbortSignal): Promise<E20Meta> {
       const meta = await client.getE20Meta(signal);
-      set({ downloadInfo: { stationCount: meta.stationCount, downloadBytes: meta.downloadBytes } });
+      set({ downloadInfo: meta });
       return meta;
     }
 
@@ -102,7 +106,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
         set({ transfer: IDLE });
         return outcome;
       } catch (error) {
-        const cause = error instanceof CacheWriteError ? 'storage' : 'network';
+        const cause = error instanceof CacheWriteError ? 'storage' : getRequestFailure(error);
         set({ transfer: controller.signal.aborted ? IDLE : { kind: 'failed', cause } });
         return controller.signal.aborted ? 'cancelled' : 'failed';
       } finally {
@@ -135,11 +139,19 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
         set({ transfer: checking });
         const transfer = await fetchMeta().then(
           (): E20Transfer => IDLE,
-          (): E20Transfer => ({ kind: 'failed', cause: 'network' }),
+          (error): E20Transfer => ({ kind: 'failed', cause: getRequestFailure(error) }),
         );
         // A download that started in the meantime owns `transfer`.
         if (get().transfer === checking) set({ transfer });
       }),
+
+      prefetchDownloadInfo: coalesceCalls(async () => {
+        if (!get().downloadInfo) await fetchMeta().then(get().clearFailure, () => undefined);
+      }),
+
+      clearFailure() {
+        if (get().transfer.kind === 'failed') set({ transfer: IDLE });
+      },
 
       download,
 
@@ -147,7 +159,7 @@ export function createE20Store(client: FeedClient, cache: E20Cache): StoreApi<E2
         const metadata = await cache.readMetadata();
         if (!metadata || !isRevalidationDue(metadata.checkedAtMs)) return;
         if (get().status !== 'ready' || downloadController) return;
-        if ((await download()) === 'failed') set({ transfer: IDLE });
+        if ((await download()) === 'failed') get().clearFailure();
       },
 
       cancel: () => downloadController?.abort(),

@@ -10,6 +10,7 @@ import {
   getMarkerColor,
   listMarkerLabels,
   listStationNames,
+  navigateTo,
   openStation,
   openTab,
   press,
@@ -47,10 +48,10 @@ async function startStalledDownload({ feedTransport }) {
 }
 
 describe('the download', () => {
-  test('is offered with its size, and does not start by itself', async () => {
+  test('is offered with its size and storage, and does not start by itself', async () => {
     const { feedTransport } = await launchWithOffer();
 
-    expectText('4 more stations list E20. Download once and they work offline.');
+    expectText('4 more stations list E20. They work offline, and take 0.1 MB of storage.');
     expect(getButton(DOWNLOAD)).toBeEnabled();
     expectText('12 stations · by name');
     expect(feedTransport.requests.map(({ path }) => path)).not.toContain('/stations/e20');
@@ -104,6 +105,47 @@ describe('the download', () => {
     await press(DOWNLOAD);
 
     expectText('Couldn’t store the download. Free some space on your phone and try again.');
+  });
+
+  test.each(['/e20-data', '/'])('shows no error on %s offline before a request', async (url) => {
+    const services = await launchWithOffer();
+    await setConnected(services, false);
+
+    await relaunchApp(services, url);
+
+    expectText('This download needs a connection. You’ll see its size first.');
+    expectNoText(NETWORK_FAILURE);
+  });
+
+  test('shows its size once the connection returns', async () => {
+    const services = await launchApp();
+    await setConnected(services, false);
+    await navigateTo('/e20-data');
+
+    await setConnected(services, true);
+
+    expect(getButton(DOWNLOAD)).toBeEnabled();
+  });
+
+  test('does not show the failure of an earlier visit', async () => {
+    await setConnected(await launchApp(), false);
+    await navigateTo('/e20-data');
+    await press('Check download size');
+    expectText(NETWORK_FAILURE);
+
+    await press('Back');
+    await navigateTo('/e20-data');
+
+    expectNoText(NETWORK_FAILURE);
+  });
+
+  test('names a failing server as the cause', async () => {
+    const { feedTransport } = await launchWithOffer();
+    feedTransport.status = 503;
+
+    await press(DOWNLOAD);
+
+    expectText('Couldn’t download: our service has a problem. Try again in a few minutes.');
   });
 
   test('can be declined', async () => {

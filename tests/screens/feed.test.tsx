@@ -45,7 +45,7 @@ describe('without a cache', () => {
 
   test('Retry reports a failure, and shows the map once the server answers', async () => {
     const services = createServices();
-    services.feedTransport.status = 500;
+    services.feedTransport.status = 'noConnection';
     await launchApp(services);
     expectText(NO_DATA);
 
@@ -55,6 +55,26 @@ describe('without a cache', () => {
     services.feedTransport.status = 200;
     await press('Retry');
     expect(listMarkerLabels()).toContain('Brahmaputra Fuel Stop, No ethanol');
+  });
+
+  test('a failing server is not blamed on the connection', async () => {
+    const services = createServices();
+    services.feedTransport.status = 503;
+
+    await launchApp(services);
+
+    expectText('Our service has a problem');
+    expectNoText(NO_DATA);
+  });
+
+  test('a server that hangs gives Retry after ten seconds', async () => {
+    const services = createServices();
+    Object.assign(services.feedTransport, { delayMs: 600_000, acceptsSockets: false });
+    await launchApp(services);
+
+    await advanceTime(10_000);
+
+    expect(getButton('Retry')).toBeEnabled();
   });
 
   test('connecting downloads the data without a press', async () => {
@@ -79,15 +99,37 @@ describe('without a cache', () => {
 });
 
 describe('with a cache', () => {
-  test('an unusable response keeps the stations and reads as offline', async () => {
+  test('an unusable response keeps the stations and blames the service', async () => {
     const services = await launchApp();
     services.feedTransport.overrides.set('/stations', () => new Response('<html>Wi-Fi</html>'));
 
     await relaunchApp(services);
     await press('Show list');
 
-    expectText('Offline – data from 10 Jan 2027');
+    expectText('Our service has a problem – saved data from 10 Jan 2027');
     expectText('13 stations · by name');
+  });
+
+  test.each([500, 503])(
+    'Refresh says that the service has a problem on status %d',
+    async (status) => {
+      const { feedTransport } = await launchApp(createServices(), '/settings');
+      feedTransport.status = status;
+
+      await press(/^Refresh station data/);
+
+      expectText('Our service has a problem. Your saved data is shown.');
+    },
+  );
+
+  test('Refresh warns when the new data cannot be stored', async () => {
+    const { feedTransport, storage } = await launchApp(createServices(), '/settings');
+    storage.failWrites = true;
+    feedTransport.publish(raiseKaveriPrice());
+
+    await press(/^Refresh station data/);
+
+    expectText(/^Couldn’t store the new data.*Free some space/);
   });
 
   test('the offline banner goes when the connection returns', async () => {

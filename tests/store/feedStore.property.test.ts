@@ -61,11 +61,11 @@ test('no response body crashes a refresh or replaces a good cache with a bad one
       await relaunched.getState().refresh();
       const { meta, stations } = relaunched.getState();
       expect(stations).toEqual(feed.getState().stations);
-      expect(meta.version === 'v1').toBe(outcome === 'failed');
+      expect(meta.version === 'v1').toBe(outcome === 'server');
       // One replaced value invalidates at most one of the 13 stations.
       expect(stations.length).toBeGreaterThanOrEqual(12);
     },
   );
   await fc.assert(property, { seed: 20270110, numRuns: 400 });
-  expect(outcomes).toEqual(new Set(['failed', 'updated']));
+  expect(outcomes).toEqual(new Set(['server', 'updated']));
 });

@@ -2,6 +2,7 @@ import { createStandInServices } from '../../dev/standIns/standInServices';
 import {
   STATIONS,
   advanceTime,
+  createStreamedResponse,
   findKey,
   getSecondVersionBody,
   installFakeTimers,
@@ -22,7 +23,7 @@ test('a first launch downloads the feed', async () => {
   const app = await launchApp();
   expect(app.feed.getState()).toMatchObject({
     status: 'ready',
-    isOffline: false,
+    failure: null,
     isRefreshing: false,
     stations: STATIONS.slice(0, 13),
   });
@@ -35,16 +36,16 @@ test('the downloaded stations join the index', async () => {
 
 test('without a cache or a connection the feed is unavailable until a reconnect', async () => {
   const app = await launchOfflineApp();
-  expect(app.feed.getState()).toMatchObject({ status: 'unavailable', isOffline: true });
+  expect(app.feed.getState()).toMatchObject({ status: 'unavailable', failure: 'network' });
   await setConnected(app, true);
-  expect(app.feed.getState()).toMatchObject({ status: 'ready', isOffline: false });
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', failure: null });
 });
 
 test('an offline relaunch shows the cache', async () => {
   const app = await relaunchOffline(await launchApp());
   expect(app.feed.getState()).toMatchObject({
     status: 'ready',
-    isOffline: true,
+    failure: 'network',
     stations: STATIONS.slice(0, 13),
   });
 });
@@ -99,12 +100,12 @@ test.each([
   ['an HTML page', () => new Response('<html></html>')],
   ['a truncated body', (body) => new Response(body.slice(0, -10))],
   ['a feed without stations', (body) => Response.json({ ...JSON.parse(body), stations: [] })],
-])('%s leaves the cache in place and counts as offline', async (_, createResponse) => {
+])('%s leaves the cache in place and is the server’s failure', async (_, createResponse) => {
   const app = await launchApp();
   const body = await getSecondVersionBody('/stations');
   app.server.overrides.set('/stations', () => createResponse(body));
-  expect(await app.feed.getState().refresh()).toBe('failed');
-  expect(app.feed.getState()).toMatchObject({ status: 'ready', isOffline: true });
+  expect(await app.feed.getState().refresh()).toBe('server');
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', failure: 'server' });
   expect(getVersion(await relaunchOffline(app))).toBe('v1');
 });
 
@@ -121,11 +122,64 @@ test.each([/^stations\.manifest$/, /^stations\.part\./])(
   },
 );
 
-test('after a failed cache write the data is shown, and the next refresh caches it', async () => {
+test.each([
+  ['an unreachable server', (app) => (app.server.status = 'noConnection')],
+  ['a server that hangs', (app) => (app.server.delayMs = 60_000)],
+  [
+    'a connection lost during the body',
+    (app) =>
+      app.server.overrides.set('/stations', () => {
+        const stream = createStreamedResponse();
+        stream.fail();
+        return stream.response;
+      }),
+  ],
+])('%s is the network’s failure', async (_, breakConnection) => {
+  const app = await launchApp();
+  breakConnection(app);
+  const outcome = app.feed.getState().refresh();
+  await advanceTime(30_000);
+  expect([await outcome, app.feed.getState().failure]).toEqual(['network', 'network']);
+});
+
+test.each([
+  ['before the response', () => new Promise(() => {})],
+  ['during the body', () => createStreamedResponse().response],
+])('a first launch gives up after 10 seconds when the server hangs %s', async (_, respond) => {
+  const services = createStandInServices();
+  services.feedTransport.acceptsSockets = false;
+  services.feedTransport.overrides.set('/stations', respond);
+  const app = await launchApp(services);
+  await advanceTime(10_000);
+  expect(app.feed.getState()).toMatchObject({ status: 'unavailable', isRefreshing: false });
+});
+
+test('a server that needs 20 seconds serves the second attempt of a first launch', async () => {
+  const services = createStandInServices();
+  services.feedTransport.delayMs = 20_000;
+  const app = await launchApp(services);
+  await advanceTime(50_000);
+  expect(app.feed.getState().status).toBe('ready');
+});
+
+async function launchWithFullStorage() {
   const app = await launchApp();
   app.server.publish(STATIONS);
   app.services.storage.failWrites = true;
-  expect(await app.feed.getState().refresh()).toBe('updated');
+  await app.feed.getState().refresh();
+  return app;
+}
+
+test('a download that cannot be stored is shown', async () => {
+  expect(getVersion(await launchWithFullStorage())).toBe('v2');
+});
+
+test('every refresh reports full storage while it lasts', async () => {
+  expect(await (await launchWithFullStorage()).feed.getState().refresh()).toBe('storage');
+});
+
+test('the refresh after a failed cache write stores the download', async () => {
+  const app = await launchWithFullStorage();
   app.services.storage.failWrites = false;
   expect(await app.feed.getState().refresh()).toBe('current');
   expect(getVersion(await relaunchOffline(app))).toBe('v2');
@@ -137,7 +191,7 @@ test('a failed refresh is retried within 15 seconds', async () => {
   const app = await launchApp(services);
   app.server.status = 200;
   await advanceTime(15_000);
-  expect(app.feed.getState()).toMatchObject({ status: 'ready', isOffline: false });
+  expect(app.feed.getState()).toMatchObject({ status: 'ready', failure: null });
 });
 
 test('a resume refreshes the feed', async () => {

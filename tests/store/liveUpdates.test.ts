@@ -109,7 +109,7 @@ test('when the socket never connects the app is not offline, and polls every 30 
   const app = await launchWithoutSockets();
   app.server.publish(STATIONS);
   await advanceTime(29 * MINUTE_MS);
-  expect([app.feed.getState().isOffline, getVersion(app)]).toEqual([false, 'v1']);
+  expect([app.feed.getState().failure, getVersion(app)]).toEqual([null, 'v1']);
   await advanceTime(MINUTE_MS);
   expect(getVersion(app)).toBe('v2');
 });

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,11 +17,6 @@ export function E20DataScreen(): ReactElement {
   const { e20 } = useStores();
   const showToast = useShowToast();
   const stored = useStoreValue('e20', (state) => state.stored);
-  const isAbsent = stored === null;
-
-  useEffect(() => {
-    if (isAbsent) void e20.getState().fetchDownloadInfo();
-  }, [isAbsent, e20]);
 
   async function removeData(): Promise<void> {
     await e20.getState().remove();

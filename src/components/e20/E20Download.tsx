@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useStoreValue } from '../../hooks/useAppContext';
+import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { formatSize } from '../../i18n/format';
 import { Button } from '../ui/Button';
@@ -17,6 +17,15 @@ export function E20Download(): ReactElement {
     'e20',
     (state) => state,
   );
+
+  const { e20 } = useStores();
+  const feedFailure = useStoreValue('feed', (state) => state.failure);
+
+  // A failure belongs to the visit in which the user made the request.
+  useEffect(() => e20.getState().clearFailure, [e20]);
+  useEffect(() => {
+    if (!stored) void e20.getState().prefetchDownloadInfo();
+  }, [stored, feedFailure, e20]);
 
   async function startDownload(): Promise<void> {
     const outcome = await download();
@@ -50,7 +59,15 @@ export function E20Download(): ReactElement {
     <View className="gap-2">
       {downloadInfo && !stored && (
         <Text variant="secondary" color="muted">
-          {t('e20.offer', { count: downloadInfo.stationCount })}
+          {t('e20.offer', {
+            count: downloadInfo.stationCount,
+            size: formatSize(downloadInfo.uncompressedBytes, t),
+          })}
+        </Text>
+      )}
+      {!downloadInfo && !stored && feedFailure === 'network' && (
+        <Text variant="secondary" color="muted">
+          {t('e20.needsConnection')}
         </Text>
       )}
       <Button

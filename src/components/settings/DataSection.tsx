@@ -26,7 +26,9 @@ export function DataSection(): ReactElement {
   });
 
   async function refreshFeed(): Promise<void> {
-    showToast({ text: t(`feed.outcome.${await refresh()}`) });
+    const outcome = await refresh();
+    const isShowingStored = outcome === 'server' && meta !== null;
+    showToast({ text: t(isShowingStored ? 'feed.showingStored' : `feed.outcome.${outcome}`) });
   }
 
   return (

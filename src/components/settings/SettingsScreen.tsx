@@ -52,9 +52,11 @@ export function SettingsScreen(): ReactElement {
             <Text variant="secondary" color="muted">
               {t('settings.version', { version: Constants.expoConfig?.version })}
             </Text>
-            <Text variant="caption" color="muted" className="text-center">
-              {t('settings.droppedRecords', { count: droppedCount })}
-            </Text>
+            {droppedCount > 0 && (
+              <Text variant="caption" color="muted" className="text-center">
+                {t('settings.droppedRecords', { count: droppedCount })}
+              </Text>
+            )}
           </View>
         </View>
       </ScrollView>

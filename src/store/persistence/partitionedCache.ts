@@ -59,6 +59,8 @@ export function createPartitionedCache<Metadata>(
     defaultValue: null,
   });
 
+  let initialCleanup: Promise<boolean> | undefined;
+
   function getPartName(generation: string, partIndex: number): string {
     return `${partPrefix}${generation}.${partIndex}`;
   }
@@ -71,8 +73,17 @@ export function createPartitionedCache<Metadata>(
     }
   }
 
+  /** Frees the space of a write that process termination cut short. */
+  function cleanUpOnce(): Promise<boolean> {
+    initialCleanup ??= attemptStorage(deleteUncommittedParts());
+    return initialCleanup;
+  }
+
   return {
-    readManifest: () => storedManifest.read().catch(() => null),
+    readManifest() {
+      void cleanUpOnce();
+      return storedManifest.read().catch(() => null);
+    },
 
     readPart: (manifest, partIndex) =>
       partStorage.readText(getPartName(manifest.generation, partIndex)),
@@ -80,8 +91,7 @@ export function createPartitionedCache<Metadata>(
     async replace(write) {
       // Parts written beside an unreadable manifest could be neither committed nor deleted.
       await storedManifest.read().catch(throwWriteError);
-      // Frees the space of a write that was cut short by process termination.
-      await attemptStorage(deleteUncommittedParts());
+      await cleanUpOnce();
       const generation = createUuid();
       let partCount = 0;
       try {

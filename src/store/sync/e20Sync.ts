@@ -17,11 +17,10 @@ interface E20SyncStores {
 export function startE20Sync({ feed, e20, filter }: E20SyncStores): Unsubscribe {
   async function prepareE20(): Promise<void> {
     if (!filter.getState().grades.includes('E20') || feed.getState().status === 'loading') return;
-    const { status, downloadInfo, load, fetchDownloadInfo, refreshIfDue } = e20.getState();
-    if (status === 'absent') return downloadInfo ? undefined : fetchDownloadInfo();
+    const { load, refreshIfDue } = e20.getState();
     await load();
-    const { isRefreshing, isOffline } = feed.getState();
-    if (!isRefreshing && !isOffline) await refreshIfDue();
+    const { isRefreshing, failure } = feed.getState();
+    if (!isRefreshing && !failure) await refreshIfDue();
   }
 
   const subscriptions = [
@@ -30,9 +29,6 @@ export function startE20Sync({ feed, e20, filter }: E20SyncStores): Unsubscribe 
     }),
     filter.subscribe((_, previous) => {
       if (!previous.grades.includes('E20')) void prepareE20();
-    }),
-    e20.subscribe((state, previous) => {
-      if (state.status === 'absent' && previous.status !== 'absent') void prepareE20();
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -16,7 +16,7 @@ export function startFeedPolling(feed: StoreApi<FeedState>): Unsubscribe {
 
   const unsubscribe = feed.subscribe((state, previous) => {
     if (state.isRefreshing || !previous.isRefreshing) return;
-    if (state.isOffline) {
+    if (state.failure) {
       timer.schedule(getJitteredBackoffMs(failureCount++, RETRY_BASE_MS, RETRY_MAX_MS));
     } else {
       failureCount = 0;

@@ -30,8 +30,8 @@ export function startLiveUpdates(client: FeedClient, feed: StoreApi<FeedState>):
   }
 
   async function refreshToAnnouncedVersion(): Promise<void> {
-    const { meta, isOffline, refresh } = feed.getState();
-    if (!announcement || (announcement.version === meta?.version && !isOffline)) return;
+    const { meta, failure, refresh } = feed.getState();
+    if (!announcement || (announcement.version === meta?.version && !failure)) return;
     announcement.refreshCount += 1;
     await refresh();
     if (announcement && announcement.refreshCount < MAX_REFRESH_COUNT) scheduleRefresh();

@@ -78,7 +78,7 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await capture('e20-offer');
     await updateSettings({ feedBehaviour: 'error' });
     await press(/MB/);
-    await expectText(t('e20.failure.network'));
+    await expectText(t('e20.failure.server'));
     await capture('e20-failed');
     await updateSettings({ feedBehaviour: 'normal' });
     await page.route('**/stations/e20', () => undefined, { times: 1 });
