@@ -85,7 +85,7 @@ func TestBadFileNamesItsCause(t *testing.T) {
 		return formatCollection(formatFeature("{}", `{"type":"LineString","coordinates":`+coordinates+"}"))
 	}
 	for text, expected := range map[string]string{
-		" \n":                                   "the file is empty",
+		"":                                      "the file is empty",
 		"origin,destination\n":                  "not an uncompressed GeoJSON FeatureCollection",
 		"\x1f\x8b\x08\x00":                      "not an uncompressed GeoJSON FeatureCollection",
 		`[1,2]`:                                 "not an uncompressed GeoJSON FeatureCollection",
