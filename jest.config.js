@@ -11,7 +11,10 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'lucide-react-native',
+  'flatbush',
+  'flatqueue',
 ];
+const UNTRANSFORMED_PATTERN = `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`;
 
 module.exports = {
   // With a cold transform cache, the first screen test also compiles every route.
@@ -24,6 +27,7 @@ module.exports = {
       transform: {
         '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
+      transformIgnorePatterns: [UNTRANSFORMED_PATTERN],
     },
     {
       displayName: 'native',
@@ -33,7 +37,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       transformIgnorePatterns: [
-        `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+        UNTRANSFORMED_PATTERN,
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
       ],

@@ -22,6 +22,8 @@ export interface VisibleRegion {
 
 export const EARTH_RADIUS_KM = 6371;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Of latitude. */
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 export const INDIA_VIEWPORT: Viewport = { lat: 22, lng: 82, zoom: 4 };
 
@@ -64,7 +66,7 @@ export function getCenter({ south, west, north, east }: Bounds): Coordinates {
 
 /** No point of `bounds` is further than this from its centre. */
 export function getRadiusKm({ south, west, north, east }: Bounds): number {
-  return (Math.hypot(north - south, east - west) / 2) * RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
+  return (Math.hypot(north - south, east - west) / 2) * KM_PER_DEGREE;
 }
 
 export function containsPoint(bounds: Bounds, lat: number, lng: number): boolean {

@@ -50,7 +50,9 @@ export class RoadNetwork {
 
   /** The roads that may cross `bounds`, each in full. */
   listLines(bounds: Bounds): Coordinates[][] {
-    return this.index.findLines(bounds).map((edge) => this.traceEdge(edge, 0, this.getLengthKm(edge)));
+    return this.index
+      .findLines(bounds)
+      .map((edge) => this.traceEdge(edge, 0, this.getLengthKm(edge)));
   }
 
   /** The part of `edge` between two distances along it, in either direction, measured from `fromKm`. */
@@ -73,7 +75,9 @@ export class RoadNetwork {
     for (; vertex !== last && (toKm - kms[vertex]) * step > 0; vertex += step) {
       points.push(getPoint(vertex));
     }
-    points.push(interpolatePoint(getPoint(vertex - step), getPoint(vertex), (toKm - fromKm) * step));
+    points.push(
+      interpolatePoint(getPoint(vertex - step), getPoint(vertex), (toKm - fromKm) * step),
+    );
     return points;
   }
 }

@@ -77,6 +77,10 @@ export function indexRoute(legs: Route[]): IndexedRoute {
 }
 
 /** The name of the segment that ends at `vertex` of `route.index`, which repeats each leg's first point. */
-export function getRoadNameAt({ points }: IndexedRoute, line: number, vertex: number): string | null {
+export function getRoadNameAt(
+  { points }: IndexedRoute,
+  line: number,
+  vertex: number,
+): string | null {
   return points[vertex - line].roadName;
 }

@@ -56,7 +56,9 @@ export class ShortestRoads {
       return createOffHighwayRoute(source.position, target.position, localWay.lengthKm);
     }
     const [from, to] = localWay.accesses;
-    return this.attachSites(target, from, to, [network.traceEdge(from.edge, from.edgeKm, to.edgeKm)]);
+    return this.attachSites(target, from, to, [
+      network.traceEdge(from.edge, from.edgeKm, to.edgeKm),
+    ]);
   }
 
   /** The link that ends the shortest road to `target`, or null when none beats `localKm`. */
