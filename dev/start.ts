@@ -17,6 +17,7 @@ import { findFreePort, LOOPBACK_HOST, stopProcess, waitUntilServing } from './st
 import {
   buildStationfeed,
   getServerUrl,
+  importRoads,
   importSampleOutlets,
   issueSignInLink,
   runStationfeed,
@@ -76,6 +77,8 @@ async function prepareDatabase(server: ServerSettings, datasetDirectory?: string
     ? await runStationfeed(server, ['import', datasetDirectory])
     : await importSampleOutlets(server, generateOutlets());
   console.log(summary);
+  console.log(`Importing ${process.env.ROAD_DATA_FILE || 'sample highways'}…`);
+  console.log(await importRoads(server, process.env.ROAD_DATA_FILE));
 }
 
 async function runServers(

@@ -6,12 +6,13 @@ import {
   type StdioOptions,
 } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { toIndianDate } from '../../src/domain/calendar';
+import { formatGeoJson, generateHighways } from '../sample/highways';
 import type { SampleOutlet } from '../sample/sampleOutlet';
 import { writeDataset } from '../sample/writeDataset';
 import { LOOPBACK_HOST, PROJECT_ROOT, waitUntilServing } from './processes';
@@ -81,14 +82,34 @@ export async function issueSignInLink(
 }
 
 /** Loads `outlets` through the real importer, with capture times relative to today. */
-export async function importSampleOutlets(
+export function importSampleOutlets(
   settings: ServerSettings,
   outlets: SampleOutlet[],
 ): Promise<string> {
+  return withTemporaryDirectory(async (directory) => {
+    await writeDataset(directory, outlets, toIndianDate(Date.now()));
+    return runStationfeed(settings, ['import', directory, '--source-name', 'Sample data']);
+  });
+}
+
+/** Replaces the roads, whatever their size, with the file at `filePath` or else the sample highways. */
+export function importRoads(settings: ServerSettings, filePath?: string): Promise<string> {
+  const importFile = (source: string): Promise<string> =>
+    runStationfeed(settings, ['import-roads', source, '--allow-smaller']);
+  if (filePath) return importFile(filePath);
+  return withTemporaryDirectory(async (directory) => {
+    const samplePath = path.join(directory, 'highways.geojson');
+    await writeFile(samplePath, formatGeoJson(generateHighways()));
+    return importFile(samplePath);
+  });
+}
+
+async function withTemporaryDirectory<Result>(
+  task: (directory: string) => Promise<Result>,
+): Promise<Result> {
   const directory = await mkdtemp(path.join(tmpdir(), 'sahi-fuel-sample-'));
   try {
-    await writeDataset(directory, outlets, toIndianDate(Date.now()));
-    return await runStationfeed(settings, ['import', directory, '--source-name', 'Sample data']);
+    return await task(directory);
   } finally {
     await rm(directory, { recursive: true });
   }

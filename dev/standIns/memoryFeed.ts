@@ -3,6 +3,8 @@ import { toIndianDate } from '../../src/domain/calendar';
 import type { IsoDate, Station } from '../../src/domain/station';
 import type { FeedTransport, SocketListeners } from '../../src/services/services';
 import { encodeE20Payload, encodePlaces, encodeStationFeed } from '../feedEncoding';
+import { encodeRoads } from '../roadsEncoding';
+import { generateHighways } from '../sample/highways';
 import { createFixtureStations } from './fixtureStations';
 
 /** A reserved name that never resolves. */
@@ -65,6 +67,7 @@ function encodeBodies(stations: Station[], version: string, today: IsoDate): Map
     ['/stations/e20', e20Body],
     ['/stations/e20/meta', JSON.stringify(e20Meta)],
     ['/places', JSON.stringify(encodePlaces(stations, version))],
+    ['/roads', JSON.stringify(encodeRoads(generateHighways(), version))],
   ]);
 }
 

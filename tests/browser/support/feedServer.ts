@@ -7,6 +7,7 @@ import { dropDatabase, getConfiguredDsn, replaceDatabaseName } from '../../../de
 import { findFreePort, LOOPBACK_HOST, stopProcess } from '../../../dev/stack/processes';
 import {
   getServerUrl,
+  importRoads,
   importSampleOutlets,
   runStationfeed,
   type ServerSettings,
@@ -40,11 +41,12 @@ export class FeedServer {
     return getServerUrl(this.settings);
   }
 
-  /** Creates the database and imports `datasetDirectory`, or the sample data if it is null. */
+  /** Creates the database and imports `datasetDirectory` with ROAD_DATA_FILE, or else the samples. */
   async seed(datasetDirectory: string | null) {
     await this.runCommand('migrate');
     if (datasetDirectory) await this.runCommand('import', datasetDirectory);
     else await this.importOutlets(generateOutlets());
+    await importRoads(this.settings, datasetDirectory ? process.env.ROAD_DATA_FILE : undefined);
   }
 
   /** Runs a `stationfeed` command on this database, and resolves to its standard output. */
