@@ -153,7 +153,7 @@ function getSourceKey({ id, brand, sourceName }: Station): string {
   return JSON.stringify({ idPrefix: getIdPrefix(id), brand, sourceName });
 }
 
-function encodeCoordinates(
+export function encodeCoordinates(
   points: Coordinates[],
   unitsPerDegree: number,
 ): { latDeltas: number[]; lngDeltas: number[] } {

@@ -1,6 +1,6 @@
 import type { components } from '../src/api/schema';
 import { getDistanceKm, type Coordinates } from '../src/domain/geo';
-import { encodeDeltas } from './feedEncoding';
+import { encodeCoordinates } from './feedEncoding';
 
 /** One edge. Roads meet only where their ends are equal. */
 export interface RoadLine {
@@ -36,8 +36,7 @@ export function encodeRoads(lines: RoadLine[], version: string): components['sch
       vertexCounts: lines.map(({ points }) => points.length),
     },
     vertices: {
-      latDeltas: encodeDeltas(vertices.map(({ lat }) => Math.round(lat * 1e3))),
-      lngDeltas: encodeDeltas(vertices.map(({ lng }) => Math.round(lng * 1e3))),
+      ...encodeCoordinates(vertices, 1e3),
       lengthsDecametres: vertices.map(({ lengthKm }) => Math.round(lengthKm * 100)),
       nameIndexes: vertices.map(({ nameIndex }) => nameIndex),
     },
