@@ -8,9 +8,11 @@ import (
 
 // Corrected is a station as its corrections leave it.
 type Corrected struct {
-	// Station has one product per name. Its MovedPosition is nil once reviewed.
+	// Station has one product per name. Its MovedPosition is the source's position while that awaits a decision.
 	station.Station
 	Closed bool
+	// MergedInto is the ID of the station that has replaced this one, which is then Closed.
+	MergedInto string
 }
 
 // Apply returns stored with its corrections, which must be oldest first. It
@@ -19,11 +21,17 @@ func Apply(stored station.Station, corrections []Correction) Corrected {
 	result := Corrected{Station: stored}
 	result.Products = slices.Clone(stored.Products)
 	for i := range corrections {
-		if c := &corrections[i]; !c.IsUndone() && !c.HasLapsed(stored) {
-			result.applyCorrection(c)
+		if c := &corrections[i]; !c.IsUndone() {
+			result.applyCorrection(c, stored.GetSourcePosition())
 		}
 	}
 	result.Products = mergeSourceKinds(result.Products)
+	for i := range result.Products {
+		product := &result.Products[i]
+		if c := FindPriceCorrection(stored, corrections, product.Name); c != nil {
+			product.Price, product.PriceUpdatedAt = c.Price, c.CreatedAt
+		}
+	}
 	return result
 }
 
@@ -36,23 +44,41 @@ func (s *Corrected) FindProduct(name string) *station.Product {
 	return &s.Products[index]
 }
 
-func (s *Corrected) applyCorrection(c *Correction) {
+func (s *Corrected) applyCorrection(c *Correction, source station.Position) {
 	switch c.Kind {
 	case KindCloseStation:
 		s.Closed = true
-	case KindSetPosition:
-		s.Position = c.Position
-		if s.MovedPosition != nil && *s.MovedPosition == c.ReviewedMove {
-			s.MovedPosition = nil
-		}
+	case KindMergeStation:
+		s.Closed, s.MergedInto = true, c.OtherStationID
+	case KindSetName:
+		s.Name = c.Text
+	case KindSetPhone:
+		s.Phone, s.PhoneShared = c.Text, false
+	case KindSetPosition, KindAcceptMove, KindKeepPosition:
+		s.applyPosition(c, source)
 	case KindRemoveProduct:
 		s.Products = slices.DeleteFunc(s.Products, func(product station.Product) bool { return product.Name == c.ProductName })
-	case KindSetPrice:
-		s.updateProducts(c.ProductName, func(product *station.Product) { product.Price, product.PriceUpdatedAt = c.Price, c.CreatedAt })
 	case KindReleaseListing:
 		s.updateProducts(c.ProductName, func(product *station.Product) { product.Withheld = false })
-	case KindDismissReports, KindClearConfirmation:
-		// These concern riders' submissions, which the storage queries filter.
+	default:
+		// Apply sets prices last. The other kinds change only rows of submissions and manual products.
+	}
+}
+
+// applyPosition judges the source's position against the one that riders see. After an
+// accepted move, the station follows its source's small moves, as any other station does.
+func (s *Corrected) applyPosition(c *Correction, source station.Position) {
+	isNearSource := func(position station.Position) bool { return position.DistanceKm(source) <= station.MaxMoveKm }
+	if c.Kind != KindKeepPosition {
+		s.Position, s.MovedPosition = c.Position, nil
+		if !isNearSource(c.Position) {
+			s.MovedPosition = &source
+		} else if c.Kind == KindAcceptMove {
+			s.Position = source
+		}
+	}
+	if isNearSource(c.SourcePosition) {
+		s.MovedPosition = nil
 	}
 }
 

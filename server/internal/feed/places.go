@@ -61,7 +61,9 @@ func buildNeighbourhoodColumns(gazetteer place.Gazetteer) api.NeighbourhoodColum
 	for _, neighbourhood := range neighbourhoods {
 		counts[neighbourhood.Pincode]++
 	}
-	getOffset := func(degrees, centreDegrees float64) int { return int(math.Round((degrees - centreDegrees) * offsetScale)) }
+	getOffset := func(degrees, centreDegrees float64) int {
+		return int(math.Round((degrees - centreDegrees) * offsetScale))
+	}
 	return api.NeighbourhoodColumns{
 		CountsByPincode: buildColumn(gazetteer.Pincodes, func(p *place.Pincode) int { return counts[p] }),
 		Names:           buildTextColumn(neighbourhoods, func(n *place.Neighbourhood) string { return n.Name }),

@@ -82,7 +82,9 @@ func startEmptyServer(t *testing.T, changes ...func(*config.HTTP)) *testServer {
 func startServer(t *testing.T, changes ...func(*config.HTTP)) *testServer {
 	s := startEmptyServer(t, changes...)
 	s.importOutlets(sourcetest.NewOutlet(1, 0, "XP100"), sourcetest.NewOutlet(2, 0, "Petrol"))
-	s.waitUntil(func() bool { return s.publisher.GetStations() != nil && s.publisher.GetE20() != nil && s.publisher.GetPlaces() != nil })
+	s.waitUntil(func() bool {
+		return s.publisher.GetStations() != nil && s.publisher.GetE20() != nil && s.publisher.GetPlaces() != nil
+	})
 	return s
 }
 

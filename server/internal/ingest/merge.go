@@ -9,7 +9,7 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const maxMoveKm = 5
+const maxMoveKm = station.MaxMoveKm
 
 // mergeResult is the stored stations with a run's captures applied.
 type mergeResult struct {

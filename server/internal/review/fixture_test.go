@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"net/url"
+	"strconv"
 	"strings"
 	"testing"
 	"time"
@@ -125,18 +126,26 @@ func (f *fixture) getPage(target string) response {
 	return received
 }
 
-// clickButton submits the form of the first button labelled label on shown, as a browser does, with value in its text field.
-func (f *fixture) clickButton(shown response, label, value string) response {
+// fillForm returns the action and the fields that a browser sends for the first button
+// labelled label on shown, with value in the form's text field.
+func (f *fixture) fillForm(shown response, label, value string) (string, url.Values) {
 	button := shown.document.Find("button").FilterFunction(func(_ int, s *goquery.Selection) bool { return s.Text() == label }).First()
 	require.Equal(f.t, 1, button.Length(), "no button %q", label)
 	form, values := button.Closest("form"), url.Values{}
-	for _, control := range form.Find("input").AddSelection(button).EachIter() {
+	for _, control := range form.Find("input").AddSelection(button.Filter("[name]")).EachIter() {
 		values.Set(control.AttrOr("name", ""), control.AttrOr("value", ""))
 	}
 	if value != "" {
 		values.Set("value", value)
 	}
-	received := f.sendRequest(http.MethodPost, form.AttrOr("action", ""), values.Encode())
+	return form.AttrOr("action", ""), values
+}
+
+// clickButton submits the form of fillForm, and follows its redirect.
+func (f *fixture) clickButton(shown response, label, value string) response {
+	action, values := f.fillForm(shown, label, value)
+	received := f.sendRequest(http.MethodPost, action, values.Encode())
+	require.NotContains(f.t, f.log.String(), "level=ERROR")
 	if received.Code == http.StatusSeeOther {
 		return f.getPage(received.Header().Get("Location"))
 	}
@@ -170,10 +179,10 @@ func (f *fixture) describeFeed() []string {
 	return descriptions
 }
 
-func (f *fixture) countQueues() storage.QueueCounts {
-	counts, err := f.store.CountQueues(f.t.Context())
-	require.NoError(f.t, err)
-	return counts
+// countQueue returns the number in the navigation's link to path.
+func (f *fixture) countQueue(path string) int {
+	count, _ := strconv.Atoi(f.getPage("/review/sources").document.Find(`.tabs [href="` + path + `"] .count`).Text())
+	return count
 }
 
 func (f *fixture) getRevision() int64 {

@@ -9,6 +9,8 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/collection"
+	"sahifuel/server/internal/normalize"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/storage"
 )
 
@@ -29,7 +31,7 @@ type sourceContent struct {
 }
 
 func (h *handlers) showReports(c *gin.Context) error {
-	ids, err := h.store.ListReportedStationIDs(c.Request.Context(), getPageNumber(c))
+	ids, err := h.store.ListReportedStationIDs(c.Request.Context(), report.Reasons, getPageNumber(c))
 	if err != nil {
 		return err
 	}
@@ -37,26 +39,48 @@ func (h *handlers) showReports(c *gin.Context) error {
 }
 
 func (h *handlers) showMoved(c *gin.Context) error {
-	ids, err := h.store.ListMovedStationIDs(c.Request.Context(), getPageNumber(c))
+	views, err := h.listMovedStations(c)
 	if err != nil {
 		return err
 	}
-	return h.renderStationList(c, page{Name: "moved", Title: "Moved stations"}, ids)
+	shown := storage.Paginate(views, getPageNumber(c))
+	return h.renderPage(c, http.StatusOK, page{Name: "moved", Title: "Moved stations", Pagination: shown.Pagination, Content: shown.Items})
+}
+
+// listMovedStations returns the stations whose move awaits a decision, those with E0 or flex fuel first.
+func (h *handlers) listMovedStations(c *gin.Context) ([]*stationView, error) {
+	ids, err := h.store.ListMovedStationIDs(c.Request.Context())
+	if err != nil {
+		return nil, err
+	}
+	views, err := loadStationViews(c, h.store, ids)
+	var specialty, others []*stationView
+	for _, view := range views {
+		switch {
+		case view.MovedPosition == nil || view.Closed || view.Retired:
+		case len(view.Products) > 0 && view.Products[0].Grade.IsSpecialty():
+			specialty = append(specialty, view)
+		default:
+			others = append(others, view)
+		}
+	}
+	return append(specialty, others...), err
 }
 
 // showSearch opens the station when the text is its ID.
 func (h *handlers) showSearch(c *gin.Context) error {
 	runes := []rune(strings.TrimSpace(c.Query(searchParameter)))
 	text := string(runes[:min(len(runes), maxSearchLength)])
-	exact, err := loadStationViews(c, h.store, []string{text})
+	exact, err := loadStationView(c, h.store, strings.ToLower(text))
 	if err == nil {
-		c.Redirect(http.StatusSeeOther, exact[0].GetURL())
+		c.Redirect(http.StatusSeeOther, exact.GetURL())
 		return nil
 	}
 	if !errors.Is(err, storage.ErrNotFound) {
 		return err
 	}
-	ids, err := h.store.SearchStationIDs(c.Request.Context(), text, getPageNumber(c))
+	search := normalize.ParseSearch(text)
+	ids, err := h.store.SearchStationIDs(c.Request.Context(), search.State, search.Terms, getPageNumber(c))
 	if err != nil {
 		return err
 	}
@@ -91,26 +115,6 @@ func (h *handlers) showWithheld(c *gin.Context) error {
 		return err
 	}
 	return h.renderPage(c, http.StatusOK, page{Name: "withheld", Title: "Withheld listings", Pagination: ids.Pagination, Content: content})
-}
-
-func (h *handlers) showHistory(c *gin.Context) error {
-	corrections, err := h.store.ListCorrections(c.Request.Context(), getPageNumber(c))
-	if err != nil {
-		return err
-	}
-	ids := make([]string, len(corrections.Items))
-	for i, item := range corrections.Items {
-		ids[i] = item.StationID
-	}
-	stations, err := loadStationViews(c, h.store, ids)
-	if err != nil {
-		return err
-	}
-	entries := make([]historyEntry, len(stations))
-	for i, view := range stations {
-		entries[i] = historyEntry{corrections.Items[i], view}
-	}
-	return h.renderPage(c, http.StatusOK, page{Name: "history", Title: "History", Pagination: corrections.Pagination, Content: entries})
 }
 
 func (h *handlers) showSources(c *gin.Context) error {

@@ -66,7 +66,7 @@ func TestWithheldListingIsReleasedForOneStation(t *testing.T) {
 	f.importOutlets(sourcetest.NewOutlets(10, 39, 1, "XP100")...)
 
 	assert.Equal(t, []string{"iocl-1 XP100 110.5", "iocl-1 Petrol 110.5", "iocl-10 XP100 110.5"}, f.describeFeed())
-	assert.Equal(t, 29, f.countQueues().Withheld)
+	assert.Equal(t, 29, f.countQueue("/review/withheld"))
 }
 
 func TestUndoReturnsAReleasedListingToItsQueue(t *testing.T) {
@@ -77,7 +77,7 @@ func TestUndoReturnsAReleasedListingToItsQueue(t *testing.T) {
 }
 
 func TestReviewedMoveLeavesTheQueueUntilTheSourceMovesAgain(t *testing.T) {
-	for label, expectedLat := range map[string]float64{"Accept move": 14, "Keep current": 13} {
+	for label, expectedLat := range map[string]float64{"Accept move": 14.0000001, "Keep current": 13} {
 		t.Run(label, func(t *testing.T) {
 			f := newFixture(t)
 			importPosition := func(dayOffset int, lat float64) {
@@ -91,9 +91,9 @@ func TestReviewedMoveLeavesTheQueueUntilTheSourceMovesAgain(t *testing.T) {
 			importPosition(2, 14.0000001)
 
 			assert.InDelta(t, expectedLat, f.buildFeed().Stations[0].Lat, 0)
-			assert.Zero(t, f.countQueues().Moved)
+			assert.Zero(t, f.countQueue("/review/moved"))
 			importPosition(3, 15)
-			assert.Equal(t, 1, f.countQueues().Moved)
+			assert.Equal(t, 1, f.countQueue("/review/moved"))
 		})
 	}
 }

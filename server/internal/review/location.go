@@ -12,7 +12,7 @@ import (
 
 const (
 	pageParameter = "page"
-	// changedParameter holds the ID of the correction that the previous request saved or undid.
+	// changedParameter holds the ID of the storage.ReviewAction that the previous request applied.
 	changedParameter = "changed"
 )
 
@@ -23,13 +23,20 @@ func getLocation(c *gin.Context) url.URL {
 	return url.URL{Path: c.Request.URL.Path, RawQuery: query.Encode()}
 }
 
-// redirectAfterChange returns to the page that the form names, which must be a review page.
-func redirectAfterChange(c *gin.Context, correctionID int64) {
-	location := url.URL{Path: basePath}
-	if requested, err := url.Parse(c.PostForm("return")); err == nil && strings.HasPrefix(path.Clean(requested.Path)+"/", basePath+"/") {
-		location = url.URL{Path: path.Clean(requested.Path), RawQuery: requested.RawQuery}
+// getReturnLocation returns the page that the form names, which must be a review page.
+func getReturnLocation(c *gin.Context) url.URL {
+	if requested, err := url.Parse(c.PostForm("return")); err == nil && isReviewPath(path.Clean(requested.Path)) {
+		return url.URL{Path: path.Clean(requested.Path), RawQuery: requested.RawQuery}
 	}
-	c.Redirect(http.StatusSeeOther, setParameter(location, changedParameter, strconv.FormatInt(correctionID, 10)))
+	return url.URL{Path: basePath}
+}
+
+func isReviewPath(urlPath string) bool {
+	return strings.HasPrefix(urlPath+"/", basePath+"/")
+}
+
+func redirectAfterAction(c *gin.Context, actionID int64) {
+	c.Redirect(http.StatusSeeOther, setParameter(getReturnLocation(c), changedParameter, strconv.FormatInt(actionID, 10)))
 }
 
 func setParameter(location url.URL, name, value string) string {

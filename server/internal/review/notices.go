@@ -16,18 +16,25 @@ type notice struct {
 	Icon   string
 	Title  string
 	Text   string
+	// ReturnURL is the page to go back to, if that is known.
+	ReturnURL string
 }
 
 var (
-	noticeSignedOut    = notice{http.StatusUnauthorized, "key-round", "You are signed out", "Open your sign-in link to continue."}
-	noticeExpired      = notice{http.StatusUnauthorized, "clock", "Your sign-in link has expired", "Links work for a limited time. Everything you saved is kept."}
-	noticeInvalidToken = notice{http.StatusUnauthorized, "shield-x", "This sign-in link is not valid",
-		"It may have been cut short when it was copied, or the server’s signing key has changed."}
-	noticeCrossOrigin = notice{http.StatusForbidden, "shield-x", "That request came from another site", "Nothing was changed. Use the buttons on the review page."}
-	noticeInvalidForm = notice{http.StatusBadRequest, "triangle-alert", "That form could not be read", "Nothing was changed. Go back, reload the page and try again."}
-	noticeNotFound    = notice{http.StatusNotFound, "search", "Nothing at this address", "Search for the station by its ID, name, city or PIN code."}
-	noticeUnavailable = notice{http.StatusServiceUnavailable, "database", "The database did not answer",
-		"It may be down, or busy with an import. Reload this page in a minute to try again."}
+	noticeSignedOut = notice{Status: http.StatusUnauthorized, Icon: "key-round", Title: "You are signed out",
+		Text: "Open your sign-in link to continue."}
+	noticeExpired = notice{Status: http.StatusUnauthorized, Icon: "clock", Title: "Your sign-in link has expired",
+		Text: "Links work for a limited time. Everything you saved is kept."}
+	noticeInvalidToken = notice{Status: http.StatusUnauthorized, Icon: "shield-x", Title: "This sign-in link is not valid",
+		Text: "It may have been cut short when it was copied, or the server’s signing key has changed."}
+	noticeCrossOrigin = notice{Status: http.StatusForbidden, Icon: "shield-x", Title: "That request came from another site",
+		Text: "Nothing was changed. Use the buttons on the review page."}
+	noticeInvalidForm = notice{Status: http.StatusBadRequest, Icon: "triangle-alert", Title: "That form could not be read",
+		Text: "Nothing was changed. Go back, reload the page and try again."}
+	noticeNotFound = notice{Status: http.StatusNotFound, Icon: "search", Title: "Nothing at this address",
+		Text: "The link may be mistyped or cut short. To find a station, use the search field."}
+	noticeUnavailable = notice{Status: http.StatusServiceUnavailable, Icon: "database", Title: "The database did not answer",
+		Text: "It may be down, or busy with an import. Reload this page in a minute to try again."}
 )
 
 var errInvalidForm = errors.New("invalid form")
@@ -57,4 +64,12 @@ func (h *handlers) handleErrors(handle func(*gin.Context) error) gin.HandlerFunc
 func (h *handlers) renderNotice(c *gin.Context, shown notice) {
 	c.Abort()
 	h.renderTemplate(c, shown.Status, "notice.gohtml", shown)
+}
+
+// handleUnknownPath is middleware, because the router's NoRoute handler belongs to the API.
+func (h *handlers) handleUnknownPath(c *gin.Context) {
+	if c.FullPath() == "" && isReviewPath(c.Request.URL.Path) {
+		setSecurityHeaders(c)
+		h.renderNotice(c, noticeNotFound)
+	}
 }

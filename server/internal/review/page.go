@@ -2,9 +2,9 @@ package review
 
 import (
 	"bytes"
-	"errors"
 	"net/http"
 	"net/url"
+	"slices"
 	"strconv"
 
 	"github.com/gin-gonic/gin"
@@ -22,10 +22,19 @@ type page struct {
 
 	// renderPage sets the remaining fields.
 	Maintainer string
-	Counts     storage.QueueCounts
-	Changed    *historyEntry
-	SearchText string
-	location   url.URL
+	Queues     []queue
+	// Changed or ChangeMessage describes the action that led to this page.
+	Changed       *historyEntry
+	ChangeMessage string
+	// FollowsClick is true when a form led to this page, so that a second click may be on its way.
+	FollowsClick bool
+	SearchText   string
+	location     url.URL
+}
+
+// GetURL returns the page's own URL, for a form to return to.
+func (p page) GetURL() string {
+	return p.location.String()
 }
 
 // GetPageURL returns the URL of the page that is offset pages from this one.
@@ -33,12 +42,37 @@ func (p page) GetPageURL(offset int) string {
 	return setParameter(p.location, pageParameter, strconv.Itoa(p.Pagination.Number+offset))
 }
 
+// GetCount returns the number of items in the queue with name.
+func (p page) GetCount(name string) int {
+	return p.Queues[slices.IndexFunc(p.Queues, func(q queue) bool { return q.Name == name })].ItemCount
+}
+
+// CountChecks sums the queues that a phone shows under one tab.
+func (p page) CountChecks() int {
+	count := 0
+	for _, q := range p.Queues {
+		if q.Summary != "" {
+			count += q.ItemCount
+		}
+	}
+	return count
+}
+
+// IsCheck reports whether the page is one of the queues that CountChecks sums.
+func (p page) IsCheck() bool {
+	return slices.ContainsFunc(p.Queues, func(q queue) bool { return q.Name == p.Name && q.Summary != "" })
+}
+
 func (h *handlers) renderPage(c *gin.Context, status int, shown page) (err error) {
 	shown.Maintainer, shown.SearchText, shown.location = c.GetString(maintainerKey), c.Query(searchParameter), getLocation(c)
-	if shown.Counts, err = h.store.CountQueues(c.Request.Context()); err != nil {
-		return err
+	shown.FollowsClick = c.Request.Method == http.MethodPost || c.Query(changedParameter) != ""
+	shown.Queues = h.listQueues()
+	for i, q := range shown.Queues {
+		if shown.Queues[i].ItemCount, err = q.count(c); err != nil {
+			return err
+		}
 	}
-	if shown.Changed, err = h.loadChangedEntry(c); err != nil {
+	if err := h.loadChange(c, &shown); err != nil {
 		return err
 	}
 	h.renderTemplate(c, status, shown.Name+".gohtml", shown)
@@ -56,22 +90,16 @@ func (h *handlers) renderTemplate(c *gin.Context, status int, name string, data 
 	c.Data(status, "text/html; charset=utf-8", body.Bytes())
 }
 
-// loadChangedEntry returns nil when the URL names no stored correction.
-func (h *handlers) loadChangedEntry(c *gin.Context) (*historyEntry, error) {
+// loadChange sets nothing when the URL names no stored action.
+func (h *handlers) loadChange(c *gin.Context, shown *page) error {
 	id := parseID(c.Query(changedParameter))
 	if id == 0 {
-		return nil, nil
+		return nil
 	}
-	changed, err := h.store.GetCorrection(c.Request.Context(), id)
-	if errors.Is(err, storage.ErrNotFound) {
-		return nil, nil
+	record, err := h.store.FindReviewAction(c.Request.Context(), id, "")
+	if shown.ChangeMessage = record.Message; err != nil || record.CorrectionID == 0 {
+		return err
 	}
-	if err != nil {
-		return nil, err
-	}
-	stations, err := loadStationViews(c, h.store, []string{changed.StationID})
-	if err != nil {
-		return nil, err
-	}
-	return &historyEntry{changed, stations[0]}, nil
+	shown.Changed, err = loadHistoryEntry(c, h.store, record.CorrectionID)
+	return err
 }

@@ -60,30 +60,38 @@ func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.S
 		usesHTTPS:   strings.HasPrefix(strings.ToLower(settings.PublicURL), "https:"),
 	}
 
+	router.Use(h.handleUnknownPath)
 	public := router.Group(basePath, h.protectRequest)
 	public.GET("/assets/:name", h.serveAsset)
 	public.GET(signInPath, h.signIn)
 	public.POST("/sign-out", h.signOut)
 
 	private := public.Group("", h.requireSession)
-	private.GET("", h.handleErrors(h.showReports))
-	private.GET("/withheld", h.handleErrors(h.showWithheld))
-	private.GET("/moved", h.handleErrors(h.showMoved))
+	for _, q := range h.listQueues() {
+		private.GET(strings.TrimPrefix(q.GetURL(), basePath), h.handleErrors(q.show))
+	}
+	private.GET("/checks", h.handleErrors(h.showChecks))
+	private.GET("/bulk", h.handleErrors(h.showBulk))
 	private.GET("/history", h.handleErrors(h.showHistory))
 	private.GET("/sources", h.handleErrors(h.showSources))
 	private.GET("/stations", h.handleErrors(h.showSearch))
 	private.GET("/stations/:id", h.handleErrors(h.showStation))
-	private.POST("/stations/:id", h.handleErrors(h.createCorrection))
-	private.POST("/corrections/:id/undo", h.handleErrors(h.undoCorrection))
+	private.POST("/stations/:id", h.handleAction(createCorrection))
+	private.POST("/bulk", h.handleAction(resolveInBulk))
+	private.POST("/corrections/:id/undo", h.handleAction(undoCorrection))
 	return nil
 }
 
-func (h *handlers) protectRequest(c *gin.Context) {
+func setSecurityHeaders(c *gin.Context) {
 	c.Header("Content-Security-Policy", contentSecurityPolicy)
 	c.Header("X-Content-Type-Options", "nosniff")
 	c.Header("Cache-Control", "no-store")
 	// With no-referrer, browsers send "Origin: null", which the cross-origin check refuses over plain HTTP.
 	c.Header("Referrer-Policy", "same-origin")
+}
+
+func (h *handlers) protectRequest(c *gin.Context) {
+	setSecurityHeaders(c)
 	if err := h.crossOrigin.Check(c.Request); err != nil {
 		h.renderNotice(c, noticeCrossOrigin)
 		return

@@ -75,7 +75,10 @@ func TestCrossSiteFormIsRefused(t *testing.T) {
 func TestFormReturnsOnlyToAReviewPage(t *testing.T) {
 	f := newFixture(t)
 	for _, target := range []string{"https://other.example/", "//other.example", "/review/../stations", "/reviews"} {
-		received := f.sendRequest(http.MethodPost, stationPath, "kind=set_price&product=XP100&value=150&return="+target)
+		action, values := f.fillForm(f.getPage(stationPath), "Save price", "150")
+		values.Set("return", target)
+
+		received := f.sendRequest(http.MethodPost, action, values.Encode())
 
 		assert.Regexp(t, `^/review\?changed=\d$`, received.Header().Get("Location"), target)
 	}

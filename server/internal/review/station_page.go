@@ -2,6 +2,7 @@ package review
 
 import (
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -14,53 +15,59 @@ import (
 
 type stationContent struct {
 	Station *stationView
-	Reports []storage.OpenReport
-	// Rejection is nil unless the page answers a form that was not saved.
-	Rejection *rejection
-	evidence  report.Evidence
+	// Reports holds the resolved reports when ShowsResolved, and otherwise the open ones.
+	Reports       []storage.StoredReport
+	ShowsResolved bool
+	// ShownAt keeps a form from clearing the confirmations that arrive later.
+	ShownAt  time.Time
+	evidence report.Evidence
 }
 
-// field is the state of a form's text input.
-type field struct {
-	Value string
-	Error string
+// GetEvidence returns what riders are told about product.
+func (s stationContent) GetEvidence(product station.Product) report.ProductEvidence {
+	return s.evidence.Summarize(&s.Station.Station, product, station.DayOf(s.ShownAt))
 }
 
-// GetConfirmationDate returns the date of the latest rider confirmation of grade, or the empty string.
-func (s stationContent) GetConfirmationDate(grade station.Grade) string {
-	day := s.evidence.Summarize(&s.Station.Station, station.Product{Grade: grade}, station.DayOf(time.Now())).ConfirmedOn
-	if day == 0 {
-		return ""
+// GetResolution returns the correction that resolved stored, or nil.
+func (s stationContent) GetResolution(stored storage.StoredReport) *historyEntry {
+	history := s.Station.ListHistory()
+	index := slices.IndexFunc(history, func(entry historyEntry) bool { return entry.ID == stored.CorrectionID })
+	if index < 0 {
+		return nil
 	}
-	return day.FormatLong()
+	return &history[index]
 }
 
-// GetField returns what was typed and its error, if the form of kind and productName was rejected.
-func (s stationContent) GetField(kind correction.Kind, productName string) field {
-	if r := s.Rejection; r != nil && !r.IsConflict && r.form.Kind == kind && r.form.ProductName == productName {
-		return field{r.form.Value, r.Message}
-	}
-	return field{}
+// GetProductField returns the state of the price field of the product with name.
+func (s stationContent) GetProductField(name string) field {
+	return s.Station.GetField(name, correction.KindSetPrice, correction.KindReleaseListing, correction.KindRemoveProduct,
+		correction.KindClearConfirmation, correction.KindClearUnavailability)
 }
 
 func (h *handlers) showStation(c *gin.Context) error {
 	return h.renderStation(c, http.StatusOK, nil)
 }
 
-func (h *handlers) renderStation(c *gin.Context, status int, rejected *rejection) error {
+func (h *handlers) renderStation(c *gin.Context, status int, rejected *rejection) (err error) {
 	ctx := c.Request.Context()
-	views, err := loadStationViews(c, h.store, []string{c.Param("id")})
+	content := stationContent{ShowsResolved: c.Query("reports") == "resolved", ShownAt: time.Now().Truncate(time.Millisecond)}
+	if content.Station, err = loadStationView(c, h.store, c.Param("id")); err != nil {
+		return err
+	}
+	content.Station.Rejection = rejected
+	listReports := h.store.ListOpenReports
+	if content.ShowsResolved {
+		listReports = h.store.ListResolvedReports
+		// The page shows no open report, so its forms resolve none.
+		content.Station.LastReportID = 0
+	}
+	reports, err := listReports(ctx, content.Station.ID, getPageNumber(c))
 	if err != nil {
 		return err
 	}
-	reports, err := h.store.ListOpenReports(ctx, views[0].ID, getPageNumber(c))
-	if err != nil {
+	content.Reports = reports.Items
+	if content.evidence, err = h.store.GetEvidence(ctx, content.ShownAt); err != nil {
 		return err
 	}
-	evidence, err := h.store.GetEvidence(ctx, time.Now())
-	if err != nil {
-		return err
-	}
-	content := stationContent{views[0], reports.Items, rejected, evidence}
-	return h.renderPage(c, status, page{Name: "station", Title: views[0].Name, Pagination: reports.Pagination, Content: content})
+	return h.renderPage(c, status, page{Name: "station", Title: content.Station.Name, Pagination: reports.Pagination, Content: content})
 }

@@ -1,11 +1,13 @@
 package review
 
 import (
+	"context"
 	"slices"
 
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -16,48 +18,109 @@ type stationView struct {
 	Stored       station.Station
 	Corrections  []correction.Correction
 	ReportGroups []storage.ReportGroup
-	ReportCount  int
+	FindGroups   []storage.ReportGroup
+	// ReportCount omits finds.
+	ReportCount int
 	// LastReportID keeps a form from resolving the reports that arrive after it is shown.
 	LastReportID int64
 	// ReturnURL is the page that shows this view.
 	ReturnURL string
+	// Rejection is nil unless the page answers a form that was not saved.
+	Rejection *rejection
 }
 
-// historyEntry is a correction with its station.
-type historyEntry struct {
-	correction.Correction
-	Station *stationView
+// field is the state of a form's text input.
+type field struct {
+	// IsRejected is true when the page answers this field's form. Value is then what was typed.
+	IsRejected bool
+	Value      string
+	Error      string
+	Question   *question
 }
 
 // GetURL returns the path of the station's page.
 func (v *stationView) GetURL() string {
-	return basePath + "/stations/" + v.ID
+	return formatStationURL(v.ID)
+}
+
+func formatStationURL(id string) string {
+	return basePath + "/stations/" + id
+}
+
+// GetDigest describes what a decision depends on. It omits dates, so that a refresh which
+// changes nothing else causes no conflict, and reports, which LastReportID limits.
+func (v *stationView) GetDigest() string {
+	values := []any{v.Name, v.Address, v.GetPhone(), v.Position, v.Stored.GetSourcePosition(), v.Retired}
+	for _, product := range v.Products {
+		values = append(values, product.Name, product.Price, product.Withheld)
+	}
+	for _, c := range v.Corrections {
+		values = append(values, c.ID, c.IsUndone())
+	}
+	return formatDigest(values...)
+}
+
+// GetPhone returns the number that riders see, or the empty string.
+func (v *stationView) GetPhone() string {
+	if v.PhoneShared {
+		return ""
+	}
+	return v.Phone
+}
+
+// GetField returns the state of the field that the forms of productName and kinds share.
+func (v *stationView) GetField(productName string, kinds ...correction.Kind) field {
+	r := v.Rejection
+	if r == nil || r.form.ProductName != productName || !slices.Contains(kinds, r.form.Kind) {
+		return field{}
+	}
+	if r.IsConflict {
+		return field{IsRejected: r.form.Value != "", Value: r.form.Value}
+	}
+	return field{true, r.form.Value, r.Message, r.Question}
 }
 
 // ListHistory returns the station's corrections, newest first.
 func (v *stationView) ListHistory() []historyEntry {
 	var entries []historyEntry
 	for _, c := range slices.Backward(v.Corrections) {
-		entries = append(entries, historyEntry{c, v})
+		entries = append(entries, historyEntry{c, v, v.ReturnURL})
 	}
 	return entries
 }
 
 // HasCorrectedPrice reports whether a correction gives the current price of the product with name.
 func (v *stationView) HasCorrectedPrice(name string) bool {
-	return slices.ContainsFunc(v.Corrections, func(c correction.Correction) bool {
-		return c.Kind == correction.KindSetPrice && c.ProductName == name && !c.IsUndone() && !c.HasLapsed(v.Stored)
-	})
+	return correction.FindPriceCorrection(v.Stored, v.Corrections, name) != nil
 }
 
-// IsLapsed reports whether a source's newer price has replaced the entry's.
-func (e historyEntry) IsLapsed() bool {
-	return e.HasLapsed(e.Station.Stored)
+func loadStationView(c *gin.Context, store *storage.Store, id string) (*stationView, error) {
+	views, err := loadStationViews(c, store, []string{id})
+	if err != nil {
+		return nil, err
+	}
+	return views[0], nil
 }
 
-// loadStationViews returns one view for each of ids, in their order, or storage.ErrNotFound.
+// loadStationViews is loadViews for the page that c requests.
 func loadStationViews(c *gin.Context, store *storage.Store, ids []string) ([]*stationView, error) {
-	ctx := c.Request.Context()
+	views, err := loadViews(c.Request.Context(), store, ids)
+	location := getLocation(c)
+	for _, view := range views {
+		view.ReturnURL = location.String()
+	}
+	return views, err
+}
+
+// loadViews returns one view for each of ids, in their order, or storage.ErrNotFound.
+func loadViews(ctx context.Context, store *storage.Store, ids []string) ([]*stationView, error) {
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	groups, err := store.ListReportGroups(ctx, ids)
+	if err != nil {
+		return nil, err
+	}
 	stations, err := store.GetStations(ctx, ids)
 	if err != nil {
 		return nil, err
@@ -66,20 +129,10 @@ func loadStationViews(c *gin.Context, store *storage.Store, ids []string) ([]*st
 	if err != nil {
 		return nil, err
 	}
-	groups, err := store.ListReportGroups(ctx, ids)
-	if err != nil {
-		return nil, err
-	}
 
-	location := getLocation(c)
 	viewsByID := make(map[string]*stationView, len(stations))
 	for _, stored := range stations {
-		viewsByID[stored.ID] = &stationView{
-			Corrected:   correction.Apply(stored, corrections[stored.ID]),
-			Stored:      stored,
-			Corrections: corrections[stored.ID],
-			ReturnURL:   location.String(),
-		}
+		viewsByID[stored.ID] = &stationView{Corrected: correction.Apply(stored, corrections[stored.ID]), Stored: stored, Corrections: corrections[stored.ID]}
 	}
 	views := make([]*stationView, len(ids))
 	for i, id := range ids {
@@ -88,10 +141,17 @@ func loadStationViews(c *gin.Context, store *storage.Store, ids []string) ([]*st
 		}
 	}
 	for _, group := range groups {
-		view := viewsByID[group.StationID]
-		view.ReportGroups = append(view.ReportGroups, group)
-		view.ReportCount += group.ReportCount
-		view.LastReportID = max(view.LastReportID, group.LastReportID)
+		viewsByID[group.StationID].addGroup(group)
 	}
 	return views, nil
+}
+
+func (v *stationView) addGroup(group storage.ReportGroup) {
+	v.LastReportID = max(v.LastReportID, group.LastReportID)
+	if group.Reason == report.ReasonAlsoSells {
+		v.FindGroups = append(v.FindGroups, group)
+		return
+	}
+	v.ReportGroups = append(v.ReportGroups, group)
+	v.ReportCount += group.ReportCount
 }

@@ -7,6 +7,9 @@ import (
 
 const earthRadiusKm = 6371.0088
 
+// MaxMoveKm is the distance up to which a station follows its source without a maintainer's decision.
+const MaxMoveKm = 5
+
 // Position is a WGS 84 coordinate in degrees.
 type Position struct {
 	Lat float64

@@ -66,3 +66,11 @@ func (s *Station) ConfirmedAt() time.Time {
 	}
 	return s.DetailsCapturedAt
 }
+
+// GetSourcePosition returns the position that the station's source gave last.
+func (s *Station) GetSourcePosition() Position {
+	if s.MovedPosition != nil {
+		return *s.MovedPosition
+	}
+	return s.Position
+}

@@ -8,52 +8,34 @@ import (
 	"gorm.io/gorm"
 
 	"sahifuel/server/internal/correction"
-	"sahifuel/server/internal/report"
+	"sahifuel/server/internal/station"
 )
 
 // ErrNotFound matches the error for an ID that is not stored.
 var ErrNotFound = gorm.ErrRecordNotFound
 
-// ReportRange is an inclusive range of report IDs.
-type ReportRange struct {
-	FirstID int64
-	LastID  int64
-}
-
 // CorrectionsByStation holds each station's corrections, oldest first.
 type CorrectionsByStation map[string][]correction.Correction
 
-// SaveCorrection inserts c, resolves the open reports in reports that it answers,
-// and sets c.ID and c.ReportCount. Call it inside UpdateStations.
-func (s *Store) SaveCorrection(ctx context.Context, c *correction.Correction, reports ReportRange) error {
-	db := s.db.WithContext(ctx)
-	if err := db.Create(c).Error; err != nil {
+// SaveCorrection inserts c and sets c.ID. Call it inside UpdateStations.
+func (s *Store) SaveCorrection(ctx context.Context, c *correction.Correction) error {
+	if err := s.db.WithContext(ctx).Create(c).Error; err != nil {
 		return fmt.Errorf("insert correction: %w", err)
-	}
-	answered := s.queryOpenReports(ctx).
-		Where("station_id = ? AND id BETWEEN ? AND ? AND reason IN ?", c.StationID, reports.FirstID, reports.LastID, c.ListResolvedReasons())
-	if c.Grade != "" {
-		answered = answered.Where("grade IS NULL OR grade = ?", c.Grade)
-	}
-	resolved := answered.Update("correction_id", c.ID)
-	if resolved.Error != nil {
-		return fmt.Errorf("resolve reports of %s: %w", c.StationID, resolved.Error)
-	}
-	if err := db.Model(c).Update("report_count", resolved.RowsAffected).Error; err != nil {
-		return fmt.Errorf("count resolved reports of %s: %w", c.StationID, err)
 	}
 	return nil
 }
 
-// UndoCorrection withdraws a correction and reopens its reports. Call it inside UpdateStations.
+// UndoCorrection withdraws a correction and reopens its reports and confirmations. Call it inside UpdateStations.
 func (s *Store) UndoCorrection(ctx context.Context, id int64, maintainer string, now time.Time) error {
 	db := s.db.WithContext(ctx)
 	err := db.Model(&correction.Correction{ID: id}).Updates(correction.Correction{UndoneBy: maintainer, UndoneAt: &now}).Error
 	if err != nil {
 		return fmt.Errorf("undo correction %d: %w", id, err)
 	}
-	if err := db.Model(&report.Report{}).Where("correction_id = ?", id).Update("correction_id", nil).Error; err != nil {
-		return fmt.Errorf("reopen reports of correction %d: %w", id, err)
+	for _, table := range []string{"reports", "confirmations"} {
+		if err := db.Table(table).Where("correction_id = ?", id).Update("correction_id", nil).Error; err != nil {
+			return fmt.Errorf("reopen %s of correction %d: %w", table, id, err)
+		}
 	}
 	return nil
 }
@@ -67,9 +49,9 @@ func (s *Store) GetCorrection(ctx context.Context, id int64) (correction.Correct
 	return found, nil
 }
 
-// GetFeedCorrections returns the corrections that are neither undone nor dismissals.
+// GetFeedCorrections returns the corrections that correction.Apply can apply.
 func (s *Store) GetFeedCorrections(ctx context.Context) (CorrectionsByStation, error) {
-	return groupCorrections(s.db.WithContext(ctx).Where("undone_at IS NULL AND kind <> ?", correction.KindDismissReports))
+	return groupCorrections(s.db.WithContext(ctx).Where("undone_at IS NULL AND kind NOT IN ?", correction.SubmissionKinds))
 }
 
 // GetStationCorrections returns all corrections of the stations with stationIDs.
@@ -80,6 +62,26 @@ func (s *Store) GetStationCorrections(ctx context.Context, stationIDs []string) 
 // ListCorrections returns one page of all corrections, newest first.
 func (s *Store) ListCorrections(ctx context.Context, pageNumber int) (Page[correction.Correction], error) {
 	return findPage[correction.Correction](s.db.WithContext(ctx).Model(&correction.Correction{}), "id DESC", pageNumber)
+}
+
+// markLapsedPrices records each price correction that the new prices of stations end.
+func (s *Store) markLapsedPrices(ctx context.Context, stations []*station.Station) error {
+	corrections, err := groupCorrections(s.db.WithContext(ctx).Where("price_paise <> 0 AND NOT price_lapsed"))
+	if err != nil {
+		return err
+	}
+	var lapsedIDs []int64
+	for _, saved := range stations {
+		for _, c := range corrections[saved.ID] {
+			if c.HasPriceLapsed(*saved) {
+				lapsedIDs = append(lapsedIDs, c.ID)
+			}
+		}
+	}
+	if err := s.db.WithContext(ctx).Table("corrections").Where("id IN ?", lapsedIDs).Update("price_lapsed", true).Error; err != nil {
+		return fmt.Errorf("mark lapsed price corrections: %w", err)
+	}
+	return nil
 }
 
 func groupCorrections(query *gorm.DB) (CorrectionsByStation, error) {

@@ -7,7 +7,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
 )
@@ -15,7 +14,7 @@ import (
 // GetEvidence returns the latest publishable answers that were received before cutoff and had not expired by then.
 func (s *Store) GetEvidence(ctx context.Context, cutoff time.Time) (report.Evidence, error) {
 	const times = "MAX(created_at) AS created_at, MAX(received_at) AS received_at"
-	confirmations := s.queryPublishedConfirmations(ctx, cutoff).
+	confirmations := s.queryOpenConfirmations(ctx).Scopes(limitToPublished(cutoff, report.MaxConfirmationAgeDays)).
 		Select("station_id, '' AS product_name, grade, TRUE AS is_confirmation, " + times).Group("station_id, grade")
 	unavailabilities := s.queryPublishedReports(ctx, cutoff).
 		Select("station_id, product_name, grade, FALSE AS is_confirmation, " + times).Group("station_id, product_name, grade")
@@ -31,13 +30,6 @@ func (s *Store) GetEvidence(ctx context.Context, cutoff time.Time) (report.Evide
 		evidence[row.StationID] = append(evidence[row.StationID], row.Answer)
 	}
 	return evidence, nil
-}
-
-func (s *Store) queryPublishedConfirmations(ctx context.Context, cutoff time.Time) *gorm.DB {
-	clearance := s.queryActiveCorrections(correction.KindClearConfirmation).
-		Where("c.station_id = confirmations.station_id AND c.grade = confirmations.grade AND c.created_at >= confirmations.received_at")
-	return s.db.WithContext(ctx).Table("confirmations").Where("NOT EXISTS (?)", clearance).
-		Scopes(limitToPublished(cutoff, report.MaxConfirmationAgeDays))
 }
 
 // queryPublishedReports applies the rule of report.Report.IsEvidence.

@@ -21,15 +21,26 @@ type Page[Item any] struct {
 	Items []Item
 }
 
-// findPage limits pageNumber to the existing pages, because a list shrinks while it is worked through.
+// Paginate returns one page of a list that is in memory.
+func Paginate[Item any](items []Item, pageNumber int) Page[Item] {
+	pagination := locatePage(len(items), pageNumber)
+	start := (pagination.Number - 1) * pageSize
+	return Page[Item]{pagination, items[start:min(start+pageSize, len(items))]}
+}
+
+// locatePage limits pageNumber to the existing pages, because a list shrinks while it is worked through.
+func locatePage(itemCount, pageNumber int) Pagination {
+	pageCount := max(1, (itemCount+pageSize-1)/pageSize)
+	return Pagination{Number: min(max(pageNumber, 1), pageCount), PageCount: pageCount, ItemCount: itemCount}
+}
+
 func findPage[Item any](query *gorm.DB, order string, pageNumber int) (Page[Item], error) {
 	query = query.Session(&gorm.Session{})
 	itemCount, err := countRows(query)
 	if err != nil {
 		return Page[Item]{}, err
 	}
-	pageCount := max(1, (itemCount+pageSize-1)/pageSize)
-	page := Page[Item]{Pagination: Pagination{Number: min(max(pageNumber, 1), pageCount), PageCount: pageCount, ItemCount: itemCount}}
+	page := Page[Item]{Pagination: locatePage(itemCount, pageNumber)}
 	if err := query.Order(order).Offset((page.Number - 1) * pageSize).Limit(pageSize).Find(&page.Items).Error; err != nil {
 		return Page[Item]{}, fmt.Errorf("read page %d: %w", page.Number, err)
 	}

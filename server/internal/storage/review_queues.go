@@ -2,10 +2,7 @@ package storage
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"slices"
-	"strings"
 
 	"gorm.io/gorm"
 
@@ -14,15 +11,6 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-var likeEscaper = strings.NewReplacer("!", "!!", "%", "!%", "_", "!_")
-
-// QueueCounts counts what awaits a maintainer.
-type QueueCounts struct {
-	Reports  int
-	Withheld int
-	Moved    int
-}
-
 // WithheldGroup is the withheld listings of one product in one state.
 type WithheldGroup struct {
 	ProductName  string
@@ -30,12 +18,9 @@ type WithheldGroup struct {
 	ListingCount int
 }
 
-// CountQueues returns the numbers of open reports, withheld listings and unreviewed moves.
-func (s *Store) CountQueues(ctx context.Context) (QueueCounts, error) {
-	reportCount, reportErr := countRows(s.queryOpenReports(ctx).Select("id"))
-	withheldCount, withheldErr := countRows(s.queryWithheldListings(ctx).Select("s.id"))
-	movedCount, movedErr := countRows(s.queryMovedStations(ctx).Select("s.id"))
-	return QueueCounts{reportCount, withheldCount, movedCount}, errors.Join(reportErr, withheldErr, movedErr)
+// CountWithheldListings counts the withheld listings without a decision.
+func (s *Store) CountWithheldListings(ctx context.Context) (int, error) {
+	return countRows(s.queryWithheldListings(ctx).Select("s.id"))
 }
 
 // ListWithheldGroups returns the groups that have a listing without a decision, largest first.
@@ -55,20 +40,46 @@ func (s *Store) ListWithheldStationIDs(ctx context.Context, group WithheldGroup,
 	return findPage[string](query, "s.city, s.name, s.id", pageNumber)
 }
 
-// ListMovedStationIDs returns one page of the stations with an unreviewed move, those with E0 or flex fuel first.
-func (s *Store) ListMovedStationIDs(ctx context.Context, pageNumber int) (Page[string], error) {
-	const order = "EXISTS (SELECT 1 FROM station_products p WHERE p.station_id = s.id AND p.grade <> '" + string(station.GradeE20) + "') DESC, s.id"
-	return findPage[string](s.queryMovedStations(ctx).Select("s.id"), order, pageNumber)
+// ListMovedStationIDs returns the stations that have a stored MovedPosition or a corrected position.
+// Only correction.Apply tells which of them await a decision.
+func (s *Store) ListMovedStationIDs(ctx context.Context) ([]string, error) {
+	moved := s.db.Table("stations").Select("id").Where("moved_lat IS NOT NULL")
+	return s.listUnionIDs(ctx, moved, s.queryRepositionedIDs())
 }
 
-// SearchStationIDs returns one page of the stations whose ID, name, city or PIN code has every word of text.
-func (s *Store) SearchStationIDs(ctx context.Context, text string, pageNumber int) (Page[string], error) {
-	query := s.db.WithContext(ctx).Table("stations").Select("id")
-	// Each word that matches costs a pass over the table, so a repeated one is dropped.
-	for _, word := range slices.Compact(slices.Sorted(strings.FieldsSeq(strings.ToLower(text)))) {
-		query = query.Where("LOWER(CONCAT_WS(' ', id, name, city, pincode)) LIKE ? ESCAPE '!'", "%"+likeEscaper.Replace(word)+"%")
+// ListManualStationIDs returns the stations that no locator lists and that are neither retired nor closed.
+func (s *Store) ListManualStationIDs(ctx context.Context) ([]string, error) {
+	var ids []string
+	if err := s.queryOpenStations(ctx).Where("s.origin = ?", station.SourceManual).Order("s.id").Pluck("s.id", &ids).Error; err != nil {
+		return nil, fmt.Errorf("list manual stations: %w", err)
 	}
-	return findPage[string](query, "id", pageNumber)
+	return ids, nil
+}
+
+// ListStationIDsNear returns at least the locators' stations that are within radiusKm of a station of
+// origins, have its brand, and are there by their stored or their corrected position.
+func (s *Store) ListStationIDsNear(ctx context.Context, origins []*station.Station, radiusKm float64) ([]string, error) {
+	// A degree of longitude is at least this long in India.
+	const minKmPerDegree = 88
+	degrees := radiusKm / minKmPerDegree
+	inBoxes := s.db.Where("FALSE")
+	for _, origin := range origins {
+		p := origin.Position
+		inBoxes = inBoxes.Or("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND brand = ?", p.Lat-degrees, p.Lat+degrees, p.Lng-degrees, p.Lng+degrees, origin.Brand)
+	}
+	return s.listUnionIDs(ctx, s.db.Table("stations").Select("id").Where("origin = ?", station.SourceLocator).Where(inBoxes), s.queryRepositionedIDs())
+}
+
+func (s *Store) queryRepositionedIDs() *gorm.DB {
+	return s.queryActiveCorrections(correction.KindSetPosition, correction.KindAcceptMove).Select("c.station_id")
+}
+
+func (s *Store) listUnionIDs(ctx context.Context, first, second *gorm.DB) ([]string, error) {
+	var ids []string
+	if err := s.db.WithContext(ctx).Raw("? UNION ? ORDER BY id", first, second).Scan(&ids).Error; err != nil {
+		return nil, fmt.Errorf("list station IDs: %w", err)
+	}
+	return ids, nil
 }
 
 // GetStations returns the stored ones of the stations with ids, as ListStations does.
@@ -97,7 +108,7 @@ func (s *Store) ListLatestIngestRuns(ctx context.Context) ([]collection.IngestRu
 
 // queryOpenStations selects, as "s", the stations that are neither retired nor closed.
 func (s *Store) queryOpenStations(ctx context.Context) *gorm.DB {
-	closure := s.queryActiveCorrections(correction.KindCloseStation).Where("c.station_id = s.id")
+	closure := s.queryActiveCorrections(correction.KindCloseStation, correction.KindMergeStation).Where("c.station_id = s.id")
 	return s.db.WithContext(ctx).Table("stations s").Where("NOT s.retired AND NOT EXISTS (?)", closure)
 }
 
@@ -109,10 +120,4 @@ func (s *Store) queryWithheldListings(ctx context.Context) *gorm.DB {
 		Where("m.station_id = s.id AND m.name = p.name AND m.origin = ?", station.SourceManual)
 	return s.queryOpenStations(ctx).Joins("JOIN station_products p ON p.station_id = s.id").
 		Where("p.withheld = TRUE AND NOT EXISTS (?) AND NOT EXISTS (?)", decision, manualProduct)
-}
-
-func (s *Store) queryMovedStations(ctx context.Context) *gorm.DB {
-	decision := s.queryActiveCorrections(correction.KindSetPosition).
-		Where("c.station_id = s.id AND c.reviewed_move_lat = s.moved_lat AND c.reviewed_move_lng = s.moved_lng")
-	return s.queryOpenStations(ctx).Where("s.moved_lat IS NOT NULL AND NOT EXISTS (?)", decision)
 }

@@ -57,7 +57,7 @@ func fetchPayload(t require.TestingT, url string) (etag, body string) {
 func (d *deployment) correctPrice() {
 	created := correction.Correction{StationID: "iocl-1", Kind: correction.KindSetPrice, ProductName: "XP100", Price: 17120, CreatedAt: time.Now()}
 	require.NoError(d.t, d.store.UpdateStations(d.t.Context(), func(tx *storage.Store) (bool, error) {
-		return true, tx.SaveCorrection(d.t.Context(), &created, storage.ReportRange{})
+		return true, tx.SaveCorrection(d.t.Context(), &created)
 	}))
 }
 

@@ -45,6 +45,7 @@ export async function walkThroughReviewPages(
 ) {
   const press = (name: string) => page.getByRole('button', { name }).first().click();
   const openLink = (name: string | RegExp) => page.getByRole('link', { name }).first().click();
+  const openSection = (path: string) => page.goto(`${feedServer.url}/review/${path}`);
   async function capture(name: string, expectedText: string) {
     await expect(page.getByRole('main').getByText(expectedText).first()).toBeVisible();
     for (const colorScheme of ['dark', 'light'] as const) {
@@ -75,12 +76,12 @@ export async function walkThroughReviewPages(
   await page.getByText('Marked as closed').last().scrollIntoViewIfNeeded();
   await capture('station-closed', 'Riders do not see this station');
 
-  await openLink(/^Withheld/);
+  await openSection('withheld');
   await openLink('Next page');
   await press('Release');
   await capture('withheld', 'Page 2 of 3');
   await press('Undo');
-  await openLink(/^Moved/);
+  await openSection('moved');
   await capture('moved', '13 km away');
   await press('Accept move');
   await openLink('History');

@@ -146,6 +146,11 @@ code {
   font-size: 0.875rem;
   font-weight: 600;
 }
+.caution {
+  color: var(--warning);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
 .link {
   color: var(--accent);
   font-weight: 600;

@@ -15,6 +15,13 @@
 .list > li + li {
   border-top: 1px solid var(--border);
 }
+.menu a {
+  gap: 12px;
+  min-height: var(--touch-target);
+}
+.menu .icon {
+  color: var(--accent);
+}
 .empty {
   justify-items: center;
   gap: 12px;
@@ -93,7 +100,7 @@
 :is(.button, .round, .chips a):hover {
   filter: brightness(0.95);
 }
-:is(.button, .round, .chips a, .tabs a, summary):active {
+:is(.button, .round, .chips a, .tabs a, .menu a, summary):active {
   opacity: 0.7;
 }
 .badge {
@@ -115,6 +122,13 @@
 }
 .badge .icon {
   font-size: 0.6875rem;
+}
+.badge.product {
+  display: inline-block;
+  max-width: 9rem;
+  overflow: hidden;
+  text-align: center;
+  text-overflow: ellipsis;
 }
 .grade-E0 {
   background: var(--e0-tint);
@@ -167,12 +181,15 @@
   align-items: center;
   gap: 8px;
   min-height: var(--touch-target);
-  padding-inline: 16px 12px;
+  padding-inline: 16px;
   border: 1px solid var(--border);
   border-radius: 999px;
   background: var(--surface);
   font-size: 0.875rem;
   font-weight: 600;
+}
+.chips .count {
+  margin-right: -4px;
 }
 .chips [aria-current] {
   border-color: var(--accent);
@@ -196,19 +213,43 @@ summary .row > .icon {
   color: var(--accent);
   font-size: 0.875rem;
 }
-details form {
+summary.quiet {
+  width: fit-content;
+  margin-bottom: -12px;
+  color: var(--muted);
+  line-height: var(--touch-target);
+}
+details form,
+.fields {
   display: grid;
   gap: 8px;
+}
+details form {
   padding-block: 12px 4px;
 }
-details input {
+main input {
   flex: 1;
   height: var(--touch-target);
   padding-inline: 12px;
   border: 1px solid var(--muted);
   border-radius: 12px;
 }
-details input[aria-invalid] {
+main input[aria-invalid] {
   border-color: var(--error);
   outline-color: var(--error);
+}
+
+/*
+ * The second click of a double click can arrive after the next page has loaded, over another row.
+ * So a new page's saving buttons ignore clicks for a moment, as does all of a page that follows a form.
+ */
+form[method='post'] button,
+.follows-click {
+  animation: ignore-clicks 750ms;
+}
+@keyframes ignore-clicks {
+  from,
+  to {
+    pointer-events: none;
+  }
 }

@@ -165,6 +165,18 @@ main.notice {
 .actions form .button {
   flex: 1;
 }
+/* Enter presses a form's first button, which is shown last. */
+.actions.default-last {
+  flex-direction: row-reverse;
+  justify-content: start;
+}
+.heading {
+  display: grid;
+  gap: 12px;
+}
+.tabs .wide-only {
+  display: none;
+}
 .pager {
   display: grid;
   grid-template: 'previous position next' / var(--touch-target) auto var(--touch-target);
@@ -192,20 +204,12 @@ main.notice {
     padding-top: 28px;
   }
   .tabs {
-    position: static;
-    grid-column: 1 / -1;
-    box-shadow: none;
+    max-width: 36rem;
+    margin-inline: auto;
   }
-  .tabs a {
-    flex-direction: row;
-    gap: 8px;
-    font-size: 0.9375rem;
-  }
-  .tabs .count {
-    position: static;
-    padding-inline: 8px;
-    font-size: 0.75rem;
-    line-height: 22px;
+  .heading {
+    grid-template-columns: 1fr auto;
+    align-items: center;
   }
   .columns {
     grid-template-columns: 1fr 1fr;
@@ -216,5 +220,60 @@ main.notice {
   .actions > * {
     flex: none;
     min-width: 8rem;
+  }
+}
+
+@media (width >= 66rem) {
+  .sections {
+    display: grid;
+    grid-template-columns: 14.5rem 1fr;
+    align-items: start;
+    max-width: 80rem;
+    margin-inline: auto;
+  }
+  .masthead,
+  .sections main {
+    width: 100%;
+    max-width: none;
+  }
+  .masthead {
+    grid-column: 1 / -1;
+  }
+  .tabs {
+    position: sticky;
+    inset: 16px auto auto;
+    flex-direction: column;
+    margin: 28px 16px 0;
+    padding: 0;
+    border: 0;
+    background: none;
+    box-shadow: none;
+  }
+  .tabs a,
+  .tabs .wide-only {
+    display: flex;
+    flex: none;
+    flex-direction: row;
+    justify-content: start;
+    gap: 10px;
+    padding-inline: 12px;
+    border-radius: 12px;
+    font-size: 0.9375rem;
+  }
+  .tabs .narrow-only {
+    display: none;
+  }
+  .tabs hr.wide-only {
+    margin-block: 8px;
+    border: 0;
+    border-top: 1px solid var(--border);
+    border-radius: 0;
+  }
+  .tabs .count {
+    position: static;
+    margin-left: auto;
+    padding-inline: 8px;
+    font-size: 0.75rem;
+    line-height: 22px;
   }
 }
