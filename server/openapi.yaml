@@ -226,6 +226,26 @@ components:
         products:
           type: array
           items: { $ref: '#/components/schemas/StationProduct' }
+        e20Changes: { $ref: '#/components/schemas/E20Changes' }
+    E20Changes:
+      type: object
+      description: |
+        The stations that were corrected, closed, retired or taken out of this feed
+        in the last 30 days. They override an earlier download of `/stations/e20`.
+        Absent when there is none.
+      required: [stations, products, removedStationIds]
+      properties:
+        stations:
+          type: array
+          description: Those that list only E20 products.
+          items: { $ref: '#/components/schemas/Station' }
+        products:
+          type: array
+          items: { $ref: '#/components/schemas/StationProduct' }
+        removedStationIds:
+          type: array
+          description: Those that are in neither payload.
+          items: { type: string }
     DatasetMeta:
       type: object
       required: [version, generatedAt, stationCount]
@@ -234,7 +254,9 @@ components:
         generatedAt:
           type: string
           format: date-time
-          description: The newest source capture in the payload, never the time of the import.
+          description: |
+            The newest locator capture, leaving out the latest days while they hold
+            under 5% of the stations. Never the time of an import.
         stationCount: { type: integer }
     Station:
       type: object

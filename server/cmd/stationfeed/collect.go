@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 	"io"
 
@@ -61,7 +62,7 @@ func collectSource(command *cobra.Command, brand station.Brand, options collecti
 		return fmt.Errorf("run %d is unfinished, repeat the command to continue it: %w", run.ID, err)
 	}
 	printRunResult(command.OutOrStdout(), progress)
-	return checkRunOutcome(progress.Run)
+	return errors.Join(checkRunOutcome(progress.Run), reportHeldChanges(ctx, store, progress.Summary, options.DryRun))
 }
 
 // newRunProgressLine shows no time estimate, because the total grows as tasks discover others.

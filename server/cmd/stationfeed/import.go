@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -13,13 +14,20 @@ import (
 	"sahifuel/server/internal/source/dataset"
 )
 
+const (
+	maxDroppedPercent = 50
+	// importGCPercent trades CPU time for memory: the default of 100 lets the heap reach twice the records' size.
+	importGCPercent = 50
+)
+
 func newImportCommand() *cobra.Command {
-	run := ingest.Run{Complete: true}
+	run := ingest.Run{Complete: true, MaxDroppedPercent: maxDroppedPercent}
 	command := &cobra.Command{
 		Use:   "import DIRECTORY",
 		Short: "Import a local copy of the outlet dataset",
 		Long: "Import the outlet dataset in DIRECTORY, which holds index.json and shards/.\n" +
-			"The import is one transaction: if it fails or is interrupted, nothing changes.",
+			"The import is one transaction: if it fails or is interrupted, nothing changes.\n" +
+			"A change that is too large is held for the review page, and the exit status is then 1.",
 		Args:   cobra.ExactArgs(1),
 		PreRun: restoreDefaultSignals,
 		RunE: func(command *cobra.Command, arguments []string) error {
@@ -29,6 +37,8 @@ func newImportCommand() *cobra.Command {
 	command.Flags().StringVar(&run.SourceName, "source-name", "",
 		`source label shown to riders, in place of "<brand> outlet locator"`)
 	command.Flags().BoolVar(&run.DryRun, "dry-run", false, "print the counts and change nothing")
+	command.Flags().BoolVar(&run.Force, "force", false,
+		"make this snapshot's data stand whatever its dates, and hold nothing; reports, corrections and manual products stay")
 	return command
 }
 
@@ -39,6 +49,7 @@ func restoreDefaultSignals(*cobra.Command, []string) {
 }
 
 func importDataset(command *cobra.Command, directory string, run ingest.Run) error {
+	debug.SetGCPercent(importGCPercent)
 	ctx := command.Context()
 	store, err := openStore(command)
 	if err != nil {
@@ -61,5 +72,5 @@ func importDataset(command *cobra.Command, directory string, run ingest.Run) err
 	if run.DryRun {
 		fmt.Fprintln(command.OutOrStdout(), "Dry run: no station was changed")
 	}
-	return nil
+	return reportHeldChanges(ctx, store, &summary, run.DryRun)
 }

@@ -62,7 +62,7 @@ func (f csvFixture) requireImport(rows string, flags ...string) string {
 func (f csvFixture) describeFeed() []string {
 	dataset, err := feed.LoadStationSet(f.t.Context(), f.store)
 	require.NoError(f.t, err)
-	document, err := feed.BuildStations(dataset.Specialty, nil, station.DayOf(time.Now()))
+	document, err := feed.BuildStations(dataset.MainFeedStations, nil, station.DayOf(time.Now()))
 	require.NoError(f.t, err)
 	var content api.StationFeed
 	require.NoError(f.t, json.Unmarshal(document.Body, &content))

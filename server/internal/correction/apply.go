@@ -2,6 +2,7 @@ package correction
 
 import (
 	"slices"
+	"time"
 
 	"sahifuel/server/internal/station"
 )
@@ -19,7 +20,7 @@ type Corrected struct {
 // skips undone and lapsed corrections, and does not modify stored.
 func Apply(stored station.Station, corrections []Correction) Corrected {
 	result := Corrected{Station: stored}
-	result.Products = slices.Clone(stored.Products)
+	result.Products = removeOutlierPrices(stored.Products)
 	for i := range corrections {
 		if c := &corrections[i]; !c.IsUndone() {
 			result.applyCorrection(c, stored.GetSourcePosition())
@@ -88,6 +89,17 @@ func (s *Corrected) updateProducts(name string, update func(*station.Product)) {
 			update(&s.Products[i])
 		}
 	}
+}
+
+// removeOutlierPrices returns a copy of products without the prices that are flagged as outliers.
+func removeOutlierPrices(products []station.Product) []station.Product {
+	products = slices.Clone(products)
+	for i := range products {
+		if product := &products[i]; product.PriceOutlier {
+			product.Price, product.PriceUpdatedAt = 0, time.Time{}
+		}
+	}
+	return products
 }
 
 // mergeSourceKinds keeps one of a locator's and a manual product with the same name:

@@ -24,7 +24,7 @@ func (r *e20Recorder) Write(line []byte) (int, error) {
 func TestLargeE20PayloadIsServedBeforeItsFinalCompression(t *testing.T) {
 	set := &StationSet{}
 	for i := range 3000 {
-		set.E20Only = append(set.E20Only, &station.Station{
+		set.E20Only = append(set.E20Only, &station.Station{Products: []station.Product{{Name: "Petrol"}},
 			ID: fmt.Sprint("iocl-", i), Brand: station.BrandIOCL, Details: station.Details{Address: fmt.Sprintf("%0400d", i*7919)},
 		})
 	}

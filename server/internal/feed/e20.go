@@ -27,7 +27,7 @@ type e20Dictionaries struct {
 func BuildE20(e20Only []*station.Station) (Document, api.E20Header, error) {
 	header := api.E20Header{
 		FormatVersion: e20FormatVersion,
-		GeneratedAt:   formatNewestCapture(e20Only),
+		GeneratedAt:   formatDataTime(e20Only),
 		StationCount:  len(e20Only),
 	}
 	// Non-nil, so that an empty list is encoded as [].
@@ -60,7 +60,7 @@ func (d *e20Dictionaries) buildBlock(stations []*station.Station) *api.E20Block 
 		Phones:        buildTextColumn(stations, func(s row) string { return strings.TrimPrefix(s.Phone, indiaCallingCode) }),
 		LatDeltas:     buildDeltaColumn(stations, coordinateScale, func(s row) float64 { return s.Position.Lat }),
 		LngDeltas:     buildDeltaColumn(stations, coordinateScale, func(s row) float64 { return s.Position.Lng }),
-		ConfirmedDays: buildColumn(stations, func(s row) int { return int(station.DayOf(s.ConfirmedAt())) }),
+		ConfirmedDays: buildColumn(stations, func(s row) int { return int(station.DayOf(getSourceConfirmedAt(s))) }),
 		ProductCounts: buildColumn(stations, func(s row) int { return len(s.Products) }),
 	}
 	for _, s := range stations {
@@ -70,7 +70,7 @@ func (d *e20Dictionaries) buildBlock(stations []*station.Station) *api.E20Block 
 }
 
 func (d *e20Dictionaries) appendProducts(block *api.E20Block, s *station.Station) {
-	confirmedDay := station.DayOf(s.ConfirmedAt())
+	confirmedDay := station.DayOf(getSourceConfirmedAt(s))
 	for _, product := range s.Products {
 		priceDay := confirmedDay
 		if product.Price != 0 {

@@ -48,8 +48,9 @@ type Publisher struct {
 
 // stationInputs is what GET /stations is built from.
 type stationInputs struct {
-	revision    int64
-	specialty   []*station.Station
+	revision int64
+	stations MainFeedStations
+	// hasStations is false until the first import. From then on the feed is published, also when it is empty.
 	hasStations bool
 	cutoff      time.Time
 	evidence    report.Evidence
@@ -136,7 +137,7 @@ func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
 			return err
 		}
 		p.captureTimes.Store(findCaptureTimes(stationSet))
-		next.revision, next.specialty, next.hasStations = stationSet.Revision, stationSet.Specialty, !stationSet.IsEmpty()
+		next.revision, next.stations, next.hasStations = stationSet.Revision, stationSet.MainFeedStations, stationSet.StoredCount > 0
 		if next.hasStations {
 			p.queueLargePayloads(stationSet)
 		}
@@ -152,7 +153,7 @@ func (p *Publisher) publishStations(today station.Day) error {
 	if !p.inputs.hasStations || p.inputs.builtOn == today {
 		return nil
 	}
-	document, err := BuildStations(p.inputs.specialty, p.inputs.evidence, today)
+	document, err := BuildStations(p.inputs.stations, p.inputs.evidence, today)
 	if err != nil {
 		return err
 	}

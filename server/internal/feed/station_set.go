@@ -18,14 +18,25 @@ import (
 // closed station, withheld product or shared phone number.
 type StationSet struct {
 	Revision int64
-	// Specialty holds the stations with an E0, E85 or E100 product.
-	Specialty []*station.Station
+	MainFeedStations
 	// E20Only holds the other stations with a petrol product.
 	E20Only []*station.Station
 	// WithoutPetrol holds the rest, which only contribute to town and PIN code centres.
 	WithoutPetrol []*station.Station
+	// StoredCount also counts the stations that are not published.
+	StoredCount int
 	// PostOffices names the neighbourhoods of GET /places. It is empty until a directory is imported.
 	PostOffices []place.PostOffice
+}
+
+// MainFeedStations is the part of a StationSet that GET /stations is built from.
+type MainFeedStations struct {
+	// Specialty holds the stations with an E0, E85 or E100 product.
+	Specialty []*station.Station
+	// E20Changes is in ID order, and holds changes of any age.
+	E20Changes []E20Change
+	// DataTime is the feed's generatedAt.
+	DataTime string
 }
 
 // LoadStationSet reads one consistent state of the database. Every payload is built from its result.
@@ -33,11 +44,15 @@ func LoadStationSet(ctx context.Context, store *storage.Store) (*StationSet, err
 	stationSet := &StationSet{}
 	var stations []station.Station
 	var corrections storage.CorrectionsByStation
+	var correctionTimes map[string]time.Time
 	err := store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
 		if stationSet.Revision, err = tx.GetRevision(ctx); err != nil {
 			return err
 		}
 		if corrections, err = tx.GetFeedCorrections(ctx); err != nil {
+			return err
+		}
+		if correctionTimes, err = tx.GetCorrectionTimes(ctx); err != nil {
 			return err
 		}
 		if stationSet.PostOffices, err = tx.ListPostOffices(ctx); err != nil {
@@ -49,20 +64,40 @@ func LoadStationSet(ctx context.Context, store *storage.Store) (*StationSet, err
 	if err != nil {
 		return nil, err
 	}
+	markAreaWideListings(stations)
 	for _, stored := range stations {
-		if corrected := correction.Apply(stored, corrections[stored.ID]); !corrected.Retired && !corrected.Closed {
-			stationSet.add(corrected.Station)
-		}
+		changedAt := slices.MaxFunc([]time.Time{stored.DelistedAt, correctionTimes[stored.ID]}, time.Time.Compare)
+		stationSet.addStation(correction.Apply(stored, corrections[stored.ID]), changedAt)
+	}
+	stationSet.StoredCount, stationSet.DataTime = len(stations), formatDataTime(stationSet.Specialty)
+	if len(stationSet.Specialty) == 0 {
+		stationSet.DataTime = formatDataTime(listPointers(stations))
 	}
 	return stationSet, nil
 }
 
-// IsEmpty reports whether there is no station to publish.
-func (set *StationSet) IsEmpty() bool {
-	return len(set.Specialty) == 0 && len(set.E20Only) == 0
+// addStation adds corrected to the list that it belongs in. changedAt is zero unless a
+// maintainer or a run has changed it in a way that an E20 download must learn of.
+func (set *StationSet) addStation(corrected correction.Corrected, changedAt time.Time) {
+	change := E20Change{StationID: corrected.ID, ChangedAt: changedAt}
+	switch s := prepareStation(corrected.Station); {
+	case corrected.Retired || corrected.Closed:
+	case len(s.Products) == 0:
+		set.WithoutPetrol = append(set.WithoutPetrol, s)
+	case s.HasSpecialty():
+		set.Specialty = append(set.Specialty, s)
+		return
+	default:
+		set.E20Only = append(set.E20Only, s)
+		change.Station = s
+	}
+	if !changedAt.IsZero() {
+		set.E20Changes = append(set.E20Changes, change)
+	}
 }
 
-func (set *StationSet) add(s station.Station) {
+// prepareStation returns s as riders see it.
+func prepareStation(s station.Station) *station.Station {
 	s.Products = slices.DeleteFunc(s.Products, func(product station.Product) bool { return product.Withheld })
 	s.SourceName = formatSourceLabel(&s)
 	if s.PhoneShared {
@@ -71,28 +106,13 @@ func (set *StationSet) add(s station.Station) {
 	if s.CityInferred || s.StateInferred {
 		s.Address = normalize.RemoveCity(s.Address, s.City, s.State)
 	}
-	switch {
-	case len(s.Products) == 0:
-		set.WithoutPetrol = append(set.WithoutPetrol, &s)
-	case s.Products[0].Grade.IsSpecialty():
-		set.Specialty = append(set.Specialty, &s)
-	default:
-		set.E20Only = append(set.E20Only, &s)
-	}
+	return &s
 }
 
-// formatNewestCapture returns the latest capture time in stations, in RFC 3339 form.
-func formatNewestCapture(stations []*station.Station) string {
-	newest := time.Unix(0, 0)
-	for _, s := range stations {
-		if confirmedAt := s.ConfirmedAt(); confirmedAt.After(newest) {
-			newest = confirmedAt
-		}
-		for _, product := range s.Products {
-			if product.VerifiedAt.After(newest) {
-				newest = product.VerifiedAt
-			}
-		}
+func listPointers(stations []station.Station) []*station.Station {
+	pointers := make([]*station.Station, len(stations))
+	for i := range stations {
+		pointers[i] = &stations[i]
 	}
-	return newest.UTC().Format(time.RFC3339)
+	return pointers
 }

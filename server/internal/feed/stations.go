@@ -7,22 +7,27 @@ import (
 )
 
 // BuildStations returns the body of GET /stations as of today.
-func BuildStations(specialty []*station.Station, evidence report.Evidence, today station.Day) (Document, error) {
+func BuildStations(input MainFeedStations, evidence report.Evidence, today station.Day) (Document, error) {
 	content := api.StationFeed{
-		Meta:     api.DatasetMeta{GeneratedAt: formatNewestCapture(specialty), StationCount: len(specialty)},
-		Stations: make([]api.Station, 0, len(specialty)),
-		Products: []api.StationProduct{},
+		Meta:       api.DatasetMeta{GeneratedAt: input.DataTime, StationCount: len(input.Specialty)},
+		E20Changes: convertE20Changes(input.E20Changes, evidence, today),
 	}
-	for _, s := range specialty {
-		content.Stations = append(content.Stations, convertStation(s, today))
+	content.Stations, content.Products = convertStations(input.Specialty, evidence, today)
+	return encodeDocument(contentTypeJSON, &content.Meta.Version, &content)
+}
+
+func convertStations(published []*station.Station, evidence report.Evidence, today station.Day) ([]api.Station, []api.StationProduct) {
+	stations, products := make([]api.Station, 0, len(published)), []api.StationProduct{}
+	for _, s := range published {
+		stations = append(stations, convertStation(s, today))
 		for _, product := range s.Products {
 			converted := convertProduct(s.ID, product)
 			summary := evidence.Summarize(s, product, today)
 			converted.RiderConfirmedAt, converted.RiderUnavailableAt = formatOptionalDay(summary.ConfirmedOn), formatOptionalDay(summary.UnavailableOn)
-			content.Products = append(content.Products, converted)
+			products = append(products, converted)
 		}
 	}
-	return encodeDocument(contentTypeJSON, &content.Meta.Version, &content)
+	return stations, products
 }
 
 func convertStation(s *station.Station, today station.Day) api.Station {
@@ -61,6 +66,9 @@ func convertProduct(stationID string, product station.Product) api.StationProduc
 		ProductName:    product.Name,
 		EthanolFree:    product.Grade == station.GradeE0,
 		LastVerifiedAt: station.DayOf(product.VerifiedAt).String(),
+	}
+	if product.AreaWide {
+		converted.AreaWide = new(true)
 	}
 	if product.Price != 0 {
 		converted.PricePerLitre = new(product.Price.Rupees())

@@ -7,6 +7,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"sahifuel/server/internal/hold"
 	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/source/sourcetest"
@@ -84,4 +85,54 @@ func (f fixture) getRevision() int64 {
 func removeDetails(outlet source.Outlet) source.Outlet {
 	outlet.Details = nil
 	return outlet
+}
+
+// newMarket returns 200 outlets with Petrol, of which the first specialtyCount also list XP100.
+func newMarket(specialtyCount, dayOffset int) []source.Outlet {
+	return append(newOutlets(1, specialtyCount, dayOffset, "XP100", "Petrol"), newOutlets(specialtyCount+1, 200, dayOffset, "Petrol")...)
+}
+
+// setPrices gives the first product of each of outlets the price, and returns outlets.
+func setPrices(outlets []source.Outlet, priceINR float64) []source.Outlet {
+	for _, outlet := range outlets {
+		outlet.Products[0].PriceINR = priceINR
+	}
+	return outlets
+}
+
+// moveNorth moves each of outlets by distanceKm, and returns outlets.
+func moveNorth(outlets []source.Outlet, distanceKm float64) []source.Outlet {
+	for _, outlet := range outlets {
+		outlet.Details.Lat += distanceKm / 111.195
+	}
+	return outlets
+}
+
+func listDescriptions(changes []*hold.Change) []string {
+	var descriptions []string
+	for _, change := range changes {
+		descriptions = append(descriptions, change.Description)
+	}
+	return descriptions
+}
+
+func (f fixture) listPendingChanges() []*hold.Change {
+	changes, err := f.store.ListPendingChanges(f.t.Context())
+	require.NoError(f.t, err)
+	return changes
+}
+
+func (f fixture) countPublishedXP100() int {
+	count := 0
+	for _, s := range f.listStations() {
+		if product := s.FindLocatorProduct("XP100"); product != nil && !product.Withheld && !s.Retired {
+			count++
+		}
+	}
+	return count
+}
+
+// getOffsetKm returns how far the stored station is from where newOutlet puts it.
+func (f fixture) getOffsetKm(id string) float64 {
+	return f.getStation(id).Position.DistanceKm(station.Position{Lat: 13, Lng: 76})
 }

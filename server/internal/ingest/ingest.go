@@ -5,13 +5,12 @@ import (
 	"context"
 	"fmt"
 	"reflect"
-	"runtime"
 	"slices"
 	"strings"
-	"sync"
 	"time"
 	"unicode/utf8"
 
+	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/normalize"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/station"
@@ -28,6 +27,10 @@ type Run struct {
 	// ListedIDs holds station IDs that the source still lists, although it may not
 	// have been possible to read them. The run retires none of them.
 	ListedIDs map[string]bool
+	// Force makes the captures stand whatever their dates, and holds nothing.
+	Force bool
+	// MaxDroppedPercent, unless zero, fails a run that drops a larger share of Outlets.
+	MaxDroppedPercent int
 	// DryRun computes the summary and writes nothing.
 	DryRun bool
 	// OnProgress, if set, receives the number of stations written and the total.
@@ -43,8 +46,11 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 	if run.OnProgress == nil {
 		run.OnProgress = func(int, int) {}
 	}
-	summary := Summary{Dropped: map[normalize.DropReason]int{}, UnknownProducts: map[string]int{}}
+	summary := newSummary()
 	captures := cleanOutlets(run.Outlets, now, &summary)
+	if droppedCount := len(run.Outlets) - len(captures); run.MaxDroppedPercent > 0 && droppedCount*100 > len(run.Outlets)*run.MaxDroppedPercent {
+		return Summary{}, fmt.Errorf("nothing was imported, because %d of %d records are invalid (%s)", droppedCount, len(run.Outlets), summary.formatDropReasons())
+	}
 	run.Outlets = nil // Lets the garbage collector free the raw records.
 
 	err := store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
@@ -52,28 +58,21 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 		if err != nil {
 			return false, err
 		}
-		completeCaptures, err := tx.GetLatestCompleteCaptures(ctx)
+		merged := mergeCaptures(stored, captures, run)
+		captures = nil // Lets the garbage collector free the cleaned records before the write.
+		brandRuns := summarizeBrandRuns(stored, merged, run.Complete, now)
+		guard, err := applyRunRules(ctx, tx, stored, merged, brandRuns, run, now)
 		if err != nil {
 			return false, err
 		}
 
-		merged := mergeCaptures(stored, captures, run.SourceName)
-		captures = nil // Lets the garbage collector free the cleaned records before the write.
-		brandRuns := summarizeBrandRuns(stored, merged, run.Complete, now)
-		retireAbsentStations(merged, completeCaptures, brandRuns, run.ListedIDs)
-		inferLocalities(merged.stations)
-		markSharedPhones(merged.stations)
-		withholdStateWideListings(merged)
-
 		modified := listModified(stored, merged.stations)
 		summary.addOutcome(stored, merged, brandRuns, len(modified))
+		summary.Held = guard.finishChanges()
 		if run.DryRun {
 			return false, nil
 		}
-		if err := tx.SaveStations(ctx, modified, run.OnProgress); err != nil {
-			return false, err
-		}
-		return len(modified) > 0, tx.SaveIngestRuns(ctx, brandRuns)
+		return len(modified) > 0, saveRun(ctx, tx, modified, guard, brandRuns, run)
 	})
 	if err != nil {
 		return Summary{}, err
@@ -81,21 +80,52 @@ func Apply(ctx context.Context, store *storage.Store, run Run, now time.Time) (S
 	return summary, nil
 }
 
+// applyRunRules applies the rules that judge the run as a whole to merged. The result has what they held.
+func applyRunRules(ctx context.Context, tx *storage.Store, stored []station.Station, merged *mergeResult, brandRuns []collection.IngestRun, run Run, now time.Time) (*runGuard, error) {
+	completeCaptures, err := tx.GetLatestCompleteCaptures(ctx)
+	if err != nil {
+		return nil, err
+	}
+	guard, err := loadRunGuard(ctx, tx, stored, merged, brandRuns, now)
+	if err != nil {
+		return nil, err
+	}
+	if run.Force {
+		retireForForcedRun(merged, completeCaptures, brandRuns)
+	} else {
+		retireAbsentStations(merged, completeCaptures, brandRuns, run.ListedIDs)
+		guard.holdLargeDifferences(comparePositions(stored, merged))
+	}
+	// A state is inferred from the position, and decides whether a listing is withheld.
+	inferLocalities(merged.stations)
+	withholdStateWideListings(merged)
+	if !run.Force {
+		guard.holdLargeDifferences(compareListings(stored, merged))
+	}
+	return guard, markStations(ctx, tx, stored, merged.stations, now)
+}
+
+func saveRun(ctx context.Context, tx *storage.Store, modified []*station.Station, guard *runGuard, brandRuns []collection.IngestRun, run Run) error {
+	if err := guard.saveChanges(ctx, tx); err != nil {
+		return err
+	}
+	if err := tx.SaveStations(ctx, modified, run.OnProgress); err != nil {
+		return err
+	}
+	if run.Force {
+		if err := tx.MarkLaterRunsIncomplete(ctx, brandRuns); err != nil {
+			return err
+		}
+	}
+	return tx.SaveIngestRuns(ctx, brandRuns)
+}
+
 // cleanOutlets returns the valid captures, oldest first.
 func cleanOutlets(outlets []source.Outlet, now time.Time, summary *Summary) []*normalize.Capture {
 	cleaned := make([]normalize.Capture, len(outlets))
 	dropReasons := make([]normalize.DropReason, len(outlets))
 	// Cleaning text is most of an import's CPU time.
-	workerCount := runtime.GOMAXPROCS(0)
-	var workers sync.WaitGroup
-	for worker := range workerCount {
-		workers.Go(func() {
-			for i := worker; i < len(outlets); i += workerCount {
-				cleaned[i], dropReasons[i] = normalize.CleanOutlet(outlets[i], now)
-			}
-		})
-	}
-	workers.Wait()
+	runInParallel(len(outlets), func(i int) { cleaned[i], dropReasons[i] = normalize.CleanOutlet(outlets[i], now) })
 
 	captures := make([]*normalize.Capture, 0, len(outlets))
 	for i, dropReason := range dropReasons {

@@ -24,6 +24,10 @@ Changed: 1
 Retired: 0
 Moved over 5 km, held for review: 0
 Withheld area-wide listings: 0
+Prices far from their neighbours', not published: 0
+Far from their PIN code: 0
+Listings gained: 0
+Listings lost: 0
 Dropped: 2
   coordinates outside India: 1
   prices for an unknown outlet: 1
@@ -31,6 +35,33 @@ Unknown product names: 1
   XP105: 1
 Incomplete run for IndianOil: nothing retired
 `, summary.String())
+}
+
+func TestSummaryCountsListingsGainedAndLostByProduct(t *testing.T) {
+	f := newFixture(t)
+	f.applyComplete(newOutlets(1, 3, 0, "XP100", "Petrol")...)
+
+	summary := f.applyRun(ingest.Run{Outlets: append(newOutlets(2, 3, 1, "E85", "Petrol"), newOutlet(4, 1, "Petrol")), DryRun: true})
+
+	require.Contains(t, summary.String(), "Listings gained: 3\n  E85: 2\n  Petrol: 1\nListings lost: 2\n  XP100: 2\n")
+}
+
+func TestRunThatDropsMostRecordsFailsAndWritesNothing(t *testing.T) {
+	f := newFixture(t)
+	outlets := newOutlets(1, 3, 0, "Petrol")
+	outlets[0].Details.Lat, outlets[1].Brand = 0, "other"
+
+	_, err := ingest.Apply(t.Context(), f.store, ingest.Run{Outlets: outlets, MaxDroppedPercent: 50}, now)
+
+	require.EqualError(t, err, "nothing was imported, because 2 of 3 records are invalid (coordinates outside India: 1, unknown brand: 1)")
+	require.Empty(t, f.listStations())
+}
+
+func TestRunThatDropsHalfItsRecordsIsApplied(t *testing.T) {
+	outlets := newOutlets(1, 2, 0, "Petrol")
+	outlets[0].Details.Lat = 0
+
+	require.Equal(t, 1, newFixture(t).applyRun(ingest.Run{Outlets: outlets, MaxDroppedPercent: 50}).Added)
 }
 
 func TestRepeatedRunChangesNothing(t *testing.T) {

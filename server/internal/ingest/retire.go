@@ -70,7 +70,8 @@ func retireAbsentStations(merged *mergeResult, earlierCompleteCaptures map[stati
 		if s := &merged.stations[i]; s.SourceKind == station.SourceLocator {
 			isOutdated := completeCaptures[s.Brand].After(s.ConfirmedAt().Add(retirementAge))
 			isAdded := i >= merged.storedCount
-			s.Retired = isOutdated && (s.Retired || isAdded || provesAbsence[s.Brand] && !listedIDs[s.ID])
+			_, isInRun := merged.captureTimes[i]
+			s.Retired = s.Retired && !isInRun || isOutdated && (s.Retired || isAdded || provesAbsence[s.Brand] && !listedIDs[s.ID])
 		}
 	}
 }

@@ -40,7 +40,7 @@ func NewNotifier(settings config.Mail, store *storage.Store, sources []station.B
 // SendDueMail sends each due message once; a message that fails stays due. Calls must not
 // overlap, in any process.
 func (n *Notifier) SendDueMail(ctx context.Context, now time.Time) error {
-	failures := []error{n.sendDigest(ctx, now), n.sendBlockedAlerts(ctx)}
+	failures := []error{n.sendDigest(ctx, now), n.sendBlockedAlerts(ctx), n.SendHeldAlert(ctx)}
 	for _, brand := range n.sources {
 		failures = append(failures, n.sendStaleAlert(ctx, brand, now))
 	}

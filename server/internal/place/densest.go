@@ -54,15 +54,9 @@ func getDensity(samples []sample, centre station.Position, radiusKm float64) flo
 }
 
 func findMedianPosition(samples []sample) station.Position {
-	lats, lngs := make([]float64, len(samples)), make([]float64, len(samples))
+	positions := make([]station.Position, len(samples))
 	for i, s := range samples {
-		lats[i], lngs[i] = s.Lat, s.Lng
+		positions[i] = s.Position
 	}
-	return station.Position{Lat: findMedian(lats), Lng: findMedian(lngs)}
-}
-
-// findMedian sorts values in place.
-func findMedian(values []float64) float64 {
-	slices.Sort(values)
-	return (values[(len(values)-1)/2] + values[len(values)/2]) / 2
+	return station.FindMedianPosition(positions)
 }

@@ -65,7 +65,7 @@ func buildRegion(outlets []*station.Station, towns townIndex) region {
 	for i, outlet := range outlets {
 		distancesKm[i] = outlet.Position.DistanceKm(r.centre)
 	}
-	r.radiusKm = max(minRegionRadiusKm, regionRadiusFactor*findMedian(distancesKm))
+	r.radiusKm = max(minRegionRadiusKm, regionRadiusFactor*station.FindMedian(distancesKm))
 
 	outletsByCode := groupBy(slices.DeleteFunc(outlets, func(s *station.Station) bool { return !r.contains(s.Position) }), getCode)
 	for _, code := range slices.Sorted(maps.Keys(outletsByCode)) {

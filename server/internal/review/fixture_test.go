@@ -163,7 +163,7 @@ func (f *fixture) buildFeed() api.StationFeed {
 	require.NoError(f.t, err)
 	evidence, err := f.store.GetEvidence(f.t.Context(), time.Now().Add(time.Second))
 	require.NoError(f.t, err)
-	document, err := feed.BuildStations(dataset.Specialty, evidence, station.DayOf(time.Now()))
+	document, err := feed.BuildStations(dataset.MainFeedStations, evidence, station.DayOf(time.Now()))
 	require.NoError(f.t, err)
 	var content api.StationFeed
 	require.NoError(f.t, json.Unmarshal(document.Body, &content))

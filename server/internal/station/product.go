@@ -48,6 +48,11 @@ func (p Paise) Rupees() float64 {
 	return float64(p) / 100
 }
 
+// DiffersFrom reports whether p is more than percent above or below reference.
+func (p Paise) DiffersFrom(reference Paise, percent int) bool {
+	return max(p-reference, reference-p)*100 > reference*Paise(percent)
+}
+
 // String formats p as in "₹91.12".
 func (p Paise) String() string {
 	return fmt.Sprintf("₹%.2f", p.Rupees())
@@ -64,8 +69,12 @@ type Product struct {
 	// PriceUpdatedAt is zero when Price is zero.
 	PriceUpdatedAt time.Time
 	VerifiedAt     time.Time
-	// Withheld marks an area-wide listing, which is stored but not published.
+	// Withheld marks a state-wide listing, which is stored but not published.
 	Withheld bool
+	// PriceOutlier marks a price too far from its neighbours' to be published.
+	PriceOutlier bool
+	// AreaWide marks a city-wide listing. The feed sets it, and it is not stored.
+	AreaWide bool
 }
 
 // SortProducts orders products best grade first, then by name and source kind.

@@ -1,7 +1,11 @@
 // Package station defines the domain types and their rules. It performs no I/O.
 package station
 
-import "time"
+import (
+	"cmp"
+	"slices"
+	"time"
+)
 
 // MaxSourceNameLength limits a source label, in code points.
 const MaxSourceNameLength = 100
@@ -45,6 +49,13 @@ type Station struct {
 	// MovedPosition is the source's latest position when that was too far from
 	// Position to accept without review, and otherwise nil.
 	MovedPosition *Position
+	// AcceptedPosition is the first position, or the last that a maintainer accepted, once the
+	// source has left it. Moves are measured from it, so that small ones cannot add up.
+	AcceptedPosition *Position
+	// PincodeDistanceKm is the distance from the rest of the PIN code when that is implausible, and otherwise zero.
+	PincodeDistanceKm int
+	// DelistedAt is when a run last took the station out of the main feed, or retired or restored it.
+	DelistedAt time.Time
 	// DetailsCapturedAt is the capture time of Details.
 	DetailsCapturedAt time.Time
 	// ProductsCapturedAt is the time of the latest locator capture that listed
@@ -67,10 +78,27 @@ func (s *Station) ConfirmedAt() time.Time {
 	return s.DetailsCapturedAt
 }
 
-// GetSourcePosition returns the position that the station's source gave last.
+// GetSourcePosition returns the position that the source gave last.
 func (s *Station) GetSourcePosition() Position {
-	if s.MovedPosition != nil {
-		return *s.MovedPosition
+	return *cmp.Or(s.MovedPosition, &s.Position)
+}
+
+// GetAcceptedPosition returns the position that moves are measured from.
+func (s *Station) GetAcceptedPosition() Position {
+	return *cmp.Or(s.AcceptedPosition, &s.Position)
+}
+
+// HasSpecialty reports whether s has an E0, E85 or E100 product that is not withheld.
+func (s *Station) HasSpecialty() bool {
+	return slices.ContainsFunc(s.Products, func(product Product) bool { return product.Grade.IsSpecialty() && !product.Withheld })
+}
+
+// FindLocatorProduct returns the locator's product with name, or nil.
+func (s *Station) FindLocatorProduct(name string) *Product {
+	for i := range s.Products {
+		if product := &s.Products[i]; product.Name == name && product.SourceKind == SourceLocator {
+			return product
+		}
 	}
-	return s.Position
+	return nil
 }

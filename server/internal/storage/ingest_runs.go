@@ -35,3 +35,17 @@ func (s *Store) GetLatestCompleteCaptures(ctx context.Context) (map[station.Bran
 	}
 	return capturesByBrand, nil
 }
+
+// MarkLaterRunsIncomplete stops the runs that captured later than a complete one of runs from proving that an outlet is absent.
+func (s *Store) MarkLaterRunsIncomplete(ctx context.Context, runs []collection.IngestRun) error {
+	for _, run := range runs {
+		if !run.Complete {
+			continue
+		}
+		later := s.db.WithContext(ctx).Model(&collection.IngestRun{}).Where("brand = ? AND newest_capture_at > ?", run.Brand, run.NewestCaptureAt)
+		if err := later.Update("complete", false).Error; err != nil {
+			return fmt.Errorf("mark later ingest runs of %s as incomplete: %w", run.Brand, err)
+		}
+	}
+	return nil
+}

@@ -26,6 +26,10 @@ type stationRow struct {
 	OpeningHours       string
 	MovedLat           *float64
 	MovedLng           *float64
+	AcceptedLat        *float64
+	AcceptedLng        *float64
+	PincodeDistanceKm  int
+	DelistedAt         sql.NullTime
 	DetailsCapturedAt  time.Time
 	ProductsCapturedAt sql.NullTime
 	Retired            bool
@@ -43,6 +47,7 @@ type productRow struct {
 	PriceUpdatedAt sql.NullTime
 	VerifiedAt     time.Time
 	Withheld       bool
+	PriceOutlier   bool
 }
 
 func (productRow) TableName() string { return "station_products" }
@@ -68,15 +73,16 @@ func newStationRow(s *station.Station) stationRow {
 		DetailsCapturedAt:  s.DetailsCapturedAt,
 		ProductsCapturedAt: toNullTime(s.ProductsCapturedAt),
 		Retired:            s.Retired,
+		PincodeDistanceKm:  s.PincodeDistanceKm,
+		DelistedAt:         toNullTime(s.DelistedAt),
 	}
-	if s.MovedPosition != nil {
-		row.MovedLat, row.MovedLng = &s.MovedPosition.Lat, &s.MovedPosition.Lng
-	}
+	row.MovedLat, row.MovedLng = splitPosition(s.MovedPosition)
+	row.AcceptedLat, row.AcceptedLng = splitPosition(s.AcceptedPosition)
 	return row
 }
 
 func (r *stationRow) toStation() station.Station {
-	s := station.Station{
+	return station.Station{
 		ID:         r.ID,
 		Brand:      station.Brand(r.Brand),
 		SourceKind: station.SourceKind(r.SourceKind),
@@ -97,11 +103,25 @@ func (r *stationRow) toStation() station.Station {
 		DetailsCapturedAt:  r.DetailsCapturedAt,
 		ProductsCapturedAt: r.ProductsCapturedAt.Time,
 		Retired:            r.Retired,
+		MovedPosition:      joinPosition(r.MovedLat, r.MovedLng),
+		AcceptedPosition:   joinPosition(r.AcceptedLat, r.AcceptedLng),
+		PincodeDistanceKm:  r.PincodeDistanceKm,
+		DelistedAt:         r.DelistedAt.Time,
 	}
-	if r.MovedLat != nil && r.MovedLng != nil {
-		s.MovedPosition = &station.Position{Lat: *r.MovedLat, Lng: *r.MovedLng}
+}
+
+func splitPosition(position *station.Position) (lat, lng *float64) {
+	if position == nil {
+		return nil, nil
 	}
-	return s
+	return &position.Lat, &position.Lng
+}
+
+func joinPosition(lat, lng *float64) *station.Position {
+	if lat == nil || lng == nil {
+		return nil
+	}
+	return &station.Position{Lat: *lat, Lng: *lng}
 }
 
 func newProductRow(stationID string, p station.Product) productRow {
@@ -115,6 +135,7 @@ func newProductRow(stationID string, p station.Product) productRow {
 		PriceUpdatedAt: toNullTime(p.PriceUpdatedAt),
 		VerifiedAt:     p.VerifiedAt,
 		Withheld:       p.Withheld,
+		PriceOutlier:   p.PriceOutlier,
 	}
 }
 
@@ -128,6 +149,7 @@ func (r *productRow) toProduct() station.Product {
 		PriceUpdatedAt: r.PriceUpdatedAt.Time,
 		VerifiedAt:     r.VerifiedAt,
 		Withheld:       r.Withheld,
+		PriceOutlier:   r.PriceOutlier,
 	}
 }
 

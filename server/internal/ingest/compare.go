@@ -1,0 +1,137 @@
+package ingest
+
+import (
+	"cmp"
+	"maps"
+	"slices"
+
+	"sahifuel/server/internal/hold"
+	"sahifuel/server/internal/station"
+)
+
+// difference is how a run would change the stored stations, for one hold.Key.
+type difference struct {
+	key hold.Key
+	// indexes holds the positions in mergeResult.stations of the stations that would change.
+	indexes   []int
+	baseCount int
+	// prices is set for hold.KindPrices.
+	prices hold.PriceComparison
+}
+
+// isTooLarge judges d. pendingCount other stations already wait for the same change.
+func (d *difference) isTooLarge(pendingCount int) bool {
+	switch d.key.Kind {
+	case hold.KindListingsLost:
+		return hold.IsLossTooLarge(len(d.indexes)+pendingCount, d.baseCount)
+	case hold.KindListingsGained:
+		return hold.IsGainTooLarge(len(d.indexes)+pendingCount, d.baseCount)
+	case hold.KindPrices:
+		return d.prices.IsTooLarge()
+	case hold.KindPositions:
+		return hold.AreTooManyPinsMoved(len(d.indexes), d.baseCount)
+	}
+	return false
+}
+
+type differencesByKey map[hold.Key]*difference
+
+func (differences differencesByKey) get(brand station.Brand, kind hold.Kind, productName string) *difference {
+	key := hold.Key{Brand: brand, Kind: kind, ProductName: productName}
+	if differences[key] == nil {
+		differences[key] = &difference{key: key}
+	}
+	return differences[key]
+}
+
+// listChanging returns the differences that have a station, in a fixed order.
+func (differences differencesByKey) listChanging() []*difference {
+	maps.DeleteFunc(differences, func(_ hold.Key, d *difference) bool { return len(d.indexes) == 0 })
+	return slices.SortedFunc(maps.Values(differences), func(a, b *difference) int {
+		return cmp.Or(cmp.Compare(a.key.Brand, b.key.Brand), cmp.Compare(a.key.Kind, b.key.Kind), cmp.Compare(a.key.ProductName, b.key.ProductName))
+	})
+}
+
+// comparePositions finds the stored pins that the source moved in this run to beyond hold.MinMoveKm from their accepted position.
+func comparePositions(stored []station.Station, merged *mergeResult) []*difference {
+	differences := differencesByKey{}
+	for i := range stored {
+		before, after := &stored[i], &merged.stations[i]
+		if !isActiveOutlet(before) || !merged.replacedDetailIndexes[i] {
+			continue
+		}
+		d := differences.get(before.Brand, hold.KindPositions, "")
+		d.baseCount++
+		position := after.GetSourcePosition()
+		if position != before.GetSourcePosition() && position.DistanceKm(before.GetAcceptedPosition()) > hold.MinMoveKm {
+			d.indexes = append(d.indexes, i)
+		}
+	}
+	return differences.listChanging()
+}
+
+// compareListings finds the specialty listings that stored outlets lose or gain, and the prices that change.
+func compareListings(stored []station.Station, merged *mergeResult) []*difference {
+	differences := differencesByKey{}
+	for i := range stored {
+		if before := &stored[i]; isActiveOutlet(before) {
+			differences.addSpecialtyListings(i, before, &merged.stations[i])
+			if merged.replacedListIndexes[i] {
+				differences.addPrices(i, before, &merged.stations[i])
+			}
+		}
+	}
+	return differences.listChanging()
+}
+
+func (differences differencesByKey) addSpecialtyListings(index int, before, after *station.Station) {
+	for _, product := range before.Products {
+		if product.Grade.IsSpecialty() && isListingPublished(before, product) {
+			differences.get(before.Brand, hold.KindListingsGained, product.Name).baseCount++
+			differences.get(before.Brand, hold.KindListingsLost, product.Name).baseCount++
+		}
+	}
+	addChanged := func(kind hold.Kind, products []station.Product) {
+		for _, product := range products {
+			if product.Grade.IsSpecialty() {
+				d := differences.get(before.Brand, kind, product.Name)
+				d.indexes = append(d.indexes, index)
+			}
+		}
+	}
+	addChanged(hold.KindListingsLost, listMissingListings(before, after))
+	addChanged(hold.KindListingsGained, listMissingListings(after, before))
+}
+
+func (differences differencesByKey) addPrices(index int, before, after *station.Station) {
+	for _, product := range before.Products {
+		captured := after.FindLocatorProduct(product.Name)
+		// A listing that is no longer withheld belongs to the gained ones.
+		if product.SourceKind != station.SourceLocator || captured == nil || captured.Withheld != product.Withheld {
+			continue
+		}
+		d := differences.get(before.Brand, hold.KindPrices, product.Name)
+		d.baseCount++
+		d.prices.Add(product.Price, captured.Price)
+		if captured.Price != product.Price {
+			d.indexes = append(d.indexes, index)
+		}
+	}
+}
+
+// isListingPublished reports whether product is a locator's listing that s publishes, corrections aside.
+func isListingPublished(s *station.Station, product station.Product) bool {
+	return product.SourceKind == station.SourceLocator && !product.Withheld && !s.Retired
+}
+
+// listMissingListings returns the locator's listings that s publishes and other does not.
+func listMissingListings(s, other *station.Station) []station.Product {
+	var missing []station.Product
+	for _, product := range s.Products {
+		counterpart := other.FindLocatorProduct(product.Name)
+		if isListingPublished(s, product) && (counterpart == nil || !isListingPublished(other, *counterpart)) {
+			missing = append(missing, product)
+		}
+	}
+	return missing
+}

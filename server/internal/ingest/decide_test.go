@@ -1,0 +1,134 @@
+package ingest_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/hold"
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/source"
+	"sahifuel/server/internal/station"
+)
+
+// faultyRuns each give one held change after newMarket(20, 0).
+var faultyRuns = map[string]func() []source.Outlet{
+	"lost listings":   func() []source.Outlet { return newMarket(0, 1) },
+	"retired outlets": func() []source.Outlet { return newOutlets(21, 200, 100, "Petrol") },
+	"gained listings": func() []source.Outlet { return newMarket(60, 1) },
+	"doubled prices":  func() []source.Outlet { return setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 221) },
+	"erased prices":   func() []source.Outlet { return setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 1105) },
+	"moved pins":      func() []source.Outlet { return moveNorth(newMarket(20, 1), 4) },
+}
+
+func (f fixture) holdChange(outlets []source.Outlet) *hold.Change {
+	f.applyComplete(newMarket(20, 0)...)
+	held := f.applyComplete(outlets...).Held
+	require.Len(f.t, held, 1)
+	return held[0]
+}
+
+// decide answers change as it was shown, revisionOffset decisions ago.
+func (f fixture) decide(change *hold.Change, revisionOffset int, status hold.Status) error {
+	decision := ingest.Decision{ChangeID: change.ID, Revision: change.Revision + revisionOffset, Status: status, Maintainer: "Asha"}
+	return ingest.DecideChange(f.t.Context(), f.store, decision, now)
+}
+
+// listStationsWithoutDelistingTime leaves out the one field that records a decision and its undo.
+func (f fixture) listStationsWithoutDelistingTime() []station.Station {
+	stations := f.listStations()
+	for i := range stations {
+		stations[i].DelistedAt = now
+	}
+	return stations
+}
+
+func TestAcceptedChangeGivesTheDataOfTheRun(t *testing.T) {
+	for name, createOutlets := range faultyRuns {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			change := f.holdChange(createOutlets())
+
+			require.NoError(t, f.decide(change, 0, hold.StatusAccepted))
+
+			require.Zero(t, f.applyRun(ingest.Run{Outlets: createOutlets(), Complete: true, Force: true, DryRun: true}).Changed)
+		})
+	}
+}
+
+func TestUndoneAcceptanceRestoresEveryStation(t *testing.T) {
+	for name, createOutlets := range faultyRuns {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			change := f.holdChange(createOutlets())
+			expected := f.listStationsWithoutDelistingTime()
+			require.NoError(t, f.decide(change, 0, hold.StatusAccepted))
+			require.NotEqual(t, expected, f.listStationsWithoutDelistingTime())
+
+			require.NoError(t, f.decide(change, 1, hold.StatusPending))
+
+			require.Equal(t, expected, f.listStationsWithoutDelistingTime())
+			require.Len(t, f.listPendingChanges(), 1)
+		})
+	}
+}
+
+func TestDiscardedChangeLeavesTheStations(t *testing.T) {
+	f := newFixture(t)
+	change := f.holdChange(newMarket(0, 1))
+
+	require.NoError(t, f.decide(change, 0, hold.StatusDiscarded))
+
+	require.Equal(t, 20, f.countPublishedXP100())
+	require.Empty(t, f.listPendingChanges())
+}
+
+func TestFaultIsHeldAgainAfterItWasDiscarded(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.decide(f.holdChange(newMarket(0, 1)), 0, hold.StatusDiscarded))
+
+	require.Len(t, f.applyComplete(newMarket(0, 2)...).Held, 1)
+}
+
+func TestLaterMovesAreMeasuredFromAnAcceptedMove(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.decide(f.holdChange(moveNorth(newMarket(20, 1), 4)), 0, hold.StatusAccepted))
+
+	require.Empty(t, f.applyComplete(moveNorth(newMarket(20, 2), 4.1)...).Held)
+}
+
+func TestRepeatedDecisionChangesNothing(t *testing.T) {
+	f := newFixture(t)
+	change := f.holdChange(newMarket(0, 1))
+	require.NoError(t, f.decide(change, 0, hold.StatusAccepted))
+	revision := f.getRevision()
+
+	require.NoError(t, f.decide(change, 0, hold.StatusAccepted))
+
+	require.Equal(t, revision, f.getRevision())
+}
+
+func TestOpposingDecisionIsRefused(t *testing.T) {
+	f := newFixture(t)
+	change := f.holdChange(newMarket(0, 1))
+	require.NoError(t, f.decide(change, 0, hold.StatusDiscarded))
+
+	require.ErrorIs(t, f.decide(change, 0, hold.StatusAccepted), ingest.ErrChangeOutdated)
+}
+
+func TestDecisionOnAChangeThatARunHasUpdatedIsRefused(t *testing.T) {
+	f := newFixture(t)
+	change := f.holdChange(newMarket(10, 1))
+	f.applyComplete(newMarket(0, 2)...)
+
+	require.ErrorIs(t, f.decide(change, 0, hold.StatusAccepted), ingest.ErrChangeOutdated)
+}
+
+func TestUndoAfterALaterRunIsRefused(t *testing.T) {
+	f := newFixture(t)
+	change := f.holdChange(newMarket(0, 1))
+	require.NoError(t, f.decide(change, 0, hold.StatusAccepted))
+	f.applyComplete(newMarket(0, 2)...)
+
+	require.ErrorIs(t, f.decide(change, 1, hold.StatusPending), ingest.ErrChangeOutdated)
+}
