@@ -1,25 +1,25 @@
 import { geoMercator, geoPath } from 'd3-geo';
-import { type ReactElement, useId } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { feature } from 'topojson-client';
 import landTopology from 'world-atlas/land-50m.json';
 
-import { type Point, projectCoordinates, TILE_SIZE } from '../../src/services/device/map/camera';
+import { type Coordinates, getBounds } from '../../src/domain/geo';
+import {
+  type Point,
+  projectCoordinates,
+  TILE_SIZE,
+  unprojectPoint,
+} from '../../src/services/device/map/camera';
+import type { RoadNetwork } from '../../src/domain/trip/roadNetwork';
+import { useStoreValue } from '../../src/hooks/useAppContext';
 import { MAP_COLORS } from '../../src/services/device/map/mapColors';
 import type { ColorScheme } from '../../src/theme/colors';
 
-/** The coastline is too coarse for a city, so streets fade in over the zoom level below this. */
-const STREET_ZOOM = 10;
-const STREET_TILE_SIZE = 720;
-
-// Each road leaves the tile where it enters on the opposite side, so that tiles join.
-const MINOR_ROADS = `M0 60 330 34 720 60M0 190 420 176 720 190M0 430 260 452 720 430M0 560 480 532 720 560
-  M0 660 200 676 720 660M50 0 74 380 50 720M310 0 292 300 310 720M420 0 446 470 420 720
-  M560 0 538 240 560 720M660 0 676 420 660 720M70 310 293 250M440 372 672 366M180 600 302 612`;
-const MAJOR_ROADS = `M170 0Q150 180 176 360T170 720M0 320Q180 340 360 300T720 320
-  M-20 740 90 630 290 470 470 210 630 90 740-20M-20 20 20-20M700 740 740 700`;
-const PARKS =
-  'M78 82 146 76 150 172 84 176ZM456 458 534 452 538 522 458 526ZM196 690 290 686 292 712 196 714Z';
-const LAKES = 'M334 70Q372 52 404 72 418 118 396 152 352 170 328 140 322 100 334 70Z';
+/** The coastline is too coarse for a city, so land covers the sea over the zoom level below this. */
+const CITY_ZOOM = 10;
+/** The roads are projected again after a pan of this many points. */
+const ROAD_CELL_SIZE = 512;
 
 const LAND_PATH = createLandPath();
 
@@ -38,48 +38,74 @@ function createLandPath(): string {
   return geoPath(projection)(feature(topology, topology.objects.land)) ?? '';
 }
 
+/** The roads around the cell at `corner` as an SVG path, in points from `corner` at `zoom`. */
+function createRoadPath(roads: RoadNetwork, corner: Point, zoom: number, extent: number): string {
+  const northWest = unprojectPoint(corner, zoom);
+  const southEast = unprojectPoint({ x: corner.x + extent, y: corner.y + extent }, zoom);
+  const formatPoint = (coordinates: Coordinates): string => {
+    const { x, y } = projectCoordinates(coordinates, zoom);
+    return `${(x - corner.x).toFixed(1)} ${(y - corner.y).toFixed(1)}`;
+  };
+  return roads
+    .listLines(getBounds([northWest, southEast]))
+    .map((line) => `M${line.map(formatPoint).join(' ')}`)
+    .join('');
+}
+
 interface BasemapProps {
   origin: Point;
   zoom: number;
   colorScheme: ColorScheme;
 }
 
-/** SVG content: the real coastline, or at city zooms a decorative pattern that is no real place. */
+/** SVG content: the coastline, and the highways that the app has downloaded. */
 export function Basemap({ origin, zoom, colorScheme }: BasemapProps): ReactElement {
-  const patternId = useId();
   const colors = MAP_COLORS[colorScheme];
-  const streetOpacity = Math.min(1, Math.max(0, zoom - STREET_ZOOM + 1));
-  const streetScale = 2 ** (zoom - Math.round(zoom));
-  const period = STREET_TILE_SIZE * streetScale;
-
+  const cityOpacity = Math.min(1, Math.max(0, zoom - CITY_ZOOM + 1));
   return (
     <>
       <rect width="100%" height="100%" fill={colors.water} />
-      {streetOpacity < 1 && (
+      {cityOpacity < 1 && (
         <path
           d={LAND_PATH}
           fill={colors.land}
           transform={`translate(${-origin.x} ${-origin.y}) scale(${2 ** zoom})`}
         />
       )}
-      <pattern
-        id={patternId}
-        width={STREET_TILE_SIZE}
-        height={STREET_TILE_SIZE}
-        patternUnits="userSpaceOnUse"
-        patternTransform={`translate(${-origin.x % period} ${-origin.y % period}) scale(${streetScale})`}
-      >
-        <path d={PARKS} fill={colors.park} />
-        <path d={LAKES} fill={colors.water} />
-        <path d={MINOR_ROADS} fill="none" stroke={colors.road} strokeWidth={3} />
-        <path d={MAJOR_ROADS} fill="none" stroke={colors.road} strokeWidth={8} />
-      </pattern>
-      {streetOpacity > 0 && (
-        <g opacity={streetOpacity}>
-          <rect width="100%" height="100%" fill={colors.land} />
-          <rect width="100%" height="100%" fill={`url(#${patternId})`} />
-        </g>
-      )}
+      <rect width="100%" height="100%" fill={colors.land} opacity={cityOpacity} />
+      <Roads origin={origin} zoom={zoom} colorScheme={colorScheme} />
     </>
+  );
+}
+
+function Roads({ origin, zoom, colorScheme }: BasemapProps): ReactElement {
+  const { value: roads, load } = useStoreValue('roads', (state) => state);
+  const hasFeed = useStoreValue('feed', (state) => state.status === 'ready');
+  useEffect(() => {
+    if (hasFeed) void load();
+  }, [hasFeed, load]);
+
+  const window = useWindowDimensions();
+  const extent = Math.max(window.width, window.height) + ROAD_CELL_SIZE;
+  const level = Math.floor(zoom);
+  const scale = 2 ** (zoom - level);
+  const [x, y] = [origin.x, origin.y].map(
+    (value) => Math.floor(value / scale / ROAD_CELL_SIZE) * ROAD_CELL_SIZE,
+  );
+  const path = useMemo(
+    () => (roads ? createRoadPath(roads, { x, y }, level, extent) : ''),
+    [roads, x, y, level, extent],
+  );
+  return (
+    <path
+      data-testid="map-roads"
+      d={path}
+      fill="none"
+      stroke={MAP_COLORS[colorScheme].road}
+      strokeWidth={Math.max(0.6, 0.7 * (zoom - 4)) / scale}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      transform={`translate(${x * scale - origin.x} ${y * scale - origin.y}) scale(${scale})`}
+    />
   );
 }

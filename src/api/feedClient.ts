@@ -12,7 +12,7 @@ import type { components, paths } from './schema';
 
 export type E20Meta = components['schemas']['E20Meta'];
 
-export type DocumentPath = '/stations' | '/places';
+export type DocumentPath = '/stations' | '/places' | '/roads';
 
 export interface FeedDocument {
   text: string;

@@ -12,6 +12,7 @@ import { createE20Cache } from './persistence/e20Cache';
 import { createFeedCache } from './persistence/feedCache';
 import { createPlacesStore, type PlacesState } from './placesStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import { createRoadsStore, type RoadsState } from './roadsStore';
 import { createSavedStore, type SavedState } from './savedStore';
 import { createStationIndexStore, type StationIndexState } from './stationIndexStore';
 import { startDeviceSync } from './sync/deviceSync';
@@ -28,6 +29,7 @@ export interface AppStores {
   e20: StoreApi<E20State>;
   stationIndex: StoreApi<StationIndexState>;
   places: StoreApi<PlacesState>;
+  roads: StoreApi<RoadsState>;
   location: StoreApi<LocationState>;
   outbox: StoreApi<OutboxState>;
   saved: StoreApi<SavedState>;
@@ -48,6 +50,7 @@ export function createAppStores(services: Services): AppStores {
     e20,
     stationIndex: createStationIndexStore(feed, e20),
     places: createPlacesStore(services, client),
+    roads: createRoadsStore(services, client),
     location: createLocationStore(services.location),
     outbox: createOutboxStore(services, client, network),
     saved: createSavedStore(services.storage),
@@ -70,7 +73,7 @@ export function startAppStores(stores: AppStores, services: Services): Unsubscri
   const subscriptions = [
     startClock(stores.clock, services.lifecycle),
     startOutboxRetries(stores.outbox),
-    startPayloadSync(stores.feed, [stores.places]),
+    startPayloadSync(stores.feed, [stores.places, stores.roads]),
     startE20Sync(stores),
     startDeviceSync(stores, services),
   ];

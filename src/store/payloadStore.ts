@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DocumentPath, FeedClient } from '../api/feedClient';
+import { getRequestFailure } from '../api/requestFailure';
 import { ResponseError } from '../api/responseError';
 import type { Steps } from '../domain/steps';
 import type { Services } from '../services/services';
@@ -42,8 +43,8 @@ export function isPayloadFailure(status: string): status is PayloadFailure {
 }
 
 function getFailure(error: unknown): PayloadFailure {
-  if (!(error instanceof ResponseError)) return 'offline';
-  return error.status === 404 ? 'absent' : 'failed';
+  if (getRequestFailure(error) === 'network') return 'offline';
+  return error instanceof ResponseError && error.status === 404 ? 'absent' : 'failed';
 }
 
 /** A file that is downloaded in the background, and read only when a screen needs it. */

@@ -28,7 +28,7 @@ const countDownloads = (app) => listRequests(app.services, '/places').length;
 
 test('the file is downloaded after the main feed', async () => {
   const app = await launchApp();
-  expect(app.server.requests.map(({ path }) => path)).toEqual(['/stations', '/places']);
+  expect(app.server.requests.map(({ path }) => path)).toEqual(['/stations', '/places', '/roads']);
 });
 
 test('no index is kept until load', async () => {
