@@ -1,10 +1,17 @@
 import type { IsoDate } from './station';
 
-export const DAY_DURATION_MS = 24 * 60 * 60 * 1000;
-const INDIAN_UTC_OFFSET_MS = 330 * 60 * 1000;
+export const MINUTE_DURATION_MS = 60 * 1000;
+export const MINUTES_PER_DAY = 24 * 60;
+export const DAY_DURATION_MS = MINUTES_PER_DAY * MINUTE_DURATION_MS;
+const INDIAN_UTC_OFFSET_MS = 330 * MINUTE_DURATION_MS;
 
 export function toIndianDate(timestampMs: number): IsoDate {
   return fromEpochDay(Math.floor((timestampMs + INDIAN_UTC_OFFSET_MS) / DAY_DURATION_MS));
+}
+
+/** The whole minutes since midnight in India. */
+export function toIndianMinuteOfDay(timestampMs: number): number {
+  return Math.floor((timestampMs + INDIAN_UTC_OFFSET_MS) / MINUTE_DURATION_MS) % MINUTES_PER_DAY;
 }
 
 /** Negative when `to` is before `from`. */

@@ -22,3 +22,8 @@ export function getRiderConfirmationAgeDays(product: Product, today: IsoDate): n
   const ageDays = getAgeDays(product.riderConfirmedAt, today);
   return ageDays <= MAX_RIDER_CONFIRMATION_AGE_DAYS ? ageDays : null;
 }
+
+/** An area-wide listing is no evidence of stock at one station until a rider confirms it. */
+export function needsCallFirst(product: Product, today: IsoDate): boolean {
+  return product.areaWide && getRiderConfirmationAgeDays(product, today) === null;
+}

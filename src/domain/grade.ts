@@ -1,4 +1,4 @@
-import type { FuelCategory, Grade } from './station';
+import type { FuelCategory, Grade, Product, Station } from './station';
 
 /** Best first. */
 export const GRADES: readonly Grade[] = ['E0', 'E85', 'E100', 'E20'];
@@ -21,4 +21,11 @@ export type SpecialtyGrade = Exclude<Grade, 'E20'>;
 
 export function isSpecialty(grade: Grade): grade is SpecialtyGrade {
   return getFuelCategory(grade) !== 'regular';
+}
+
+/** The specialty products of `station` other than `product`, best grade first. */
+export function listOtherSpecialties({ products }: Station, product: Product): Product[] {
+  return products.filter(
+    ({ grade, productName }) => isSpecialty(grade) && productName !== product.productName,
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Station } from '../domain/station';
 import { getShareText } from '../i18n/labels';
 import { useServices } from './useAppContext';
+import { useCopyText } from './useCopyText';
 import { useShowToast } from './useShowToast';
 
 interface StationActions {
@@ -15,16 +16,12 @@ interface StationActions {
 /** Actions that open another app. When that fails, a toast has an action that copies the value. */
 export function useStationActions(station: Station): StationActions {
   const { t } = useTranslation();
-  const { linking, copyText } = useServices();
+  const { linking } = useServices();
+  const copyText = useCopyText();
   const showToast = useShowToast();
 
   function showCopyToast(text: string, value: string): void {
-    const copyValue = (): void =>
-      void copyText(value).then(
-        () => showToast({ text: t('common.copied') }),
-        () => showToast({ text: t('common.copyFailed', { value }) }),
-      );
-    showToast({ text, action: { label: t('common.copy'), onPress: copyValue } });
+    showToast({ text, action: { label: t('common.copy'), onPress: () => copyText(value) } });
   }
 
   function callPhone(phone: string): void {

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { toIndianDate } from '../domain/calendar';
 import type { IsoDate, Station } from '../domain/station';
+import { getAreaName } from '../domain/stationArea';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -15,13 +16,24 @@ export function formatRupees(amount: number): string {
 }
 
 /** Formats in UTC, because the `Asia/Kolkata` time zone can throw on Hermes for iOS. */
-export function formatDate(date: IsoDate, language: string): string {
+export function formatDate(
+  date: IsoDate,
+  language: string,
+  options: Intl.DateTimeFormatOptions = {},
+): string {
   return new Intl.DateTimeFormat(`${language}-IN`, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
     timeZone: 'UTC',
+    ...options,
   }).format(new Date(date));
+}
+
+/** Omits the year when it is that of `today`. */
+export function formatShortDate(date: IsoDate, today: IsoDate, language: string): string {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, language, isCurrentYear ? { year: undefined } : {});
 }
 
 /** The Indian calendar day of an ISO date-time. */
@@ -56,4 +68,19 @@ export function formatLocality({ city, state }: Pick<Station, 'city' | 'state'>)
 export function formatAddress(station: Station): string {
   const address = [station.address, formatLocality(station)].filter(Boolean).join(', ');
   return [address, station.pincode].filter(Boolean).join(' ');
+}
+
+/** The neighbourhood or road with the city and state. Without either, the PIN code stands in. */
+export function formatArea(station: Station): string {
+  const areaName = getAreaName(station);
+  return formatAddress({
+    ...station,
+    address: areaName,
+    pincode: areaName ? null : station.pincode,
+  });
+}
+
+/** Groups the ten digits of an Indian E.164 number: "+91 90000 00001". */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
 }

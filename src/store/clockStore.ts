@@ -1,32 +1,37 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { toIndianDate } from '../domain/calendar';
+import { MINUTE_DURATION_MS, toIndianDate, toIndianMinuteOfDay } from '../domain/calendar';
 import type { IsoDate } from '../domain/station';
 import type { AppLifecycle, Unsubscribe } from '../services/services';
 import { createTimer } from './concurrency';
 
+/** The date and time in India. */
 export interface ClockState {
   today: IsoDate;
+  minuteOfDay: number;
+}
+
+function getClockState(nowMs: number): ClockState {
+  return { today: toIndianDate(nowMs), minuteOfDay: toIndianMinuteOfDay(nowMs) };
 }
 
 export function createClockStore(): StoreApi<ClockState> {
-  return createStore<ClockState>()(() => ({ today: toIndianDate(Date.now()) }));
+  return createStore<ClockState>()(() => getClockState(Date.now()));
 }
 
-/** Updates `today` at midnight in India, and on resume because timers pause in the background. */
+/** Updates `clock` every minute, and on resume because timers pause in the background. */
 export function startClock(clock: StoreApi<ClockState>, lifecycle: AppLifecycle): Unsubscribe {
-  const midnightTimer = createTimer(updateToday);
+  const minuteTimer = createTimer(updateClock);
 
-  function updateToday(): void {
+  function updateClock(): void {
     const nowMs = Date.now();
-    const today = toIndianDate(nowMs);
-    if (today !== clock.getState().today) clock.setState({ today });
-    midnightTimer.schedule(Date.parse(`${today}T23:59:59.999+05:30`) + 1 - nowMs);
+    clock.setState(getClockState(nowMs));
+    minuteTimer.schedule(MINUTE_DURATION_MS - (nowMs % MINUTE_DURATION_MS));
   }
 
-  updateToday();
-  const unsubscribe = lifecycle.subscribe(updateToday);
+  updateClock();
+  const unsubscribe = lifecycle.subscribe(updateClock);
   return () => {
     unsubscribe();
-    midnightTimer.cancel();
+    minuteTimer.cancel();
   };
 }

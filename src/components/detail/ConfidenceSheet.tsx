@@ -25,7 +25,7 @@ export function ConfidenceSheet({ onClose }: { onClose(): void }): ReactElement 
               <ConfidenceLabel
                 key={level}
                 confidence={level}
-                detail={t(`confidence.range.${level}`)}
+                notes={[{ text: t(`confidence.range.${level}`) }]}
               />
             ))}
           </View>

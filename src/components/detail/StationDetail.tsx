@@ -7,21 +7,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findMatchingProduct } from '../../domain/filter';
+import { isSpecialty, listOtherSpecialties } from '../../domain/grade';
 import type { Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { useStationActions } from '../../hooks/useStationActions';
-import { formatAddress, joinPhrases } from '../../i18n/format';
+import { joinPhrases } from '../../i18n/format';
+import { BrandTile } from '../station/BrandTile';
 import { ContactButtons } from '../station/ContactButtons';
 import { OfflineBanner } from '../station/OfflineBanner';
 import { IconButton } from '../ui/IconButton';
 import { LinkRow } from '../ui/LinkRow';
-import { Page, PageTitle } from '../ui/Page';
+import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { FreshnessSection } from './FreshnessSection';
+import { AlternativesSection } from './AlternativesSection';
+import { ContactDetails } from './ContactDetails';
+import { ProductCard } from './ProductCard';
 import { ProductRow } from './ProductRow';
+import { SourceRow } from './SourceRow';
 
 interface Props {
   station: Station;
@@ -29,24 +35,36 @@ interface Props {
 
 export function StationDetail({ station }: Props): ReactElement {
   const { t } = useTranslation();
+  const today = useStoreValue('clock', (state) => state.today);
+  // The same product as on the row or card that opened this screen.
+  const mainProduct = useStoreValue(
+    'filter',
+    (filter) => findMatchingProduct(station, filter, today) ?? station.products[0],
+  );
+  const cardProducts = [mainProduct, ...listOtherSpecialties(station, mainProduct)];
+  const rowProducts = station.products.filter((product) => !cardProducts.includes(product));
   return (
     <Page actions={<HeaderActions station={station} />}>
-      <StationHeading station={station} />
-      <View className="gap-2">
-        <ContactButtons station={station} />
-        {station.phone === null && (
-          <Text variant="caption" color="muted" className="px-1">
-            {t('station.noPhone')}
-          </Text>
-        )}
-      </View>
+      <StationTitle station={station} />
+      <ContactDetails station={station} />
+      <ContactButtons station={station} />
       <OfflineBanner />
-      <Section title={t('station.fuels')}>
-        {station.products.map((product) => (
-          <ProductRow key={product.productName} station={station} product={product} />
-        ))}
+      {cardProducts.map((product) => (
+        <ProductCard key={product.productName} station={station} product={product} />
+      ))}
+      <Section>
+        {rowProducts.length > 0 && (
+          <View className="gap-2.5 py-3.5">
+            {rowProducts.map((product) => (
+              <ProductRow key={product.productName} product={product} />
+            ))}
+          </View>
+        )}
+        <SourceRow station={station} />
       </Section>
-      <FreshnessSection station={station} />
+      {isSpecialty(mainProduct.grade) && (
+        <AlternativesSection station={station} product={mainProduct} />
+      )}
       <Section>
         <LinkRow
           icon={Flag}
@@ -66,7 +84,7 @@ export function StationDetail({ station }: Props): ReactElement {
   );
 }
 
-function StationHeading({ station }: Props): ReactElement {
+function StationTitle({ station }: Props): ReactElement {
   const { t } = useTranslation();
   const distance = useDistanceLabel(station);
   const place = useStoreValue('origin', (state) => state.place?.name);
@@ -74,11 +92,16 @@ function StationHeading({ station }: Props): ReactElement {
     distance &&
     (place ? t('station.fromPlace', { distance, place }) : t('station.away', { distance }));
   return (
-    <View className="gap-1">
-      <Text variant="emphasis" color="muted">
-        {joinPhrases(station.brand, distancePhrase)}
-      </Text>
-      <PageTitle title={station.name} subtitle={formatAddress(station)} />
+    <View className="flex-row items-center gap-3">
+      <BrandTile isLarge brand={station.brand} />
+      <View className="flex-1">
+        <Text role="heading" variant="heading">
+          {station.name}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {joinPhrases(station.brand, distancePhrase)}
+        </Text>
+      </View>
     </View>
   );
 }

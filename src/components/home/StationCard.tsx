@@ -17,10 +17,10 @@ import { joinPhrases } from '../../i18n/format';
 import { FLOATING_SHADOW, TAB_PILL_MARGIN } from '../../theme/dimensions';
 import { ContactButtons } from '../station/ContactButtons';
 import { StationLink } from '../station/StationLink';
-import { StationSummary } from '../station/StationSummary';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { SHEET_ACCESSIBILITY_PROPS } from '../ui/Sheet';
+import { CardSummary } from './CardSummary';
 
 /** The card's usual height, for the layout around it until it is measured. */
 export const ESTIMATED_CARD_HEIGHT = 196;
@@ -87,11 +87,10 @@ export function StationCard({
         >
           {radiusWarning && <Banner isSilent icon={TriangleAlert} message={radiusWarning} />}
           <StationLink stationId={station.id}>
-            <StationSummary
+            <CardSummary
               station={station}
               product={product}
               distanceLabel={distanceLabel}
-              isEthanolStated
               qualifier={reason === 'marker' ? undefined : nearestLabel}
             />
           </StationLink>

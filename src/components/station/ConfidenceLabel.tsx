@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,20 +13,26 @@ const LEVEL_STYLES = {
 
 const BAR_HEIGHTS = ['h-1.5', 'h-[9px]', 'h-3'];
 
-interface Props {
-  confidence: Confidence;
-  detail: string;
+export interface Note {
+  text: string;
+  isWarning?: boolean;
 }
 
-export function ConfidenceLabel({ confidence, detail }: Props): ReactElement {
+interface Props {
+  confidence: Confidence;
+  /** The phrases that follow the level. */
+  notes: Note[];
+}
+
+export function ConfidenceLabel({ confidence, notes }: Props): ReactElement {
   const { t } = useTranslation();
   const { color, fill, barCount } = LEVEL_STYLES[confidence];
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="shrink flex-row items-start gap-1.5">
       <View
         role="img"
         aria-label={t('confidence.name')}
-        className="w-4 flex-row items-end justify-between"
+        className="h-[15px] w-4 flex-row items-end justify-between"
       >
         {BAR_HEIGHTS.map((height, index) => (
           <View
@@ -35,11 +41,22 @@ export function ConfidenceLabel({ confidence, detail }: Props): ReactElement {
           />
         ))}
       </View>
-      <Text variant="caption" color="muted" className="flex-1">
+      <Text variant="caption" color="muted" className="shrink">
         <Text variant="badge" color={color}>
           {t(`confidence.${confidence}`)}
         </Text>
-        {` · ${detail}`}
+        {notes.map(({ text, isWarning }) =>
+          isWarning ? (
+            <Fragment key={text}>
+              {' · '}
+              <Text variant="badge" color="warning">
+                {text}
+              </Text>
+            </Fragment>
+          ) : (
+            ` · ${text}`
+          ),
+        )}
       </Text>
     </View>
   );

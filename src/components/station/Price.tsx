@@ -1,11 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { formatPrice } from '../../i18n/format';
+import type { Product } from '../../domain/station';
+import { useStoreValue } from '../../hooks/useAppContext';
+import { formatPrice, formatShortDate } from '../../i18n/format';
 import { Text } from '../ui/Text';
 
-export function Price({ pricePerLitre }: { pricePerLitre: number | null }): ReactElement {
-  const { t } = useTranslation();
+const SIZE_STYLES = {
+  small: { variant: 'secondary', color: 'muted' },
+  medium: { variant: 'button', color: 'ink' },
+  large: { variant: 'heading', color: 'ink' },
+} as const;
+
+interface Props {
+  product: Product;
+  size: keyof typeof SIZE_STYLES;
+}
+
+/** The price per litre, with its own date when that is older than the listing's. */
+export function Price({ product, size }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const today = useStoreValue('clock', (state) => state.today);
+  const { pricePerLitre, priceUpdatedAt, lastVerifiedAt } = product;
   if (pricePerLitre === null) {
     return (
       <Text variant="secondary" color="muted" className="shrink">
@@ -14,11 +31,18 @@ export function Price({ pricePerLitre }: { pricePerLitre: number | null }): Reac
     );
   }
   return (
-    <Text variant="price">
-      {formatPrice(pricePerLitre)}
-      <Text variant="secondary" color="muted">
-        {t('units.perLitre')}
+    <View className={size === 'small' ? 'shrink flex-row flex-wrap gap-x-1.5' : 'shrink items-end'}>
+      <Text {...SIZE_STYLES[size]}>
+        {formatPrice(pricePerLitre)}
+        <Text variant="secondary" color="muted">
+          {t('units.perLitre')}
+        </Text>
       </Text>
-    </Text>
+      {priceUpdatedAt !== null && priceUpdatedAt < lastVerifiedAt && (
+        <Text variant={size === 'small' ? 'secondary' : 'caption'} color="muted">
+          {t('station.priceDate', { date: formatShortDate(priceUpdatedAt, today, i18n.language) })}
+        </Text>
+      )}
+    </View>
   );
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Station } from '../../domain/station';
+import { formatArea, joinPhrases } from '../../i18n/format';
+import { Text } from '../ui/Text';
+
+interface Props {
+  station: Station;
+  distanceLabel: string | null;
+  /** Precedes the area, such as "Nearest". */
+  qualifier?: string;
+}
+
+/** A station's name and distance, above its neighbourhood, city and state. */
+export function StationHeading({ station, distanceLabel, qualifier }: Props): ReactElement {
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="name" className="min-w-[65%] flex-1">
+          {station.name}
+        </Text>
+        {distanceLabel && <Text variant="button">{distanceLabel}</Text>}
+      </View>
+      <Text variant="secondary" color="muted">
+        {joinPhrases(qualifier, formatArea(station))}
+      </Text>
+    </View>
+  );
+}

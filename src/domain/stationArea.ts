@@ -1,0 +1,41 @@
+import type { Station } from './station';
+
+/** What precedes a name in an address part: "14 ", "Plot No. 28B/2 ", "Vill. ". */
+const NAME_PREFIX =
+  /^((([a-z.]+ ){0,2}no\b[.:\s-]*)?([a-z]-?)?\d[\w/-]*\s+(?!(feet|ft)\b)|(village|vill?|vpo|at|po|post)\b[.:\s-]+)/i;
+const ORDINAL_NAME = /^\d+(st|nd|rd|th)\s/i;
+/** Land records, kilometre stones, administrative divisions and the oil companies' own names. */
+const UNUSABLE_PART =
+  /\b(nos?|plot|survey|khasra|khata|gata|gut|kh|sy|ward|km|stone|milestone|tehsil|teh|taluka?|tal|hobli|mandal|dist|distt|district|ltd|bpcl?|hpcl?|iocl?|petroleum|dealers?|pump)\b|\d\/\d/i;
+const LANDMARK = /^(near|nr|opp|opposite|behind|besides?|next to|adj|adjacent|in ?front)\b/i;
+const ROAD =
+  /\b(road|rd|marg|street|highway|hwy|expressway|bypass|salai|sarani|path|lane|cross|main|[ns]h ?-?\d+\w?)\b/i;
+/** A subdivision that means nothing without the name of its neighbourhood. */
+const SUBDIVISION =
+  /^((\w{1,3}[\s-]+)?(block|phase|stage|pocket|site)([\s-]+\w{1,3})?|industrial (area|estate))$/i;
+const CITY_QUALIFIERS = /\b(north|south|east|west|central|new|city|urban|rural)\b/gi;
+
+/**
+ * The part of the address that best tells `station` from others in its city: a neighbourhood, else
+ * a road, else a landmark. Empty when the address names none.
+ */
+export function getAreaName(station: Pick<Station, 'address' | 'city' | 'state'>): string {
+  const localityKeys = [station.city, station.state].map(toLocalityKey);
+  const parts = station.address
+    .split(',')
+    .map((part) => removePrefix(part.trim()))
+    .filter((part) => /\p{L}{3}/u.test(part) || ROAD.test(part))
+    .filter((part) => !UNUSABLE_PART.test(part) && !SUBDIVISION.test(part))
+    .filter((part) => !localityKeys.includes(toLocalityKey(part)));
+  const names = parts.filter((part) => !LANDMARK.test(part));
+  return names.filter((name) => !ROAD.test(name)).at(-1) ?? names.at(-1) ?? parts.at(0) ?? '';
+}
+
+function removePrefix(part: string): string {
+  return ORDINAL_NAME.test(part) ? part : part.replace(NAME_PREFIX, '');
+}
+
+/** Equal for a city and its districts, such as "New Delhi" and "South West Delhi". */
+function toLocalityKey(name: string): string {
+  return name.replace(CITY_QUALIFIERS, '').trim().toLowerCase();
+}
