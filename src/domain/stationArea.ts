@@ -6,10 +6,11 @@ const NAME_PREFIX =
 const ORDINAL_NAME = /^\d+(st|nd|rd|th)\s/i;
 /** Land records, kilometre stones, administrative divisions and the oil companies' own names. */
 const UNUSABLE_PART =
-  /\b(nos?|plot|survey|khasra|khata|gata|gut|kh|sy|ward|km|stone|milestone|tehsil|teh|taluka?|tal|hobli|mandal|dist|distt|district|ltd|bpcl?|hpcl?|iocl?|petroleum|dealers?|pump)\b|\d\/\d/i;
+  /\b(nos?(?<!road no)|plot|survey|khasra|khata|gata|gut|kh|sy|ward|km|stone|milestone|tehsil|teh|taluka?|tal|hobli|mandal|dist|distt|district|ltd|bpcl?|hpcl?|iocl?|petroleum|dealers?|pump)\b|\/\d/i;
 const LANDMARK = /^(near|nr|opp|opposite|behind|besides?|next to|adj|adjacent|in ?front)\b/i;
 const ROAD =
-  /\b(road|rd|marg|street|highway|hwy|expressway|bypass|salai|sarani|path|lane|cross|main|[ns]h ?-?\d+\w?)\b/i;
+  /\b(road|rd|marg|street|highway|hwy|expressway|bypass|salai|sarani|path|lane|cross|main)\b/i;
+const HIGHWAY_NUMBER = /^[ns]h[\s-]*\d/i;
 /** A subdivision that means nothing without the name of its neighbourhood. */
 const SUBDIVISION =
   /^((\w{1,3}[\s-]+)?(block|phase|stage|pocket|site)([\s-]+\w{1,3})?|industrial (area|estate))$/i;
@@ -24,11 +25,17 @@ export function getAreaName(station: Pick<Station, 'address' | 'city' | 'state'>
   const parts = station.address
     .split(',')
     .map((part) => removePrefix(part.trim()))
-    .filter((part) => /\p{L}{3}/u.test(part) || ROAD.test(part))
+    .filter((part) => /\p{L}{3}/u.test(part) || HIGHWAY_NUMBER.test(part))
     .filter((part) => !UNUSABLE_PART.test(part) && !SUBDIVISION.test(part))
     .filter((part) => !localityKeys.includes(toLocalityKey(part)));
-  const names = parts.filter((part) => !LANDMARK.test(part));
-  return names.filter((name) => !ROAD.test(name)).at(-1) ?? names.at(-1) ?? parts.at(0) ?? '';
+  // The last of equal parts is the widest, and so the best known.
+  return parts.sort((a, b) => getPartRank(a) - getPartRank(b)).at(-1) ?? '';
+}
+
+function getPartRank(part: string): number {
+  if (LANDMARK.test(part)) return 0;
+  if (HIGHWAY_NUMBER.test(part)) return 1;
+  return ROAD.test(part) ? 2 : 3;
 }
 
 function removePrefix(part: string): string {

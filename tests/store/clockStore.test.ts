@@ -21,3 +21,9 @@ test('today is recomputed on resume', async () => {
   await resumeAfter(app, 3 * DAY_DURATION_MS);
   expect(app.clock.getState().today).toBe('2027-01-13');
 });
+
+test('the minute of the day follows Indian time', async () => {
+  const app = await launchOfflineApp();
+  await advanceTime(Date.parse('2027-01-10T16:30:00Z') - Date.now());
+  expect(app.clock.getState().minuteOfDay).toBe(22 * 60);
+});

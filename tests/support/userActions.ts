@@ -107,7 +107,12 @@ function listStationLinks() {
 }
 
 export function listStationNames() {
-  return listStationLinks().map((link) => within(link).getAllByText(/./)[0].children.join(''));
+  // The brand tile has the only text that does not scale.
+  const getName = (link: Element) =>
+    within(link)
+      .getAllByText(/./)
+      .find(({ props }) => props.allowFontScaling !== false);
+  return listStationLinks().map((link) => getName(link)?.children.join(''));
 }
 
 /** The row or card of the station named `name`. */

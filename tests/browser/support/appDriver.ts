@@ -25,7 +25,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     await press(t('stations.showList'));
     await search(name);
     await press(new RegExp(`^${name}`));
-    await expectText(t('station.fuels'));
+    await expectText(t('station.footer'));
   }
 
   async function submitReport(reason: string, note = '') {
@@ -33,7 +33,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     await page.getByRole('radio', { name: reason }).click();
     await page.getByRole('textbox', { name: t('report.noteTitle') }).fill(note);
     await press(t('report.submit'));
-    await expectText(t('station.fuels'));
+    await expectText(t('station.footer'));
   }
 
   async function chooseWaypoint(role: 'start' | 'stop' | 'destination', town: string) {
