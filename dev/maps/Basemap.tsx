@@ -10,7 +10,7 @@ import {
   projectCoordinates,
   TILE_SIZE,
   unprojectPoint,
-} from '../../src/services/device/map/camera';
+} from '../../src/domain/mercator';
 import type { RoadNetwork } from '../../src/domain/trip/roadNetwork';
 import { useStoreValue } from '../../src/hooks/useAppContext';
 import { MAP_COLORS } from '../../src/services/device/map/mapColors';

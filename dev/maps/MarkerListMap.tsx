@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 
 import { Pressable, Text, View } from 'react-native';
 
 import type { Coordinates } from '../../src/domain/geo';
+import { getSelectionLabel } from '../../src/domain/markers/mapMarker';
 import { getVisibleRegion } from '../../src/services/device/map/camera';
 import { useCameraTarget } from '../../src/services/device/map/useCameraTarget';
 import type { StationMapProps } from '../../src/services/stationMap';
@@ -69,10 +70,10 @@ export function MarkerListMap({ ref, padding, ...props }: StationMapProps): Reac
           testID="map-marker"
           role="button"
           aria-label={props.getMarkerLabel(marker)}
-          aria-selected={marker.key === props.selectedMarkerKey}
+          aria-selected={getSelectionLabel(marker) !== null}
           onPress={() => props.onMarkerPress(marker)}
         >
-          {props.renderMarker(marker, marker.key === props.selectedMarkerKey)}
+          {props.renderMarker(marker)}
         </Pressable>
       ))}
     </View>

@@ -2,12 +2,9 @@ import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates, Viewport } from '../../src/domain/geo';
-import {
-  getFrameOrigin,
-  type MapFrame,
-  type Point,
-  projectCoordinates,
-} from '../../src/services/device/map/camera';
+import { getSelectionLabel } from '../../src/domain/markers/mapMarker';
+import { type Point, projectCoordinates } from '../../src/domain/mercator';
+import { getFrameOrigin, type MapFrame } from '../../src/services/device/map/camera';
 import { getMarkerZIndex, Z_INDEX } from '../../src/services/device/map/stackingOrder';
 import { useMapFrame } from '../../src/services/device/map/useMapFrame';
 import { UserDot } from '../../src/services/device/map/UserDot';
@@ -19,7 +16,7 @@ import { usePointerGestures } from './usePointerGestures';
 import { usePreviewCamera } from './usePreviewCamera';
 
 /** How far outside the view a marker's centre can lie while part of it shows. */
-const MARKER_RADIUS = 24;
+const MARKER_RADIUS = 80;
 
 /** The `StationMap` for the browser preview. It needs no tile server. */
 export function PreviewMap(props: StationMapProps): ReactElement {
@@ -75,19 +72,15 @@ function MapLayers({ map, viewport, frame }: MapLayersProps): ReactElement {
       {map.markers.map((marker) => {
         const point = toViewPoint(marker.coordinates);
         if (!isInFrame(point, frame)) return null;
-        const isSelected = marker.key === map.selectedMarkerKey;
         return (
-          <div
-            key={marker.key}
-            style={getPositionStyle(point, getMarkerZIndex(marker, isSelected))}
-          >
+          <div key={marker.key} style={getPositionStyle(point, getMarkerZIndex(marker))}>
             {/* As on a native map, the marker is a picture: its "1.2k" is not the button's text. */}
-            <div aria-hidden>{map.renderMarker(marker, isSelected)}</div>
+            <div aria-hidden>{map.renderMarker(marker)}</div>
             <button
               type="button"
               data-testid="map-marker"
               aria-label={map.getMarkerLabel(marker)}
-              aria-current={isSelected}
+              aria-current={getSelectionLabel(marker) !== null}
               style={BUTTON_STYLE}
               onClick={() => map.onMarkerPress(marker)}
             />
@@ -132,7 +125,7 @@ const BUTTON_STYLE: CSSProperties = {
   position: 'absolute',
   inset: 0,
   border: 0,
-  borderRadius: '50%',
+  padding: 0,
   background: 'none',
   cursor: 'pointer',
 };

@@ -1,6 +1,6 @@
 import { type DOMAttributes, useRef } from 'react';
 
-import type { Point } from '../../src/services/device/map/camera';
+import type { Point } from '../../src/domain/mercator';
 import type { PreviewCamera } from './usePreviewCamera';
 
 const DRAG_THRESHOLD = 4;

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Viewport } from '../../src/domain/geo';
+import { type Point, projectCoordinates, unprojectPoint } from '../../src/domain/mercator';
 import {
   CAMERA_ANIMATION_MS,
   getFrameOrigin,
@@ -8,9 +9,6 @@ import {
   type MapFrame,
   MAX_ZOOM,
   MIN_ZOOM,
-  type Point,
-  projectCoordinates,
-  unprojectPoint,
 } from '../../src/services/device/map/camera';
 import { useCameraTarget } from '../../src/services/device/map/useCameraTarget';
 import type { StationMapProps } from '../../src/services/stationMap';

@@ -16,7 +16,6 @@ export interface StationMapProps {
   /** False while another screen covers the map's screen. */
   isScreenFocused: boolean;
   markers: MapMarker[];
-  selectedMarkerKey: string | null;
   userPosition: Coordinates | null;
   /** Each is drawn as a dot. */
   waypoints: Coordinates[];
@@ -24,7 +23,7 @@ export interface StationMapProps {
   /** Heights, in points, that floating controls cover. */
   padding: { top: number; bottom: number };
   colorScheme: 'light' | 'dark';
-  renderMarker(marker: MapMarker, isSelected: boolean): ReactElement;
+  renderMarker(marker: MapMarker): ReactElement;
   getMarkerLabel(marker: MapMarker): string;
   onMarkerPress(marker: MapMarker): void;
   onBackgroundPress(): void;

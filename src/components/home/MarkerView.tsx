@@ -1,79 +1,60 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import type { ClusterMarker, MapMarker, StationMarker } from '../../domain/markers/mapMarker';
-import type { FuelCategory } from '../../domain/station';
+import { getSelectionLabel, type MapMarker } from '../../domain/markers/mapMarker';
+import { getMarkerSize } from '../../domain/markers/markerSize';
 import { COLORS, MARKER_COLORS } from '../../theme/colors';
 
-/** The touch target. Native maps rasterise a marker at this size and clip whatever exceeds it. */
-const FRAME_SIZE = 48;
-const MAX_DIAMETER = 44;
+/**
+ * The frame is the touch target, and native maps clip whatever exceeds it. With this padding it
+ * holds the shadow and the badge, and never reaches the centre of a neighbouring marker.
+ */
+const FRAME_PADDING = 6;
+const ICON_SIZE = 15;
 const ICONS = { ethanolFree: Droplet, flex: Sprout, regular: null };
 
-interface MarkerViewProps {
-  marker: MapMarker;
-  isSelected: boolean;
-}
-
-export function MarkerView({ marker, isSelected }: MarkerViewProps): ReactElement {
+export function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
+  const { width, height } = getMarkerSize(marker);
+  const frameSize = { width: width + 2 * FRAME_PADDING, height: height + 2 * FRAME_PADDING };
+  const backgroundColor = MARKER_COLORS[marker.category];
+  const hasBadge = marker.kind === 'station' && !marker.isDot && marker.selectionLabel === null;
   return (
-    <View collapsable={false} style={styles.frame}>
-      {marker.kind === 'cluster' ? (
-        <ClusterSymbol marker={marker} />
-      ) : (
-        <StationSymbol marker={marker} isSelected={isSelected} />
-      )}
-    </View>
-  );
-}
-
-function ClusterSymbol({ marker }: { marker: ClusterMarker }): ReactElement {
-  const diameter = Math.min(MAX_DIAMETER, 26 + 2 * Math.round(3 * Math.log10(marker.stationCount)));
-  return (
-    <Disc category={marker.category} diameter={diameter}>
-      <Text allowFontScaling={false} style={styles.clusterCount}>
-        {formatCompactCount(marker.stationCount)}
-      </Text>
-    </Disc>
-  );
-}
-
-function StationSymbol({
-  marker,
-  isSelected,
-}: MarkerViewProps & { marker: StationMarker }): ReactElement {
-  const Icon = ICONS[marker.category];
-  const diameter = (Icon ? 32 : 20) + (isSelected ? 12 : 0);
-  return (
-    <>
-      <Disc category={marker.category} diameter={diameter}>
-        {Icon && <Icon size={diameter / 2} color={MARKER_COLORS.ring} strokeWidth={2.5} />}
-      </Disc>
-      {marker.stationIds.length > 1 && (
-        <View style={[styles.badge, !Icon && !isSelected && styles.insetBadge]}>
+    <View collapsable={false} style={[styles.frame, frameSize]}>
+      <View style={[styles.body, { width, height, borderRadius: height / 2, backgroundColor }]}>
+        {!marker.isDot && <MarkerContent marker={marker} />}
+      </View>
+      {hasBadge && marker.stationIds.length > 1 && (
+        <View style={styles.badge}>
           <Text allowFontScaling={false} style={styles.badgeCount}>
             {formatCompactCount(marker.stationIds.length)}
           </Text>
         </View>
       )}
-    </>
+    </View>
   );
 }
 
-interface DiscProps {
-  category: FuelCategory;
-  diameter: number;
-  children: ReactNode;
-}
-
-function Disc({ category, diameter, children }: DiscProps): ReactElement {
-  const size = { width: diameter, height: diameter, borderRadius: diameter / 2 };
+function MarkerContent({ marker }: { marker: MapMarker }): ReactElement {
+  if (marker.kind === 'cluster') {
+    return (
+      <Text allowFontScaling={false} style={styles.clusterCount}>
+        {formatCompactCount(marker.stationCount)}
+      </Text>
+    );
+  }
+  const Icon = ICONS[marker.category];
+  const label = getSelectionLabel(marker);
   return (
-    <View style={[styles.disc, size, { backgroundColor: MARKER_COLORS[category] }]}>
-      {children}
-    </View>
+    <>
+      {Icon && <Icon size={ICON_SIZE} color={MARKER_COLORS.ring} strokeWidth={2.5} />}
+      {label !== null && (
+        <Text allowFontScaling={false} numberOfLines={1} style={styles.selectionLabel}>
+          {label}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -84,34 +65,36 @@ function formatCompactCount(count: number): string {
 }
 
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
-const countText = {
+const markerText = {
   color: MARKER_COLORS.ring,
   fontFamily: 'Inter_700Bold',
   includeFontPadding: false,
 } as const;
 
 const styles = StyleSheet.create({
-  frame: { ...centered, width: FRAME_SIZE, height: FRAME_SIZE },
-  disc: {
+  frame: centered,
+  body: {
     ...centered,
+    flexDirection: 'row',
+    gap: 3,
     borderWidth: 2,
     borderColor: MARKER_COLORS.ring,
     boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)',
   },
-  clusterCount: { ...countText, fontSize: 13 },
+  clusterCount: { ...markerText, fontSize: 13 },
+  selectionLabel: { ...markerText, fontSize: 14, flexShrink: 1 },
   badge: {
     ...centered,
     position: 'absolute',
-    top: 1,
-    right: 1,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: 3,
-    borderRadius: 9,
+    top: 3,
+    right: 3,
+    minWidth: 16,
+    height: 16,
+    paddingHorizontal: 2,
+    borderRadius: 8,
     borderWidth: 1.5,
     borderColor: MARKER_COLORS.ring,
     backgroundColor: COLORS.light.ink,
   },
-  insetBadge: { top: 4, right: 4 },
-  badgeCount: { ...countText, fontSize: 10 },
+  badgeCount: { ...markerText, fontSize: 9 },
 });

@@ -2,6 +2,7 @@ import { findMatchingProduct, type ProductFilter } from '../filter';
 import { getDistanceKm, type Bounds, type Coordinates, type VisibleRegion } from '../geo';
 import { getFuelCategory, isSpecialty } from '../grade';
 import type { MapMarker } from '../markers/mapMarker';
+import { NO_PINNED_STATIONS, type PinnedStations } from '../markers/pinnedStations';
 import { MarkerSource } from './markerQuery/markerSource';
 import { rankByDistance, rankByName } from './ranking';
 import {
@@ -31,8 +32,8 @@ export interface StationSelection {
   listStations(origin: Coordinates | null, limit: number): StationMatch[];
   /** The Near Me rule: considers only stations with an E0, E85 or E100 product. */
   findNearest(origin: Coordinates): StationMatch | null;
-  /** At most 150. */
-  getMarkers(region: VisibleRegion): MapMarker[];
+  /** At most 150, of which none overlaps another. */
+  getMarkers(region: VisibleRegion, pinned?: PinnedStations): MapMarker[];
   /** `reference` must be a row of `groups`. */
   getMatch(reference: RowReference, origin: Coordinates | null): StationMatch;
   /** A selection with the same filter, of `subgroups`, whose rows must be rows of `groups`. */
@@ -82,13 +83,13 @@ export function createStationSelection(
       const [nearest] = rankByDistance(candidates, origin, 1);
       return nearest ? getMatch(nearest, origin) : null;
     },
-    getMarkers(region) {
+    getMarkers(region, pinned = NO_PINNED_STATIONS) {
       markerSource ??= new MarkerSource({
         ethanolFree: filterByCategory('ethanolFree'),
         flex: filterByCategory('flex'),
         regular: filterByCategory('regular'),
       });
-      return markerSource.getMarkers(region);
+      return markerSource.getMarkers(region, pinned);
     },
     narrowTo: (subgroups) => createStationSelection(subgroups, filter, today),
   };

@@ -1,9 +1,10 @@
 import type { Bounds, Coordinates } from '../../geo';
+import { MAX_CLUSTER_DIAMETER } from '../../markers/markerSize';
 import type { RowGroup } from '../rowGroup';
 import type { FuelCategory } from '../../station';
 
-/** The width of a marker. */
-export const MARKER_SIZE_POINTS = 40;
+/** Clusters whose centres are this many points apart need no further layout. */
+export const SPACING_POINTS = MAX_CLUSTER_DIAMETER + 3;
 
 /** A selection's rows by the category of their matching product. */
 export type GroupsByCategory = Record<FuelCategory, RowGroup[]>;

@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE, type Bounds, type Coordinates } from '../../geo';
+import { TILE_SIZE } from '../../mercator';
 import { createRowGroup, type RowGroup } from '../rowGroup';
 
-const TILE_SIZE_POINTS = 256;
 const MAX_OVERHANG_CELLS = 0.5;
 
 /**
@@ -14,7 +14,7 @@ export class Grid {
   private readonly columnCount: number;
 
   constructor(zoom: number, cellSizePoints: number) {
-    this.degreesPerPoint = 360 / (TILE_SIZE_POINTS * 2 ** zoom);
+    this.degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoom);
     this.cellSize = cellSizePoints * this.degreesPerPoint;
     this.columnCount = Math.floor(360 / this.cellSize) + 1;
   }

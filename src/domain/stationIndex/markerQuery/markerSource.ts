@@ -6,7 +6,14 @@ import {
   type VisibleRegion,
 } from '../../geo';
 import { FUEL_CATEGORIES } from '../../grade';
-import { getStationMarkerKey, type ClusterMarker, type MapMarker } from '../../markers/mapMarker';
+import {
+  getStationMarkerKey,
+  MIN_UNCLUSTERED_ZOOM,
+  type ClusterMarker,
+  type MapMarker,
+} from '../../markers/mapMarker';
+import { layOutMarkers } from '../../markers/markerLayout';
+import type { PinnedStations } from '../../markers/pinnedStations';
 import { countRows, type RowGroup } from '../rowGroup';
 import type { Cluster, GroupsByCategory } from './cluster';
 import { clusterSpecialtyStations } from './specialtyClusters';
@@ -14,7 +21,10 @@ import { clusterRegularStations } from './regularClusters';
 import { createStationMarkers, fitsMarkerLimit, iterateRows } from './stationMarkers';
 
 const MAX_MARKER_COUNT = 150;
-const MIN_UNCLUSTERED_ZOOM = 10;
+/** The layout joins stations that are too close, so more than `MAX_MARKER_COUNT` can fit. */
+const MAX_UNCLUSTERED_SPECIALTY_COUNT = 300;
+/** Leaves room within `MAX_MARKER_COUNT` for the clusters of all other stations. */
+const MAX_SAVED_MARKER_COUNT = 100;
 const MAX_ZOOM = 22;
 /** Clusters change only at multiples of this zoom step. */
 const ZOOM_STEP = 0.5;
@@ -24,7 +34,7 @@ const ZOOM_TOLERANCE = 0.001;
 const NO_GROUPS: GroupsByCategory = { ethanolFree: [], flex: [], regular: [] };
 
 /**
- * The markers of one selection. Specialty (E0 and flex) and regular (E20) stations are clustered
+ * The markers of one selection. Specialty and regular (E20) stations are clustered
  * apart, so that a grey cluster never hides a specialty station.
  */
 export class MarkerSource {
@@ -36,15 +46,23 @@ export class MarkerSource {
   }
 
   /** The most detailed set of at most 150 markers, in key order. */
-  getMarkers({ viewport, bounds }: VisibleRegion): MapMarker[] {
+  getMarkers({ viewport, bounds }: VisibleRegion, pinned: PinnedStations): MapMarker[] {
     const viewportZoom = Math.min(viewport.zoom, MAX_ZOOM);
-    let zoom = Math.floor((viewportZoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP;
-    let markers = zoom >= MIN_UNCLUSTERED_ZOOM ? this.getDetailedMarkers(bounds, zoom) : null;
-    while (markers === null || markers.length > MAX_MARKER_COUNT) {
-      markers = this.getClusteredMarkers(bounds, zoom);
-      zoom -= ZOOM_STEP;
+    const zoom = Math.floor((viewportZoom + ZOOM_TOLERANCE) / ZOOM_STEP) * ZOOM_STEP;
+    const visibleSaved = pinned.saved.filter(({ station }) =>
+      containsPoint(bounds, station.lat, station.lng),
+    );
+    const visiblePinned = { ...pinned, saved: visibleSaved.slice(0, MAX_SAVED_MARKER_COUNT) };
+    const detailedMarkers = zoom >= MIN_UNCLUSTERED_ZOOM && this.getDetailedMarkers(bounds, zoom);
+    let markers = detailedMarkers ? layOutMarkers(detailedMarkers, zoom, visiblePinned) : null;
+    for (
+      let clusterZoom = zoom;
+      !markers || markers.length > MAX_MARKER_COUNT;
+      clusterZoom -= ZOOM_STEP
+    ) {
+      markers = layOutMarkers(this.getClusteredMarkers(bounds, clusterZoom), zoom, visiblePinned);
     }
-    return markers.sort((a, b) => (a.key < b.key ? -1 : 1));
+    return markers;
   }
 
   /** Every station, or else every specialty station among grey clusters; null if neither fits. */
@@ -53,7 +71,7 @@ export class MarkerSource {
     if (fitsMarkerLimit([...specialtyGroups, ...groups.regular], bounds, MAX_MARKER_COUNT)) {
       return createStationMarkers(groups, bounds);
     }
-    if (!fitsMarkerLimit(specialtyGroups, bounds, MAX_MARKER_COUNT)) return null;
+    if (!fitsMarkerLimit(specialtyGroups, bounds, MAX_UNCLUSTERED_SPECIALTY_COUNT)) return null;
 
     const findObstacles = (area: Bounds): Coordinates[] =>
       Array.from(iterateRows(specialtyGroups, area), ({ block, row }) => block.getStation(row));
@@ -103,5 +121,13 @@ function createMarkers(
 function createClusterMarker({ key, coordinates, bounds, groups }: Cluster): ClusterMarker {
   const categories = FUEL_CATEGORIES.filter((category) => groups[category].length > 0);
   const stationCount = countRows(categories.flatMap((category) => groups[category]));
-  return { kind: 'cluster', key, coordinates, category: categories[0], stationCount, bounds };
+  return {
+    kind: 'cluster',
+    key,
+    coordinates,
+    category: categories[0],
+    isDot: false,
+    stationCount,
+    bounds,
+  };
 }

@@ -1,6 +1,6 @@
 import { containsPoint, intersectsBounds, type Bounds, type Coordinates } from '../../geo';
 import { countRows, getCentroid, getGroupBounds, type RowGroup } from '../rowGroup';
-import { MARKER_SIZE_POINTS, type Cluster } from './cluster';
+import { SPACING_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
 const CELL_SIZE_POINTS = 100;
@@ -52,7 +52,7 @@ function choosePosition(
   const nearbyObstacles = obstacles.filter(({ lat, lng }) => containsPoint(searchBounds, lat, lng));
 
   function getClearance(position: Coordinates): number {
-    let clearance = Math.min(MARKER_SIZE_POINTS, 2 * grid.getEdgeDistancePoints(position, cell));
+    let clearance = Math.min(SPACING_POINTS, 2 * grid.getEdgeDistancePoints(position, cell));
     for (const obstacle of nearbyObstacles) {
       clearance = Math.min(clearance, grid.getDistancePoints(position, obstacle));
     }
@@ -61,10 +61,10 @@ function choosePosition(
 
   let best = getCentroid(groups);
   let bestClearance = getClearance(best);
-  if (bestClearance === MARKER_SIZE_POINTS) return best;
+  if (bestClearance === SPACING_POINTS) return best;
   for (const candidate of listCandidates(groups)) {
     const clearance = getClearance(candidate);
-    if (clearance === MARKER_SIZE_POINTS) return candidate;
+    if (clearance === SPACING_POINTS) return candidate;
     if (clearance > bestClearance) {
       best = candidate;
       bestClearance = clearance;

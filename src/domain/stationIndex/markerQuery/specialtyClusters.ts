@@ -1,9 +1,7 @@
 import { extendBounds } from '../../geo';
 import { countRows, getCentroid, getGroupBounds, type RowGroup } from '../rowGroup';
-import { MARKER_SIZE_POINTS, type Cluster } from './cluster';
+import { SPACING_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
-
-const SPACING_POINTS = MARKER_SIZE_POINTS + 2;
 
 /**
  * Clusters all E0 and flex stations, whatever the viewport, so that panning changes no cluster.

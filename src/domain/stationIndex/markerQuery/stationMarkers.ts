@@ -34,7 +34,7 @@ export function createStationMarkers(groups: GroupsByCategory, bounds: Bounds): 
   const markersByKey = new Map<string, StationMarker>();
   for (const category of FUEL_CATEGORIES) {
     for (const { block, row } of iterateRows(groups[category], bounds)) {
-      const marker = { ...createStationMarker(block.getStation(row)), category };
+      const marker = createStationMarker(block.getStation(row), category);
       const existingMarker = markersByKey.get(marker.key);
       if (existingMarker) existingMarker.stationIds.push(...marker.stationIds);
       else markersByKey.set(marker.key, marker);

@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
 
-import type { MapMarker } from '../../../domain/markers/mapMarker';
+import {
+  compareMarkerKeys,
+  countMarkerStations,
+  getSelectionLabel,
+  type MapMarker,
+} from '../../../domain/markers/mapMarker';
 import type { StationMapProps } from '../../stationMap';
 import { RouteOverlay } from './RouteOverlay';
 import { getMarkerZIndex, Z_INDEX } from './stackingOrder';
 import { StaticMarker } from './StaticMarker';
 import { UserDot } from './UserDot';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { WaypointDot } from './WaypointDot';
 
 interface MapOverlaysProps extends Omit<StationMapProps, 'ref'> {
@@ -15,7 +21,8 @@ interface MapOverlaysProps extends Omit<StationMapProps, 'ref'> {
 export function MapOverlays(props: MapOverlaysProps): ReactElement {
   const { colorScheme, userPosition, waypoints } = props;
   // A marker that changes position among its siblings is removed from the map and added again.
-  const markers = [...props.markers].sort((a, b) => (a.key < b.key ? -1 : 1));
+  const markers = [...props.markers].sort(compareMarkerKeys);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   return (
     <>
@@ -35,25 +42,25 @@ export function MapOverlays(props: MapOverlaysProps): ReactElement {
           <UserDot colorScheme={colorScheme} />
         </StaticMarker>
       )}
-      {markers.map((marker) => {
-        const isSelected = marker.key === props.selectedMarkerKey;
-        return (
-          <StaticMarker
-            key={getAppearanceKey(marker, isSelected)}
-            coordinates={marker.coordinates}
-            zIndex={getMarkerZIndex(marker, isSelected)}
-            accessibilityLabel={props.getMarkerLabel(marker)}
-            onPress={() => props.onMarkerPress(marker)}
-          >
-            {props.renderMarker(marker, isSelected)}
-          </StaticMarker>
-        );
-      })}
+      {markers.map((marker) => (
+        <StaticMarker
+          key={getAppearanceKey(marker)}
+          coordinates={marker.coordinates}
+          zIndex={getMarkerZIndex(marker)}
+          // The native marker receives `title`, never `accessibilityLabel`. A title also opens a
+          // callout, so only a screen reader's user gets one.
+          title={isScreenReaderEnabled ? props.getMarkerLabel(marker) : undefined}
+          onPress={() => props.onMarkerPress(marker)}
+        >
+          {props.renderMarker(marker)}
+        </StaticMarker>
+      ))}
     </>
   );
 }
 
-function getAppearanceKey(marker: MapMarker, isSelected: boolean): string {
-  const stationCount = marker.kind === 'cluster' ? marker.stationCount : marker.stationIds.length;
-  return [marker.key, marker.kind, marker.category, stationCount, isSelected].join(':');
+function getAppearanceKey(marker: MapMarker): string {
+  const { key, category, isDot } = marker;
+  // A dot shows no count.
+  return [key, category, isDot || countMarkerStations(marker), getSelectionLabel(marker)].join(':');
 }

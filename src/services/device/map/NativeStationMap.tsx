@@ -84,12 +84,14 @@ function SizedMap({
   const [initialProps] = useState(() => provider.getInitialProps(props.initialViewport, frame));
   const [isReady, setIsReady] = useState(false);
 
-  // Android attaches its idle listener after the initial camera is set.
-  const reportInitialRegion = useEffectEvent(() =>
-    props.onRegionChange(getVisibleRegion(props.initialViewport, frame)),
-  );
+  // Android sets the initial camera before the padding, so it centres on the whole view, and before
+  // the idle listener, so it reports no region.
+  const applyInitialViewport = useEffectEvent(() => {
+    if (mapRef.current) provider.moveCamera(mapRef.current, props.initialViewport, frame, false);
+    props.onRegionChange(getVisibleRegion(props.initialViewport, frame));
+  });
   useEffect(() => {
-    if (isReady) reportInitialRegion();
+    if (isReady) applyInitialViewport();
   }, [isReady]);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { type MapMarkerProps, Marker } from 'react-native-maps';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type MapMarker, type MapMarkerProps, Marker } from 'react-native-maps';
 
 import type { Coordinates } from '../../../domain/geo';
 import { toLatLng } from './region';
@@ -8,19 +8,23 @@ import { toLatLng } from './region';
 const TRACKING_DURATION_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-interface StaticMarkerProps extends Pick<
-  MapMarkerProps,
-  'zIndex' | 'accessibilityLabel' | 'onPress'
-> {
+interface StaticMarkerProps extends Pick<MapMarkerProps, 'zIndex' | 'title'> {
   coordinates: Coordinates;
   children: ReactElement;
+  onPress?(): void;
 }
 
 /**
  * A marker whose children are drawn once: Google Maps otherwise rasterises every marker on every
  * frame. Change its `key` to change `children` or `zIndex`.
  */
-export function StaticMarker({ coordinates, children, ...props }: StaticMarkerProps): ReactElement {
+export function StaticMarker({
+  coordinates,
+  children,
+  onPress,
+  ...props
+}: StaticMarkerProps): ReactElement {
+  const markerRef = useRef<MapMarker>(null);
   const [initialChildren] = useState(children);
   const [isTracking, setIsTracking] = useState(true);
 
@@ -29,12 +33,21 @@ export function StaticMarker({ coordinates, children, ...props }: StaticMarkerPr
     return () => clearTimeout(timer);
   }, []);
 
+  function handlePress(): void {
+    // This clears the native selection. Google Maps on iOS would otherwise keep the marker selected
+    // after it is remounted, and pass nil to its deselection handler, which crashes.
+    markerRef.current?.hideCallout();
+    onPress?.();
+  }
+
   return (
     <Marker
       {...props}
+      ref={markerRef}
+      onPress={handlePress}
       coordinate={toLatLng(coordinates)}
       anchor={CENTER_ANCHOR}
-      tappable={props.onPress !== undefined}
+      tappable={onPress !== undefined}
       tracksViewChanges={isTracking}
     >
       {initialChildren}

@@ -1,7 +1,7 @@
-import type { Bounds, Coordinates, Viewport, VisibleRegion } from '../../../domain/geo';
+import type { Bounds, Viewport, VisibleRegion } from '../../../domain/geo';
+import { type Point, projectCoordinates, unprojectPoint } from '../../../domain/mercator';
 import type { StationMapProps } from '../../stationMap';
 
-export const TILE_SIZE = 256;
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 19;
 export const CAMERA_ANIMATION_MS = 350;
@@ -11,32 +11,11 @@ const FIT_MARGIN = 36;
 /** The least extent, in points, that bounds are fitted into when controls cover most of the map. */
 const MIN_FIT_EXTENT = 64;
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 /** A map view's size and padding. A viewport's coordinates lie at the centre of the unpadded area. */
 export interface MapFrame {
   width: number;
   height: number;
   padding: StationMapProps['padding'];
-}
-
-/** The Web Mercator position of `coordinates`, in points from the world's north-west corner. */
-export function projectCoordinates({ lat, lng }: Coordinates, zoom: number): Point {
-  const worldSize = TILE_SIZE * 2 ** zoom;
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
-  return { x: (lng / 360 + 0.5) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };
-}
-
-export function unprojectPoint({ x, y }: Point, zoom: number): Coordinates {
-  const worldSize = TILE_SIZE * 2 ** zoom;
-  const mercatorY = (0.5 - y / worldSize) * 2 * Math.PI;
-  return {
-    lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI,
-    lng: (x / worldSize - 0.5) * 360,
-  };
 }
 
 /** The projected position of the view's top-left corner. */

@@ -1,14 +1,8 @@
 import type { LatLng, Region } from 'react-native-maps';
 
 import type { Coordinates, Viewport } from '../../../domain/geo';
-import {
-  getUnpaddedHeight,
-  getVisibleRegion,
-  type MapFrame,
-  projectCoordinates,
-  TILE_SIZE,
-  unprojectPoint,
-} from './camera';
+import { projectCoordinates, TILE_SIZE, unprojectPoint } from '../../../domain/mercator';
+import { getUnpaddedHeight, getVisibleRegion, type MapFrame } from './camera';
 
 // A `Region` is the bounding box of the area inside the map's padding. It has no zoom level.
 

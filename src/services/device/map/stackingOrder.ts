@@ -1,8 +1,11 @@
-import type { MapMarker } from '../../../domain/markers/mapMarker';
+import { getSelectionLabel, type MapMarker } from '../../../domain/markers/mapMarker';
 
-/** The z-index of everything drawn on the map. Rarer fuels cover commoner ones. */
-export const Z_INDEX = { user: 1, waypoint: 2, regular: 3, flex: 4, ethanolFree: 5, selected: 6 };
+/** The z-index of everything drawn on the map. */
+export const Z_INDEX = { user: 1, waypoint: 2, selected: 3, specialty: 4, regular: 5, dot: 6 };
 
-export function getMarkerZIndex(marker: MapMarker, isSelected: boolean): number {
-  return Z_INDEX[isSelected ? 'selected' : marker.category];
+/** Markers do not overlap, but their touch targets do. The smaller marker receives the press. */
+export function getMarkerZIndex(marker: MapMarker): number {
+  if (marker.isDot) return Z_INDEX.dot;
+  if (getSelectionLabel(marker) !== null) return Z_INDEX.selected;
+  return marker.category === 'regular' ? Z_INDEX.regular : Z_INDEX.specialty;
 }
