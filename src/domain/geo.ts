@@ -45,6 +45,12 @@ export function getBounds(points: Coordinates[]): Bounds {
   );
 }
 
+/** The smallest bounds that are centred on `center` and contain `target`. */
+export function getCenteredBounds(center: Coordinates, target: Coordinates): Bounds {
+  const mirroredTarget = { lat: 2 * center.lat - target.lat, lng: 2 * center.lng - target.lng };
+  return getBounds([target, mirroredTarget]);
+}
+
 /** The smallest bounds that contain all of `boundsList`, which must not be empty. */
 export function mergeBounds(boundsList: Bounds[]): Bounds {
   const merged = { ...boundsList[0] };

@@ -75,7 +75,7 @@ test('an empty selection has no stations, bounds or nearest station', () => {
   expect(selection.count).toBe(0);
   expect(selection.listStations(ORIGIN, 10)).toEqual([]);
   expect(selection.getBounds()).toBeNull();
-  expect(selection.findNearest(ORIGIN)).toBeNull();
+  expect(selection.listNearestSpecialty(ORIGIN, 1)).toEqual([]);
 });
 
 describe('listStations', () => {
@@ -101,15 +101,16 @@ describe('listStations', () => {
   });
 });
 
-describe('findNearest', () => {
+describe('listNearestSpecialty', () => {
   test('skips a nearer E20-only station', () => {
-    expect(selectStations(STATIONS).findNearest(ORIGIN)?.station.id).toBe('iocl-2');
+    expect(selectStations(STATIONS).listNearestSpecialty(ORIGIN, 1)[0]?.station.id).toBe('iocl-2');
   });
 
   test('obeys the filter', () => {
-    expect(selectStations(STATIONS, { grades: ['XP100'] }).findNearest(ORIGIN)?.station.id).toBe(
-      'iocl-1',
-    );
+    expect(
+      selectStations(STATIONS, { grades: ['XP100'] }).listNearestSpecialty(ORIGIN, 1)[0]?.station
+        .id,
+    ).toBe('iocl-1');
   });
 });
 
@@ -134,7 +135,7 @@ test('the index returns what the plain baseline returns', () => {
             .map((station) => [station, findMatchingProduct(station, filter, TODAY)]),
         );
         if (origin) {
-          expect(selection.findNearest(origin)?.station).toEqual(
+          expect(selection.listNearestSpecialty(origin, 1)[0]?.station).toEqual(
             expected.find(({ products }) => products[0].grade !== 'E20'),
           );
         }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Flag from 'lucide-react-native/icons/flag';
+import MapIcon from 'lucide-react-native/icons/map';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,9 @@ import { View } from 'react-native';
 import { findMatchingProduct } from '../../domain/filter';
 import { isSpecialty, listOtherSpecialties } from '../../domain/grade';
 import type { Station } from '../../domain/station';
-import { useStoreValue } from '../../hooks/useAppContext';
+import { useServices, useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import { showStationOnMap } from '../../hooks/useRequestedStation';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { useStationActions } from '../../hooks/useStationActions';
 import { joinPhrases } from '../../i18n/format';
@@ -108,6 +110,7 @@ function StationTitle({ station }: Props): ReactElement {
 
 function HeaderActions({ station }: Props): ReactElement {
   const { t } = useTranslation();
+  const { StationMap } = useServices();
   const { shareStation } = useStationActions(station);
   const { saveStation, removeStation } = useSavedActions();
   const isSaved = useStoreValue('saved', (state) =>
@@ -115,6 +118,14 @@ function HeaderActions({ station }: Props): ReactElement {
   );
   return (
     <>
+      {StationMap && (
+        <IconButton
+          variant="surface"
+          icon={MapIcon}
+          label={t('station.showOnMap')}
+          onPress={() => showStationOnMap(station.id)}
+        />
+      )}
       <IconButton
         variant="surface"
         icon={Share2}

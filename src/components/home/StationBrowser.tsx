@@ -12,21 +12,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getQueryWords } from '../../domain/search/searchQuery';
 import { useServices, useStoreValue } from '../../hooks/useAppContext';
-import { useCardMatches } from '../../hooks/useCardMatches';
+import { useRequestedStation } from '../../hooks/useRequestedStation';
+import type { NearestScope } from '../../hooks/useStationCard';
 import { useStationFinder } from '../../hooks/useStationFinder';
 import { useStationSelection } from '../../hooks/useStationSelection';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import { FLOATING_GAP } from '../../theme/dimensions';
 import { GradeChips } from './GradeChips';
 import { ESTIMATED_CARD_HEIGHT, StationCard } from './StationCard';
 import type { TextFieldHandle } from '../ui/TextField';
 import { HomeMap } from './HomeMap';
 import { MapSearchPanel } from './MapSearchPanel';
-import { NearMeButton } from './NearMeButton';
+import { NearMeButtons } from './NearMeButtons';
 import { SearchBar, type ViewMode } from './SearchBar';
-import { StationList } from './StationList';
+import { SearchResultList } from './SearchResultList';
 import { StationNotices } from './StationNotices';
 
 const CAMERA_FIT_DELAY_MS = 400;
+const SEARCH_CONTROLS_HEIGHT = 112;
 const SHORT_SCREEN_HEIGHT = 720;
 
 /** The map and the list, under one search bar and filter. */
@@ -43,10 +46,9 @@ export function StationBrowser(): ReactElement {
   const selection = useStationSelection({ query });
   const finder = useStationFinder();
   const isMapVisible = viewMode === 'map';
-  const cardMatches = useCardMatches(finder.card?.stationIds);
-  const card = cardMatches.length > 0 && (isMapVisible || !hasMap) ? finder.card : null;
+  const card = isMapVisible || !hasMap ? finder.card : null;
 
-  const bottomInset = clearance + (card ? cardHeight + 12 : 0);
+  const bottomInset = clearance + (card ? cardHeight + FLOATING_GAP : 0);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 
   const fitSearchResults = useEffectEvent(() => finder.setCameraBounds(selection.getBounds()));
@@ -56,10 +58,15 @@ export function StationBrowser(): ReactElement {
     return () => clearTimeout(timer);
   }, [query, isMapVisible]);
 
-  async function findNearUser(): Promise<void> {
+  useRequestedStation((station) => {
+    setViewMode(hasMap ? 'map' : 'list');
+    finder.showStation(station);
+  });
+
+  async function findNearUser(scope: NearestScope): Promise<void> {
     Keyboard.dismiss();
-    const outcome = await finder.findNearUser();
-    if (outcome === 'superseded' || outcome === 'noMatch') return;
+    const outcome = await finder.findNearUser(scope);
+    if (outcome === 'superseded') return;
     if (outcome === 'found') setViewMode(hasMap ? 'map' : 'list');
     // The user may have opened another screen while the position was awaited.
     else if (navigation.isFocused()) searchFieldRef.current?.focus();
@@ -69,8 +76,8 @@ export function StationBrowser(): ReactElement {
     <View className="flex-1 bg-canvas">
       <HomeMap
         selection={isMapVisible ? selection : null}
-        selectedStation={card ? cardMatches[0].station : undefined}
         finder={finder}
+        topInset={insets.top + SEARCH_CONTROLS_HEIGHT}
         bottomInset={bottomInset}
       />
       <View
@@ -85,7 +92,7 @@ export function StationBrowser(): ReactElement {
           onQueryEdit={finder.clearResult}
         />
         <GradeChips isFloating />
-        <StationNotices finder={finder} onRetryNearMe={() => void findNearUser()} />
+        <StationNotices finder={finder} onRetryNearMe={() => void findNearUser(finder.lastScope)} />
         {isMapVisible ? (
           <MapSearchPanel
             selection={selection}
@@ -93,21 +100,26 @@ export function StationBrowser(): ReactElement {
             onSelectPlace={finder.findNearPlace}
           />
         ) : (
-          <StationList selection={selection} query={query} onSelectPlace={finder.findNearPlace} />
+          <SearchResultList
+            selection={selection}
+            query={query}
+            bottomInset={bottomInset}
+            onSelectPlace={finder.findNearPlace}
+          />
         )}
       </View>
-      <NearMeButton
+      <NearMeButtons
         bottom={bottomInset}
         isCompact={!isMapVisible || (card !== null && isShortScreen)}
-        onPress={() => void findNearUser()}
+        onPress={(scope) => void findNearUser(scope)}
       />
       {card && (
         <StationCard
-          matches={cardMatches}
-          reason={card.reason}
+          card={card}
+          onNext={finder.showNextStation}
           bottomInset={clearance}
           onHeightChange={setCardHeight}
-          onClose={() => finder.setCard(null)}
+          onClose={finder.closeCard}
         />
       )}
     </View>

@@ -1,113 +1,88 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from 'expo-router';
+import type { TFunction } from 'i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { getDistanceKm } from '../../domain/geo';
 import { isSpecialty } from '../../domain/grade';
 import { NEAR_ME_RADIUS_KM } from '../../domain/stationIndex/stationIndex';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
-import type { CardMatch } from '../../hooks/useCardMatches';
-import type { CardState } from '../../hooks/useStationFinder';
-import { useTheme } from '../../hooks/useTheme';
+import { useOrigin } from '../../hooks/useOrigin';
+import type { Card } from '../../hooks/useStationCard';
 import { joinPhrases } from '../../i18n/format';
-import { FLOATING_SHADOW, TAB_PILL_MARGIN } from '../../theme/dimensions';
 import { ContactButtons } from '../station/ContactButtons';
 import { StationLink } from '../station/StationLink';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { SHEET_ACCESSIBILITY_PROPS } from '../ui/Sheet';
+import { CardSheet } from './CardSheet';
 import { CardSummary } from './CardSummary';
 
 /** The card's usual height, for the layout around it until it is measured. */
 export const ESTIMATED_CARD_HEIGHT = 196;
 
-const MAX_WINDOW_FRACTION = 0.48;
+/** The least window width, at the default font scale, that holds three labelled buttons. */
+const MIN_LABELLED_WIDTH = 380;
 
-interface Props {
-  /** One station, or several at the same coordinates. */
-  matches: CardMatch[];
-  reason: CardState['reason'];
-  bottomInset: number;
-  onHeightChange(height: number): void;
-  onClose(): void;
+interface Props extends Omit<ComponentProps<typeof CardSheet>, 'children' | 'footer'> {
+  card: Card;
+  onNext(): void;
 }
 
-export function StationCard({
-  matches,
-  reason,
-  bottomInset,
-  onHeightChange,
-  onClose,
-}: Props): ReactElement {
+export function StationCard({ card, onNext, ...sheetProps }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
-  const [pageCount, setPageCount] = useState(0);
-  const matchIndex = pageCount % matches.length;
-  const { station, product } = matches[matchIndex];
+  const { width, fontScale } = useWindowDimensions();
+  const origin = useOrigin();
+  const { request, listings, index } = card;
+  const { station, product } = listings[index];
   const distanceLabel = useDistanceLabel(station);
-  const radiusWarning =
-    reason === 'nearestBeyondRadius' && t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM });
+  const isBeyondRadius =
+    request.kind === 'nearest' &&
+    origin !== null &&
+    getDistanceKm(origin, listings[0].station) > NEAR_ME_RADIUS_KM;
+  const radiusWarning = isBeyondRadius && t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM });
   useAnnouncement(joinPhrases(radiusWarning, station.name, distanceLabel));
-  useBackButton(useIsFocused(), onClose);
 
-  // Near Me skips E20-only stations, even when the filter matches a station by its E20 product.
-  const isNearestOverall = isSpecialty(product.grade) || !isSpecialty(station.products[0].grade);
-  const nearestLabel = t(isNearestOverall ? 'nearMe.nearest' : 'nearMe.nearestSpecialty');
+  const hasNext = listings.length > 1;
+  const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
+  const buttons = (
+    <ContactButtons station={station} isCompact={hasNext && isNarrow}>
+      {hasNext && (
+        <Button
+          variant="tonal"
+          icon={ChevronRight}
+          iconPosition={isNarrow ? 'alone' : 'trailing'}
+          label={t('card.next')}
+          onPress={onNext}
+        />
+      )}
+    </ContactButtons>
+  );
 
   return (
-    <BottomSheet
-      detached
-      enablePanDownToClose
-      bottomInset={bottomInset}
-      maxDynamicContentSize={maxHeight}
-      onClose={onClose}
-      {...SHEET_ACCESSIBILITY_PROPS}
-      handleComponent={null}
-      backgroundComponent={null}
-      style={{ marginHorizontal: TAB_PILL_MARGIN }}
-    >
-      <BottomSheetScrollView
-        style={{
-          ...FLOATING_SHADOW,
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          borderWidth: 1,
-          borderRadius: 24,
-        }}
-      >
-        <View
-          className="gap-3 p-4"
-          onAccessibilityEscape={onClose}
-          onLayout={(event) => onHeightChange(Math.min(event.nativeEvent.layout.height, maxHeight))}
-        >
-          {radiusWarning && <Banner isSilent icon={TriangleAlert} message={radiusWarning} />}
-          <StationLink stationId={station.id}>
-            <CardSummary
-              station={station}
-              product={product}
-              distanceLabel={distanceLabel}
-              qualifier={reason === 'marker' ? undefined : nearestLabel}
-            />
-          </StationLink>
-          <ContactButtons station={station} />
-          {matches.length > 1 && (
-            <Button
-              variant="plain"
-              label={t('stations.nextAtPosition', {
-                position: matchIndex + 1,
-                total: matches.length,
-              })}
-              onPress={() => setPageCount(pageCount + 1)}
-              className="-my-2"
-            />
-          )}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <CardSheet {...sheetProps} footer={buttons}>
+      {radiusWarning && <Banner isSilent icon={TriangleAlert} message={radiusWarning} />}
+      <StationLink stationId={station.id}>
+        <CardSummary
+          station={station}
+          product={product}
+          distanceLabel={distanceLabel}
+          qualifier={getQualifier(card, t)}
+        />
+      </StationLink>
+    </CardSheet>
   );
+}
+
+/** Why the card shows this station, or its position among several. */
+function getQualifier({ request, listings, index }: Card, t: TFunction): string | undefined {
+  const values = { position: index + 1, total: listings.length };
+  if (request.kind !== 'nearest')
+    return listings.length > 1 ? t('card.position', values) : undefined;
+  if (index > 0) return t('card.nearestPosition', values);
+  // Near Me skips E20-only stations, even when the filter matches a station by its E20 product.
+  const skipsNearer = request.scope === 'specialty' && !isSpecialty(listings[0].product.grade);
+  return t(skipsNearer ? 'nearMe.nearestSpecialty' : 'nearMe.nearest');
 }

@@ -1,6 +1,6 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,15 @@ import type { Station } from '../../domain/station';
 import { useStationActions } from '../../hooks/useStationActions';
 import { Button } from '../ui/Button';
 
-export function ContactButtons({ station }: { station: Station }): ReactElement {
+interface Props {
+  station: Station;
+  /** Shows Call as its icon. */
+  isCompact?: boolean;
+  /** Further buttons for the same row. */
+  children?: ReactNode;
+}
+
+export function ContactButtons({ station, isCompact, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { callStation, openDirections } = useStationActions(station);
   return (
@@ -16,6 +24,7 @@ export function ContactButtons({ station }: { station: Station }): ReactElement 
       <Button
         variant="tonal"
         icon={Phone}
+        iconPosition={isCompact ? 'alone' : 'leading'}
         label={t('station.call')}
         onPress={callStation}
         className="grow"
@@ -26,6 +35,7 @@ export function ContactButtons({ station }: { station: Station }): ReactElement 
         onPress={openDirections}
         className="grow-[2]"
       />
+      {children}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBounds, INDIA_VIEWPORT } from '../../domain/geo';
-import { useCardMatches } from '../../hooks/useCardMatches';
+import { useStationCard } from '../../hooks/useStationCard';
 import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/dimensions';
 import { MapPane } from '../home/MapPane';
@@ -24,24 +24,23 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [cameraBounds] = useState(() => getBounds(waypoints));
-  const [stationIds, setStationIds] = useState<string[]>([]);
   const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
-  const matches = useCardMatches(stationIds);
-  const hasCard = matches.length > 0;
+  const { card, openCard, closeCard, showNextStation } = useStationCard();
   const bottomInset = insets.bottom + SCREEN_MARGIN;
 
   return (
     <View className="flex-1 bg-canvas">
       <MapPane
         selection={plan.selection}
-        selectedStation={matches.at(0)?.station}
-        onSelect={setStationIds}
+        selected={card && card.listings[card.index]}
+        onSelect={(stationIds) => openCard({ kind: 'marker', stationIds })}
+        onDeselect={closeCard}
         initialViewport={INDIA_VIEWPORT}
         cameraBounds={cameraBounds}
         waypoints={waypoints}
         padding={{
           top: insets.top + HEADER_HEIGHT,
-          bottom: bottomInset + (hasCard ? cardHeight : 0),
+          bottom: bottomInset + (card ? cardHeight : 0),
         }}
       />
       <View className="absolute inset-x-4 flex-row gap-2" style={{ top: insets.top + 8 }}>
@@ -58,13 +57,13 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
           </Text>
         </View>
       </View>
-      {hasCard && (
+      {card && (
         <StationCard
-          matches={matches}
-          reason="marker"
+          card={card}
+          onNext={showNextStation}
           bottomInset={bottomInset}
           onHeightChange={setCardHeight}
-          onClose={() => setStationIds([])}
+          onClose={closeCard}
         />
       )}
     </View>

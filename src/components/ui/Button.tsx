@@ -20,6 +20,8 @@ interface Props {
   onPress?(): void;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
   icon?: LucideIcon;
+  /** With `alone`, only a screen reader gets the label. */
+  iconPosition?: 'leading' | 'trailing' | 'alone';
   isBusy?: boolean;
   accessibilityLabel?: string;
   className?: string;
@@ -30,6 +32,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  iconPosition = 'leading',
   isBusy = false,
   accessibilityLabel,
   className = '',
@@ -39,17 +42,19 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? (iconPosition === 'alone' ? label : undefined)}
       aria-busy={isBusy}
       disabled={!onPress || isBusy}
       onPress={onPress}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-button px-4 py-2 active:opacity-70 ${background} ${className}`}
+      className={`min-h-12 min-w-12 items-center justify-center gap-1.5 rounded-button px-3.5 py-2 active:opacity-70 ${iconPosition === 'trailing' ? 'flex-row-reverse' : 'flex-row'} ${background} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="button" color={color} className="shrink text-center">
-        {label}
-      </Text>
+      {iconPosition !== 'alone' && (
+        <Text variant="button" color={color} className="shrink text-center">
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }

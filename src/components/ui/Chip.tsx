@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
@@ -13,6 +13,9 @@ interface Props {
   onPress(): void;
   /** The background class of a leading dot, which becomes a tick when selected. */
   dotClassName?: string;
+  /** In place of the dot. */
+  icon?: Pick<ComponentProps<typeof Icon>, 'icon' | 'color'>;
+  accessibilityLabel?: string;
   isFloating?: boolean;
 }
 
@@ -21,6 +24,8 @@ export function Chip({
   isSelected,
   onPress,
   dotClassName,
+  icon,
+  accessibilityLabel,
   isFloating,
 }: Props): ReactElement {
   const { haptics } = useServices();
@@ -28,6 +33,7 @@ export function Chip({
   return (
     <Pressable
       role="checkbox"
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={() => {
         haptics.signalSelection();
@@ -36,10 +42,11 @@ export function Chip({
       className="min-h-12 justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-accent bg-accent' : 'border-border bg-surface'}`}
+        className={`min-h-9 min-w-12 flex-row items-center justify-center gap-1 rounded-full border px-3 ${isSelected ? 'border-accent bg-accent' : 'border-border bg-surface'}`}
         style={isFloating ? FLOATING_SHADOW : undefined}
       >
-        {dotClassName && isSelected && <Icon icon={Check} color="on-accent" size={14} />}
+        {(icon || dotClassName) && isSelected && <Icon icon={Check} color="on-accent" size={14} />}
+        {icon && !isSelected && <Icon {...icon} size={14} />}
         {dotClassName && !isSelected && <View className={`h-2 w-2 rounded-full ${dotClassName}`} />}
         <Text
           variant="emphasis"

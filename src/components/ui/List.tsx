@@ -1,5 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  useFlashListContext,
+} from '@shopify/flash-list';
+import type { ComponentProps, ReactElement, Ref } from 'react';
+import { View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../theme/dimensions';
 
@@ -15,10 +21,31 @@ export function List<Item>({ bottomInset, ...props }: Props<Item>): ReactElement
     <FlashList
       // The default anchors the first visible row, which shifts the offset after a new sort.
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}
       {...props}
+    />
+  );
+}
+
+/**
+ * A layout event can arrive after the data has shrunk below the cell's `index`. FlashList's own
+ * handler then throws "index out of bounds, not enough layouts".
+ */
+function Cell({
+  index,
+  onLayout,
+  ...props
+}: ComponentProps<typeof View> & { index: number }): ReactElement {
+  const list = useFlashListContext();
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+      }}
     />
   );
 }

@@ -31,7 +31,7 @@ export interface StationSelection {
   /** The first `limit` stations by distance from `origin`, or by name without one. */
   listStations(origin: Coordinates | null, limit: number): StationMatch[];
   /** The Near Me rule: considers only stations with an E0, E85 or E100 product. */
-  findNearest(origin: Coordinates): StationMatch | null;
+  listNearestSpecialty(origin: Coordinates, limit: number): StationMatch[];
   /** At most 150, of which none overlaps another. */
   getMarkers(region: VisibleRegion, pinned?: PinnedStations): MapMarker[];
   /** `reference` must be a row of `groups`. */
@@ -76,12 +76,13 @@ export function createStationSelection(
       const rows = origin ? rankByDistance(groups, origin, limit) : rankByName(groups, limit);
       return rows.map((reference) => getMatch(reference, origin));
     },
-    findNearest(origin) {
+    listNearestSpecialty(origin, limit) {
       const candidates = filterByListing(groups, ({ products }) =>
         products.some(({ grade }) => isSpecialty(grade)),
       );
-      const [nearest] = rankByDistance(candidates, origin, 1);
-      return nearest ? getMatch(nearest, origin) : null;
+      return rankByDistance(candidates, origin, limit).map((reference) =>
+        getMatch(reference, origin),
+      );
     },
     getMarkers(region, pinned = NO_PINNED_STATIONS) {
       markerSource ??= new MarkerSource({
