@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactElement } from 'react';
 
 import type { Coordinates } from '../../src/domain/geo';
-import type { Point } from '../../src/services/device/map/camera';
+import type { Point } from '../../src/domain/mercator';
 import { Z_INDEX } from '../../src/services/device/map/stackingOrder';
 import type { MapRoute } from '../../src/services/mapRoute';
 

@@ -8,6 +8,8 @@ export const STATION_MARKER: StationMarker = {
   key: 'station',
   name: 'Lakeview Service Station',
   stationIds: ['iocl-1'],
+  isDot: false,
+  selectionLabel: null,
   category: 'ethanolFree',
   coordinates: { lat: 12.97, lng: 77.59 },
 };
@@ -16,6 +18,7 @@ export const CLUSTER_MARKER: ClusterMarker = {
   kind: 'cluster',
   key: 'cluster',
   stationCount: 24,
+  isDot: false,
   category: 'flex',
   coordinates: { lat: 19, lng: 73 },
   bounds: { south: 18, west: 72, north: 20, east: 74 },
@@ -31,14 +34,11 @@ export function createMapProps(overrides: Partial<StationMapProps> = {}): Statio
     initialViewport: { lat: 22, lng: 80, zoom: 4 },
     isScreenFocused: true,
     markers: [STATION_MARKER],
-    selectedMarkerKey: null,
     userPosition: null,
     waypoints: [],
     padding: { top: 100, bottom: 100 },
     colorScheme: 'light',
-    renderMarker: (marker, isSelected) => (
-      <Text>{`${marker.category}${isSelected ? ' selected' : ''}`}</Text>
-    ),
+    renderMarker: (marker) => <Text>{marker.category}</Text>,
     getMarkerLabel: (marker) => `Marker ${marker.key}`,
     onMarkerPress: jest.fn(),
     onBackgroundPress: jest.fn(),

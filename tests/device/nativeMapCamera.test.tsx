@@ -36,6 +36,11 @@ test('the initial camera does not follow later changes of initialViewport', asyn
   expect(getNativeMap().props.initialCamera).toEqual(CAMERA);
 });
 
+test('the initial camera is set again once the ready map has its padding', async () => {
+  await renderReadyMap({ initialViewport: VIEWPORT, padding: CARD_PADDING });
+  expect(mockCamera.setCamera.mock.calls).toEqual([[CAMERA]]);
+});
+
 test('the initial region is reported once, when the map is ready', async () => {
   const { props } = await renderMap({ initialViewport: VIEWPORT });
   expect(props.onRegionChange).not.toHaveBeenCalled();

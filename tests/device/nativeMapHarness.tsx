@@ -13,6 +13,8 @@ export const mockCamera = {
   animateToRegion: jest.fn(),
 };
 
+export const mockMarker = { hideCallout: jest.fn() };
+
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
@@ -24,7 +26,10 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => mockCamera);
       return <View testID="native-map" {...props} />;
     },
-    Marker: (props) => <View testID="native-marker" {...props} />,
+    Marker: function Marker({ ref, ...props }) {
+      useImperativeHandle(ref, () => mockMarker);
+      return <View testID="native-marker" {...props} />;
+    },
     Polyline: (props) => <View testID="native-polyline" {...props} />,
   };
 });

@@ -50,6 +50,16 @@ test.each([
   expect(app.location.getState()).toMatchObject({ position, isLocating: false });
 });
 
+test.each([
+  [1, BENGALURU],
+  [60, null],
+])('after %i minutes, a resume without a position leaves %j', async (minuteCount, position) => {
+  const app = await launchAndLocate();
+  app.services.location.set({ status: 'timeout' });
+  await resumeAfter(app, minuteCount * 60_000);
+  expect(app.location.getState().position).toEqual(position);
+});
+
 test('a late silent position does not overwrite a newer one', async () => {
   const app = await launchApp();
   app.services.location.getPermittedPosition = () =>
