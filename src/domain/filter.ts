@@ -2,6 +2,7 @@ import { getConfidence } from './confidence';
 import { getFuelCategory } from './grade';
 import type { FuelCategory, IsoDate, Product } from './station';
 import { toLookupKey } from './text';
+import type { FuelType } from './vehicle/vehicle';
 
 export const FILTER_GRADES = [
   'E0',
@@ -55,6 +56,12 @@ export function toggleChip(grades: readonly FilterGrade[], grade: FilterGrade): 
   if (isDefaultGrades(grades)) return [grade];
   const toggledGrades = toggleGrade(grades, grade);
   return toggledGrades.length > 0 ? toggledGrades : DEFAULT_GRADES;
+}
+
+/** The grades of the specialty fuel that suits `fuelType`, with E20 if `grades` has it. */
+export function getVehicleGrades(fuelType: FuelType, grades: FilterGrade[]): FilterGrade[] {
+  const specialtyGrades: FilterGrade[] = fuelType === 'flex' ? ['E85', 'E100'] : ['E0'];
+  return grades.includes('E20') ? [...specialtyGrades, 'E20'] : specialtyGrades;
 }
 
 export function getFilterGradeCategory(filterGrade: FilterGrade): FuelCategory {

@@ -4,7 +4,7 @@ import { toMinuteOfDay } from '../domain/openingHours';
 import type { OpeningHours } from '../domain/station';
 
 /** Hindi names four periods of the day, where English has am and pm. */
-function getDayPeriod(hour: number): string {
+function getDayPeriod(hour: number): 'lateNight' | 'morning' | 'afternoon' | 'evening' | 'night' {
   if (hour < 4) return 'lateNight';
   if (hour < 12) return 'morning';
   if (hour < 16) return 'afternoon';

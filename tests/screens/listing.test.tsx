@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
 import { createFilterStore } from '../../src/store/filterStore';
+import { createPreferencesStore } from '../../src/store/preferencesStore';
 import { advanceTime, changeStation, createServices, launchApp } from '../support/renderApp';
 import {
   expectNoText,
@@ -111,6 +112,18 @@ describe('a price', () => {
     await launchWithKaveri(changeFirstProduct({ priceUpdatedAt }), KAVERI_URL);
 
     expectText(expectedText);
+  });
+
+  test('gives the cost of a tank once its size is known', async () => {
+    const services = createServices();
+    createPreferencesStore(services.storage)
+      .getState()
+      .updateVehicle({ tankLitres: 13, isSizeKnown: true });
+    await advanceTime();
+
+    await launchApp(services, KAVERI_URL);
+
+    expectText('₹2,176 a tank');
   });
 
   test('as recent as its listing has no date of its own', async () => {

@@ -7,7 +7,7 @@ import { getConfidence, needsCallFirst } from '../../domain/confidence';
 import { getFuelCategory, isSpecialty } from '../../domain/grade';
 import type { Product, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
-import { formatDate, joinPhrases } from '../../i18n/format';
+import { formatDate, formatRupees, joinPhrases } from '../../i18n/format';
 import { ConfidenceLabel } from '../station/ConfidenceLabel';
 import { GradeBadge } from '../station/GradeBadge';
 import { Price } from '../station/Price';
@@ -50,6 +50,7 @@ export function ProductCard({ station, product }: Props): ReactElement {
             confidence={getConfidence(lastVerifiedAt, today)}
             notes={[{ text: t('station.verifiedOn', { date }) }]}
           />
+          <TankCost product={product} />
         </View>
         {needsCallFirst(product, today) && (
           <Banner
@@ -67,5 +68,22 @@ export function ProductCard({ station, product }: Props): ReactElement {
         </View>
       )}
     </Section>
+  );
+}
+
+/** Shown once the rider has entered the tank's size, and for flex fuel only to a flex-fuel vehicle. */
+function TankCost({
+  product: { grade, pricePerLitre },
+}: {
+  product: Product;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const vehicle = useStoreValue('preferences', (state) => state.vehicle);
+  const isUsable = getFuelCategory(grade) !== 'flex' || vehicle.fuelType === 'flex';
+  if (pricePerLitre === null || !vehicle.isSizeKnown || !isUsable) return null;
+  return (
+    <Text variant="caption" color="muted">
+      {t('station.tankCost', { cost: formatRupees(pricePerLitre * vehicle.tankLitres) })}
+    </Text>
   );
 }

@@ -117,6 +117,7 @@ export function StationBrowser(): ReactElement {
         <StationCard
           card={card}
           onNext={finder.showNextStation}
+          onShowStation={finder.showStation}
           bottomInset={clearance}
           onHeightChange={setCardHeight}
           onClose={finder.closeCard}

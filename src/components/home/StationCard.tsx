@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { getDistanceKm } from '../../domain/geo';
-import { isSpecialty } from '../../domain/grade';
+import { getFuelCategory, isSpecialty } from '../../domain/grade';
+import type { Station } from '../../domain/station';
 import { NEAR_ME_RADIUS_KM } from '../../domain/stationIndex/stationIndex';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useOrigin } from '../../hooks/useOrigin';
 import type { Card } from '../../hooks/useStationCard';
@@ -19,6 +21,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CardSheet } from './CardSheet';
 import { CardSummary } from './CardSummary';
+import { FlexFuelNotice } from './FlexFuelNotice';
 
 /** The card's usual height, for the layout around it until it is measured. */
 export const ESTIMATED_CARD_HEIGHT = 196;
@@ -29,9 +32,10 @@ const MIN_LABELLED_WIDTH = 380;
 interface Props extends Omit<ComponentProps<typeof CardSheet>, 'children' | 'footer'> {
   card: Card;
   onNext(): void;
+  onShowStation(station: Station): void;
 }
 
-export function StationCard({ card, onNext, ...sheetProps }: Props): ReactElement {
+export function StationCard({ card, onNext, onShowStation, ...sheetProps }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const origin = useOrigin();
@@ -44,6 +48,11 @@ export function StationCard({ card, onNext, ...sheetProps }: Props): ReactElemen
     getDistanceKm(origin, listings[0].station) > NEAR_ME_RADIUS_KM;
   const radiusWarning = isBeyondRadius && t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM });
   useAnnouncement(joinPhrases(radiusWarning, station.name, distanceLabel));
+
+  const isFlexVehicle = useStoreValue('preferences', ({ vehicle }) => vehicle.fuelType === 'flex');
+  const isFlexOnly =
+    getFuelCategory(product.grade) === 'flex' &&
+    !station.products.some(({ ethanolFree }) => ethanolFree);
 
   const hasNext = listings.length > 1;
   const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
@@ -72,6 +81,14 @@ export function StationCard({ card, onNext, ...sheetProps }: Props): ReactElemen
           qualifier={getQualifier(card, t)}
         />
       </StationLink>
+      {isFlexOnly && !isFlexVehicle && (
+        <FlexFuelNotice
+          station={station}
+          product={product}
+          // A card of the nearest stations follows the new filter by itself.
+          onPetrolAnswer={(nearest) => request.kind !== 'nearest' && onShowStation(nearest.station)}
+        />
+      )}
     </CardSheet>
   );
 }

@@ -61,6 +61,7 @@ function TripMap({ trip: { plan, waypoints } }: { trip: Trip }): ReactElement {
         <StationCard
           card={card}
           onNext={showNextStation}
+          onShowStation={({ id }) => openCard({ kind: 'station', stationIds: [id] })}
           bottomInset={bottomInset}
           onHeightChange={setCardHeight}
           onClose={closeCard}

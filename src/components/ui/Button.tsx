@@ -9,6 +9,7 @@ import { Text } from './Text';
 const VARIANTS = {
   primary: { background: 'bg-accent', color: 'on-accent' },
   tonal: { background: 'bg-accent-tint', color: 'accent' },
+  surface: { background: 'bg-surface', color: 'accent' },
   plain: { background: 'bg-transparent', color: 'accent' },
   destructive: { background: 'bg-transparent', color: 'error' },
   disabled: { background: 'bg-regular-tint', color: 'regular' },

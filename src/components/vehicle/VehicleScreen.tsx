@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStoreValue } from '../../hooks/useAppContext';
+import { useSetFuelType } from '../../hooks/useSetFuelType';
 import { useFuelPrice } from '../../hooks/useFuelPrice';
 import { Page } from '../ui/Page';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -35,7 +36,7 @@ export function VehicleScreen(): ReactElement {
 function FuelTypePicker(): ReactElement {
   const { t } = useTranslation();
   const fuelType = useStoreValue('preferences', (state) => state.vehicle.fuelType);
-  const updateVehicle = useStoreValue('preferences', (state) => state.updateVehicle);
+  const setFuelType = useSetFuelType();
   return (
     <View className="gap-2">
       <SegmentedControl
@@ -45,7 +46,7 @@ function FuelTypePicker(): ReactElement {
           { value: 'flex', label: t('vehicle.fuelType.flex'), icon: Sprout },
         ]}
         value={fuelType}
-        onChange={(value) => updateVehicle({ fuelType: value })}
+        onChange={setFuelType}
       />
       {fuelType !== 'petrol' && (
         <Text variant="caption" color="muted" className="px-1">

@@ -8,10 +8,10 @@ import {
 } from '../../../domain/markers/mapMarker';
 import type { StationMapProps } from '../../stationMap';
 import { RouteOverlay } from './RouteOverlay';
+import { ScreenReaderProvider } from './ScreenReaderProvider';
 import { getMarkerZIndex, Z_INDEX } from './stackingOrder';
 import { StaticMarker } from './StaticMarker';
 import { UserDot } from './UserDot';
-import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { WaypointDot } from './WaypointDot';
 
 interface MapOverlaysProps extends Omit<StationMapProps, 'ref'> {
@@ -22,10 +22,9 @@ export function MapOverlays(props: MapOverlaysProps): ReactElement {
   const { colorScheme, userPosition, waypoints } = props;
   // A marker that changes position among its siblings is removed from the map and added again.
   const markers = [...props.markers].sort(compareMarkerKeys);
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   return (
-    <>
+    <ScreenReaderProvider>
       {props.route && <RouteOverlay route={props.route} dashPattern={props.dashPattern} />}
       {waypoints.map((waypoint, index) => (
         <StaticMarker
@@ -47,15 +46,13 @@ export function MapOverlays(props: MapOverlaysProps): ReactElement {
           key={getAppearanceKey(marker)}
           coordinates={marker.coordinates}
           zIndex={getMarkerZIndex(marker)}
-          // The native marker receives `title`, never `accessibilityLabel`. A title also opens a
-          // callout, so only a screen reader's user gets one.
-          title={isScreenReaderEnabled ? props.getMarkerLabel(marker) : undefined}
+          accessibilityLabel={props.getMarkerLabel(marker)}
           onPress={() => props.onMarkerPress(marker)}
         >
           {props.renderMarker(marker)}
         </StaticMarker>
       ))}
-    </>
+    </ScreenReaderProvider>
   );
 }
 

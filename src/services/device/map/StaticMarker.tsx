@@ -1,14 +1,15 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, use, useEffect, useRef, useState } from 'react';
 import { type MapMarker, type MapMarkerProps, Marker } from 'react-native-maps';
 
 import type { Coordinates } from '../../../domain/geo';
 import { toLatLng } from './region';
+import { ScreenReaderContext } from './ScreenReaderProvider';
 
 /** Time for the children's text and SVG to be drawn after layout, on a slow phone. */
 const TRACKING_DURATION_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-interface StaticMarkerProps extends Pick<MapMarkerProps, 'zIndex' | 'title'> {
+interface StaticMarkerProps extends Pick<MapMarkerProps, 'zIndex' | 'accessibilityLabel'> {
   coordinates: Coordinates;
   children: ReactElement;
   onPress?(): void;
@@ -22,8 +23,10 @@ export function StaticMarker({
   coordinates,
   children,
   onPress,
+  accessibilityLabel,
   ...props
 }: StaticMarkerProps): ReactElement {
+  const isScreenReaderEnabled = use(ScreenReaderContext);
   const markerRef = useRef<MapMarker>(null);
   const [initialChildren] = useState(children);
   const [isTracking, setIsTracking] = useState(true);
@@ -45,6 +48,9 @@ export function StaticMarker({
       {...props}
       ref={markerRef}
       onPress={handlePress}
+      // The native marker receives `title`, never `accessibilityLabel`. A title also opens a
+      // callout, so only a screen reader's user gets one.
+      title={isScreenReaderEnabled ? accessibilityLabel : undefined}
       coordinate={toLatLng(coordinates)}
       anchor={CENTER_ANCHOR}
       tappable={onPress !== undefined}
