@@ -97,5 +97,5 @@ test('the E20 download makes a town’s petrol pumps searchable, also offline', 
     .click();
 
   await expectText(/Hassan, Karnataka 5732\d\d$/);
-  await expectText('Fuel listed here');
+  await expectText('Availability is not guaranteed. Confirm at the pump.');
 });

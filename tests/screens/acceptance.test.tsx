@@ -99,7 +99,7 @@ test('acceptance check 6: a null price reads "Price not listed"', async () => {
 test('acceptance check 7: a station verified 40 days ago has low confidence', async () => {
   await launchApp(createServices(), '/station/iocl-900004');
 
-  expectText('Low · XP100 verified 40 days ago');
+  expectText('Low · verified 1 Dec 2026');
 });
 
 test('acceptance check 8: Call is disabled for a station without a phone', async () => {

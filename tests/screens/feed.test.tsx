@@ -144,12 +144,12 @@ describe('with a cache', () => {
 
   test('resuming offline after two days ages the confidence', async () => {
     const services = await launchApp(createServices(), '/station/iocl-900009');
-    expectText('High · XP100 verified 6 days ago');
+    expectText('High · verified 4 Jan 2027');
     await setConnected(services, false);
 
     await resumeAfterDays(services, 2);
 
-    expectText('Medium · XP100 verified 8 days ago');
+    expectText('Medium · verified 4 Jan 2027');
   });
 
   test('resuming after two days fetches the current data', async () => {

@@ -67,7 +67,7 @@ describe('the form', () => {
     await press('Submit');
 
     expectText('Thanks');
-    expectText('Fuel listed here');
+    expectText('Availability is not guaranteed. Confirm at the pump.');
     expect([...feedTransport.submissions.values()]).toEqual([
       {
         localId: expect.any(String),
@@ -136,7 +136,7 @@ describe('the form', () => {
 
     await closeSheet(() => press('Discard'));
 
-    expectText('Fuel listed here');
+    expectText('Availability is not guaranteed. Confirm at the pump.');
     expectNoText('Discard this report?');
     expect(feedTransport.submissions.size).toBe(0);
   });

@@ -186,7 +186,7 @@ describe('the map', () => {
 
     await press(/^Ridge Road/);
     const [firstName] = listStationNames();
-    await press('1 of 2 at this spot · Next');
+    await press('Next');
 
     expect([firstName, ...listStationNames()].sort()).toEqual([
       'Ridge Road North',

@@ -127,7 +127,7 @@ describe('navigation', () => {
 
     await press('Got it');
 
-    expectText('Fuel listed here');
+    expectText('Availability is not guaranteed. Confirm at the pump.');
   });
 
   test('an unknown route leads back to the stations', async () => {

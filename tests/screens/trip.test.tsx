@@ -96,7 +96,7 @@ describe('the timeline', () => {
     await openStation('Penna Highway Fuels');
 
     expect(linking.calls).toMatchObject([{ destination: { lat: 14.6819, lng: 77.6006 } }]);
-    expectText('Fuel listed here');
+    expectText('Availability is not guaranteed. Confirm at the pump.');
   });
 });
 
