@@ -16,13 +16,15 @@ import (
 	"sahifuel/server/internal/feed"
 	"sahifuel/server/internal/httpapi"
 	"sahifuel/server/internal/metrics"
+	"sahifuel/server/internal/privacy"
 	"sahifuel/server/internal/review"
 )
 
 type serveSettings struct {
-	HTTP   config.HTTP
-	Feed   config.Feed
-	Review config.Review
+	HTTP    config.HTTP
+	Feed    config.Feed
+	Review  config.Review
+	Privacy config.Privacy
 }
 
 func newServeCommand() *cobra.Command {
@@ -64,10 +66,14 @@ func serveAPI(command *cobra.Command) error {
 	if err := review.RegisterRoutes(router, settings.Review, store, logger); err != nil {
 		return err
 	}
+	if err := privacy.RegisterRoutes(router, settings.Privacy, logger); err != nil {
+		return err
+	}
 	servers.Go(func() error {
 		return listenAndServe(ctx, "LISTEN_ADDRESS", settings.HTTP.ListenAddress, router, logger)
 	})
 	go publisher.Run(ctx)
+	go privacy.RunNoteErasure(ctx, store, logger)
 	return servers.Wait()
 }
 

@@ -106,30 +106,62 @@ func TestCorrectedPositionIsPublished(t *testing.T) {
 	assert.Equal(t, []float64{13.0023, 76.0045}, []float64{published.Lat, published.Lng})
 }
 
-// importPrice imports a capture of iocl-1 that is newer than every correction so far.
+// importPrice imports a capture of iocl-1 that is newer than every correction and capture so far.
 func (f *fixture) importPrice(price float64) {
+	f.priceImportCount++
 	newer := newOutlet(1, 0, "XP100")
-	newer.CapturedAt, newer.Products[0].PriceINR = time.Now().Add(time.Minute), price
+	newer.CapturedAt, newer.Products[0].PriceINR = time.Now().Add(time.Duration(f.priceImportCount)*time.Minute), price
 	f.importOutlets(newer)
 }
 
-func TestPriceCorrectionPersistsThroughACaptureWithoutAPrice(t *testing.T) {
-	f := newFixture(t)
-	f.clickButton(f.getPage(stationPath), "Save price", "171.20")
+func TestPriceCorrectionLastsUntilTheSourceChangesItsPrice(t *testing.T) {
+	for name, test := range map[string]struct {
+		sourcePrices []float64
+		expected     string
+	}{
+		"repeated":          {[]float64{110.5, 110.5}, "iocl-1 XP100 171.2"},
+		"missing, repeated": {[]float64{0, 110.5}, "iocl-1 XP100 171.2"},
+		"changed":           {[]float64{112}, "iocl-1 XP100 112"},
+		"changed and back":  {[]float64{112, 110.5}, "iocl-1 XP100 110.5"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			f.clickButton(f.getPage(stationPath), "Save price", "171.20")
 
-	f.importPrice(0)
+			for _, price := range test.sourcePrices {
+				f.importPrice(price)
+			}
 
-	assert.Equal(t, []string{"iocl-1 XP100 171.2"}, f.describeFeed())
+			assert.Equal(t, []string{test.expected}, f.describeFeed())
+		})
+	}
 }
 
-func TestPriceCorrectionLapsesWhenTheSourceReportsANewerPrice(t *testing.T) {
+func TestHistoryMarksALapsedPrice(t *testing.T) {
 	f := newFixture(t)
 	f.clickButton(f.getPage(stationPath), "Save price", "171.20")
 
-	f.importPrice(172)
+	f.importPrice(112)
 
-	assert.Equal(t, []string{"iocl-1 XP100 172"}, f.describeFeed())
 	assert.Equal(t, []string{"Lapsed: newer price"}, f.getPage("/review/history").listTexts("main .badge"))
+}
+
+func TestNameAndPhoneAreCorrectedThroughACollection(t *testing.T) {
+	f := newFixture(t)
+	f.clickButton(f.clickButton(f.getPage(stationPath), "Save name", " MS. Dhoni\nFuels "), "Save number", "090000 20002")
+
+	f.importOutlets(newOutlet(1, 1, "XP100"))
+
+	published := f.buildFeed().Stations[0]
+	assert.Equal(t, []string{"MS. Dhoni Fuels", "+919000020002"}, []string{published.Name, *published.Phone})
+}
+
+func TestEmptyPhoneNumberRemovesTheListedOne(t *testing.T) {
+	f := newFixture(t)
+
+	f.clickButton(f.getPage(stationPath), "Save number", " ")
+
+	assert.Nil(t, f.buildFeed().Stations[0].Phone)
 }
 
 func TestUndoOfASecondPriceRestoresTheFirst(t *testing.T) {
@@ -186,6 +218,10 @@ func TestInvalidValueIsKeptBesideItsError(t *testing.T) {
 	for _, test := range []struct{ label, value, expected string }{
 		{"Save price", `17120"><b>`, "Enter a price from ₹40 to ₹400, such as 167.35."},
 		{"Save price", "NaN", "Enter a price from ₹40 to ₹400, such as 167.35."},
+		{"Remove XP100", "150", "That button saves no price. Save this price first, or empty the field."},
+		{"Save name", " ", "Enter the name on the station’s sign."},
+		{"Save name", "Example Fuels 1", "Riders already see this name."},
+		{"Save number", "12345", "Enter an Indian mobile number, or a landline with its area code, such as 080 2345 6789."},
 		{"Save position", "13.01", "Enter latitude and longitude in decimal degrees, such as 12.9736, 77.6046."},
 		{"Save position", "76.02, 13.01", "76.02, 13.01 is outside India: check both values, and that latitude and longitude are not swapped."},
 	} {

@@ -45,6 +45,8 @@ type fixture struct {
 	router *gin.Engine
 	token  string
 	log    strings.Builder
+
+	priceImportCount int
 }
 
 type response struct {
@@ -80,13 +82,23 @@ func (f *fixture) importOutlets(outlets ...source.Outlet) {
 }
 
 func newSubmission(stationID string) report.Submission {
-	return report.NewSubmission(rand.Text(), stationID, time.Now(), time.Now())
+	return report.NewSubmission(rand.Text(), stationID, time.Now(), time.Now().Add(-time.Millisecond))
 }
 
+// saveReport stores a report as version 1.0.0 of the app sends it, without a product name.
 func (f *fixture) saveReport(stationID string, reason report.Reason, grade station.Grade, note string) {
-	submitted := report.Report{Submission: newSubmission(stationID), Reason: reason}
-	if grade != "" {
-		submitted.Grade = &grade
+	f.saveSubjectReport(stationID, reason, report.Subject{Grade: grade}, note)
+}
+
+func (f *fixture) saveProductReport(stationID string, reason report.Reason, productName, note string) {
+	fuel, _ := station.LookUpFuel(productName)
+	f.saveSubjectReport(stationID, reason, report.Subject{ProductName: productName, Grade: fuel.Grade}, note)
+}
+
+func (f *fixture) saveSubjectReport(stationID string, reason report.Reason, subject report.Subject, note string) {
+	submitted := report.Report{Submission: newSubmission(stationID), Reason: reason, ProductName: subject.ProductName}
+	if subject.Grade != "" {
+		submitted.Grade = &subject.Grade
 	}
 	if note != "" {
 		submitted.Note = &note

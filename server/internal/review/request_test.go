@@ -66,6 +66,20 @@ func TestMalformedURLIsNoServerError(t *testing.T) {
 	}
 }
 
+func TestUnknownPathGetsAPage(t *testing.T) {
+	f := newFixture(t)
+	for _, target := range []string{"/review/foo", "/review/stations/iocl-1/edit", "/review/corrections/1/undo"} {
+		received := f.getPage(target)
+
+		assert.Equal(t, http.StatusNotFound, received.Code)
+		assert.Equal(t, []string{"Nothing at this address"}, received.listTexts("h1"))
+	}
+}
+
+func TestUnknownPathOutsideTheReviewPageIsLeftToTheRouter(t *testing.T) {
+	assert.Equal(t, "404 page not found", newFixture(t).getPage("/reviews").Body.String())
+}
+
 func TestStylesheetNeedsNoSession(t *testing.T) {
 	f := newFixture(t)
 	f.token = ""
