@@ -9,6 +9,7 @@ import (
 	"os/signal"
 	"strings"
 	"syscall"
+	"time"
 
 	"github.com/spf13/cobra"
 
@@ -37,7 +38,7 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newMigrateCommand(),
 		newImportCommand(),
-		newImportCSVCommand(),
+		newImportCSVCommand(time.Now),
 		newImportRoadsCommand(),
 		newImportPostOfficesCommand(),
 		newServeCommand(),

@@ -4,13 +4,17 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/spf13/cobra"
 	"github.com/stretchr/testify/require"
 )
 
 // executeCommand returns the command's standard output and standard error.
 func executeCommand(t *testing.T, arguments ...string) (string, error) {
+	return executeWithArguments(t, newRootCommand(), arguments)
+}
+
+func executeWithArguments(t *testing.T, root *cobra.Command, arguments []string) (string, error) {
 	var output strings.Builder
-	root := newRootCommand()
 	root.SetArgs(arguments)
 	root.SetOut(&output)
 	root.SetErr(&output)

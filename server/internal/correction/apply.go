@@ -59,6 +59,12 @@ func (s *Corrected) applyCorrection(c *Correction, source station.Position) {
 		s.applyPosition(c, source)
 	case KindRemoveProduct:
 		s.Products = slices.DeleteFunc(s.Products, func(product station.Product) bool { return product.Name == c.ProductName })
+	case KindRenewListing:
+		s.updateProducts(c.ProductName, func(product *station.Product) {
+			if renewedAt := station.DayOf(c.CreatedAt).Start(); product.SourceKind == station.SourceManual && renewedAt.After(product.VerifiedAt) {
+				product.VerifiedAt = renewedAt
+			}
+		})
 	case KindReleaseListing:
 		s.updateProducts(c.ProductName, func(product *station.Product) { product.Withheld = false })
 	default:
@@ -103,13 +109,17 @@ func removeOutlierPrices(products []station.Product) []station.Product {
 }
 
 // mergeSourceKinds keeps one of a locator's and a manual product with the same name:
-// the one that is not withheld, or else the one verified later. products must be sorted.
+// the one that is not withheld, or else the one verified later. A manual product without a price
+// keeps the locator's. products must be sorted.
 func mergeSourceKinds(products []station.Product) []station.Product {
 	merged := products[:0]
 	for _, product := range products {
 		if len(merged) == 0 || merged[len(merged)-1].Name != product.Name {
 			merged = append(merged, product)
 		} else if previous := &merged[len(merged)-1]; previous.Withheld || product.VerifiedAt.After(previous.VerifiedAt) {
+			if product.Price == 0 {
+				product.Price, product.PriceUpdatedAt = previous.Price, previous.PriceUpdatedAt
+			}
 			*previous = product
 		}
 	}

@@ -26,6 +26,7 @@ const (
 	KindRemoveProduct  Kind = "remove_product"
 	KindSetPrice       Kind = "set_price"
 	KindReleaseListing Kind = "release_listing"
+	KindRenewListing   Kind = "renew_listing"
 	KindPublishFind    Kind = "publish_find"
 
 	KindDismissReports      Kind = "dismiss_reports"

@@ -31,7 +31,7 @@ func importOutlets(t *testing.T, store *storage.Store, outlets ...source.Outlet)
 }
 
 func loadStationSet(t *testing.T, store *storage.Store) *feed.StationSet {
-	stationSet, err := feed.LoadStationSet(t.Context(), store)
+	stationSet, err := feed.LoadStationSet(t.Context(), store, station.DayOf(sourcetest.GetTime(0)))
 	require.NoError(t, err)
 	return stationSet
 }

@@ -52,8 +52,10 @@ type stationInputs struct {
 	stations MainFeedStations
 	// hasStations is false until the first import. From then on the feed is published, also when it is empty.
 	hasStations bool
-	cutoff      time.Time
-	evidence    report.Evidence
+	// loadedOn is the day of the last load. Manual listings expire at midnight, without a new revision.
+	loadedOn station.Day
+	cutoff   time.Time
+	evidence report.Evidence
 	// builtOn is the day of the last build, and zero after the other fields change.
 	builtOn station.Day
 }
@@ -125,14 +127,16 @@ func (p *Publisher) loadInputs(ctx context.Context, now time.Time) error {
 	}
 	next := p.inputs
 	next.cutoff, next.builtOn = GetEvidenceCutoff(now, p.settings.ConfirmationInterval), 0
-	if revision == p.inputs.revision && next.cutoff.Equal(p.inputs.cutoff) {
+	next.loadedOn = station.DayOf(now)
+	isCurrent := revision == p.inputs.revision && next.loadedOn == p.inputs.loadedOn
+	if isCurrent && next.cutoff.Equal(p.inputs.cutoff) {
 		return nil
 	}
 
 	loadCtx, cancelLoad := context.WithTimeout(ctx, loadTimeout)
 	defer cancelLoad()
-	if revision != p.inputs.revision {
-		stationSet, err := LoadStationSet(loadCtx, p.store)
+	if !isCurrent {
+		stationSet, err := LoadStationSet(loadCtx, p.store, next.loadedOn)
 		if err != nil {
 			return err
 		}

@@ -15,7 +15,7 @@ import (
 
 // StationSet is the publishable view of the stored stations at one revision, with their
 // corrections. Its three lists are disjoint and in ID order, and hold no retired or
-// closed station, withheld product or shared phone number.
+// closed station, withheld or expired product, or shared phone number.
 type StationSet struct {
 	Revision int64
 	MainFeedStations
@@ -40,16 +40,16 @@ type MainFeedStations struct {
 }
 
 // LoadStationSet reads one consistent state of the database. Every payload is built from its result.
-func LoadStationSet(ctx context.Context, store *storage.Store) (*StationSet, error) {
+func LoadStationSet(ctx context.Context, store *storage.Store, today station.Day) (*StationSet, error) {
 	stationSet := &StationSet{}
 	var stations []station.Station
-	var corrections storage.CorrectionsByStation
+	var overlay correction.Overlay
 	var correctionTimes map[string]time.Time
 	err := store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
 		if stationSet.Revision, err = tx.GetRevision(ctx); err != nil {
 			return err
 		}
-		if corrections, err = tx.GetFeedCorrections(ctx); err != nil {
+		if overlay, err = tx.GetOverlay(ctx, today); err != nil {
 			return err
 		}
 		if correctionTimes, err = tx.GetCorrectionTimes(ctx); err != nil {
@@ -66,8 +66,9 @@ func LoadStationSet(ctx context.Context, store *storage.Store) (*StationSet, err
 	}
 	markAreaWideListings(stations)
 	for _, stored := range stations {
-		changedAt := slices.MaxFunc([]time.Time{stored.DelistedAt, correctionTimes[stored.ID]}, time.Time.Compare)
-		stationSet.addStation(correction.Apply(stored, corrections[stored.ID]), changedAt)
+		corrected, expired := overlay.Apply(stored)
+		changedAt := slices.MaxFunc([]time.Time{stored.DelistedAt, correctionTimes[stored.ID], overlay.GetExpiryTime(stored.ID, expired)}, time.Time.Compare)
+		stationSet.addStation(corrected, changedAt)
 	}
 	stationSet.StoredCount, stationSet.DataTime = len(stations), formatDataTime(stationSet.Specialty)
 	if len(stationSet.Specialty) == 0 {

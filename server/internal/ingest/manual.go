@@ -2,39 +2,31 @@ package ingest
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"strings"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/plausibility"
 	"sahifuel/server/internal/source/manual"
 	"sahifuel/server/internal/spatial"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
 
-// RowEffect tells what a row of a CSV file did to its product.
-type RowEffect string
-
-// The effects.
-const (
-	EffectAdded     RowEffect = "added"
-	EffectUpdated   RowEffect = "updated"
-	EffectUnchanged RowEffect = "unchanged"
-	// EffectOutdated marks a row that is older than the stored manual product.
-	EffectOutdated RowEffect = "skipped as older"
-)
-
-// RowResult describes one applied row.
-type RowResult struct {
-	*manual.Listing
-	Effect RowEffect
-	// Station is the row's station after the import.
-	Station *station.Station
-	// Hidden is true when a correction closes the station or removes the product.
-	Hidden bool
+// ManualImport is the rows of a maintainer's file, with the options of the command.
+type ManualImport struct {
+	Rows  []manual.Row
+	Today station.Day
+	// DryRun computes the result and writes nothing.
+	DryRun bool
+	// ReplaceNewer lets a row replace a stored manual listing that has a later date.
+	ReplaceNewer bool
+	// ConfirmedRowNumbers lists the rows whose position is accepted although it is implausible or seems a duplicate.
+	ConfirmedRowNumbers []int
 }
 
-// ManualResult describes a CSV import. When Errors is not empty, nothing was written and the other fields are zero.
+// ManualResult describes a manual import. When Errors is not empty, nothing was written and the other fields are zero.
 type ManualResult struct {
 	Rows                []RowResult
 	AddedStationCount   int
@@ -42,21 +34,21 @@ type ManualResult struct {
 	Errors              []manual.CellError
 }
 
-// ApplyManual merges listings into the stored stations in one transaction, unless dryRun is set or one of them conflicts.
-func ApplyManual(ctx context.Context, store *storage.Store, listings []manual.Listing, dryRun bool) (ManualResult, error) {
+// ApplyManual merges the rows into the stored stations in one transaction, unless one of them is refused.
+func ApplyManual(ctx context.Context, store *storage.Store, input ManualImport) (ManualResult, error) {
 	var result ManualResult
 	err := store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
 		stored, err := tx.ListStations(ctx)
 		if err != nil {
 			return false, err
 		}
-		corrections, err := tx.GetFeedCorrections(ctx)
+		overlay, err := tx.GetOverlay(ctx, input.Today)
 		if err != nil {
 			return false, err
 		}
-		merger := newManualMerger(stored, corrections, len(listings))
-		for i := range listings {
-			merger.applyListing(&listings[i])
+		merger := newManualMerger(input, stored, overlay)
+		for i := range input.Rows {
+			merger.applyRow(&input.Rows[i])
 		}
 		if result.Errors = merger.errors; len(result.Errors) > 0 {
 			return false, nil
@@ -65,9 +57,9 @@ func ApplyManual(ctx context.Context, store *storage.Store, listings []manual.Li
 		markSharedPhones(merger.stations)
 
 		modified := listModified(stored, merger.stations)
-		result.Rows, result.AddedStationCount = merger.rows, len(merger.stations)-len(stored)
+		result.Rows, result.AddedStationCount = merger.listResults(), len(merger.stations)-len(stored)
 		result.ChangedStationCount = len(modified) - result.AddedStationCount
-		if dryRun {
+		if input.DryRun {
 			return false, nil
 		}
 		return len(modified) > 0, tx.SaveStations(ctx, modified, func(int, int) {})
@@ -78,35 +70,39 @@ func ApplyManual(ctx context.Context, store *storage.Store, listings []manual.Li
 	return result, nil
 }
 
-// manualMerger applies listings to a copy of the stored stations.
+// manualMerger applies rows to a copy of the stored stations.
 type manualMerger struct {
+	input   ManualImport
+	overlay correction.Overlay
+	checker *plausibility.Checker
 	// stations has the capacity for every new station, so pointers into it stay valid.
-	stations    []station.Station
-	corrections storage.CorrectionsByStation
+	stations []station.Station
 	// stationsByID is keyed in lower case, because spreadsheets capitalise a cell's first letter.
 	stationsByID map[string]*station.Station
 	openStations spatial.Index
-	// firstDescriptions and firstListings hold the first row about each station, and about each product and date.
-	firstDescriptions map[string]*manual.Listing
-	firstListings     map[datedProduct]*manual.Listing
 
-	rows   []RowResult
-	errors []manual.CellError
+	// rowsByStation holds the rows applied so far, by station ID.
+	rowsByStation map[string][]*manual.Row
+	// originals holds each of those stations as it was stored. It lacks the new ones.
+	originals map[string]station.Station
+	applied   []appliedRow
+	errors    []manual.CellError
 }
 
-type datedProduct struct {
-	stationID string
-	name      string
-	day       station.Day
+type appliedRow struct {
+	*manual.Row
+	target *station.Station
 }
 
-func newManualMerger(stored []station.Station, corrections storage.CorrectionsByStation, listingCount int) *manualMerger {
+func newManualMerger(input ManualImport, stored []station.Station, overlay correction.Overlay) *manualMerger {
 	m := &manualMerger{
-		stations:          slices.Grow(slices.Clone(stored), listingCount),
-		corrections:       corrections,
-		stationsByID:      make(map[string]*station.Station, len(stored)),
-		firstDescriptions: map[string]*manual.Listing{},
-		firstListings:     map[datedProduct]*manual.Listing{},
+		input:         input,
+		overlay:       overlay,
+		checker:       plausibility.NewChecker(stored),
+		stations:      slices.Grow(slices.Clone(stored), len(input.Rows)),
+		stationsByID:  make(map[string]*station.Station, len(stored)),
+		rowsByStation: map[string][]*manual.Row{},
+		originals:     map[string]station.Station{},
 	}
 	for i := range m.stations {
 		m.indexStation(&m.stations[i])
@@ -122,45 +118,70 @@ func (m *manualMerger) indexStation(s *station.Station) {
 }
 
 func (m *manualMerger) getCorrected(s *station.Station) correction.Corrected {
-	return correction.Apply(*s, m.corrections[s.ID])
+	return correction.Apply(*s, m.overlay.Corrections[s.ID])
 }
 
-func (m *manualMerger) applyListing(listing *manual.Listing) {
-	resolveStation := m.findStationByID
-	if listing.StationID == "" {
-		resolveStation = m.upsertManualStation
+func (m *manualMerger) applyRow(row *manual.Row) {
+	target, err := m.resolveStation(row)
+	if err == nil {
+		err = m.checkProduct(row, target)
 	}
-	target := resolveStation(listing)
-	if target == nil {
+	if err == nil && target.SourceKind == station.SourceManual {
+		err = m.updateDetails(row, target)
+	}
+	if err != nil {
+		m.errors = append(m.errors, *err)
 		return
 	}
-	key := datedProduct{target.ID, listing.Product.Name, station.DayOf(listing.Product.VerifiedAt)}
-	if first, exists := m.firstListings[key]; !exists {
-		m.firstListings[key] = listing
-	} else if first.Product != listing.Product {
-		m.reject(listing, manual.ColumnProduct, "row %d gives %s at this station another price or source for the same date: delete one of the rows", first.RowNumber, key.name)
-		return
-	}
-	effect := setManualProduct(target, listing.Product)
-	corrected := m.getCorrected(target)
-	m.rows = append(m.rows, RowResult{listing, effect, target, corrected.Closed || corrected.FindProduct(key.name) == nil})
+	m.setProduct(row, target)
+	m.rowsByStation[target.ID] = append(m.rowsByStation[target.ID], row)
+	m.applied = append(m.applied, appliedRow{row, target})
 }
 
-// setManualProduct lets a product of the same date replace the stored one, so that a mistake can be fixed.
-func setManualProduct(target *station.Station, product station.Product) RowEffect {
+func (m *manualMerger) checkProduct(row *manual.Row, target *station.Station) *manual.CellError {
+	product := row.Product
+	if owner := station.GetProductBrand(product.Name); owner != "" && owner != target.Brand {
+		return refuseCell(row, manual.ColumnProduct, "%s belongs to %s, and this station's brand is %s: correct the product or the station",
+			product.Name, owner.DisplayName(), target.Brand.DisplayName())
+	}
+	for _, earlier := range m.rowsByStation[target.ID] {
+		if earlier.Product.Name == product.Name && earlier.Product.VerifiedAt.Equal(product.VerifiedAt) && earlier.Product != product {
+			return refuseCell(row, manual.ColumnProduct,
+				"row %d gives %s at this station another price or source for the same date: delete one of the rows", earlier.Number, product.Name)
+		}
+	}
+	return nil
+}
+
+// setProduct lets a row of the same date replace the stored product, so that a mistake can be fixed.
+func (m *manualMerger) setProduct(row *manual.Row, target *station.Station) {
+	product := row.Product
 	target.Products = slices.Clone(target.Products)
-	index := slices.IndexFunc(target.Products, func(p station.Product) bool { return p.Name == product.Name && p.SourceKind == product.SourceKind })
-	switch {
-	case index < 0:
+	stored := findManualProduct(target, product.Name)
+	if stored == nil {
 		target.Products = append(target.Products, product)
 		station.SortProducts(target.Products)
-		return EffectAdded
-	case target.Products[index] == product:
-		return EffectUnchanged
-	case target.Products[index].VerifiedAt.After(product.VerifiedAt):
-		return EffectOutdated
-	default:
-		target.Products[index] = product
-		return EffectUpdated
+		return
 	}
+	isFromThisFile := slices.ContainsFunc(m.rowsByStation[target.ID], func(earlier *manual.Row) bool { return earlier.Product.Name == product.Name })
+	if stored.VerifiedAt.After(product.VerifiedAt) && (isFromThisFile || !m.input.ReplaceNewer) {
+		return
+	}
+	// A later visit that noted no price leaves the earlier price, with its own date.
+	if product.Price == 0 && stored.PriceUpdatedAt.Before(product.VerifiedAt) {
+		product.Price, product.PriceUpdatedAt = stored.Price, stored.PriceUpdatedAt
+	}
+	*stored = product
+}
+
+func findManualProduct(s *station.Station, name string) *station.Product {
+	index := slices.IndexFunc(s.Products, func(p station.Product) bool { return p.Name == name && p.SourceKind == station.SourceManual })
+	if index < 0 {
+		return nil
+	}
+	return &s.Products[index]
+}
+
+func refuseCell(row *manual.Row, column manual.Column, format string, arguments ...any) *manual.CellError {
+	return &manual.CellError{RowNumber: row.Number, Column: column, Message: fmt.Sprintf(format, arguments...)}
 }

@@ -84,7 +84,7 @@ func (d *decision) selectHandler() func() error {
 		return d.setPosition
 	case correction.KindAcceptMove, correction.KindKeepPosition:
 		return d.decideMove
-	case correction.KindSetPrice, correction.KindReleaseListing, correction.KindRemoveProduct,
+	case correction.KindSetPrice, correction.KindReleaseListing, correction.KindRenewListing, correction.KindRemoveProduct,
 		correction.KindClearConfirmation, correction.KindClearUnavailability:
 		return d.correctProduct
 	case correction.KindPublishFind, correction.KindDismissFinds:

@@ -171,7 +171,7 @@ func (r response) listTexts(selector string) []string {
 
 // buildFeed returns the body of GET /stations.
 func (f *fixture) buildFeed() api.StationFeed {
-	dataset, err := feed.LoadStationSet(f.t.Context(), f.store)
+	dataset, err := feed.LoadStationSet(f.t.Context(), f.store, station.DayOf(time.Now()))
 	require.NoError(f.t, err)
 	evidence, err := f.store.GetEvidence(f.t.Context(), time.Now().Add(time.Second))
 	require.NoError(f.t, err)

@@ -112,6 +112,8 @@ func describeCorrection(c correction.Correction) string {
 			return fmt.Sprintf("%s released at %s", c.ProductName, c.Price)
 		}
 		return c.ProductName + " released"
+	case correction.KindRenewListing:
+		return c.ProductName + " renewed for a year"
 	case correction.KindPublishFind:
 		return c.ProductName + " published"
 	case correction.KindClearConfirmation:

@@ -16,6 +16,8 @@ func (v *stationView) ExplainRefusal(name string) string {
 	switch {
 	case v.Closed || v.Retired:
 		return "Riders do not see " + v.Name + "."
+	case v.IsExpired(name):
+		return name + " has expired at " + v.Name + ". Renew it on the station’s page."
 	case product != nil && !product.Withheld:
 		return name + " is already listed at " + v.Name + "."
 	case slices.ContainsFunc(v.Corrections, func(c correction.Correction) bool {

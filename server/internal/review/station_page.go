@@ -40,7 +40,7 @@ func (s stationContent) GetResolution(stored storage.StoredReport) *historyEntry
 
 // GetProductField returns the state of the price field of the product with name.
 func (s stationContent) GetProductField(name string) field {
-	return s.Station.GetField(name, correction.KindSetPrice, correction.KindReleaseListing, correction.KindRemoveProduct,
+	return s.Station.GetField(name, correction.KindSetPrice, correction.KindReleaseListing, correction.KindRenewListing, correction.KindRemoveProduct,
 		correction.KindClearConfirmation, correction.KindClearUnavailability)
 }
 

@@ -27,6 +27,7 @@ type stationView struct {
 	ReturnURL string
 	// Rejection is nil unless the page answers a form that was not saved.
 	Rejection *rejection
+	expired   []expiredListing
 }
 
 // field is the state of a form's text input.
@@ -143,7 +144,7 @@ func loadViews(ctx context.Context, store *storage.Store, ids []string) ([]*stat
 	for _, group := range groups {
 		viewsByID[group.StationID].addGroup(group)
 	}
-	return views, nil
+	return views, attachExpiredListings(ctx, store, views, corrections)
 }
 
 func (v *stationView) addGroup(group storage.ReportGroup) {

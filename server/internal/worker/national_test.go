@@ -65,7 +65,7 @@ func readLatestCaptures(t *testing.T, directory string) []source.Outlet {
 
 // describeFeed returns every published field of each station, except its dates.
 func describeFeed(t *testing.T, store *storage.Store) []string {
-	published, err := feed.LoadStationSet(t.Context(), store)
+	published, err := feed.LoadStationSet(t.Context(), store, station.DayOf(time.Now()))
 	require.NoError(t, err)
 	var descriptions []string
 	for _, s := range slices.Concat(published.Specialty, published.E20Only) {

@@ -3,52 +3,54 @@ package manual
 import (
 	"regexp"
 	"strings"
-	"time"
-	"unicode"
+	"unicode/utf8"
 
 	"sahifuel/server/internal/station"
 )
 
-var (
-	// A spreadsheet keeps digits as text when they are written as ="0123" or '0123.
-	textFormulaPattern      = regexp.MustCompile(`^="(.*)"$|^'([+\d].*)$`)
-	spreadsheetErrorPattern = regexp.MustCompile(`^(#{3,}|#N/A|#[A-Z/0]+[!?])$`)
-	scientificPattern       = regexp.MustCompile(`(?i)^\d([.,]\d+)?E\+?\d+$`)
-	// A number format adds digit grouping and decimals to a PIN code or phone number.
-	numberFormatPattern = regexp.MustCompile(`\.00?$|,`)
-	emptyValuePattern   = regexp.MustCompile(`(?i)^(-|–|—|n/?a|null)$`)
-	timeOfDayPattern    = regexp.MustCompile(`(?i)[ T]\d?\d:\d\d(:\d\d)?( ?[AP]M)?$`)
-	ordinalPattern      = regexp.MustCompile(`(?i)(\d)(st|nd|rd|th)\b`)
-	datePunctuation     = strings.NewReplacer("/", " ", "-", " ", ".", " ", ",", " ", "Sept ", "Sep ", "Sept-", "Sep ")
-	dateLayouts         = []string{"2006 1 2", "2 1 2006", "2 1 06", "2 Jan 2006", "2 Jan 06", "2 January 2006", "Jan 2 2006", "January 2 2006"}
+const (
+	maxCellLength = 400
+	saveAsUnicode = `save the file as .xlsx or "CSV UTF-8"`
 )
 
-// cleanCell collapses white space, and removes invisible characters and a spreadsheet's text markers.
-func cleanCell(cell string) string {
-	visible := strings.Map(func(r rune) rune {
-		if unicode.IsSpace(r) || unicode.IsGraphic(r) {
-			return r
-		}
-		return -1
-	}, cell)
-	cell = textFormulaPattern.ReplaceAllString(strings.Join(strings.Fields(visible), " "), "$1$2")
-	return emptyValuePattern.ReplaceAllString(cell, "")
-}
+var (
+	spreadsheetErrorPattern = regexp.MustCompile(`^(#{3,}|#N/A|#[A-Z/0]+[!?])$`)
+	scientificPattern       = regexp.MustCompile(`(?i)^\d([.,]\d+)?E\+?\d+$`)
+	// Plain "CSV" replaces each letter outside Windows-1252 with a question mark.
+	lostTextPattern = regexp.MustCompile(`(^|[^\pL?])\?{2,}|\?{3,}`)
+	// These begin Indian scripts, "₹", "°" and curly quotes when UTF-8 is read as Windows-1252.
+	misdecodedTextPattern = regexp.MustCompile(`à[¤-µ]|â[‚€]|Â°|Ã[©¨]`)
+	// A number format adds digit grouping and decimals to a PIN code or phone number.
+	numberFormatPattern = regexp.MustCompile(`\.00?$|,`)
 
-// parseDate reads an ISO date, a day-first date or a date with a month name. It ignores a time of day.
-func parseDate(text string) (day station.Day, ok bool) {
-	text = ordinalPattern.ReplaceAllString(timeOfDayPattern.ReplaceAllString(text, ""), "$1")
-	text = strings.Join(strings.Fields(datePunctuation.Replace(text)), " ")
-	for _, layout := range dateLayouts {
-		if date, err := time.Parse(layout, text); err == nil {
-			return station.DayOf(date), true
-		}
+	companySuffixPattern = regexp.MustCompile(`(corporation|corp|energy|india|markets|mobility|private|pvt|limited|ltd)+$`)
+	brandsByOtherName    = map[string]station.Brand{
+		"ioc": station.BrandIOCL, "hindustanpetroleum": station.BrandHPCL, "hpc": station.BrandHPCL, "bpc": station.BrandBPCL,
+		"jio": station.BrandJioBP, "reliance": station.BrandJioBP, "reliancebp": station.BrandJioBP, "essar": station.BrandNayara,
 	}
-	return 0, false
+)
+
+// describeDamage returns what a spreadsheet did to cell and how to fix it, or the empty string.
+func describeDamage(cell string) string {
+	switch {
+	case strings.ContainsRune(cell, utf8.RuneError), misdecodedTextPattern.MatchString(cell):
+		return "was read in the wrong encoding: type it again, and " + saveAsUnicode
+	case lostTextPattern.MatchString(cell):
+		return "is Hindi or other text that the spreadsheet lost on saving: type it again, and " + saveAsUnicode
+	case spreadsheetErrorPattern.MatchString(cell):
+		return "is a spreadsheet error: format the column as Text and type the value again"
+	case scientificPattern.MatchString(cell):
+		return "has lost digits in the spreadsheet: format the column as Text and type the value again"
+	}
+	return ""
 }
 
-// countDecimals returns the number of digits after the decimal mark of text.
-func countDecimals(text string) int {
-	_, fraction, _ := strings.Cut(strings.Replace(text, ",", ".", 1), ".")
-	return len(fraction) - len(strings.TrimLeft(fraction, "0123456789"))
+// parseBrand also reads a company's full or former name. The result is empty for other text.
+func parseBrand(text string) station.Brand {
+	name, _, _ := strings.Cut(text, "(")
+	key := companySuffixPattern.ReplaceAllString(station.FoldKey(name), "")
+	if brand, found := brandsByOtherName[key]; found {
+		return brand
+	}
+	return station.FindBrand(key)
 }

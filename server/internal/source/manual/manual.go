@@ -1,4 +1,4 @@
-// Package manual reads the CSV file in which maintainers list products that no locator has.
+// Package manual reads the CSV file or workbook in which maintainers list products that no locator has.
 package manual
 
 import (
@@ -6,9 +6,11 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 	"time"
 
 	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/table"
 )
 
 const maxFileBytes = 20_000_000
@@ -21,11 +23,11 @@ const MaxErrorCount = 100
 //go:embed template.csv
 var Template string
 
-// Listing is one valid row: a product at a stored station or at a new one.
-type Listing struct {
-	RowNumber int
-	// StationID is empty when the row describes its station in Brand and Details.
-	// Otherwise those two are optional, and serve only to detect a wrong ID.
+// Row is one valid row: a product at a stored station or at a new one.
+type Row struct {
+	Number int
+	// StationID is empty when the row identifies its station by Brand and Details.Position.
+	// Otherwise Brand and every field of Details are optional.
 	StationID string
 	Brand     station.Brand
 	Details   station.Details
@@ -46,10 +48,12 @@ func (e CellError) Error() string {
 
 // File holds a file's valid rows, and an error for each invalid cell of the others.
 type File struct {
-	Listings []Listing
-	Errors   []CellError
+	Rows   []Row
+	Errors []CellError
 	// IgnoredHeadings names the columns that are not the template's.
 	IgnoredHeadings []string
+	// AmbiguousDate is nil unless the file's dates could have been meant month first.
+	AmbiguousDate *AmbiguousDate
 }
 
 // Read returns an error only when the file as a whole is unusable.
@@ -61,26 +65,45 @@ func Read(input io.Reader, now time.Time) (File, error) {
 	if len(content) > maxFileBytes {
 		return File{}, errors.New("the file exceeds 20 MB: split it into smaller files")
 	}
-	rows, err := openTable(content)
+	source, err := table.Open(content, isHeader)
+	if errors.Is(err, table.ErrNoHeader) {
+		return File{}, fmt.Errorf(`%w: it needs the columns %q; start from "stationfeed import-csv --template"`, err, requiredColumns)
+	}
 	if err != nil {
 		return File{}, err
 	}
-	file := File{IgnoredHeadings: rows.ignoredHeadings}
+	return readRows(source, station.DayOf(now))
+}
+
+func readRows(source *table.Table, today station.Day) (File, error) {
+	columns, ignoredHeadings, err := mapColumns(source.Header)
+	if err != nil {
+		return File{}, err
+	}
+	file := File{IgnoredHeadings: ignoredHeadings}
+	var order dateOrder
 	for len(file.Errors) < MaxErrorCount {
-		next, err := rows.readRow()
+		cells, err := source.ReadRow()
 		if errors.Is(err, io.EOF) {
 			break
 		}
 		if err != nil {
 			return File{}, err
 		}
-		if listing := next.parseListing(station.DayOf(now)); len(next.errors) == 0 {
-			file.Listings = append(file.Listings, listing)
+		// Pasting one list below another repeats the header.
+		if slices.Equal(cells.Cells, source.Header.Cells) {
+			continue
 		}
-		file.Errors = append(file.Errors, next.errors...)
+		parser := newRowParser(source, cells, columns)
+		if row := parser.parseRow(today); len(parser.errors) == 0 {
+			file.Rows = append(file.Rows, row)
+			order.addDate(AmbiguousDate{row.Number, parser.cells[ColumnVerifiedOn], station.DayOf(row.Product.VerifiedAt)})
+		}
+		file.Errors = append(file.Errors, parser.errors...)
 	}
-	if len(file.Listings) == 0 && len(file.Errors) == 0 {
+	if len(file.Rows) == 0 && len(file.Errors) == 0 {
 		return File{}, errors.New("the file has no rows below its header")
 	}
+	file.AmbiguousDate = order.getAmbiguousDate()
 	return file, nil
 }

@@ -1,6 +1,7 @@
 package manual
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strings"
@@ -10,60 +11,56 @@ import (
 	"sahifuel/server/internal/normalize"
 	"sahifuel/server/internal/source"
 	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/table"
 )
 
 const (
-	// Two decimals can be a kilometre from the pump.
-	minCoordinateDecimals = 3
-	maxCellLength         = 400
-	productNames          = "XP100, Power 100, Speed 100, E85, E100, Petrol, Premium petrol, XP95, Power 95, Speed or Speed 97"
+	productNames = "XP100, Power 100, Speed 100, E85, E100, Petrol, Premium petrol, XP95, Power 95, Speed or Speed 97"
 )
 
 // An earlier date is a mistyped year.
 var earliestDay = station.DayOf(time.Date(2020, time.January, 1, 0, 0, 0, 0, time.UTC))
 
-// row collects the errors of its cells while they are parsed.
-type row struct {
+// rowParser collects the errors of a row's cells while it parses them.
+type rowParser struct {
+	table  *table.Table
 	number int
 	cells  map[Column]string
 	errors []CellError
 }
 
-func newRow(number int, columns []Column, cells []string) *row {
-	r := &row{number: number, cells: make(map[Column]string, len(allColumns))}
-	for index, cell := range cells {
-		if index >= len(columns) || columns[index] == "" {
-			if cell != "" && len(r.errors) < MaxErrorCount {
-				r.reject(getColumnLetters(index), "%.40q has no heading: move it, or put quotes around a cell that contains the separator", cell)
-			}
-			continue
-		}
-		switch column := columns[index]; {
-		case column == ColumnNotes:
-		case utf8.RuneCountInString(cell) > maxCellLength:
-			r.reject(column, "%.40q… exceeds %d characters: shorten it", cell, maxCellLength)
-		case strings.ContainsRune(cell, utf8.RuneError):
-			r.reject(column, `the text is not UTF-8: save the file as "CSV UTF-8"`)
-		case spreadsheetErrorPattern.MatchString(cell):
-			r.reject(column, "%q is a spreadsheet error: format the column as Text and type the value again", cell)
-		case scientificPattern.MatchString(cell):
-			r.reject(column, "%q has lost digits in the spreadsheet: format the column as Text and type the value again", cell)
-		default:
-			r.cells[column] = cell
+func newRowParser(input *table.Table, row table.Row, columns []Column) *rowParser {
+	r := &rowParser{table: input, number: row.Number, cells: make(map[Column]string, len(columns))}
+	for index, cell := range row.Cells {
+		switch {
+		case cell == "" || len(r.errors) >= MaxErrorCount:
+		case index >= len(columns) || columns[index] == "":
+			r.reject(Column(table.FormatColumn(index)), "%.40q has no heading: move it, or put quotes around a cell that contains the separator", cell)
+		case columns[index] != ColumnNotes:
+			r.addCell(columns[index], cell)
 		}
 	}
 	return r
 }
 
+func (r *rowParser) addCell(column Column, cell string) {
+	if utf8.RuneCountInString(cell) > maxCellLength {
+		r.reject(column, "%.40q… exceeds %d characters: shorten it", cell, maxCellLength)
+	} else if damage := describeDamage(cell); damage != "" {
+		r.reject(column, "%.40q %s", cell, damage)
+	}
+	r.cells[column] = cell
+}
+
 // reject records the first error of each column.
-func (r *row) reject(column Column, format string, arguments ...any) {
+func (r *rowParser) reject(column Column, format string, arguments ...any) {
 	if !slices.ContainsFunc(r.errors, func(e CellError) bool { return e.Column == column }) {
 		r.errors = append(r.errors, CellError{r.number, column, fmt.Sprintf(format, arguments...)})
 	}
 }
 
 // rejectValue records that the cell is empty or is not what expected describes.
-func (r *row) rejectValue(column Column, expected string) {
+func (r *rowParser) rejectValue(column Column, expected string) {
 	if r.cells[column] == "" {
 		r.reject(column, "is empty: enter %s", expected)
 	} else {
@@ -71,28 +68,30 @@ func (r *row) rejectValue(column Column, expected string) {
 	}
 }
 
-func (r *row) parseListing(today station.Day) Listing {
-	listing := Listing{RowNumber: r.number, StationID: r.cells[ColumnStationID], Product: r.parseProduct(today)}
-	isNewStation := listing.StationID == ""
-	if isNewStation && r.cells[ColumnName]+r.cells[ColumnLatitude]+r.cells[ColumnLongitude] == "" {
-		r.rejectValue(ColumnStationID, "a stored station's ID, or the brand, name, latitude and longitude of a new station")
-		return listing
+func (r *rowParser) parseRow(today station.Day) Row {
+	row := Row{Number: r.number, StationID: r.cells[ColumnStationID], Product: r.parseProduct(today)}
+	hasPosition := r.cells[ColumnLatitude]+r.cells[ColumnLongitude]+r.cells[ColumnPosition] != ""
+	isNewStation := row.StationID == ""
+	if isNewStation && r.cells[ColumnName] == "" {
+		if !hasPosition {
+			r.rejectValue(ColumnStationID, "a stored station's ID, or the brand, name, latitude and longitude of a new station")
+			return row
+		}
+		r.rejectValue(ColumnName, "the new station's name")
 	}
 	if isNewStation || r.cells[ColumnBrand] != "" {
-		if listing.Brand = station.FindBrand(r.cells[ColumnBrand]); listing.Brand == "" {
+		if row.Brand = parseBrand(r.cells[ColumnBrand]); row.Brand == "" {
 			r.rejectValue(ColumnBrand, "IndianOil, HP, Bharat Petroleum, Jio-bp, Nayara or Shell")
 		}
 	}
-	if isNewStation || r.cells[ColumnLatitude]+r.cells[ColumnLongitude] != "" {
-		listing.Details.Position = r.parsePosition()
+	row.Details = r.parseDetails()
+	if isNewStation || hasPosition {
+		row.Details.Position = r.parsePosition()
 	}
-	if isNewStation {
-		listing.Details = r.parseDetails(listing.Brand, listing.Details.Position)
-	}
-	return listing
+	return row
 }
 
-func (r *row) parseProduct(today station.Day) station.Product {
+func (r *rowParser) parseProduct(today station.Day) station.Product {
 	fuel, _ := station.LookUpFuel(r.cells[ColumnProduct])
 	if !fuel.IsPublished() {
 		r.rejectValue(ColumnProduct, productNames)
@@ -103,6 +102,9 @@ func (r *row) parseProduct(today station.Day) station.Product {
 	}
 
 	day, ok := parseDate(r.cells[ColumnVerifiedOn])
+	if date, isSerial := r.table.ParseDateSerial(r.cells[ColumnVerifiedOn]); isSerial {
+		day, ok = station.DayOf(date), true
+	}
 	if !ok {
 		r.rejectValue(ColumnVerifiedOn, "a date with the day first, such as 25/12/2026, 25-Dec-2026 or 2026-12-25")
 	} else if day < earliestDay || day > today {
@@ -119,38 +121,39 @@ func (r *row) parseProduct(today station.Day) station.Product {
 	return product
 }
 
-func (r *row) parsePosition() station.Position {
-	latitude, longitude := r.cells[ColumnLatitude], r.cells[ColumnLongitude]
-	position := station.Position{Lat: normalize.ParseDegrees(latitude), Lng: normalize.ParseDegrees(longitude)}
+// parsePosition accepts a pasted "latitude, longitude" pair in any of the three columns.
+func (r *rowParser) parsePosition() station.Position {
+	column, latitude, longitude := ColumnLatitude, r.cells[ColumnLatitude], r.cells[ColumnLongitude]
+	if latitude == "" && longitude == "" && r.cells[ColumnPosition] != "" {
+		column = ColumnPosition
+	}
+	pair := cmp.Or(latitude, longitude, r.cells[ColumnPosition])
+	if first, second, isPair := normalize.SplitPosition(pair); isPair && (latitude == "" || longitude == "" || latitude == longitude) {
+		latitude, longitude = first, second
+	}
+	position, err := normalize.ParseCoordinates(latitude, longitude)
 	switch {
-	case position.Lat == 0:
-		r.rejectValue(ColumnLatitude, "decimal degrees, such as 12.9736")
-	case position.Lng == 0:
+	case normalize.ParseDegrees(latitude) == 0:
+		r.rejectValue(column, `decimal degrees, such as 12.9736, or the pair "12.9736, 77.6046"`)
+	case normalize.ParseDegrees(longitude) == 0:
 		r.rejectValue(ColumnLongitude, "decimal degrees, such as 77.6046")
-	case !position.IsInIndia():
-		r.reject(ColumnLatitude, "%.20s, %.20s is outside India: check both values, and that latitude and longitude are not swapped", latitude, longitude)
-	case max(countDecimals(latitude), countDecimals(longitude)) < minCoordinateDecimals:
-		r.reject(ColumnLatitude, "%s, %s is rounded too far to find a pump: show four or more decimals before saving", latitude, longitude)
+	case err != nil:
+		r.reject(column, "%v", err)
 	}
 	return position
 }
 
-// parseDetails rejects the values that normalize.CleanDetails would drop silently.
-func (r *row) parseDetails(brand station.Brand, position station.Position) station.Details {
+// parseDetails rejects the values that normalize.CleanTypedDetails would drop silently. It sets no position.
+func (r *rowParser) parseDetails() station.Details {
 	pincode := strings.ReplaceAll(numberFormatPattern.ReplaceAllString(r.cells[ColumnPincode], ""), " ", "")
-	details := normalize.CleanDetails(brand, source.Details{
+	details := normalize.CleanTypedDetails(source.Details{
 		Name:    r.cells[ColumnName],
 		Address: r.cells[ColumnAddress],
 		City:    r.cells[ColumnCity],
 		State:   r.cells[ColumnState],
 		Pincode: pincode,
 		Phone:   numberFormatPattern.ReplaceAllString(r.cells[ColumnPhone], ""),
-		Lat:     position.Lat,
-		Lng:     position.Lng,
 	})
-	if r.cells[ColumnName] == "" {
-		r.rejectValue(ColumnName, "the new station's name")
-	}
 	if r.cells[ColumnState] != "" && details.State == "" {
 		r.rejectValue(ColumnState, "the full name of a state or union territory")
 	}
