@@ -4,7 +4,6 @@ import path from 'node:path';
 import { parseRoads } from '../../src/domain/payloads/roadsParser';
 import { runSteps } from '../../src/domain/steps';
 import { Router } from '../../src/domain/trip/roads/router';
-import { createSite } from '../../src/domain/trip/roads/site';
 
 // The server's roads_test.go produces this file.
 const GOLDEN_TEXT = readFileSync(
@@ -14,12 +13,12 @@ const GOLDEN_TEXT = readFileSync(
 
 describe('the golden payload', () => {
   const network = runSteps(parseRoads(GOLDEN_TEXT));
-  const start = createSite(network, { lat: 13, lng: 77 });
+  const start = { lat: 13, lng: 77 };
 
   test('gives a route with the positions, names and lengths of the imported lines', () => {
-    const end = createSite(network, { lat: 13.877, lng: 78.123 });
+    const end = { lat: 13.877, lng: 78.123 };
 
-    const [route] = new Router(network).getLegs([start, end]);
+    const route = new Router(network).getRoute(start, end);
 
     expect(route.filter((point, index) => point.km > route[index - 1]?.km)).toMatchObject([
       { lat: 14, lng: 77, km: 120, roadName: 'NH 44' },
@@ -30,7 +29,7 @@ describe('the golden payload', () => {
   });
 
   test('has no road to its island', () => {
-    const island = createSite(network, { lat: 11.7, lng: 92.7 });
+    const island = { lat: 11.7, lng: 92.7 };
 
     expect(new Router(network).getKm(start, island)).toBe(Infinity);
   });

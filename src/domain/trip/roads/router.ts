@@ -1,26 +1,40 @@
+import type { Coordinates } from '../../geo';
 import type { RoadNetwork } from '../roadNetwork';
 import type { Route } from './route';
 import { ShortestRoads } from './shortestRoads';
-import type { Site } from './site';
+import { createSite, type Site } from './site';
 
-/** The shortest roads of one plan. Questions with the same `from` share one search. */
+/** Shared between plans, because attaching the pumps is a large part of a plan's work. */
+const sitesByNetwork = new WeakMap<RoadNetwork, WeakMap<Coordinates, Site>>();
+
+/** The shortest roads of one plan. Questions with the same `from` object share one search. */
 export class Router {
-  private readonly searches = new Map<Site, ShortestRoads>();
+  private readonly sites: WeakMap<Coordinates, Site>;
+  private readonly searches = new Map<Coordinates, ShortestRoads>();
 
-  constructor(readonly network: RoadNetwork) {}
-
-  /** Infinite when no road connects the sites. */
-  getKm(from: Site, to: Site): number {
-    return this.getSearch(from).getKm(to);
+  constructor(readonly network: RoadNetwork) {
+    this.sites = sitesByNetwork.get(network) ?? new WeakMap();
+    sitesByNetwork.set(network, this.sites);
   }
 
-  /** The legs between consecutive `sites`, which roads must connect. */
-  getLegs(sites: Site[]): Route[] {
-    return sites.slice(1).map((to, index) => this.getSearch(sites[index]).getRoute(to));
+  /** Infinite when no road connects the positions. */
+  getKm(from: Coordinates, to: Coordinates): number {
+    return this.getSearch(from).getKm(this.getSite(to));
   }
 
-  getSearch(from: Site): ShortestRoads {
-    const search = this.searches.get(from) ?? new ShortestRoads(this.network, from);
+  /** A road must connect the positions. */
+  getRoute(from: Coordinates, to: Coordinates): Route {
+    return this.getSearch(from).getRoute(this.getSite(to));
+  }
+
+  getSite(position: Coordinates): Site {
+    let site = this.sites.get(position);
+    if (!site) this.sites.set(position, (site = createSite(this.network, position)));
+    return site;
+  }
+
+  getSearch(from: Coordinates): ShortestRoads {
+    const search = this.searches.get(from) ?? new ShortestRoads(this.network, this.getSite(from));
     this.searches.set(from, search);
     return search;
   }
