@@ -5,17 +5,33 @@ import type { Steps } from '../steps';
 import { listFillUpAlternatives } from './planner/fillUps';
 import { listFuelPumps, selectFuel } from './planner/fuelPumps';
 import { buildItinerary } from './planner/itinerary';
-import { createPlanContext, createWaypointVisit, type PlanContext, type Visit } from './planner/planContext';
+import {
+  createPlanContext,
+  createWaypointVisit,
+  type PlanContext,
+  type Visit,
+} from './planner/planContext';
 import { findDrySpans, placeTopUp, placeVisits } from './planner/plannedPoints';
 import { chooseRoadsideStops, listRoadsideVisits } from './planner/roadsideStops';
 import { findPumpPasses } from './planner/routePumps';
 import { getStraightKm, rankByExtraKm } from './planner/shortTrip';
 import { searchStops } from './planner/stopSearch';
-import { describeRejectedRoad, findDryStretches, findPumplessStretches, type Course } from './planner/stretches';
+import {
+  describeRejectedRoad,
+  findDryStretches,
+  findPumplessStretches,
+  type Course,
+} from './planner/stretches';
 import { applySwaps } from './planner/swaps';
 import { TopUpPlanner } from './planner/topUps';
 import type { RoadNetwork } from './roadNetwork';
-import { getRoadNameAt, getRouteLengthKm, indexRoute, type IndexedRoute, type Route } from './roads/route';
+import {
+  getRoadNameAt,
+  getRouteLengthKm,
+  indexRoute,
+  type IndexedRoute,
+  type Route,
+} from './roads/route';
 import { Router } from './roads/router';
 import type { RoutePlan, TripPlan, TripRequest, TripVerdict } from './tripPlan';
 
@@ -60,7 +76,10 @@ function countReachedJunctions(router: Router, from: Coordinates): number {
   return router.getSearch(from).getJunctionKms(Infinity).filter(Number.isFinite).length;
 }
 
-function* planRoute(context: PlanContext, { stations, hasE20Data, today }: TripSources): Steps<RoutePlan> {
+function* planRoute(
+  context: PlanContext,
+  { stations, hasE20Data, today }: TripSources,
+): Steps<RoutePlan> {
   const { request } = context;
   const waypointVisits = request.waypoints.map(createWaypointVisit);
   const sections = yield* traceLegs(context, waypointVisits);
@@ -75,7 +94,12 @@ function* planRoute(context: PlanContext, { stations, hasE20Data, today }: TripS
   applySwaps(visits, request.swaps, (index) => listFillUpAlternatives(context, visits, index));
 
   const route = indexRoute(yield* traceLegs(context, visits));
-  const course = yield* planCourse(context, visits, route, hasE20Data ? selectFuel(stations, 'regular', today) : null);
+  const course = yield* planCourse(
+    context,
+    visits,
+    route,
+    hasE20Data ? selectFuel(stations, 'regular', today) : null,
+  );
   const { itinerary } = course;
   const dryStretches = findDryStretches(context, course);
   const pumplessStretches = hasE20Data ? findPumplessStretches(context, course) : [];
@@ -130,5 +154,9 @@ function* planCourse(
     }
     points.sort((a, b) => a.routeKm - b.routeKm);
   }
-  return { points, itinerary: yield* buildItinerary(context, points, route.points), route: route.points };
+  return {
+    points,
+    itinerary: yield* buildItinerary(context, points, route.points),
+    route: route.points,
+  };
 }

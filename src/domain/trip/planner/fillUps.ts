@@ -6,7 +6,11 @@ import type { Alternative } from './swaps';
 const MAX_EXTRA_KM = 3 * NEARBY_KM;
 
 /** The pumps that can replace the fill-up at `index`, best first. None makes a leg that fits too long. */
-export function listFillUpAlternatives(context: PlanContext, visits: Visit[], index: number): Alternative<Visit>[] {
+export function listFillUpAlternatives(
+  context: PlanContext,
+  visits: Visit[],
+  index: number,
+): Alternative<Visit>[] {
   const { router, pumps, maxLegKm } = context;
   const [previous, { position, pump }, next] = visits.slice(index - 1);
   const inboundKm = router.getKm(previous.position, position);
@@ -20,21 +24,35 @@ export function listFillUpAlternatives(context: PlanContext, visits: Visit[], in
       const otherInboundKm = router.getKm(previous.position, other.station);
       const otherOutboundKm = router.getKm(next.position, other.station);
       const extraKm = otherInboundKm + otherOutboundKm - inboundKm - outboundKm;
-      const fits = otherInboundKm <= maxInboundKm && otherOutboundKm <= maxOutboundKm && extraKm <= MAX_EXTRA_KM;
+      const fits =
+        otherInboundKm <= maxInboundKm &&
+        otherOutboundKm <= maxOutboundKm &&
+        extraKm <= MAX_EXTRA_KM;
       return fits ? { ...other, extraKm, stop: createPumpVisit(other) } : [];
     })
     .sort((a, b) => a.extraKm + a.stopCostKm - (b.extraKm + b.stopCostKm));
 }
 
 /** Whether another pump with the trip's fuel is within `rangeLeftKm` of `pump` by road. */
-export function hasPumpInRange({ router, pumps }: PlanContext, pump: FuelPump, rangeLeftKm: number): boolean {
+export function hasPumpInRange(
+  { router, pumps }: PlanContext,
+  pump: FuelPump,
+  rangeLeftKm: number,
+): boolean {
   const isInRange = ({ station, isReportedOut }: FuelPump): boolean =>
     !isReportedOut && router.getKm(pump.station, station) <= rangeLeftKm;
-  return [NEARBY_KM, rangeLeftKm].some((radiusKm) => listPumpsAround(pumps, pump, radiusKm).some(isInRange));
+  return [NEARBY_KM, rangeLeftKm].some((radiusKm) =>
+    listPumpsAround(pumps, pump, radiusKm).some(isInRange),
+  );
 }
 
 /** What the tank before (`step` -1) or after (`step` 1) the fill-up at `index` must cover, through via points. */
-function getTankKm({ router, startUsedKm }: PlanContext, visits: Visit[], index: number, step: 1 | -1): number {
+function getTankKm(
+  { router, startUsedKm }: PlanContext,
+  visits: Visit[],
+  index: number,
+  step: 1 | -1,
+): number {
   let km = 0;
   for (let other = index + step; other >= 0 && other < visits.length; other += step) {
     km += router.getKm(visits[other].position, visits[other - step].position);

@@ -29,13 +29,19 @@ export interface FuelPump extends Pump {
   isReportedOut: boolean;
 }
 
-export function selectFuel(stations: StationIndex, fuel: TripFuel | 'regular', today: IsoDate): StationSelection {
+export function selectFuel(
+  stations: StationIndex,
+  fuel: TripFuel | 'regular',
+  today: IsoDate,
+): StationSelection {
   return stations.select({ grades: GRADES_BY_FUEL[fuel], hideLow: false, query: '' }, today);
 }
 
 export function* listFuelPumps(selection: StationSelection, today: IsoDate): Steps<FuelPump[]> {
   const bounds = selection.getBounds();
-  const locations = bounds ? listLocations(selection.groups, bounds).sort((a, b) => a.lat - b.lat) : [];
+  const locations = bounds
+    ? listLocations(selection.groups, bounds).sort((a, b) => a.lat - b.lat)
+    : [];
   function hasNeighbour(index: number, step: 1 | -1): boolean {
     const location = locations[index];
     for (let other = index + step; other >= 0 && other < locations.length; other += step) {

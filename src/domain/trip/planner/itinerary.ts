@@ -34,7 +34,8 @@ export function* buildItinerary(
       lengthKm: roundUpKm(lengthKm),
       rangeLeftKm: Math.floor(tank.rangeLeftKm + 1e-6),
       roadNames: listMainRoads(legPoints),
-      offHighwayKm: previous.spurKm + sumKm(legPoints, ({ isOffHighway }) => isOffHighway) + point.spurKm,
+      offHighwayKm:
+        previous.spurKm + sumKm(legPoints, ({ isOffHighway }) => isOffHighway) + point.spurKm,
       exceedsRange: exceedsLimit(routeKm - refuelKm, maxLegKm),
     };
     if (!point.stop) {
@@ -43,19 +44,49 @@ export function* buildItinerary(
     }
 
     refuelKm = routeKm;
-    const { kind, pump: { station, product }, offsetKm, roadName, alternatives } = point.stop;
+    const {
+      kind,
+      pump: { station, product },
+      offsetKm,
+      roadName,
+      alternatives,
+    } = point.stop;
     const shouldCallFirst = !point.stop.hasOtherPumpWithin(tank.rangeLeftKm);
-    const stop = { station, product, routeKm, offsetKm, roadName, leg, alternatives, shouldCallFirst, stopNumber: ++stopNumber };
+    const stop = {
+      station,
+      product,
+      routeKm,
+      offsetKm,
+      roadName,
+      leg,
+      alternatives,
+      shouldCallFirst,
+      stopNumber: ++stopNumber,
+    };
     const getKmToNext = (isEnd: (next: PlannedPoint) => boolean): number =>
-      (tripKms.find((_, other) => other > index && isEnd(points[other])) ?? tripKms.at(-1)!) - routeKm;
+      (tripKms.find((_, other) => other > index && isEnd(points[other])) ?? tripKms.at(-1)!) -
+      routeKm;
     if (kind === 'fillUp') {
       tank.fill(product.grade, Infinity);
       const nextKm = getKmToNext((next) => next.stop?.kind === 'fillUp');
-      items.push({ ...stop, kind, dryStretchKm: exceedsLimit(nextKm, maxLegKm) ? roundUpKm(nextKm) : null });
+      items.push({
+        ...stop,
+        kind,
+        dryStretchKm: exceedsLimit(nextKm, maxLegKm) ? roundUpKm(nextKm) : null,
+      });
     } else {
-      const addedKm = tank.fill(product.grade, getKmToNext((next) => next.stop !== null) + reserveKm);
+      const addedKm = tank.fill(
+        product.grade,
+        getKmToNext((next) => next.stop !== null) + reserveKm,
+      );
       const ethanolPercent = Math.round(tank.ethanolPercent);
-      items.push({ ...stop, kind, litres: tank.getLitres(addedKm), addedRangeKm: roundUpKm(addedKm), ethanolPercent });
+      items.push({
+        ...stop,
+        kind,
+        litres: tank.getLitres(addedKm),
+        addedRangeKm: roundUpKm(addedKm),
+        ethanolPercent,
+      });
     }
   }
   return items;
@@ -75,13 +106,18 @@ function listTripKms(points: PlannedPoint[]): number[] {
 }
 
 function sumKm(points: RoutePoint[], isCounted: (segmentEnd: RoutePoint) => boolean): number {
-  return points.reduce((km, point, index) => (index > 0 && isCounted(point) ? km + point.km - points[index - 1].km : km), 0);
+  return points.reduce(
+    (km, point, index) =>
+      index > 0 && isCounted(point) ? km + point.km - points[index - 1].km : km,
+    0,
+  );
 }
 
 function listMainRoads(points: RoutePoint[]): string[] {
   const kmsByName = new Map<string, number>();
   points.forEach(({ roadName, km }, index) => {
-    if (index > 0 && roadName) kmsByName.set(roadName, (kmsByName.get(roadName) ?? 0) + km - points[index - 1].km);
+    if (index > 0 && roadName)
+      kmsByName.set(roadName, (kmsByName.get(roadName) ?? 0) + km - points[index - 1].km);
   });
   const minKm = MIN_NAMED_SHARE * (points[points.length - 1].km - points[0].km);
   const mainNames = [...kmsByName]

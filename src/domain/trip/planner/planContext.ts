@@ -18,7 +18,11 @@ export interface PlanContext {
   startUsedKm: number;
 }
 
-export function createPlanContext(request: TripRequest, router: Router, pumps: FuelPump[]): PlanContext {
+export function createPlanContext(
+  request: TripRequest,
+  router: Router,
+  pumps: FuelPump[],
+): PlanContext {
   // Whole, so that a leg is within the limit after it is rounded up, too.
   const maxLegKm = Math.floor(USABLE_RANGE_SHARE * request.rangeKm);
   return { request, router, pumps, maxLegKm, startUsedKm: maxLegKm * (1 - request.startTankShare) };

@@ -21,7 +21,11 @@ export interface PlannedPoint extends FuelPoint {
 }
 
 /** `route` has one leg from each visit to the next. */
-export function* placeVisits(context: PlanContext, visits: Visit[], route: IndexedRoute): Steps<PlannedPoint[]> {
+export function* placeVisits(
+  context: PlanContext,
+  visits: Visit[],
+  route: IndexedRoute,
+): Steps<PlannedPoint[]> {
   const { router } = context;
   const points: PlannedPoint[] = [];
   for (const [index, { pump }] of visits.entries()) {
@@ -40,7 +44,13 @@ export function* placeVisits(context: PlanContext, visits: Visit[], route: Index
   return points;
 }
 
-export function placeTopUp({ routeKm, spurKm, nearestOtherKm, alternatives, ...topUp }: PlannedTopUp): PlannedPoint {
+export function placeTopUp({
+  routeKm,
+  spurKm,
+  nearestOtherKm,
+  alternatives,
+  ...topUp
+}: PlannedTopUp): PlannedPoint {
   const stop: PlannedStop = {
     ...topUp,
     kind: 'topUp',
@@ -51,11 +61,20 @@ export function placeTopUp({ routeKm, spurKm, nearestOtherKm, alternatives, ...t
 }
 
 /** The spans between the start, the fill-ups and the destination that one tank does not cover. */
-export function findDrySpans({ maxLegKm, startUsedKm }: PlanContext, points: PlannedPoint[]): DrySpan[] {
-  const ends = points.filter(({ stop }, index) => stop || index === 0 || index === points.length - 1);
+export function findDrySpans(
+  { maxLegKm, startUsedKm }: PlanContext,
+  points: PlannedPoint[],
+): DrySpan[] {
+  const ends = points.filter(
+    ({ stop }, index) => stop || index === 0 || index === points.length - 1,
+  );
   return ends
     .slice(1)
-    .map((end, index) => ({ startKm: ends[index].routeKm, endKm: end.routeKm, usedKm: index === 0 ? startUsedKm : 0 }))
+    .map((end, index) => ({
+      startKm: ends[index].routeKm,
+      endKm: end.routeKm,
+      usedKm: index === 0 ? startUsedKm : 0,
+    }))
     .filter(({ startKm, endKm, usedKm }) => exceedsLimit(usedKm + endKm - startKm, maxLegKm));
 }
 

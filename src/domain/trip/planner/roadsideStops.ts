@@ -26,7 +26,10 @@ export interface RoadsidePoint {
  * The fill-ups that leave the least of `road` dry, between its start and its destination. `road` has
  * one leg from each waypoint to the next.
  */
-export function* chooseRoadsideStops(context: PlanContext, road: IndexedRoute): Steps<RoadsidePoint[]> {
+export function* chooseRoadsideStops(
+  context: PlanContext,
+  road: IndexedRoute,
+): Steps<RoadsidePoint[]> {
   const points = yield* listRoadsidePoints(context, road);
   // Above 1 by enough that skipping the pump between two dry legs, to make them one, never pays.
   const excessFactor = 1 + DRY_LEG_COST_KM / context.maxLegKm;
@@ -62,15 +65,23 @@ export function* chooseRoadsideStops(context: PlanContext, road: IndexedRoute): 
 export function listRoadsideVisits({ request }: PlanContext, points: RoadsidePoint[]): Visit[] {
   return request.waypoints.flatMap((waypoint, index) => [
     createWaypointVisit(waypoint),
-    ...points.flatMap(({ pump, section }) => (pump && section === index ? createPumpVisit(pump) : [])),
+    ...points.flatMap(({ pump, section }) =>
+      pump && section === index ? createPumpVisit(pump) : [],
+    ),
   ]);
 }
 
-function* listRoadsidePoints({ request, router, pumps }: PlanContext, road: IndexedRoute): Steps<RoadsidePoint[]> {
+function* listRoadsidePoints(
+  { request, router, pumps }: PlanContext,
+  road: IndexedRoute,
+): Steps<RoadsidePoint[]> {
   const { legStartKms } = road;
   const start = { pump: null, section: 0, routeKm: 0, spurKm: 0, isAfterDryLeg: false };
   const points: RoadsidePoint[] = [start];
-  for (const [index, { pump, line, km, offsetKm }] of (yield* findPumpPasses(road, pumps)).entries()) {
+  for (const [index, { pump, line, km, offsetKm }] of (yield* findPumpPasses(
+    road,
+    pumps,
+  )).entries()) {
     if (index % 64 === 0) yield;
     const [from, to] = request.waypoints.slice(line);
     const viaPumpKm = router.getKm(from, pump.station) + router.getKm(to, pump.station);

@@ -18,7 +18,8 @@ export function rankByExtraKm(pumps: Pump[], waypoints: Coordinates[]): DetourPu
   return pumps
     .map(({ station, product }) => {
       const extraKms = sections.map(
-        ({ from, to, straightKm }) => getDistanceKm(from, station) + getDistanceKm(station, to) - straightKm,
+        ({ from, to, straightKm }) =>
+          getDistanceKm(from, station) + getDistanceKm(station, to) - straightKm,
       );
       return { station, product, extraKm: OFF_HIGHWAY_FACTOR * Math.max(0, Math.min(...extraKms)) };
     })

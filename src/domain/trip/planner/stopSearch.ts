@@ -26,7 +26,11 @@ interface Label {
  * than `slackKm` longer than the shortest road. `sectionKms` holds the shortest road from each
  * waypoint to the next.
  */
-export function* searchStops(context: PlanContext, sectionKms: number[], slackKm: number): Steps<Visit[] | null> {
+export function* searchStops(
+  context: PlanContext,
+  sectionKms: number[],
+  slackKm: number,
+): Steps<Visit[] | null> {
   const { waypoints } = context.request;
   const history = { visit: createWaypointVisit(waypoints[0]), previous: null };
   let labels: Label[] = [{ node: 0, lengthKm: 0, costKm: 0, usedKm: context.startUsedKm, history }];
@@ -36,7 +40,11 @@ export function* searchStops(context: PlanContext, sectionKms: number[], slackKm
     maxKm += sectionKm;
     const graph = yield* buildSectionGraph(context, start, end, sectionKm + slackKm);
     const isLast = section === sectionKms.length - 1;
-    const arrivals = yield* searchSection(graph, labels, { maxKm, maxLegKm: context.maxLegKm, isLast });
+    const arrivals = yield* searchSection(graph, labels, {
+      maxKm,
+      maxLegKm: context.maxLegKm,
+      isLast,
+    });
     if (arrivals.length === 0) return null;
     const visit = createWaypointVisit(end);
     labels = arrivals.map((label) => ({ ...label, history: { visit, previous: label.history } }));

@@ -36,7 +36,8 @@ function findStretches(
   { points, itinerary, route }: Course,
   stopKinds: ItineraryItem['kind'][],
 ): Stretch[] {
-  const getStation = (item: ItineraryItem): Station | null => (item.kind === 'waypoint' ? null : item.station);
+  const getStation = (item: ItineraryItem): Station | null =>
+    item.kind === 'waypoint' ? null : item.station;
   const stretches: Stretch[] = [];
   let start = 0;
   for (let end = 1; end < itinerary.length; end++) {
@@ -44,7 +45,9 @@ function findStretches(
     const [from, to] = [itinerary[start], itinerary[end]];
     if (exceedsLimit(to.routeKm - from.routeKm + (start === 0 ? startUsedKm : 0), maxLegKm)) {
       const path = sliceRoute(route, points[start].routeKm, points[end].routeKm);
-      stretches.push(createStretch(from.routeKm, to.routeKm, getStation(from), getStation(to), path));
+      stretches.push(
+        createStretch(from.routeKm, to.routeKm, getStation(from), getStation(to), path),
+      );
     }
     start = end;
   }
@@ -52,20 +55,41 @@ function findStretches(
 }
 
 /** Null unless `shortestRoad`, with its best `stops`, has a dry stretch that `route` goes round. */
-export function describeRejectedRoad(shortestRoad: Route, stops: RoadsidePoint[], route: IndexedRoute): RejectedRoad | null {
+export function describeRejectedRoad(
+  shortestRoad: Route,
+  stops: RoadsidePoint[],
+  route: IndexedRoute,
+): RejectedRoad | null {
   const [gap] = stops
     .flatMap((to, index) => {
       if (!to.isAfterDryLeg) return [];
       const from = stops[index - 1];
       const path = sliceRoute(shortestRoad, from.routeKm, to.routeKm);
-      const stretch = createStretch(from.routeKm, to.routeKm, from.pump?.station ?? null, to.pump?.station ?? null, path);
-      return { ...stretch, lengthKm: roundUpKm(from.spurKm + to.routeKm - from.routeKm + to.spurKm) };
+      const stretch = createStretch(
+        from.routeKm,
+        to.routeKm,
+        from.pump?.station ?? null,
+        to.pump?.station ?? null,
+        path,
+      );
+      return {
+        ...stretch,
+        lengthKm: roundUpKm(from.spurKm + to.routeKm - from.routeKm + to.spurKm),
+      };
     })
-    .filter(({ path }) => path.some((point) => route.index.findNearestPoints(point, SAME_ROAD_KM).length === 0))
+    .filter(({ path }) =>
+      path.some((point) => route.index.findNearestPoints(point, SAME_ROAD_KM).length === 0),
+    )
     .sort((a, b) => b.lengthKm - a.lengthKm);
   return gap ? { lengthKm: getRouteLengthKm(shortestRoad), path: shortestRoad, gap } : null;
 }
 
-function createStretch(startKm: number, endKm: number, from: Station | null, to: Station | null, path: Coordinates[]): Stretch {
+function createStretch(
+  startKm: number,
+  endKm: number,
+  from: Station | null,
+  to: Station | null,
+  path: Coordinates[],
+): Stretch {
   return { startKm, endKm, lengthKm: roundUpKm(endKm - startKm), from, to, path };
 }

@@ -14,7 +14,9 @@ export function applySwaps<Stop extends { pump: Pump | null }>(
   for (const { stationId, replacementId } of swaps) {
     stops.forEach(({ pump }, index) => {
       if (pump?.station.id !== stationId) return;
-      const alternative = listAlternatives(index).find(({ station }) => station.id === replacementId);
+      const alternative = listAlternatives(index).find(
+        ({ station }) => station.id === replacementId,
+      );
       if (alternative) stops[index] = alternative.stop;
     });
   }

@@ -20,13 +20,16 @@ export class Tank {
   fill(grade: Grade, targetKm: number): number {
     const addedKm = Math.max(0, Math.min(targetKm, this.request.rangeKm) - this.rangeLeftKm);
     this.rangeLeftKm += addedKm;
-    this.ethanolPercent += ((ETHANOL_PERCENTS[grade] - this.ethanolPercent) * addedKm) / this.rangeLeftKm;
+    this.ethanolPercent +=
+      ((ETHANOL_PERCENTS[grade] - this.ethanolPercent) * addedKm) / this.rangeLeftKm;
     return addedKm;
   }
 
   /** Rounded up to half a litre. Null when the tank's size is unknown. */
   getLitres(km: number): number | null {
     const { tankLitres, rangeKm } = this.request;
-    return tankLitres === null ? null : Math.min(tankLitres, Math.ceil((2 * tankLitres * km) / rangeKm) / 2);
+    return tankLitres === null
+      ? null
+      : Math.min(tankLitres, Math.ceil((2 * tankLitres * km) / rangeKm) / 2);
   }
 }

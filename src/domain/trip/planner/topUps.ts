@@ -62,7 +62,7 @@ export class TopUpPlanner {
     const start = { routeKm: span.startKm, spurKm: span.usedKm };
     const end = { routeKm: span.endKm, spurKm: 0 };
     const topUps: TopUp[] = [];
-    for (let last: FuelPoint = start; !this.fitsLeg(last, end); ) {
+    for (let last: FuelPoint = start; !this.fitsLeg(last, end);) {
       const candidate = yield* this.findNextPump(last, span.endKm);
       if (!candidate) break;
       if (topUps.length > 0 && this.fitsLeg(topUps.at(-2) ?? start, candidate)) topUps.pop();
@@ -76,8 +76,14 @@ export class TopUpPlanner {
     const planned: PlannedTopUp[] = [];
     for (const [index, topUp] of topUps.entries()) {
       yield;
-      const otherKms = this.listOthers(topUp, this.maxLegKm / 4).map((other) => getLegKm(topUp, other));
-      planned.push({ ...topUp, alternatives: listAlternatives(index), nearestOtherKm: Math.min(...otherKms) });
+      const otherKms = this.listOthers(topUp, this.maxLegKm / 4).map((other) =>
+        getLegKm(topUp, other),
+      );
+      planned.push({
+        ...topUp,
+        alternatives: listAlternatives(index),
+        nearestOtherKm: Math.min(...otherKms),
+      });
     }
     return planned;
   }
@@ -116,7 +122,11 @@ export class TopUpPlanner {
     return best;
   }
 
-  private listAlternatives(previous: FuelPoint, topUp: TopUp, next: FuelPoint): Alternative<TopUp>[] {
+  private listAlternatives(
+    previous: FuelPoint,
+    topUp: TopUp,
+    next: FuelPoint,
+  ): Alternative<TopUp>[] {
     const keepsRange = (other: FuelPoint, neighbour: FuelPoint): boolean =>
       getLegKm(other, neighbour) <= Math.max(this.maxLegKm, getLegKm(topUp, neighbour));
     return this.listOthers(topUp, NEARBY_KM)
@@ -137,7 +147,8 @@ export class TopUpPlanner {
     }
     return others.filter(
       ({ location, routeKm: otherKm }) =>
-        Math.abs(otherKm - routeKm) <= radiusKm && (location.lat !== station.lat || location.lng !== station.lng),
+        Math.abs(otherKm - routeKm) <= radiusKm &&
+        (location.lat !== station.lat || location.lng !== station.lng),
     );
   }
 
@@ -156,14 +167,28 @@ export class TopUpPlanner {
     const { south, west, north, east } = getBounds(sliceRoute(route.points, startKm, endKm));
     // A degree of longitude is at least 0.79 of a degree of latitude in India.
     const margin = CORRIDOR_KM / KM_PER_DEGREE / 0.79;
-    const bounds = { south: south - margin, west: west - margin, north: north + margin, east: east + margin };
+    const bounds = {
+      south: south - margin,
+      west: west - margin,
+      north: north + margin,
+      east: east + margin,
+    };
 
     const candidates: Candidate[] = [];
     for (const location of listLocations(this.petrolPumps.groups, bounds)) {
-      for (const { line, vertex, km, offsetKm } of route.index.findNearestPoints(location, CORRIDOR_KM)) {
+      for (const { line, vertex, km, offsetKm } of route.index.findNearestPoints(
+        location,
+        CORRIDOR_KM,
+      )) {
         if (km < startKm || km >= endKm) continue;
         const roadName = getRoadNameAt(route, line, vertex);
-        candidates.push({ location, routeKm: km, offsetKm, spurKm: OFF_HIGHWAY_FACTOR * offsetKm, roadName });
+        candidates.push({
+          location,
+          routeKm: km,
+          offsetKm,
+          spurKm: OFF_HIGHWAY_FACTOR * offsetKm,
+          roadName,
+        });
       }
     }
     return candidates.sort((a, b) => a.routeKm - b.routeKm);
