@@ -3,6 +3,7 @@ import { getDistanceKm, type Bounds, type Coordinates, type VisibleRegion } from
 import { getFuelCategory, isSpecialty } from '../grade';
 import type { MapMarker } from '../markers/mapMarker';
 import { NO_PINNED_STATIONS, type PinnedStations } from '../markers/pinnedStations';
+import { listLocations, type StationLocation } from './locations';
 import { MarkerSource } from './markerQuery/markerSource';
 import { rankByDistance, rankByName } from './ranking';
 import {
@@ -15,6 +16,8 @@ import {
 import type { FuelCategory, IsoDate, Product, Station } from '../station';
 
 export { findCorridor, type CorridorRow } from './corridor';
+
+export type { StationLocation };
 
 export interface StationMatch {
   station: Station;
@@ -34,6 +37,8 @@ export interface StationSelection {
   listNearestSpecialty(origin: Coordinates, limit: number): StationMatch[];
   /** At most 150, of which none overlaps another. */
   getMarkers(region: VisibleRegion, pinned?: PinnedStations): MapMarker[];
+  /** In no particular order. `getMatch` turns one into its station. */
+  listLocations(bounds: Bounds): StationLocation[];
   /** `reference` must be a row of `groups`. */
   getMatch(reference: RowReference, origin: Coordinates | null): StationMatch;
   /** A selection with the same filter, of `subgroups`, whose rows must be rows of `groups`. */
@@ -71,6 +76,7 @@ export function createStationSelection(
     count: countRows(groups),
     groups,
     getMatch,
+    listLocations: (bounds) => listLocations(groups, bounds),
     getBounds: () => (groups.length > 0 ? getGroupBounds(groups) : null),
     listStations(origin, limit) {
       const rows = origin ? rankByDistance(groups, origin, limit) : rankByName(groups, limit);

@@ -29,13 +29,22 @@ describe('a dry stretch of 300 km', () => {
 
     expect(plan.verdict).toBe('needsTopUp');
     expect(plan.dryStretches[0].topUps).toMatchObject([
-      { station: { name: 'Late' }, stopNumber: 2, addedRangeKm: 101, litres: 4.5, ethanolPercent: 12 },
+      {
+        station: { name: 'Late' },
+        stopNumber: 2,
+        addedRangeKm: 101,
+        litres: 4.5,
+        ethanolPercent: 12,
+      },
     ]);
     expect(plan.itinerary.at(-1).leg).toMatchObject({ rangeLeftKm: 50, exceedsRange: false });
   });
 
   test('has a top-up without litres when the tank size is unknown', () => {
-    expect(planWith(stations, { tankLitres: null }).stops[1]).toMatchObject({ litres: null, ethanolPercent: 12 });
+    expect(planWith(stations, { tankLitres: null }).stops[1]).toMatchObject({
+      litres: null,
+      ethanolPercent: 12,
+    });
   });
 
   test('has a top-up that can be swapped', () => {
@@ -54,7 +63,10 @@ describe('a dry stretch of 300 km', () => {
 });
 
 test('two dry stretches keep the pump between them', () => {
-  const plan = planWith([createPump('A', at(300, 5))], { waypoints: [at(0), at(600)], hasE20Data: false });
+  const plan = planWith([createPump('A', at(300, 5))], {
+    waypoints: [at(0), at(600)],
+    hasE20Data: false,
+  });
 
   expect(plan.dryStretches).toMatchObject([{ to: { name: 'A' } }, { from: { name: 'A' } }]);
 });
@@ -62,7 +74,12 @@ test('two dry stretches keep the pump between them', () => {
 test('a pump across a river does not end a dry stretch', () => {
   const lines = [...LINES, createRoad('NH 2', at(0), at(0, 12), at(300, 12))];
 
-  const plan = planWith([createPump('A', at(190, 12))], { lines, rangeKm: 300, hasE20Data: false, waypoints: [at(60), at(360)] });
+  const plan = planWith([createPump('A', at(190, 12))], {
+    lines,
+    rangeKm: 300,
+    hasE20Data: false,
+    waypoints: [at(60), at(360)],
+  });
 
   expect(plan).toMatchObject({ verdict: 'needsE20Data', stops: [] });
 });
@@ -70,11 +87,18 @@ test('a pump across a river does not end a dry stretch', () => {
 test('a dry stretch continues through a via point', () => {
   const plan = planWith([createPetrolPump('A', at(120))], { waypoints: [at(0), at(150), at(0)] });
 
-  expect(plan.itinerary.map(({ kind }) => kind)).toEqual(['waypoint', 'waypoint', 'topUp', 'waypoint']);
+  expect(plan.itinerary.map(({ kind }) => kind)).toEqual([
+    'waypoint',
+    'waypoint',
+    'topUp',
+    'waypoint',
+  ]);
 });
 
 test('a top-up dilutes the flex fuel', () => {
-  const plan = planWith([createPump('A', at(100), [E85]), createPetrolPump('B', at(280))], { fuel: 'flex' });
+  const plan = planWith([createPump('A', at(100), [E85]), createPetrolPump('B', at(280))], {
+    fuel: 'flex',
+  });
 
   expect(plan.stops[1]).toMatchObject({ kind: 'topUp', ethanolPercent: 47 });
 });
@@ -83,6 +107,8 @@ test('a stretch with no pump of any kind decides the verdict, and is entered wit
   const plan = planWith([createPetrolPump('A', at(100)), createPetrolPump('B', at(380.5))]);
 
   expect(plan.verdict).toBe('noPumpInRange');
-  expect(plan.pumplessStretches).toMatchObject([{ lengthKm: 281, from: { name: 'A' }, to: { name: 'B' } }]);
+  expect(plan.pumplessStretches).toMatchObject([
+    { lengthKm: 281, from: { name: 'A' }, to: { name: 'B' } },
+  ]);
   expect(plan.stops[0]).toMatchObject({ addedRangeKm: expect.closeTo(100, -0.5) });
 });

@@ -32,7 +32,11 @@ test('a leg counts the way to the pump, rounds up, and names its roads', () => {
       roadName: 'NH 2',
       leg: { lengthKm: 176, rangeLeftKm: 74, roadNames: ['NH 1', 'NH 2'], exceedsRange: false },
     },
-    { kind: 'waypoint', waypointIndex: 1, leg: { lengthKm: 186, rangeLeftKm: 64, roadNames: ['NH 2'] } },
+    {
+      kind: 'waypoint',
+      waypointIndex: 1,
+      leg: { lengthKm: 186, rangeLeftKm: 64, roadNames: ['NH 2'] },
+    },
   ]);
   expect(plan.detourKm).toBeCloseTo(10.4, 1);
 });
@@ -42,14 +46,19 @@ test('a pump whose access road exceeds the leg is no all-clear', () => {
 });
 
 test('a tank that starts half full halves the first leg', () => {
-  const plan = planWith([createPump('A', at(90)), createPump('B', at(170))], { startTankShare: 0.5 });
+  const plan = planWith([createPump('A', at(90)), createPump('B', at(170))], {
+    startTankShare: 0.5,
+  });
 
   expect(getNames(plan.stops)).toEqual(['A', 'B']);
   expect(plan.stops[0].leg.rangeLeftKm).toBeCloseTo(35, -0.5);
 });
 
 test('a pump in the town of the start is reached without the highway', () => {
-  const plan = planWith([createPump('A', at(2, 30))], { waypoints: [at(0, 30), at(120)], startTankShare: 0.1 });
+  const plan = planWith([createPump('A', at(2, 30))], {
+    waypoints: [at(0, 30), at(120)],
+    startTankShare: 0.1,
+  });
 
   expect(plan.stops).toMatchObject([{ leg: { lengthKm: 3, roadNames: [] } }]);
 });
@@ -57,14 +66,22 @@ test('a pump in the town of the start is reached without the highway', () => {
 test.each([
   [5, ['Off']],
   [7, ['A', 'B']],
-])('a stop is worth 15 km: with a pump %d km off the road the stops are %j', (offsetKm, expected) => {
-  const plan = planWith([createPump('A', at(120)), createPump('B', at(230)), createPump('Off', at(175, offsetKm))]);
+])(
+  'a stop is worth 15 km: with a pump %d km off the road the stops are %j',
+  (offsetKm, expected) => {
+    const plan = planWith([
+      createPump('A', at(120)),
+      createPump('B', at(230)),
+      createPump('Off', at(175, offsetKm)),
+    ]);
 
-  expect(getNames(plan.stops)).toEqual(expected);
-});
+    expect(getNames(plan.stops)).toEqual(expected);
+  },
+);
 
 describe('of two pumps', () => {
-  const planWithFirst = (product) => planWith([createPump('A', at(160), [product]), createPump('B', at(180, 0.5))]);
+  const planWithFirst = (product) =>
+    planWith([createPump('A', at(160), [product]), createPump('B', at(180, 0.5))]);
 
   test('the nearer to the road is the stop', () => {
     expect(getNames(planWithFirst(XP100).stops)).toEqual(['A']);
@@ -85,7 +102,11 @@ describe('of two pumps', () => {
   });
 
   test('one with another near it is preferred', () => {
-    const plan = planWith([createPump('A', at(160)), createPump('B', at(195, 0.3)), createPump('C', at(205))]);
+    const plan = planWith([
+      createPump('A', at(160)),
+      createPump('B', at(195, 0.3)),
+      createPump('C', at(205)),
+    ]);
 
     expect(getNames(plan.stops)).toEqual(['B']);
   });
@@ -107,14 +128,20 @@ test.each([
 });
 
 test('the flex fuel stops only at flex pumps', () => {
-  const plan = planWith([createPump('A', at(170)), createPump('B', at(180, 3), [E85])], { fuel: 'flex' });
+  const plan = planWith([createPump('A', at(170)), createPump('B', at(180, 3), [E85])], {
+    fuel: 'flex',
+  });
 
   expect(getNames(plan.stops)).toEqual(['B']);
   expect(getNames(plan.pumps)).toEqual(['B']);
 });
 
 describe('swaps', () => {
-  const stations = [createPump('A', at(195)), createPump('B', at(190, 2)), createPump('TooFar', at(203))];
+  const stations = [
+    createPump('A', at(195)),
+    createPump('B', at(190, 2)),
+    createPump('TooFar', at(203)),
+  ];
   const swap = (from, to) => ({ stationId: `iocl-${from}`, replacementId: `iocl-${to}` });
 
   test('offer the nearby pumps that keep both legs in range', () => {

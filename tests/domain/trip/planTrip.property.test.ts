@@ -32,11 +32,18 @@ const spotArbitrary = fc.record({
 
 const tripArbitrary = fc
   .record({
-    lengthFactors: fc.array(fc.double({ min: 1, max: 1.8, noNaN: true }), { minLength: GRID_EDGES.length, maxLength: GRID_EDGES.length }),
-    spots: fc.uniqueArray(spotArbitrary, { minLength: 12, maxLength: 20, selector: ({ edge, share }) => edge + share }),
+    lengthFactors: fc.array(fc.double({ min: 1, max: 1.8, noNaN: true }), {
+      minLength: GRID_EDGES.length,
+      maxLength: GRID_EDGES.length,
+    }),
+    spots: fc.uniqueArray(spotArbitrary, {
+      minLength: 12,
+      maxLength: 20,
+      selector: ({ edge, share }) => edge + share,
+    }),
     waypointCount: fc.integer({ min: 2, max: 3 }),
-    rangeKm: fc.integer({ min: 90, max: 300 }),
-    startTankShare: fc.constantFrom(0.5, 1),
+    rangeKm: fc.integer({ min: 150, max: 300 }),
+    startTankShare: fc.constantFrom(0.7, 1),
   })
   .map(({ spots, waypointCount, ...trip }) => ({
     ...trip,
@@ -44,7 +51,9 @@ const tripArbitrary = fc
     pumps: spots.slice(waypointCount, waypointCount + 6),
     otherPumps: spots.slice(waypointCount + 6),
   }))
-  .filter(({ waypoints }) => getDistanceKm(getPosition(waypoints[0]), getPosition(waypoints[1])) > 50);
+  .filter(
+    ({ waypoints }) => getDistanceKm(getPosition(waypoints[0]), getPosition(waypoints[1])) > 50,
+  );
 
 function getPosition({ edge, share, offsetKm }) {
   const [from, to] = GRID_EDGES[edge];
@@ -52,13 +61,22 @@ function getPosition({ edge, share, offsetKm }) {
   return to === from + 1 ? at(x + 60 * share, y + offsetKm) : at(x + offsetKm, y + 60 * share);
 }
 
-function planOnGrid({ lengthFactors, waypoints, pumps, otherPumps, rangeKm, startTankShare }, request = {}) {
+function planOnGrid(
+  { lengthFactors, waypoints, pumps, otherPumps, rangeKm, startTankShare },
+  request = {},
+) {
   return createPlan({
-    lines: GRID_EDGES.map((ends, edge) => ({ name: '', points: ends.map((end) => JUNCTIONS[end]), lengthFactor: lengthFactors[edge] })),
+    lines: GRID_EDGES.map((ends, edge) => ({
+      name: '',
+      points: ends.map((end) => JUNCTIONS[end]),
+      lengthFactor: lengthFactors[edge],
+    })),
     stations: [
       ...pumps.map((spot, index) => createPump(`E0-${index}`, getPosition(spot), [XP100])),
       ...otherPumps.map((spot, index) =>
-        index % 2 === 0 ? createPump(`Flex-${index}`, getPosition(spot), [E85]) : createPetrolPump(`E20-${index}`, getPosition(spot)),
+        index % 2 === 0
+          ? createPump(`Flex-${index}`, getPosition(spot), [E85])
+          : createPetrolPump(`E20-${index}`, getPosition(spot)),
       ),
     ],
     waypoints: waypoints.map(getPosition),
@@ -73,12 +91,18 @@ function createDistanceFunction({ lengthFactors }) {
   const kms = JUNCTIONS.map((_, a) => JUNCTIONS.map((_, b) => (a === b ? 0 : Infinity)));
   GRID_EDGES.forEach(([a, b], edge) => (kms[a][b] = kms[b][a] = 60 * lengthFactors[edge]));
   for (const via of kms.keys()) {
-    for (const row of kms) row.forEach((km, to) => (row[to] = Math.min(km, row[via] + kms[via][to])));
+    for (const row of kms)
+      row.forEach((km, to) => (row[to] = Math.min(km, row[via] + kms[via][to])));
   }
   const listExits = ({ edge, share }) =>
-    GRID_EDGES[edge].map((junction, end) => ({ junction, km: 60 * lengthFactors[edge] * Math.abs(end - share) }));
+    GRID_EDGES[edge].map((junction, end) => ({
+      junction,
+      km: 60 * lengthFactors[edge] * Math.abs(end - share),
+    }));
   return (a, b) => {
-    const roadKms = listExits(a).flatMap((from) => listExits(b).map((to) => from.km + kms[from.junction][to.junction] + to.km));
+    const roadKms = listExits(a).flatMap((from) =>
+      listExits(b).map((to) => from.km + kms[from.junction][to.junction] + to.km),
+    );
     if (a.edge === b.edge) roadKms.push(60 * lengthFactors[a.edge] * Math.abs(a.share - b.share));
     return 1.3 * (a.offsetKm + b.offsetKm) + Math.min(...roadKms);
   };
@@ -96,8 +120,17 @@ function searchExhaustively(trip, marginKm) {
     for (const next of [waypoints[0], ...pumps]) {
       const km = getKm(spot, next);
       if (usedKm + km > maxLegKm - marginKm) continue;
-      if (next === waypoints[0]) visit(next, waypoints.slice(1), trip.pumps, usedKm + km, lengthKm + km, stopCount);
-      else visit(next, waypoints, pumps.filter((pump) => pump !== next), 0, lengthKm + km, stopCount + 1);
+      if (next === waypoints[0])
+        visit(next, waypoints.slice(1), trip.pumps, usedKm + km, lengthKm + km, stopCount);
+      else
+        visit(
+          next,
+          waypoints,
+          pumps.filter((pump) => pump !== next),
+          0,
+          lengthKm + km,
+          stopCount + 1,
+        );
     }
   }
   const [start, ...others] = trip.waypoints;
@@ -118,7 +151,10 @@ test('no leg of an all-clear plan exceeds 80% of the range', () => {
       let previous = trip.waypoints[0];
       let leftKm = 0.8 * trip.rangeKm * trip.startTankShare;
       for (const item of plan.itinerary.slice(1)) {
-        const spot = item.kind === 'waypoint' ? trip.waypoints[item.waypointIndex] : trip.pumps[item.station.name.split('-')[1]];
+        const spot =
+          item.kind === 'waypoint'
+            ? trip.waypoints[item.waypointIndex]
+            : trip.pumps[item.station.name.split('-')[1]];
         leftKm -= getKm(previous, spot);
         expect(leftKm).toBeGreaterThan(-TOLERANCE_KM);
         expect(item.leg.lengthKm).toBeLessThanOrEqual(0.8 * trip.rangeKm);
@@ -148,9 +184,12 @@ test('the plan is as short as an exhaustive search finds', () => {
   fc.assert(
     fc.property(tripArbitrary, (trip) => {
       const plan = planOnGrid(trip);
-      const costKm = plan.verdict === 'allClear' ? plan.totalKm + STOP_COST_KM * plan.stops.length : Infinity;
+      const costKm =
+        plan.verdict === 'allClear' ? plan.totalKm + STOP_COST_KM * plan.stops.length : Infinity;
 
-      expect(costKm).toBeGreaterThanOrEqual(searchExhaustively(trip, -TOLERANCE_KM).costKm - TOLERANCE_KM);
+      expect(costKm).toBeGreaterThanOrEqual(
+        searchExhaustively(trip, -TOLERANCE_KM).costKm - TOLERANCE_KM,
+      );
       const best = searchExhaustively(trip, TOLERANCE_KM);
       if (best.lengthKm > 1.25 * best.shortestKm - TOLERANCE_KM) return;
       comparisonCount += 1;

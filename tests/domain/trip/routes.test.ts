@@ -6,7 +6,12 @@ describe('when the shortest road has no pump', () => {
   function planWithBend(offsetKm) {
     const bend = at(150, offsetKm);
     const lines = [DIRECT_ROAD, createRoad('NH 2', at(0), bend, at(300))];
-    return createPlan({ lines, stations: [createPump('A', bend)], waypoints: [at(0), at(300)], hasE20Data: false });
+    return createPlan({
+      lines,
+      stations: [createPump('A', bend)],
+      waypoints: [at(0), at(300)],
+      hasE20Data: false,
+    });
   }
 
   test('a road that is 20% longer is taken, and its cost is stated', () => {
@@ -19,7 +24,11 @@ describe('when the shortest road has no pump', () => {
   });
 
   test('a road that is 28% longer is not offered', () => {
-    expect(planWithBend(120)).toMatchObject({ verdict: 'needsE20Data', totalKm: expect.closeTo(300, 0), rejectedRoad: null });
+    expect(planWithBend(120)).toMatchObject({
+      verdict: 'needsE20Data',
+      totalKm: expect.closeTo(300, 0),
+      rejectedRoad: null,
+    });
   });
 });
 
@@ -43,7 +52,11 @@ test('a start takes a highway beyond the nearest when that one leads the right w
 });
 
 test('the pumps near the route are listed in travel order', () => {
-  const stations = [createPump('A', at(40, -3)), createPump('B', at(120, 14)), createPump('Far', at(80, 16))];
+  const stations = [
+    createPump('A', at(40, -3)),
+    createPump('B', at(120, 14)),
+    createPump('Far', at(80, 16)),
+  ];
 
   const { pumps } = createPlan({ lines: [DIRECT_ROAD], stations, waypoints: [at(150), at(0)] });
 
@@ -54,7 +67,11 @@ test('the pumps near the route are listed in travel order', () => {
 });
 
 describe('there is no road', () => {
-  const lines = [DIRECT_ROAD, createRoad('NH 3', at(300), at(400)), createRoad('NH 4', at(0, 40), at(50, 40))];
+  const lines = [
+    DIRECT_ROAD,
+    createRoad('NH 3', at(300), at(400)),
+    createRoad('NH 4', at(0, 40), at(50, 40)),
+  ];
 
   test.each([
     ['to an island', [at(300), at(20, 40)], 1],
@@ -70,7 +87,11 @@ test('without road data there is no verdict', () => {
 });
 
 test('a short trip lists the pumps by the distance that each adds, and needs no road data', () => {
-  const stations = [createPump('Behind', at(-5)), createPump('OnTheWay', at(30)), createPump('Far', at(200))];
+  const stations = [
+    createPump('Behind', at(-5)),
+    createPump('OnTheWay', at(30)),
+    createPump('Far', at(200)),
+  ];
 
   const plan = createPlan({ lines: null, stations, waypoints: [at(0), at(49)] });
 

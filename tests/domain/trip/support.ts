@@ -29,8 +29,19 @@ export function createNetwork(lines) {
 
 /** By default a petrol vehicle with a full 10-litre tank and 250 km of range, so legs of 200 km. */
 export function createPlan({ lines, stations = [], hasE20Data = true, ...request }) {
-  const defaults = { fuel: 'ethanolFree', rangeKm: 250, tankLitres: 10, startTankShare: 1, swaps: [] };
-  const sources = { roads: lines && createNetwork(lines), stations: createIndex(stations), hasE20Data, today: TODAY };
+  const defaults = {
+    fuel: 'ethanolFree',
+    rangeKm: 250,
+    tankLitres: 10,
+    startTankShare: 1,
+    swaps: [],
+  };
+  const sources = {
+    roads: lines && createNetwork(lines),
+    stations: createIndex(stations),
+    hasE20Data,
+    today: TODAY,
+  };
   return runSteps(planTrip({ ...defaults, ...request } as TripRequest, sources)) as RoutePlan;
 }
 

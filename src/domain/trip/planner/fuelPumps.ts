@@ -3,7 +3,6 @@ import { getDistanceKm, KM_PER_DEGREE } from '../../geo';
 import { getRiderEvidence } from '../../riderEvidence';
 import type { IsoDate } from '../../station';
 import type { StationIndex, StationSelection } from '../../stationIndex/stationIndex';
-import { listLocations } from '../../stationIndex/locations';
 import type { Steps } from '../../steps';
 import type { Pump, TripFuel } from '../tripPlan';
 
@@ -39,9 +38,7 @@ export function selectFuel(
 
 export function* listFuelPumps(selection: StationSelection, today: IsoDate): Steps<FuelPump[]> {
   const bounds = selection.getBounds();
-  const locations = bounds
-    ? listLocations(selection.groups, bounds).sort((a, b) => a.lat - b.lat)
-    : [];
+  const locations = bounds ? selection.listLocations(bounds).sort((a, b) => a.lat - b.lat) : [];
   function hasNeighbour(index: number, step: 1 | -1): boolean {
     const location = locations[index];
     for (let other = index + step; other >= 0 && other < locations.length; other += step) {

@@ -7,8 +7,9 @@ import type { PlanContext } from './planContext';
 import { exceedsLimit, type PlannedPoint } from './plannedPoints';
 import type { RoadsidePoint } from './roadsideStops';
 
-/** A plan that stays this close to a gap has not left that road. */
+/** A plan that passes this close to each sampled point of a gap has not left that road. */
 const SAME_ROAD_KM = 5;
+const SAMPLE_SHARES = [0.1, 0.3, 0.5, 0.7, 0.9];
 
 /** A plan's points before and after the fuel is counted, which correspond by index. */
 export interface Course {
@@ -77,8 +78,10 @@ export function describeRejectedRoad(
         lengthKm: roundUpKm(from.spurKm + to.routeKm - from.routeKm + to.spurKm),
       };
     })
-    .filter(({ path }) =>
-      path.some((point) => route.index.findNearestPoints(point, SAME_ROAD_KM).length === 0),
+    .filter(({ startKm, endKm }) =>
+      SAMPLE_SHARES.map((share) => startKm + share * (endKm - startKm))
+        .map((km) => sliceRoute(shortestRoad, km, km)[0])
+        .some((point) => route.index.findNearestPoints(point, SAME_ROAD_KM).length === 0),
     )
     .sort((a, b) => b.lengthKm - a.lengthKm);
   return gap ? { lengthKm: getRouteLengthKm(shortestRoad), path: shortestRoad, gap } : null;

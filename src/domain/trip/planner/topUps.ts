@@ -1,6 +1,5 @@
 import { getBounds, KM_PER_DEGREE } from '../../geo';
-import { listLocations, type StationLocation } from '../../stationIndex/locations';
-import type { StationSelection } from '../../stationIndex/stationSelection';
+import type { StationLocation, StationSelection } from '../../stationIndex/stationSelection';
 import type { Steps } from '../../steps';
 import { getRoadNameAt, sliceRoute, type IndexedRoute } from '../roads/route';
 import { OFF_HIGHWAY_FACTOR } from '../roads/site';
@@ -175,7 +174,7 @@ export class TopUpPlanner {
     };
 
     const candidates: Candidate[] = [];
-    for (const location of listLocations(this.petrolPumps.groups, bounds)) {
+    for (const location of this.petrolPumps.listLocations(bounds)) {
       for (const { line, vertex, km, offsetKm } of route.index.findNearestPoints(
         location,
         CORRIDOR_KM,
