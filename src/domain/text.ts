@@ -5,7 +5,11 @@ const NASAL_SPELLINGS = /\u0901|[ङञणनम]\u094d(?=[क-घच-झट-ढ
 const ANUSVARA = '\u0902';
 const DEVANAGARI_DIGITS = /[\u0966-\u096f]/g;
 const DEVANAGARI_ZERO = 0x966;
+/** A full stop ends a word where more than an initial follows: "M.G.Road" is "mg road". */
+const WORD_ENDING_STOP = /\.(?=[a-z]{2})/g;
 const WORD_SEPARATORS = /[\s,/()-]+/;
+const IRREGULAR_SEPARATORS = /[ ,/()-]{2,}|[,/()-]/g;
+const DIGIT_ZERO = 0x30;
 
 /**
  * Reduces `text` to the form that search compares. Devanagari vowel signs, which are combining
@@ -16,11 +20,22 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
+    .replace(WORD_ENDING_STOP, ' ')
     .replaceAll('.', '')
     .replaceAll("'", '')
     .replaceAll('&', 'and')
     .replace(NASAL_SPELLINGS, ANUSVARA)
     .replace(DEVANAGARI_DIGITS, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+/** Also leaves one space between the words of each line. */
+export function foldWords(text: string): string {
+  return foldText(text).replace(IRREGULAR_SEPARATORS, ' ');
+}
+
+/** Whether a word can start after the character with this code: white space or ASCII punctuation. */
+export function isWordBoundary(characterCode: number): boolean {
+  return characterCode < DIGIT_ZERO;
 }
 
 export function splitWords(text: string): string[] {

@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
 import { parseJson } from '../api/json';
-import { parsePlaces, type PlaceIndex } from '../domain/search/places';
+import { parsePlaces } from '../domain/payloads/placesParser';
+import type { PlaceIndex } from '../domain/search/places';
 import type { Services } from '../services/services';
 import { createPayloadStore, type PayloadState } from './payloadStore';
 
@@ -13,8 +14,7 @@ export function createPlacesStore(services: Services, client: FeedClient): Store
     path: '/places',
     *parse(text) {
       const payload = parseJson(text);
-      yield;
-      return parsePlaces(payload);
+      return yield* parsePlaces(payload);
     },
   });
 }

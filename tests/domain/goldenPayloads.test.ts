@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { E20PayloadParser } from '../../src/domain/payloads/e20PayloadParser';
 import { parseStationFeed } from '../../src/domain/payloads/feedParser';
-import { parsePlaces } from '../../src/domain/search/places';
+import { parsePlaces } from '../../src/domain/payloads/placesParser';
+import { runSteps } from '../../src/domain/steps';
 import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 
 function readPayload(directory: string, fileName: string) {
@@ -146,7 +147,7 @@ describe.each(['current', 'released-1'])('the %s payload', (directory) => {
     ['panaji', { name: 'Panaji', state: 'Goa', lat: 15.499, lng: 73.828 }],
     ['573201', { name: '573201', lat: 13.006, lng: 76.028 }],
   ])('of the places locates %s', (query, expected) => {
-    const places = parsePlaces(JSON.parse(readPayload(directory, 'places.json')));
+    const places = runSteps(parsePlaces(JSON.parse(readPayload(directory, 'places.json'))));
 
     expect(places?.search(query, 1)).toMatchObject([expected]);
   });

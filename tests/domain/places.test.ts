@@ -1,56 +1,15 @@
 import * as fc from 'fast-check';
 
 import { encodePlaces } from '../../dev/feedEncoding';
-import { parsePlaces } from '../../src/domain/search/places';
 import { createMutationArbitrary, PROPERTY_OPTIONS } from './support/arbitraries';
-import { createStation } from './support/fixtures';
+import { loadPlaces, PLACES_PAYLOAD } from './support/placeFixtures';
 
-const TOWNS = [
-  {
-    outletCount: 1,
-    city: 'Hassan',
-    state: 'Karnataka',
-    pincode: '573201',
-    lat: 13.007,
-    lng: 76.096,
-  },
-  {
-    outletCount: 2,
-    city: 'Hassanpur',
-    state: 'Haryana',
-    pincode: '121107',
-    lat: 27.97,
-    lng: 77.49,
-  },
-  { outletCount: 3, city: 'Hassanpur', state: 'Bihar', pincode: '848205', lat: 25.74, lng: 86.2 },
-  {
-    outletCount: 4,
-    city: 'Bengaluru',
-    state: 'Karnataka',
-    pincode: '560042',
-    lat: 12.98,
-    lng: 77.61,
-  },
-  {
-    outletCount: 5,
-    city: 'Bengaluru Rural',
-    state: 'Karnataka',
-    pincode: '562110',
-    lat: 13.2,
-    lng: 77.7,
-  },
-  { outletCount: 1, city: 'Kochi', state: 'Kerala', pincode: '682001', lat: 9.96, lng: 76.24 },
-  { outletCount: 2, city: 'Ernakulam', state: 'Kerala', pincode: '682011', lat: 9.98, lng: 76.28 },
-];
-const PAYLOAD = encodePlaces(
-  TOWNS.flatMap(({ outletCount, ...town }) =>
-    Array(outletCount).fill(createStation('iocl-1', town)),
-  ),
-  'v1',
-);
+const places = loadPlaces();
 
-function searchPlaces(query: string, limit = 10) {
-  return parsePlaces(PAYLOAD)?.search(query, limit);
+function listLabels(query: string, near = null) {
+  return places
+    .search(query, 10, near)
+    .map(({ name, city, state }) => [name, city || state].filter(Boolean).join(', '));
 }
 
 test.each([
@@ -60,71 +19,172 @@ test.each([
     ['Hassan, Karnataka', 'Hassanpur, Bihar', 'Hassanpur, Haryana'],
   ],
   [
-    'orders prefix matches by outlet count',
+    'orders prefix matches by size',
     'HAS',
     ['Hassanpur, Bihar', 'Hassanpur, Haryana', 'Hassan, Karnataka'],
   ],
-  ['narrows by state', 'hassan, karnataka', ['Hassan, Karnataka']],
-  ['accepts the state first, partly typed', 'har hassanpur', ['Hassanpur, Haryana']],
+  ['narrows by state', 'hassanpur, haryana', ['Hassanpur, Haryana']],
+  ['accepts a partly typed state', 'hassanpur har', ['Hassanpur, Haryana']],
   ['matches a later word of the name', 'rural', ['Bengaluru Rural, Karnataka']],
+  ['accepts an old name', 'bangalore', ['Bengaluru, Karnataka']],
+  ['accepts Devanagari', 'बेंगलुरु कर्नाटक', ['Bengaluru, Karnataka']],
+  ['transliterates other Devanagari names', 'अंधेरी', ['Andheri, Mumbai']],
+  ['offers a city with two names once, under the one typed', 'kochi', ['Kochi, Kerala']],
   [
-    'puts an old name before a prefix match',
-    'bangalore',
-    ['Bengaluru, Karnataka', 'Bengaluru Rural, Karnataka'],
+    'offers a renamed city and the town with its old name',
+    'Aurangabad',
+    ['Chhatrapati Sambhajinagar, Maharashtra', 'Aurangabad, Bihar'],
   ],
-  ['accepts Devanagari', 'बेंगलुरु कर्नाटक', ['Bengaluru, Karnataka', 'Bengaluru Rural, Karnataka']],
-  ['puts a name before an alias', 'kochi', ['Kochi, Kerala', 'Ernakulam, Kerala']],
+  ['puts a state before a town that starts with its name', 'Goa', ['Goa', 'Goalpara, Assam']],
+  ['puts a state before a village of its name', 'Kerala', ['Kerala', 'Kerala, Gujarat']],
+  [
+    'ignores the spaces in a name',
+    'indira nagar',
+    ['Indiranagar, Bengaluru', 'Indira Nagar, Lucknow'],
+  ],
+  ['takes the words of a name in any order', 'layout hsr', ['HSR Layout, Bengaluru']],
+  ['narrows a neighbourhood by its city', 'indiranagar lucknow', ['Indira Nagar, Lucknow']],
+  ['accepts the city first', 'bangalore indiranagar', ['Indiranagar, Bengaluru']],
+  ['accepts a city and a state', 'andheri mumbai maharashtra', ['Andheri, Mumbai']],
+  ['ignores brand and product words', 'hp xp100 andheri', ['Andheri, Mumbai']],
   ['does not match inside a word', 'pur', []],
-  ['offers no town for a state alone', 'karnataka', []],
   ['starts at two characters', 'h', []],
-])('town search %s', (_, query, expected) => {
-  expect(searchPlaces(query)?.map(({ name, state }) => `${name}, ${state}`)).toEqual(expected);
+])('place search %s', (_, query, expected) => {
+  expect(listLabels(query)).toEqual(expected);
 });
 
-test('town search sorts before it limits', () => {
-  expect(searchPlaces('hassan', 1)).toEqual([
+test.each([
+  ['a spelling variant', 'velachery', 'Velacheri'],
+  ['a partly typed variant', 'vellach', 'Velacheri'],
+  ['a dropped short vowel', 'hydrabad', 'Hyderabad'],
+  ['an added letter', 'lonavalka', 'Lonavala'],
+  ['swapped letters in an old name', 'gurgoan', 'Gurugram'],
+  ['a wrong first letter', 'nucknow', 'Lucknow'],
+  ['two typos', 'hydrabd', 'Hyderabad'],
+  ['a typo that is as close to a small town', 'mumbia', 'Mumbai'],
+  ['a typo in the name and in its city', 'andehri mumbia', 'Andheri'],
+])('place search forgives %s', (_, query, expectedName) => {
+  expect(places.findMatches(query, 1)).toMatchObject([
+    { place: { name: expectedName }, quality: 'similar' },
+  ]);
+});
+
+test('an exact name is not followed by names that only resemble it', () => {
+  expect(listLabels('mumbra')).toEqual(['Mumbra, Maharashtra']);
+});
+
+test.each([
+  ['andheri bus depot', 'Andheri'],
+  ['unknown colony lucknow', 'Lucknow'],
+  ['sector 17 gurgaon', 'Gurugram'],
+])('%p offers %s, which some of its words name', (query, name) => {
+  expect(places.findMatches(query, 1)).toMatchObject([{ place: { name }, quality: 'partial' }]);
+});
+
+test('a nearby place goes before a larger one of its name', () => {
+  expect(listLabels('indiranagar', { lat: 26.8, lng: 80.9 })).toEqual([
+    'Indira Nagar, Lucknow',
+    'Indiranagar, Bengaluru',
+  ]);
+});
+
+test.each([
+  [
+    'hassan',
     {
       id: 'town:Karnataka:Hassan',
       kind: 'town',
       name: 'Hassan',
+      city: '',
       state: 'Karnataka',
       lat: 13.007,
       lng: 76.096,
     },
-  ]);
+  ],
+  [
+    'hsr layout',
+    {
+      id: 'neighbourhood:560044:HSR Layout',
+      kind: 'neighbourhood',
+      name: 'HSR Layout',
+      city: 'Bengaluru',
+      state: 'Karnataka',
+      lat: 12.91,
+      lng: 77.645,
+    },
+  ],
+  [
+    'goa',
+    { id: 'state:Goa', kind: 'state', name: 'Goa', city: '', state: '', lat: 15.5, lng: 73.83 },
+  ],
+])('%p gives a whole place', (query, expected) => {
+  expect(places.search(query, 1)).toEqual([expected]);
 });
 
-test.each(['560042', '560 042', '५६००४२'])('%p finds its PIN code', (query) => {
-  expect(searchPlaces(query)).toEqual([
-    { id: 'pincode:560042', kind: 'pincode', name: '560042', state: '', lat: 12.98, lng: 77.61 },
-  ]);
+test.each(['560040', '560 040', '५६००४०', 'Vijayanagar 560040'])(
+  '%p finds its PIN code',
+  (query) => {
+    expect(places.search(query, 5)).toEqual([
+      {
+        id: 'pincode:560040',
+        kind: 'pincode',
+        name: '560040',
+        city: 'Bengaluru',
+        state: 'Karnataka',
+        lat: 12.98,
+        lng: 77.6,
+      },
+    ]);
+  },
+);
+
+test.each([
+  ['between the adjacent codes of its city', '560042', 12.98, 77.61],
+  ['at the last code of its city, not the first of the next', '560999', 12.98, 77.62],
+  ['in its region, when its first three digits are unknown', '574101', 13.007, 76.096],
+])('a PIN code without an outlet lies %s', (_, name, lat, lng) => {
+  expect(places.search(name, 1)).toMatchObject([{ name, lat, lng: expect.closeTo(lng) }]);
 });
 
-test.each(['56004', '5600421', '560043'])('%p finds no PIN code', (query) => {
-  expect(searchPlaces(query)).toEqual([]);
+test.each(['56004', '5600421', '990001', '000000'])('%p finds no PIN code', (query) => {
+  expect(places.search(query, 5)).toEqual([]);
 });
 
 test('a payload without places finds nothing', () => {
-  expect(parsePlaces(encodePlaces([], 'v1'))?.search('hassan', 10)).toEqual([]);
+  expect(loadPlaces(encodePlaces([], 'v1')).search('hassan', 10)).toEqual([]);
 });
+
+const { towns, pincodes, neighbourhoods } = PLACES_PAYLOAD;
 
 test.each([
   ['an unknown formatVersion', { formatVersion: 2 }],
   ['a state index out of range', { states: ['Bihar'] }],
-  ['town columns of unequal length', { towns: { ...PAYLOAD.towns, names: 'Hassan' } }],
-  ['PIN columns of unequal length', { pincodes: { ...PAYLOAD.pincodes, latDeltas: [] } }],
+  ['town columns of unequal length', { towns: { ...towns, names: 'Hassan' } }],
+  ['PIN columns of unequal length', { pincodes: { ...pincodes, latDeltas: [] } }],
+  [
+    'a town index out of range',
+    { pincodes: { ...pincodes, townIndexes: pincodes.townIndexes.map(() => 99) } },
+  ],
+  [
+    'neighbourhood columns of unequal length',
+    { neighbourhoods: { ...neighbourhoods, latOffsets: [0] } },
+  ],
+  [
+    'neighbourhoods without a PIN code',
+    { neighbourhoods: { ...neighbourhoods, countsByPincode: [1] } },
+  ],
 ])('parsePlaces returns null for %s', (_, overrides) => {
-  expect(parsePlaces({ ...PAYLOAD, ...overrides })).toBeNull();
+  expect(loadPlaces({ ...PLACES_PAYLOAD, ...overrides })).toBeNull();
 });
 
 test('a corrupted payload gives null or places with valid coordinates', () => {
   fc.assert(
     fc.property(
-      createMutationArbitrary(PAYLOAD),
-      fc.constantFrom('ha', '560042'),
+      createMutationArbitrary(PLACES_PAYLOAD),
+      fc.constantFrom('ha', 'indiranagar', '560042'),
       (payload, query) => {
-        const places = parsePlaces(payload)?.search(query, 10) ?? [];
-        expect(places.every(({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180)).toBe(
+        const found = loadPlaces(payload ?? null)?.search(query, 10) ?? [];
+        expect(found.every(({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180)).toBe(
           true,
         );
       },

@@ -117,7 +117,7 @@ describe('towns and PIN codes', () => {
     await relaunchApp(services);
     await search('573201');
 
-    await press('Near 573201');
+    await press(/^Near 573201/);
 
     expect(listStationNames()).toEqual(['Chamundi Petroleum']);
   });

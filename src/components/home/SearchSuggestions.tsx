@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { type FilterGrade, suggestFilterGrade } from '../../domain/filter';
+import type { FilterGrade } from '../../domain/filter';
+import { parseQuery } from '../../domain/search/searchQuery';
 import type { Place } from '../../domain/search/places';
 import { useStores } from '../../hooks/useAppContext';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
@@ -27,7 +28,8 @@ export function SearchSuggestions({
   const { t } = useTranslation();
   const { filter } = useStores();
   const places = usePlaceSearch(query, placeLimit);
-  const grade = suggestFilterGrade(query);
+  const parsed = parseQuery(query);
+  const grade = parsed.words.length === 0 && parsed.brand === null ? parsed.grade : null;
   if (!grade && places.length === 0) return null;
 
   function selectGrade(selectedGrade: FilterGrade): void {

@@ -10,7 +10,7 @@ import {
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getQueryWords } from '../../domain/search/searchQuery';
+import { isEmptyQuery, parseQuery } from '../../domain/search/searchQuery';
 import { useServices, useStoreValue } from '../../hooks/useAppContext';
 import { useRequestedStation } from '../../hooks/useRequestedStation';
 import type { NearestScope } from '../../hooks/useStationCard';
@@ -53,7 +53,7 @@ export function StationBrowser(): ReactElement {
 
   const fitSearchResults = useEffectEvent(() => finder.setCameraBounds(selection.getBounds()));
   useEffect(() => {
-    if (!isMapVisible || getQueryWords(query).length === 0) return;
+    if (!isMapVisible || isEmptyQuery(parseQuery(query))) return;
     const timer = setTimeout(fitSearchResults, CAMERA_FIT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [query, isMapVisible]);

@@ -9,7 +9,7 @@ import type { Place } from '../../domain/search/places';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { getPlaceLabel } from '../../i18n/labels';
-import { getQueryWords } from '../../domain/search/searchQuery';
+import { parseQuery } from '../../domain/search/searchQuery';
 import { isPayloadFailure } from '../../store/payloadStore';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
@@ -38,7 +38,7 @@ export function PlaceResults({ query, onSelect }: Props): ReactElement {
     );
   }
   if (status !== 'ready') return <Skeleton label={t('trip.placesLoading')} />;
-  if (getQueryWords(query).length === 0) {
+  if (parseQuery(query).words.length === 0) {
     return <StatusMessage icon={Search} title={t('trip.searchHint')} />;
   }
   if (places.length === 0) {

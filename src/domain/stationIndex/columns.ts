@@ -1,3 +1,5 @@
+import { isWordBoundary } from '../text';
+
 /** One string per row, held as one string: 100,000 separate strings cost far more memory. */
 export class TextColumn {
   private cachedOffsets: Int32Array | undefined;
@@ -43,18 +45,28 @@ export class TextColumn {
     return this.getValues().flatMap((candidate, row) => (candidate === value ? [row] : []));
   }
 
-  /** Sets `marks[row]` to 1 for each row that contains `substring`, which must not be empty. */
-  markRows(substring: string, marks: Uint8Array): void {
+  /**
+   * Sets `marks[row]` to 1 for each row with a word that starts with `prefix`, which must not be
+   * empty. Returns whether there is such a row.
+   */
+  markRows(prefix: string, marks: Uint8Array): boolean {
     const { text } = this;
-    let offset = text.indexOf(substring);
-    if (offset === -1) return;
+    let offset = text.indexOf(prefix);
+    if (offset === -1) return false;
     const { offsets } = this;
     let nextRow = 1;
+    let isFound = false;
     while (offset !== -1) {
+      if (offset > 0 && !isWordBoundary(text.charCodeAt(offset - 1))) {
+        offset = text.indexOf(prefix, offset + 1);
+        continue;
+      }
       while (offsets[nextRow] <= offset) nextRow++;
       marks[nextRow - 1] = 1;
-      offset = text.indexOf(substring, offsets[nextRow]);
+      isFound = true;
+      offset = text.indexOf(prefix, offsets[nextRow]);
     }
+    return isFound;
   }
 }
 

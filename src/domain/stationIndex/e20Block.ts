@@ -23,6 +23,7 @@ export function createE20Block(record: E20BlockRecord, header: E20Header): Group
       names: record.names,
       cities: record.cities,
       states: { values: header.states, indexes: columns.stateIndexes },
+      brands: { values: header.sources.map(({ brand }) => brand), indexes: columns.sourceIndexes },
     },
   );
   return groupRows(block);

@@ -21,7 +21,7 @@ export class E20Columns {
   readonly lats: Float64Array;
   readonly lngs: Float64Array;
   readonly stateIndexes: Uint16Array;
-  private readonly sourceIndexes: Uint16Array;
+  readonly sourceIndexes: Uint16Array;
   private readonly confirmedDays: Uint16Array;
   private readonly names: TextColumn;
   private readonly addresses: TextColumn;

@@ -1,4 +1,5 @@
 import { createDictionaryColumn, TextColumn } from './columns';
+import { foldAddress } from '../search/searchQuery';
 import type { Station } from '../station';
 import { createStationBlock, getOutletId, type StationBlock } from './stationBlock';
 import { sortByZOrder } from './zOrder';
@@ -9,6 +10,7 @@ export function createMainFeedBlock(feedStations: Station[]): StationBlock {
   const stations = sortByZOrder(feedStations);
   const joinColumn = (getValue: (station: Station) => string): string =>
     stations.map((station) => getValue(station).replaceAll('\n', ' ')).join('\n');
+  let details: TextColumn | undefined;
 
   return createStationBlock(
     {
@@ -22,6 +24,8 @@ export function createMainFeedBlock(feedStations: Station[]): StationBlock {
       listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
       getId: (row) => stations[row].id,
       getStation: (row) => stations[row],
+      getDetails: () =>
+        (details ??= new TextColumn(foldAddress(joinColumn(getDetailText)), stations.length)),
     },
     {
       names: joinColumn(({ name }) => name),
@@ -30,8 +34,16 @@ export function createMainFeedBlock(feedStations: Station[]): StationBlock {
         stations.map(({ state }) => state),
         (state) => state,
       ),
+      brands: createDictionaryColumn(
+        stations.map(({ brand }) => brand),
+        (brand) => brand,
+      ),
     },
   );
+}
+
+function getDetailText({ address, pincode, products }: Station): string {
+  return `${address}, ${pincode ?? ''}, ${products.map(({ productName }) => productName).join(', ')}`;
 }
 
 function getListingKey({ products }: Station): string {

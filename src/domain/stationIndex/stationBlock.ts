@@ -1,7 +1,8 @@
 import { createDictionaryColumn, TextColumn, type DictionaryColumn } from './columns';
 import type { Listing } from '../filter';
-import { PlaceColumn } from './textQuery/placeColumn';
-import { createPlaceName } from '../search/placeName';
+import { LabelColumn } from './textQuery/labelColumn';
+import { appendAliases } from '../search/aliases';
+import { getBrandSearchText } from '../search/queryTerms';
 import type { Station } from '../station';
 import { foldText } from '../text';
 
@@ -17,6 +18,8 @@ interface StationRows {
   getId(row: number): string;
   /** Returns the same object on every call for a row. */
   getStation(row: number): Station;
+  /** Further folded text that a search reads: the address, PIN code and products. */
+  getDetails?(): TextColumn;
 }
 
 interface SearchSource {
@@ -25,13 +28,17 @@ interface SearchSource {
   /** Joined by line feeds. */
   cities: string;
   states: { values: string[]; indexes: ArrayLike<number> };
+  brands: { values: string[]; indexes: ArrayLike<number> };
 }
 
 /** Stations in the columnar form that the index queries, for the main feed and E20 alike. */
 export interface StationBlock extends StationRows {
   foldedNames: TextColumn;
-  cities: PlaceColumn;
-  states: PlaceColumn;
+  /** Folded. */
+  cities: LabelColumn;
+  /** Folded. */
+  states: LabelColumn;
+  brands: LabelColumn;
 }
 
 /** The part of a station ID after its brand code and hyphen. */
@@ -40,14 +47,15 @@ export function getOutletId(stationId: string): string {
 }
 
 export function createStationBlock(rows: StationRows, source: SearchSource): StationBlock {
-  const cities = createDictionaryColumn(foldText(source.cities).split('\n'), createPlaceName);
+  const cities = createDictionaryColumn(foldText(source.cities).split('\n'), (city) => city);
   const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
-    createPlaceName(foldText(source.states.values[stateIndex])),
+    foldText(source.states.values[stateIndex]),
   );
   return {
     ...rows,
     foldedNames: new TextColumn(foldText(source.names), rows.count),
-    cities: new PlaceColumn(cities),
-    states: new PlaceColumn(states),
+    cities: new LabelColumn(cities, appendAliases),
+    states: new LabelColumn(states, appendAliases),
+    brands: new LabelColumn(source.brands, getBrandSearchText),
   };
 }

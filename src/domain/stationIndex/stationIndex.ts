@@ -7,6 +7,8 @@ import {
   type GroupedBlock,
   type RowGroup,
 } from './rowGroup';
+import { narrowGrades } from '../search/queryTerms';
+import { parseQuery } from '../search/searchQuery';
 import { searchGroups } from './textQuery/groupSearch';
 import type { IsoDate, Station } from '../station';
 import { getOutletId } from './stationBlock';
@@ -47,12 +49,14 @@ export function createStationIndex(stations: Station[], e20Blocks: GroupedBlock[
       }
       return undefined;
     },
-    select(filter, today) {
+    select({ grades, hideLow, query: text }, today) {
+      const query = parseQuery(text);
+      const filter = { grades: narrowGrades(grades, query.grade), hideLow };
       const matchingGroups = filterByListing(
         groups,
         (listing) => findMatchingProduct(listing, filter, today) !== undefined,
       );
-      return createStationSelection(searchGroups(matchingGroups, filter.query), filter, today);
+      return createStationSelection(searchGroups(matchingGroups, query), filter, today);
     },
   };
 }

@@ -1,68 +1,65 @@
+import type { SearchQuery } from '../../search/searchQuery';
 import { filterGroups, type RowGroup, type RowPredicate } from '../rowGroup';
 import type { StationBlock } from '../stationBlock';
-import { findNamedState, getQueryWords } from '../../search/searchQuery';
+import type { LabelColumn } from './labelColumn';
 
 /**
- * Keeps the rows in which every word of `query` matches the name, city or state.
- * A query that names a state keeps exactly that state's rows.
+ * Keeps the rows of the query's brand in which each of its words starts a word of the name, brand,
+ * city, state or details. Words that name a state keep exactly that state's rows.
  */
-export function searchGroups(groups: RowGroup[], query: string): RowGroup[] {
-  const state = findNamedState(query);
-  if (state !== undefined) return filterGroups(groups, (block) => matchState(block, state));
-
-  // The longest word usually matches the fewest rows.
-  const words = getQueryWords(query).sort((a, b) => b.length - a.length);
-  if (words.length === 0) return groups;
-  return filterGroups(groups, (block) => matchWords(block, words));
+export function searchGroups(groups: RowGroup[], { brand, state, words }: SearchQuery): RowGroup[] {
+  if (brand === null && words.length === 0) return groups;
+  // The longest word usually matches the fewest rows, and rules out whole blocks.
+  const sortedWords = state === null ? [...new Set(words)].sort((a, b) => b.length - a.length) : [];
+  return filterGroups(groups, (block) => {
+    const conditions = [
+      ...(state === null ? [] : [() => markLabel(block, block.states, state)]),
+      ...sortedWords.map((word) => () => markWord(block, word)),
+      ...(brand === null ? [] : [() => markLabel(block, block.brands, brand)]),
+    ];
+    return intersectMarks(conditions);
+  });
 }
 
-function matchState({ states }: StationBlock, state: string): RowPredicate | null {
-  const stateIndex = states.findName(state);
-  const { indexes } = states;
-  return stateIndex === -1 ? null : (row) => indexes[row] === stateIndex;
-}
-
-/** Scans the name column for the first of `words`, and tests only the rows found for the others. */
-function matchWords(
-  block: StationBlock,
-  [firstWord, ...otherWords]: string[],
-): RowPredicate | null {
-  const predicate = matchWord(block, firstWord);
-  return (
-    predicate &&
-    otherWords.reduce((previous, word) => requireWord(block, word, previous), predicate)
+/** Null when a condition marks no row. The later ones are then not computed. */
+function intersectMarks(conditions: (() => Uint8Array | null)[]): RowPredicate | null {
+  const markLists: Uint8Array[] = [];
+  for (const markRows of conditions) {
+    const marks = markRows();
+    if (!marks) return null;
+    markLists.push(marks);
+  }
+  const [firstMarks, ...otherMarks] = markLists;
+  return otherMarks.reduce<RowPredicate>(
+    (predicate, marks) => (row) => marks[row] === 1 && predicate(row),
+    (row) => firstMarks[row] === 1,
   );
 }
 
-function matchWord(
-  { count, foldedNames, cities, states }: StationBlock,
-  word: string,
-): RowPredicate | null {
-  const nameMarks = new Uint8Array(count);
-  foldedNames.markRows(word, nameMarks);
-  const cityMarks = cities.markNames(word);
-  const stateMarks = states.markNames(word);
-  if (!cityMarks.includes(1) && !stateMarks.includes(1)) {
-    return nameMarks.includes(1) ? (row) => nameMarks[row] === 1 : null;
-  }
-  const cityIndexes = cities.indexes;
-  const stateIndexes = states.indexes;
-  return (row) =>
-    nameMarks[row] === 1 ||
-    cityMarks[cityIndexes[row]] === 1 ||
-    stateMarks[stateIndexes[row]] === 1;
+function markLabel(block: StationBlock, column: LabelColumn, label: string): Uint8Array | null {
+  if (!column.labels.includes(label)) return null;
+  // A brand has one label for each of its sources.
+  const labelMarks = Uint8Array.from(column.labels, (other) => Number(other === label));
+  const marks = new Uint8Array(block.count);
+  addLabelMarks(marks, column, labelMarks);
+  return marks;
 }
 
-function requireWord(
-  { foldedNames, cities, states }: StationBlock,
-  word: string,
-  predicate: RowPredicate,
-): RowPredicate {
-  const cityMarks = cities.markNames(word);
-  const stateMarks = states.markNames(word);
-  return (row) =>
-    predicate(row) &&
-    (foldedNames.getValue(row).includes(word) ||
-      cityMarks[cities.indexes[row]] === 1 ||
-      stateMarks[states.indexes[row]] === 1);
+function markWord(block: StationBlock, word: string): Uint8Array | null {
+  const marks = new Uint8Array(block.count);
+  let isFound = block.foldedNames.markRows(word, marks);
+  if (block.getDetails?.().markRows(word, marks)) isFound = true;
+  for (const column of [block.cities, block.states, block.brands]) {
+    const labelMarks = column.markLabels(word);
+    if (!labelMarks) continue;
+    addLabelMarks(marks, column, labelMarks);
+    isFound = true;
+  }
+  return isFound ? marks : null;
+}
+
+function addLabelMarks(marks: Uint8Array, { indexes }: LabelColumn, labelMarks: Uint8Array): void {
+  for (let row = 0, rowCount = marks.length; row < rowCount; row++) {
+    if (labelMarks[indexes[row]] === 1) marks[row] = 1;
+  }
 }
