@@ -1,6 +1,8 @@
 package place
 
 import (
+	"math"
+	"regexp"
 	"slices"
 
 	"sahifuel/server/internal/station"
@@ -10,8 +12,8 @@ const (
 	neighbourhoodRadiusKm = 2
 	// officeRadiusKm is how far from its PIN code's centre an office can be.
 	officeRadiusKm = 15
-	// minAddressNameCount outlets must agree on a name that the directory lacks.
-	minAddressNameCount = 2
+	// A mention this far from the PIN code's centre counts half, since a city can have a name twice.
+	halfWeightDistanceKm = 5
 )
 
 // candidateRank orders the kinds of evidence for a name, the most reliable first.
@@ -20,10 +22,14 @@ type candidateRank int
 const (
 	rankHeadOffice candidateRank = iota
 	rankSubOffice
+	rankOfficeBaseName
 	rankDistrict
 	rankBranchOffice
 	rankAddress
 )
+
+// partSuffixPattern finds Borivali in "Borivali East", but not Defence in "Defence Colony".
+var partSuffixPattern = regexp.MustCompile(`^(.{4,}) (?:East|West|North|South|RS|R\.S)$|^(\pL{8,}) (?:Colony|Bazaa?r|Town|City|Camp|Cantt|Market)$`)
 
 var officeRanks = map[OfficeType]candidateRank{HeadOffice: rankHeadOffice, SubOffice: rankSubOffice, BranchOffice: rankBranchOffice}
 
@@ -32,6 +38,8 @@ type candidate struct {
 	Neighbourhood
 	rank         candidateRank
 	mentionCount int
+	// district is set for an office.
+	district string
 }
 
 // locateOffices places an office at the nearby outlets whose address names it, or else at
@@ -43,18 +51,24 @@ func locateOffices(offices []PostOffice, pincodes pincodeIndex, mentions mention
 		if pincode == nil {
 			continue
 		}
-		position, samples := pincode.Position, mentions.findNear(office.Name, pincode.Position, officeRadiusKm)
+		samples := mentions.findNear(office.Name, pincode.Position, officeRadiusKm)
+		mentionCount := len(samples)
 		if office.Type != BranchOffice {
 			key := district{pincode.Town.State, office.District}
 			pincodesByDistrict[key] = append(pincodesByDistrict[key], pincode)
-		} else if len(samples) == 0 {
-			continue
+			for i := range samples {
+				samples[i].weight = 2 / (1 + math.Pow(samples[i].DistanceKm(pincode.Position)/halfWeightDistanceKm, 2))
+			}
+			samples = append(samples, sample{pincode.Position, 1})
 		}
 		if len(samples) > 0 {
-			// The PIN code's centre decides between groups of equal size.
-			position = findDensestCentre(append(samples, sample{position, 1}), neighbourhoodRadiusKm)
+			place := Neighbourhood{Name: office.Name, Position: findDensestCentre(samples, neighbourhoodRadiusKm), Pincode: pincode}
+			candidates = append(candidates, candidate{place, officeRanks[office.Type], mentionCount, office.District})
+			if baseName := partSuffixPattern.ReplaceAllString(office.Name, "$1$2"); baseName != office.Name && office.Type != BranchOffice {
+				place.Name = baseName
+				candidates = append(candidates, candidate{place, rankOfficeBaseName, mentionCount, ""})
+			}
 		}
-		candidates = append(candidates, candidate{Neighbourhood{office.Name, position, pincode, 0}, officeRanks[office.Type], len(samples)})
 	}
 	return append(candidates, locateDistricts(pincodesByDistrict)...)
 }
@@ -64,8 +78,6 @@ type district struct{ state, name string }
 const (
 	// minDistrictOfficeCount leaves out a district's few offices that lie across a state border.
 	minDistrictOfficeCount = 5
-	// officesPerMention converts a district's size to the scale of the other candidates.
-	officesPerMention = 3
 )
 
 // locateDistricts places a district at the densest group of its offices' PIN codes.
@@ -79,17 +91,17 @@ func locateDistricts(pincodesByDistrict map[district][]*Pincode) (candidates []c
 			samples[i] = sample{pincode.Position, 1}
 		}
 		pincode := findNearestPincode(pincodes, findDensestCentre(samples, townRadiusKm))
-		candidates = append(candidates, candidate{Neighbourhood{key.name, pincode.Position, pincode, 0}, rankDistrict, len(pincodes) / officesPerMention})
+		candidates = append(candidates, candidate{Neighbourhood{key.name, pincode.Position, pincode, 0}, rankDistrict, len(pincodes), ""})
 	}
 	return candidates
 }
 
-// locateAddressNames finds the names that several outlets of one city have as a part of their address, close together.
+// locateAddressNames places each name in the addresses of a city at the densest group of its outlets.
 func locateAddressNames(addressNames map[addressName][]*station.Station, pincodes pincodeIndex, mentions mentionIndex) (candidates []candidate) {
 	for key, named := range addressNames {
 		position := findDensestCentre(createSamples(named), neighbourhoodRadiusKm)
 		samples := mentions.findNear(key.name, position, 2*neighbourhoodRadiusKm)
-		if len(samples) < minAddressNameCount || genericPartPattern.MatchString(key.name) {
+		if len(samples) == 0 || genericPartPattern.MatchString(key.name) {
 			continue
 		}
 		var namedPincodes []*Pincode
@@ -98,7 +110,7 @@ func locateAddressNames(addressNames map[addressName][]*station.Station, pincode
 		}
 		if namedPincodes = slices.DeleteFunc(namedPincodes, func(p *Pincode) bool { return p == nil }); len(namedPincodes) > 0 {
 			place := Neighbourhood{key.name, findMedianPosition(samples), findNearestPincode(namedPincodes, position), 0}
-			candidates = append(candidates, candidate{place, rankAddress, len(samples)})
+			candidates = append(candidates, candidate{place, rankAddress, len(samples), ""})
 		}
 	}
 	return candidates

@@ -13,10 +13,11 @@ import (
 const maxNameWordCount = 4
 
 var (
-	roadWords = []string{"road", "rd", "highway", "hwy", "bypass", "marg", "expressway"}
-	// A name has no number, except as in "Sector 62".
-	addressNamePattern = regexp.MustCompile(`^(\pL[\pL .']{2,28}\pL|Sector \d{1,3})$`)
-	sectorPattern      = regexp.MustCompile(`^Sec(tor)?[ .-]*(No[ .]*)?(\d)`)
+	roadWords   = []string{"road", "rd", "highway", "hwy", "bypass", "marg", "expressway"}
+	namePattern = regexp.MustCompile(`^\pL[\pL .']{2,28}\pL$`)
+	// A part with numbers can still hold a name: "Sector-62", "Site 3 BTM Layout 1st Stage".
+	sectorPattern = regexp.MustCompile(`\bSec(?:tor)?[ .-]*(?:No[ .]*)?(\d{1,3})\b`)
+	estatePattern = regexp.MustCompile(`(?:[\d)] |^)((?:[A-Za-z.]+ ){1,2}(?:Layout|Nagar|Colony|Vihar|Enclave|Park|Bagh))\b`)
 	// These parts give directions or name a kind of place.
 	genericPartPattern = regexp.MustCompile(`(?i)^(near|nr|opp|opposite|next|beside|behind|adj|adjacent|in|on|via|ps|p\.s|` +
 		`survey|sy|plot|khasra|gat|gut|khata|ward|block|mouza|mauza|gram|NH|SH)\b|\b(and|to|no|dealers?|petroleum|pump|highway|hobli)\b|` +
@@ -67,19 +68,31 @@ func groupByAddressName(outlets []*station.Station) map[addressName][]*station.S
 	groups := map[addressName][]*station.Station{}
 	for _, outlet := range outlets {
 		for part := range strings.SplitSeq(outlet.Address, ", ") {
-			if strings.HasPrefix(part, "Sec") {
-				part = sectorPattern.ReplaceAllString(part, "Sector $3")
-			}
-			// Most parts are survey numbers, and are rejected before the slower cleaning.
-			if strings.ContainsAny(part, "0123456789") && !addressNamePattern.MatchString(part) {
-				continue
-			}
-			if key := (addressName{outlet.City, normalize.ListPlaceNames(part, outlet.State)[0]}); addressNamePattern.MatchString(key.name) {
-				groups[key] = append(groups[key], outlet)
+			if name := findAddressName(part, outlet.State); name != "" {
+				groups[addressName{outlet.City, name}] = append(groups[addressName{outlet.City, name}], outlet)
 			}
 		}
 	}
 	return groups
+}
+
+// findAddressName returns the empty string when part holds no name.
+func findAddressName(part, state string) string {
+	if strings.ContainsAny(part, "0123456789") {
+		if match := sectorPattern.FindStringSubmatch(part); match != nil {
+			return "Sector " + match[1]
+		}
+		match := estatePattern.FindStringSubmatch(part)
+		if match == nil {
+			return ""
+		}
+		part = match[1]
+	}
+	return namePattern.FindString(normalize.ListPlaceNames(part, state)[0])
+}
+
+func isRoadName(name string) bool {
+	return slices.Contains(roadWords, strings.ToLower(name[strings.LastIndexByte(name, ' ')+1:]))
 }
 
 // listPhraseKeys returns the key of every run of words in a part of address. It leaves

@@ -11,21 +11,26 @@ import (
 const (
 	// maxNeighbourhoodCount keeps GET /places within 450 KB with Brotli.
 	maxNeighbourhoodCount = 42_000
-	// cellsPerDegree gives cells of about 5 km.
-	cellsPerDegree = 20
-	// cityOutletCount outlets in a cell and the eight around it mark the inside of a large city.
-	cityOutletCount = 60
+	// minCityUrbanity marks the inside of a city of about a million people.
+	minCityUrbanity = 3
+	// Outside cities, this many outlets must agree on a name that the directory lacks.
+	minAddressNameCount = 2
 	// districtRadiusKm is how far a town can be from the centre of the district that is named after it.
 	districtRadiusKm = 100
+	// A town with this many outlets is probably a district too.
+	minDistrictOutletCount = 20
+	// A few outlets give a neighbourhood as their city, which does not make it a town.
+	maxNeighbourhoodOutletCount = 40
 )
 
 // selectNeighbourhoods weighs the candidates, and keeps the best one of each name and area.
 func selectNeighbourhoods(outlets []*station.Station, towns townIndex, candidateLists ...[]candidate) []*Neighbourhood {
 	density := buildDensityGrid(outlets)
-	candidates := slices.Concat(candidateLists...)
-	for i := range candidates {
-		c := &candidates[i]
-		c.Weight = (1 + c.mentionCount) * (cityOutletCount + density.countAround(c.Position)) / cityOutletCount
+	candidates := slices.DeleteFunc(slices.Concat(candidateLists...), func(c candidate) bool {
+		return c.rank == rankAddress && c.mentionCount < minAddressNameCount && density.getUrbanity(c.Position) < minCityUrbanity
+	})
+	for i, c := range candidates {
+		candidates[i].Weight = c.getWeight(density.getUrbanity(c.Position))
 	}
 	slices.SortFunc(candidates, func(a, b candidate) int {
 		// An address name that many outlets use is worth more than a branch office that one does.
@@ -38,10 +43,9 @@ func selectNeighbourhoods(outlets []*station.Station, towns townIndex, candidate
 	var selected []*Neighbourhood
 	for _, c := range candidates {
 		key := station.FoldKey(c.Name)
-		isInCity := c.rank != rankDistrict && density.countAround(c.Position) >= cityOutletCount
+		isInCity := c.rank != rankDistrict && density.getUrbanity(c.Position) >= minCityUrbanity
 		isRepeated := slices.ContainsFunc(townsByKey[key], func(town *Town) bool {
-			// A few outlets give a neighbourhood as their city, which does not make it a town.
-			return c.repeats(town.Position, town.OutletCount) && (!isInCity || town.OutletCount > c.Weight)
+			return c.repeats(town.Position, town.OutletCount) && (!isInCity || town.OutletCount > maxNeighbourhoodOutletCount)
 		}) || slices.ContainsFunc(selectedByKey[key], func(other *Neighbourhood) bool { return c.repeats(other.Position, 0) })
 		if !isRepeated && len(selected) < maxNeighbourhoodCount {
 			selected, selectedByKey[key] = append(selected, &c.Neighbourhood), append(selectedByKey[key], &c.Neighbourhood)
@@ -51,11 +55,26 @@ func selectNeighbourhoods(outlets []*station.Station, towns townIndex, candidate
 	return selected
 }
 
+// getWeight grows with the size of the surrounding city, and slowly with the outlets that name c.
+func (c candidate) getWeight(urbanity float64) int {
+	weight := (1 + urbanity) * math.Cbrt(float64(1+c.mentionCount))
+	switch {
+	case c.rank == rankDistrict:
+		weight = float64(c.mentionCount)
+	case c.rank == rankAddress && isRoadName(c.Name):
+		// A rider who types a town's name does not mean the road that leads there.
+		weight /= 4
+	case c.rank >= rankBranchOffice:
+		weight /= 1.5
+	}
+	return max(1, int(math.Round(weight)))
+}
+
 // repeats reports whether c stands for the place of its name that lies at position.
 // Addresses all over a district end with the district's name, which is that of a town with many outlets.
 func (c candidate) repeats(position station.Position, outletCount int) bool {
 	radiusKm := float64(namesakeRadiusKm)
-	if c.rank == rankDistrict || c.rank == rankAddress && outletCount > c.Weight {
+	if c.rank == rankDistrict || c.rank == rankAddress && outletCount >= minDistrictOutletCount {
 		radiusKm = districtRadiusKm
 	}
 	return c.Position.DistanceKm(position) <= radiusKm
@@ -64,30 +83,4 @@ func (c candidate) repeats(position station.Position, outletCount int) bool {
 func compareNeighbourhoods(a, b *Neighbourhood) int {
 	return cmp.Or(cmp.Compare(a.Pincode.Code, b.Pincode.Code), cmp.Compare(a.Name, b.Name),
 		cmp.Compare(a.Position.Lat, b.Position.Lat), cmp.Compare(a.Position.Lng, b.Position.Lng))
-}
-
-// densityGrid counts the outlets in each cell.
-type densityGrid map[[2]int]int
-
-func buildDensityGrid(outlets []*station.Station) densityGrid {
-	grid := densityGrid{}
-	for _, outlet := range outlets {
-		grid[getCell(outlet.Position)]++
-	}
-	return grid
-}
-
-// countAround counts the outlets in the cell of position and the eight around it.
-func (grid densityGrid) countAround(position station.Position) (outletCount int) {
-	cell := getCell(position)
-	for row := cell[0] - 1; row <= cell[0]+1; row++ {
-		for column := cell[1] - 1; column <= cell[1]+1; column++ {
-			outletCount += grid[[2]int{row, column}]
-		}
-	}
-	return outletCount
-}
-
-func getCell(position station.Position) [2]int {
-	return [2]int{int(math.Floor(position.Lat * cellsPerDegree)), int(math.Floor(position.Lng * cellsPerDegree))}
 }

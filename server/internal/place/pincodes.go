@@ -17,8 +17,9 @@ const (
 	minRegionRadiusKm = 40
 	// regionRadiusFactor multiplies the median distance of a region's outlets from its centre.
 	regionRadiusFactor = 5
-	adjacentCodeCount  = 5
-	adjacentRadiusKm   = 8
+	adjacentCodeCount  = 2
+	// Lakshadweep's codes, 682551 to 682559, share their first digits with Kochi's.
+	lakshadweepPrefix = 68255
 )
 
 type pincodeIndex map[int]*Pincode
@@ -34,7 +35,7 @@ type region struct {
 // buildPincodes places each PIN code at its outlets, and estimates those that only the directory has.
 func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townIndex, mentions mentionIndex) pincodeIndex {
 	pincodes, regions := pincodeIndex{}, map[int]region{}
-	for prefix, regionOutlets := range groupBy(outlets, func(s *station.Station) int { return getCode(s) / codesPerRegion }) {
+	for prefix, regionOutlets := range groupBy(outlets, func(s *station.Station) int { return getRegionPrefix(getCode(s)) }) {
 		if prefix == 0 {
 			continue
 		}
@@ -45,7 +46,7 @@ func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townI
 	}
 	officesByCode := groupBy(offices, func(office PostOffice) int { return office.Pincode })
 	for code := range officesByCode {
-		if r := regions[code/codesPerRegion]; pincodes[code] == nil && len(r.located) > 0 {
+		if r := regions[getRegionPrefix(code)]; pincodes[code] == nil && len(r.located) > 0 {
 			pincodes[code] = r.estimatePincode(code, officesByCode, mentions)
 		}
 	}
@@ -56,6 +57,13 @@ func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townI
 func getCode(outlet *station.Station) int {
 	code, _ := strconv.Atoi(outlet.Pincode)
 	return code
+}
+
+func getRegionPrefix(code int) int {
+	if code/10 == lakshadweepPrefix {
+		return lakshadweepPrefix
+	}
+	return code / codesPerRegion
 }
 
 // buildRegion ignores the outlets far outside the region, whose PIN code is mistyped.
@@ -110,7 +118,7 @@ func (r region) estimatePincode(code int, officesByCode map[int][]PostOffice, me
 	if samples := slices.Concat(listed, mentioned); len(samples) > 0 {
 		position = findDensestCentre(samples, pincodeRadiusKm)
 	} else {
-		position = findDensestCentre(r.sampleAdjacentCodes(code, officesByCode), adjacentRadiusKm)
+		position = findMedianPosition(r.sampleAdjacentCodes(code, officesByCode))
 	}
 	return &Pincode{code, position, findNearestPincode(r.located, position).Town}
 }
@@ -132,7 +140,7 @@ func (r region) sampleAdjacentCodes(code int, officesByCode map[int][]PostOffice
 	}
 	adjacent := slices.SortedStableFunc(slices.Values(r.located), func(a, b *Pincode) int { return cmp.Compare(getGap(a), getGap(b)) })
 	for _, other := range adjacent[:min(adjacentCodeCount, len(adjacent))] {
-		samples = append(samples, sample{other.Position, 1 / math.Sqrt(float64(getGap(other)))})
+		samples = append(samples, sample{other.Position, 1})
 	}
 	return samples
 }

@@ -56,9 +56,7 @@ func (towns townIndex) refine(officePlaces []candidate, mentions mentionIndex) {
 	officesByKey := groupBy(officePlaces, func(c candidate) string { return station.FoldKey(c.Name) })
 	for _, town := range towns {
 		namesakes := slices.DeleteFunc(slices.Clone(officesByKey[station.FoldKey(town.Name)]), func(office candidate) bool {
-			return office.rank > rankSubOffice || !slices.ContainsFunc(town.samples, func(s sample) bool {
-				return s.DistanceKm(office.Position) <= townRadiusKm
-			})
+			return !town.isServedBy(office)
 		})
 		if len(namesakes) > 0 {
 			office := slices.MinFunc(namesakes, func(a, b candidate) int {
@@ -70,6 +68,16 @@ func (towns townIndex) refine(officePlaces []candidate, mentions mentionIndex) {
 		}
 		town.OutletCount = max(town.OutletCount, len(mentions.findNear(town.Name, town.Position, namesakeRadiusKm)))
 	}
+}
+
+// isServedBy reports whether office, which has the town's name, is in this town and not in a namesake.
+func (town *townEvidence) isServedBy(office candidate) bool {
+	radiusKm := float64(townRadiusKm)
+	if office.district == office.Name {
+		radiusKm = districtRadiusKm
+	}
+	return office.rank <= rankSubOffice &&
+		slices.ContainsFunc(town.samples, func(s sample) bool { return s.DistanceKm(office.Position) <= radiusKm })
 }
 
 func (towns townIndex) list() []*Town {
