@@ -23,27 +23,24 @@ type Decision struct {
 	Maintainer string
 }
 
-// DecideChange applies decision in one transaction. Repeating a decision changes nothing.
-func DecideChange(ctx context.Context, store *storage.Store, decision Decision, now time.Time) error {
-	return store.UpdateStations(ctx, func(tx *storage.Store) (bool, error) {
-		change, err := tx.GetHeldChange(ctx, decision.ChangeID)
-		if err != nil {
-			return false, err
-		}
-		if change.Revision == decision.Revision+1 && change.Status == decision.Status && change.Status != hold.StatusPending {
-			return false, nil
-		}
-		isUndo := decision.Status == hold.StatusPending
-		if change.Revision != decision.Revision || isUndo && !change.CanBeUndone() || !isUndo && !change.IsPending() {
-			return false, ErrChangeOutdated
-		}
-		changesStations := change.Status == hold.StatusAccepted || decision.Status == hold.StatusAccepted
-		change.SetStatus(decision.Status, decision.Maintainer, now)
-		if err := tx.SaveHeldChange(ctx, change); err != nil || !changesStations {
-			return false, err
-		}
-		return true, applyHeldItems(ctx, tx, change, now)
-	})
+// DecideChange applies decision, and reports whether that changed stations. Call it inside storage.UpdateStations.
+func DecideChange(ctx context.Context, tx *storage.Store, decision Decision, now time.Time) (change *hold.Change, changesStations bool, err error) {
+	if change, err = tx.GetHeldChange(ctx, decision.ChangeID); err != nil {
+		return nil, false, err
+	}
+	isAllowed := change.IsPending()
+	if decision.Status == hold.StatusPending {
+		isAllowed = change.CanBeUndone()
+	}
+	if !isAllowed || change.Revision != decision.Revision {
+		return nil, false, ErrChangeOutdated
+	}
+	changesStations = change.Status == hold.StatusAccepted || decision.Status == hold.StatusAccepted
+	change.SetStatus(decision.Status, decision.Maintainer, now)
+	if err := tx.SaveHeldChange(ctx, change); err != nil || !changesStations {
+		return change, false, err
+	}
+	return change, true, applyHeldItems(ctx, tx, change, now)
 }
 
 // applyHeldItems gives the stations the run's values if change is accepted, and otherwise their earlier ones.

@@ -31,12 +31,20 @@ func (h *handlers) listQueues() []queue {
 		{Name: "reports", Label: "Reports", Icon: "flag", show: h.showReports, count: h.countOpenReports(report.Reasons)},
 		{Name: "finds", Label: "Finds", Icon: "circle-plus", show: h.showFinds, count: h.countOpenReports(findReasons)},
 		{
+			Name: "held", Label: "Held", Icon: "circle-pause", Summary: "Changes of a run that are too large to publish unseen",
+			show: h.showHeld, count: countItems(h.listPendingChanges),
+		},
+		{
 			Name: "withheld", Label: "Withheld", Icon: "eye-off", Summary: "Listings that look like a price table for a whole state",
 			show: h.showWithheld, count: countInStore(h.store.CountWithheldListings),
 		},
 		{
 			Name: "moved", Label: "Moved", Icon: "map-pin", Summary: "Stations that their source puts far from where riders see them",
 			show: h.showMoved, count: countItems(h.listMovedStations),
+		},
+		{
+			Name: "misplaced", Label: "Misplaced", Icon: "map-pin-off", Summary: "Stations far from the rest of their PIN code",
+			show: h.showMisplaced, count: countInStore(h.store.CountMisplacedStations),
 		},
 		{
 			Name: "duplicates", Label: "Duplicates", Icon: "copy", Summary: "Manual stations that a locator now seems to list",

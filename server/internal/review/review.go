@@ -77,6 +77,7 @@ func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.S
 	private.GET("/stations", h.handleErrors(h.showSearch))
 	private.GET("/stations/:id", h.handleErrors(h.showStation))
 	private.POST("/stations/:id", h.handleAction(createCorrection))
+	private.POST("/held/:id", h.handleAction(decideHeldChange))
 	private.POST("/bulk", h.handleAction(resolveInBulk))
 	private.POST("/corrections/:id/undo", h.handleAction(undoCorrection))
 	return nil

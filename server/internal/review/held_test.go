@@ -1,0 +1,86 @@
+package review_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/source/sourcetest"
+)
+
+const heldPath = "/review/held"
+
+// holdLoss imports 12 outlets with XP100, then a run in which none lists it, and returns the page Held.
+func (f *fixture) holdLoss() response {
+	f.importOutlets(sourcetest.NewOutlets(1, 12, 1, "XP100", "Petrol")...)
+	f.importOutlets(sourcetest.NewOutlets(1, 12, 2, "Petrol")...)
+	return f.getPage(heldPath)
+}
+
+func TestHeldChangeShowsItsCountsAndExamples(t *testing.T) {
+	f := newFixture(t)
+
+	shown := f.holdLoss()
+
+	require.Equal(t, []string{"IndianOil: XP100 would lose 12 of its 12 listings"}, shown.listTexts("article h2"))
+	require.Equal(t, "Example Fuels 1, Hassan", shown.listTexts("article li a")[0])
+	require.Equal(t, 1, f.countQueue(heldPath))
+}
+
+func TestAcceptedChangeReachesTheFeed(t *testing.T) {
+	f := newFixture(t)
+	shown := f.holdLoss()
+	revision := f.getRevision()
+
+	shown = f.clickButton(shown, "Accept", "")
+
+	require.Equal(t, []string{"Accepted. IndianOil: XP100 would lose 12 of its 12 listings"}, shown.listTexts("[role=status]"))
+	require.Empty(t, f.buildFeed().Stations)
+	require.Equal(t, revision+1, f.getRevision())
+}
+
+func TestDiscardedChangeLeavesTheQueueAndTheFeedAsItWas(t *testing.T) {
+	f := newFixture(t)
+
+	f.clickButton(f.holdLoss(), "Discard", "")
+
+	require.Zero(t, f.countQueue(heldPath))
+	require.Len(t, f.buildFeed().Stations, 12)
+}
+
+func TestUndoneAcceptanceRestoresTheFeed(t *testing.T) {
+	f := newFixture(t)
+
+	f.clickButton(f.clickButton(f.holdLoss(), "Accept", ""), "Undo", "")
+
+	require.Len(t, f.buildFeed().Stations, 12)
+	require.Equal(t, 1, f.countQueue(heldPath))
+}
+
+func TestSecondClickOnAcceptGetsTheFirstResult(t *testing.T) {
+	f := newFixture(t)
+	shown := f.holdLoss()
+	first := f.clickButton(shown, "Accept", "")
+
+	second := f.clickButton(shown, "Accept", "")
+
+	require.Equal(t, first.listTexts("[role=status]"), second.listTexts("[role=status]"))
+}
+
+func TestStalePageCannotAcceptAChangeThatARunHasReplaced(t *testing.T) {
+	f := newFixture(t)
+	shown := f.holdLoss()
+	f.importOutlets(sourcetest.NewOutlets(1, 12, 3, "XP100", "Petrol")...)
+
+	require.Equal(t, http.StatusConflict, f.clickButton(shown, "Accept", "").Code)
+	require.Len(t, f.buildFeed().Stations, 12)
+}
+
+func TestFormCannotSupersedeAHeldChange(t *testing.T) {
+	f := newFixture(t)
+	action, values := f.fillForm(f.holdLoss(), "Accept", "")
+	values.Set("status", "superseded")
+
+	require.Equal(t, http.StatusBadRequest, f.sendRequest(http.MethodPost, action, values.Encode()).Code)
+}
