@@ -40,8 +40,8 @@ func TestImplausiblePositionGetsItsDistance(t *testing.T) {
 	checker := plausibility.NewChecker(newCoastalCity())
 
 	for expected, details := range map[string]station.Details{
-		"is 957 km from Portpur and 957 km from PIN code 403001":                         {Position: newPosition(24, 74.2), City: "Portpur", Pincode: "403001"},
-		"is 957 km from the state of Goa":                                                {Position: newPosition(24, 74.2), State: "Goa"},
+		"is 979 km from Portpur and 979 km from PIN code 403001":                         {Position: newPosition(24, 74.2), City: "Portpur", Pincode: "403001"},
+		"is 979 km from the middle of Goa":                                               {Position: newPosition(24, 74.2), State: "Goa"},
 		"is more than 50 km from every known outlet":                                     {Position: newPosition(15.2, 70)},
 		"is 32 km from the nearest known outlet":                                         {Position: newPosition(15.2, 73.7)},
 		"seems to be in the sea or across a border, 3.2 km beyond the last known outlet": {Position: newPosition(15.2, 73.97)},
@@ -56,7 +56,7 @@ func TestMisplacedOutletDoesNotExtendItsCity(t *testing.T) {
 
 	err := plausibility.NewChecker(outlets).Check("", station.Details{Position: newPosition(24, 74.2), City: "Portpur"})
 
-	assert.EqualError(t, err, "is 957 km from Portpur")
+	assert.EqualError(t, err, "is 979 km from Portpur")
 }
 
 func TestCityOfAnotherStateIsNoEvidence(t *testing.T) {

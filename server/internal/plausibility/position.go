@@ -17,12 +17,7 @@ const (
 	minOutletCount = 1000
 	// Fewer than one real outlet in a thousand is farther than this from the next.
 	maxOutletDistanceKm = 20
-	// maxAreaDistanceKm exceeds the extent of a city or a rural PIN code beyond its outlets.
-	maxAreaDistanceKm = 50
-	// One in outlierRatio outlets of an area, up to maxOutlierCount, can be misplaced without extending the area.
-	outlierRatio    = 50
-	maxOutlierCount = 5
-	neighbourCount  = 100
+	neighbourCount      = 100
 
 	// A position is offshore, or across a border, when it is minOffshoreKm from every outlet and
 	// at least minShoreOutletCount neighbours leave a sector of minOpenSectorDegrees around it empty.
@@ -31,23 +26,16 @@ const (
 	minOpenSectorDegrees = 200
 )
 
-// area is a city, a PIN code or a state, with its name as an error shows it.
-type area struct {
-	name string
-	// state separates the cities of one name. It is empty for "any state".
-	state string
-}
-
-// Checker holds the positions of the locators' outlets.
+// Checker holds the positions of the locators' outlets. It is not safe for concurrent use.
 type Checker struct {
-	outlets       spatial.Index
-	outletCount   int
-	outletsByArea map[area][]*station.Station
+	outlets     spatial.Index
+	outletCount int
+	areas       map[areaKey]*area
 }
 
 // NewChecker indexes the active locator outlets among stations, and keeps pointers into that slice.
 func NewChecker(stations []station.Station) *Checker {
-	c := &Checker{outletsByArea: map[area][]*station.Station{}}
+	c := &Checker{areas: map[areaKey]*area{}}
 	for i := range stations {
 		s := &stations[i]
 		if s.SourceKind != station.SourceLocator || s.Retired {
@@ -55,12 +43,15 @@ func NewChecker(stations []station.Station) *Checker {
 		}
 		c.outlets.Add(s)
 		c.outletCount++
-		areas := listStatedAreas(s.Details)
+		keys := listStatedAreas(s.Details)
 		if s.City != "" && s.State != "" && !s.CityInferred {
-			areas = append(areas, area{name: s.City})
+			keys = append(keys, areaKey{name: s.City})
 		}
-		for _, stated := range areas {
-			c.outletsByArea[stated] = append(c.outletsByArea[stated], s)
+		for _, key := range keys {
+			if c.areas[key] == nil {
+				c.areas[key] = &area{}
+			}
+			c.areas[key].outlets = append(c.areas[key].outlets, s)
 		}
 	}
 	return c
@@ -89,55 +80,19 @@ func (c *Checker) Check(stationID string, details station.Details) error {
 
 func (c *Checker) checkAreas(stationID string, details station.Details) error {
 	var distances []string
-	for _, stated := range listStatedAreas(details) {
-		if distanceKm := measureExcessDistance(c.outletsByArea[stated], stationID, details.Position); distanceKm > 0 {
-			distances = append(distances, fmt.Sprintf("%.0f km from %s", distanceKm, stated.name))
+	for _, key := range listStatedAreas(details) {
+		// A state adds nothing to a city or PIN code that is already far.
+		if key.isState && len(distances) > 0 {
+			break
+		}
+		if stated := c.areas[key]; stated != nil && stated.isFarFrom(details.Position, stationID) {
+			distances = append(distances, fmt.Sprintf("%.0f km from %s", stated.centre.DistanceKm(details.Position), key.name))
 		}
 	}
 	if len(distances) == 0 {
 		return nil
 	}
 	return errors.New("is " + strings.Join(distances, " and "))
-}
-
-// listStatedAreas omits inferred values, which follow from the position.
-func listStatedAreas(details station.Details) []area {
-	var areas []area
-	if details.City != "" && !details.CityInferred {
-		areas = append(areas, area{details.City, details.State})
-	}
-	if details.Pincode != "" {
-		areas = append(areas, area{name: "PIN code " + details.Pincode})
-	}
-	if details.State != "" && !details.StateInferred {
-		areas = append(areas, area{name: "the state of " + details.State})
-	}
-	return areas
-}
-
-// measureExcessDistance returns the distance from position to the area of outlets, or zero when
-// that is within maxAreaDistanceKm or outlets has no station but stationID.
-func measureExcessDistance(outlets []*station.Station, stationID string, position station.Position) float64 {
-	outlierCount := min(len(outlets)/outlierRatio, maxOutlierCount)
-	var distances []float64
-	nearCount := 0
-	for _, s := range outlets {
-		if s.ID == stationID {
-			continue
-		}
-		distanceKm := position.DistanceKm(s.Position)
-		if distanceKm <= maxAreaDistanceKm {
-			if nearCount++; nearCount > outlierCount {
-				return 0
-			}
-		}
-		distances = append(distances, distanceKm)
-	}
-	if len(distances) == 0 {
-		return 0
-	}
-	slices.Sort(distances)
-	return distances[outlierCount]
 }
 
 // measureOpenSector returns the widest angle around origin, in degrees, that holds no neighbour.
