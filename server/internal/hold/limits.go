@@ -53,11 +53,12 @@ func (c *PriceComparison) Add(oldPrice, newPrice station.Paise) {
 	}
 }
 
-// IsTooLarge judges the recorded listings.
-func (c *PriceComparison) IsTooLarge() bool {
-	if c.erasedCount >= minErasedCount && c.erasedCount*100 > (c.erasedCount+len(c.oldPrices))*maxErasedPercent {
+// IsTooLarge judges the recorded listings. Once a run has proved faulty, no minimum count applies.
+func (c *PriceComparison) IsTooLarge(isRunFaulty bool) bool {
+	comparedCount := len(c.oldPrices)
+	if (isRunFaulty || c.erasedCount >= minErasedCount) && c.erasedCount*100 > (c.erasedCount+comparedCount)*maxErasedPercent {
 		return true
 	}
-	return len(c.oldPrices) >= minMedianCount &&
+	return (isRunFaulty && comparedCount > 0 || comparedCount >= minMedianCount) &&
 		station.FindMedian(c.newPrices).DiffersFrom(station.FindMedian(c.oldPrices), maxMedianMovePercent)
 }

@@ -15,8 +15,9 @@ type difference struct {
 	// indexes holds the positions in mergeResult.stations of the stations that would change.
 	indexes   []int
 	baseCount int
-	// prices is set for hold.KindPrices.
-	prices hold.PriceComparison
+	// prices and hasFaultyPeer are set for hold.KindPrices. The peer is another product of the run.
+	hasFaultyPeer bool
+	prices        hold.PriceComparison
 }
 
 // isTooLarge judges d. pendingCount other stations already wait for the same change.
@@ -27,7 +28,7 @@ func (d *difference) isTooLarge(pendingCount int) bool {
 	case hold.KindListingsGained:
 		return hold.IsGainTooLarge(len(d.indexes)+pendingCount, d.baseCount)
 	case hold.KindPrices:
-		return d.prices.IsTooLarge()
+		return d.prices.IsTooLarge(d.hasFaultyPeer)
 	case hold.KindPositions:
 		return hold.AreTooManyPinsMoved(len(d.indexes), d.baseCount)
 	}
@@ -81,7 +82,12 @@ func compareListings(stored []station.Station, merged *mergeResult) []*differenc
 			}
 		}
 	}
-	return differences.listChanging()
+	changing := differences.listChanging()
+	hasFaultyPrices := slices.ContainsFunc(changing, func(d *difference) bool { return d.prices.IsTooLarge(false) })
+	for _, d := range changing {
+		d.hasFaultyPeer = hasFaultyPrices
+	}
+	return changing
 }
 
 func (differences differencesByKey) addSpecialtyListings(index int, before, after *station.Station) {

@@ -58,6 +58,15 @@ func TestLimitsOnPrices(t *testing.T) {
 	}
 }
 
+func TestRareProductIsHeldWithTheOtherPricesOfItsRun(t *testing.T) {
+	f := newFixture(t)
+	f.applyComplete(append(newOutlets(2, 9, 0, "Petrol"), newOutlet(1, 0, "E85"))...)
+
+	summary := f.applyComplete(setPrices(append(newOutlets(2, 9, 1, "Petrol"), newOutlet(1, 1, "E85")), 221)...)
+
+	require.Contains(t, listDescriptions(summary.Held), "IndianOil: 1 of 1 E85 prices would change, from a median of ₹110.50 to ₹221.00")
+}
+
 func TestLimitsOnPins(t *testing.T) {
 	for name, test := range map[string]struct {
 		movedCount int

@@ -115,7 +115,7 @@ const heldItemsFormatVersion = 1
 
 func encodeHeldItems(items []hold.Item) ([]byte, error) {
 	var encoded bytes.Buffer
-	compressor := gzip.NewWriter(&encoded)
+	compressor, _ := gzip.NewWriterLevel(&encoded, gzip.BestSpeed) // Only an invalid level is an error.
 	encoder := json.NewEncoder(compressor)
 	if err := encoder.Encode(heldItemsHeader{heldItemsFormatVersion}); err != nil {
 		return nil, err
