@@ -48,6 +48,14 @@ export interface Station extends Coordinates {
   products: Product[];
 }
 
+/** The recent changes to stations outside the main feed. They override the E20 download. */
+export interface E20Changes {
+  stations: Station[];
+  removedIds: string[];
+}
+
+export const NO_E20_CHANGES: E20Changes = { stations: [], removedIds: [] };
+
 export interface FeedMeta {
   version: string;
   generatedAt: string;

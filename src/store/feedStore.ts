@@ -3,7 +3,7 @@ import type { FeedClient } from '../api/feedClient';
 import { parseJson } from '../api/json';
 import { getRequestFailure, type RequestFailure } from '../api/requestFailure';
 import { parseStationFeed } from '../domain/payloads/feedParser';
-import type { FeedMeta, Station } from '../domain/station';
+import { type E20Changes, type FeedMeta, NO_E20_CHANGES, type Station } from '../domain/station';
 import { coalesceCalls } from './concurrency';
 import type { NetworkState } from './networkStore';
 import type { FeedCache } from './persistence/feedCache';
@@ -19,6 +19,7 @@ export interface FeedState {
   status: 'loading' | 'ready' | 'unavailable';
   meta: FeedMeta | null;
   stations: Station[];
+  e20Changes: E20Changes;
   droppedCount: number;
   isRefreshing: boolean;
   /** `network` without a connection; otherwise why the last refresh failed, if it did. */
@@ -45,6 +46,7 @@ export function createFeedStore(
     status: 'loading',
     meta: null,
     stations: [],
+    e20Changes: NO_E20_CHANGES,
     droppedCount: 0,
     isRefreshing: false,
     failure: null,

@@ -7,13 +7,14 @@ export interface StationIndexState {
   index: StationIndex;
 }
 
-/** Rebuilds the index whenever `feed.stations` or `e20.blocks` changes. */
+/** Rebuilds the index whenever the feed is replaced or `e20.blocks` changes. */
 export function createStationIndexStore(
   feed: StoreApi<FeedState>,
   e20: StoreApi<E20State>,
 ): StoreApi<StationIndexState> {
   function buildState(): StationIndexState {
-    return { index: createStationIndex(feed.getState().stations, e20.getState().blocks) };
+    const { stations, e20Changes } = feed.getState();
+    return { index: createStationIndex(stations, e20.getState().blocks, e20Changes) };
   }
 
   const store = createStore<StationIndexState>()(buildState);

@@ -27,8 +27,19 @@ test('joins products to their stations', () => {
   expect(parseStationFeed(FEED)).toEqual({
     meta: { ...META, stationCount: 2 },
     stations: STATIONS,
+    e20Changes: { stations: [], removedIds: [] },
     droppedCount: 0,
   });
+});
+
+test('reads a feed that counts no stations', () => {
+  expect(parseStationFeed(encodeStationFeed([], META))?.stations).toEqual([]);
+});
+
+test('ignores malformed E20 changes', () => {
+  expect(parseStationFeed({ ...FEED, e20Changes: { removedStationIds: [5] } })).toEqual(
+    parseStationFeed(FEED),
+  );
 });
 
 test('orders products best grade first', () => {
@@ -92,7 +103,7 @@ test.each([
     'a generatedAt that Date cannot parse',
     { ...FEED, meta: { ...FEED.meta, generatedAt: '2026-10-10T06:00:00+05' } },
   ],
-  ['a feed without stations', { ...FEED, stations: [] }],
+  ['a feed without the stations that it counts', { ...FEED, stations: [] }],
 ])('returns null for %s', (_, payload) => {
   expect(parseStationFeed(payload)).toBeNull();
 });

@@ -159,3 +159,23 @@ test('the current main feed has listed hours', () => {
     { opensAt: '05:30', closesAt: '23:00' },
   ]);
 });
+
+test('the current main feed has E20 changes', () => {
+  expect(readStationFeed('current')?.e20Changes).toMatchObject({
+    stations: [
+      {
+        id: 'iocl-3',
+        lat: 13.01234,
+        products: [{ pricePerLitre: 103.07 }, { productName: 'XP95' }],
+      },
+    ],
+    removedIds: ['iocl-5'],
+  });
+});
+
+test('the current main feed marks an area-wide listing', () => {
+  expect(readStationFeed('current')?.stations[1].products.map(({ areaWide }) => areaWide)).toEqual([
+    true,
+    false,
+  ]);
+});

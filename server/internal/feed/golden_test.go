@@ -56,7 +56,14 @@ func requireGolden(t *testing.T, fileName string, document feed.Document) {
 func TestStationFeedEqualsGoldenFile(t *testing.T) {
 	confirmations := confirmE0(11)
 
-	requireGolden(t, "stations.json", buildStations(t, createGoldenStationSet(t), confirmations, 12))
+	stationSet := createGoldenStationSet(t)
+	stationSet.Specialty[1].Products[0].AreaWide = true
+	stationSet.E20Changes = []feed.E20Change{
+		{StationID: "iocl-3", ChangedAt: sourcetest.GetTime(10), Station: stationSet.E20Only[1]},
+		{StationID: "iocl-5", ChangedAt: sourcetest.GetTime(10)},
+	}
+
+	requireGolden(t, "stations.json", buildStations(t, stationSet, confirmations, 12))
 }
 
 func TestE20PayloadEqualsGoldenFile(t *testing.T) {

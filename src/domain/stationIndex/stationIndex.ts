@@ -10,7 +10,7 @@ import {
 import { narrowGrades } from '../search/queryTerms';
 import { parseQuery } from '../search/searchQuery';
 import { searchGroups } from './textQuery/groupSearch';
-import type { IsoDate, Station } from '../station';
+import { type E20Changes, type IsoDate, NO_E20_CHANGES, type Station } from '../station';
 import { getOutletId } from './stationBlock';
 import {
   createStationSelection,
@@ -28,20 +28,30 @@ export interface StationIndex {
   select(filter: FilterState, today: IsoDate): StationSelection;
 }
 
-/** A station that is in both `stations` and `e20Blocks` appears once, from `stations`. */
-export function createStationIndex(stations: Station[], e20Blocks: GroupedBlock[]): StationIndex {
-  const mainBlocks = stations.length > 0 ? [groupRows(createMainFeedBlock(stations))] : [];
-  const groups = [
-    ...mainBlocks.flatMap(({ groups }) => groups),
-    ...excludeStations(
-      e20Blocks.flatMap(({ groups }) => groups),
-      stations,
-    ),
-  ];
+/**
+ * `stations` and `e20Changes` override `e20Blocks`. Without `e20Blocks`, a changed E20 station can
+ * be looked up but is not selected, so that a few E20-only stations are not mistaken for all.
+ */
+export function createStationIndex(
+  stations: Station[],
+  e20Blocks: GroupedBlock[],
+  e20Changes: E20Changes = NO_E20_CHANGES,
+): StationIndex {
+  const mainBlocks = groupStations(stations);
+  const changedBlocks = groupStations(e20Changes.stations);
+  const groups = listGroups(mainBlocks);
+  if (e20Blocks.length > 0) {
+    const overriddenIds = [...stations, ...e20Changes.stations].map(({ id }) => id);
+    groups.push(
+      ...listGroups(changedBlocks),
+      ...excludeStations(listGroups(e20Blocks), [...overriddenIds, ...e20Changes.removedIds]),
+    );
+  }
 
   return {
     getStation(id) {
-      for (const { block } of [...mainBlocks, ...e20Blocks]) {
+      if (e20Changes.removedIds.includes(id)) return undefined;
+      for (const { block } of [...mainBlocks, ...changedBlocks, ...e20Blocks]) {
         const row = block.outletIds
           .findRows(getOutletId(id))
           .find((candidate) => block.getId(candidate) === id);
@@ -61,11 +71,18 @@ export function createStationIndex(stations: Station[], e20Blocks: GroupedBlock[
   };
 }
 
+function groupStations(stations: Station[]): GroupedBlock[] {
+  return stations.length > 0 ? [groupRows(createMainFeedBlock(stations))] : [];
+}
+
+function listGroups(blocks: GroupedBlock[]): RowGroup[] {
+  return blocks.flatMap(({ groups }) => groups);
+}
+
 /** Compares outlet IDs first, which saves building a full ID for every row. */
-function excludeStations(groups: RowGroup[], stations: Station[]): RowGroup[] {
-  if (groups.length === 0) return groups;
-  const ids = new Set(stations.map(({ id }) => id));
-  const outletIds = new Set(stations.map(({ id }) => getOutletId(id)));
+function excludeStations(groups: RowGroup[], stationIds: string[]): RowGroup[] {
+  const ids = new Set(stationIds);
+  const outletIds = new Set(stationIds.map(getOutletId));
   return filterGroups(groups, (block) => {
     const values = block.outletIds.getValues();
     const excludedRows = new Set<number>();
