@@ -28,6 +28,8 @@ export interface ServerSettings {
   port: number;
   /** The origins that serve the browser preview. */
   previewOrigins: string[];
+  /** The origin of a proxy in front of the server. */
+  publicUrl?: string;
 }
 
 /** The environment of every `stationfeed` command, for `npm run dev` and the browser tests alike. */
@@ -35,12 +37,13 @@ function createEnvironment(settings: ServerSettings): NodeJS.ProcessEnv {
   return {
     FEED_POLL_INTERVAL: '1s',
     CONFIRMATION_INTERVAL: '1s',
+    OPERATOR_EMAIL: 'operator@example.com',
     ...process.env,
     MYSQL_DSN: settings.dsn,
     LISTEN_ADDRESS: `${settings.listenHost}:${settings.port}`,
     CORS_ORIGINS: settings.previewOrigins.join(','),
     REVIEW_SIGNING_KEY,
-    REVIEW_PUBLIC_URL: getServerUrl(settings),
+    REVIEW_PUBLIC_URL: settings.publicUrl ?? getServerUrl(settings),
   };
 }
 

@@ -1,18 +1,39 @@
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
 import { issueSignInLink } from '../../../dev/stack/stationfeed';
+import { toIndianDate } from '../../../src/domain/calendar';
 import type { FeedServer } from './feedServer';
 
 const REPORTS = [
   ['iocl-900001', 'wrong_price', 'E0', 'The board showed ₹171.20 this morning.'],
   ['iocl-900001', 'wrong_price', 'E0', null],
-  ['iocl-900001', 'grade_not_available', 'E0', 'मंगलवार से XP100 नहीं है, says the attendant.'],
+  [
+    'iocl-900001',
+    'grade_not_available',
+    'E0',
+    'मंगलवार से XP100 नहीं है, says the attendant.',
+    'XP100',
+  ],
   ['hpcl-900002', 'wrong_location', null, 'x'.repeat(300)],
   ['bpcl-0000900004', 'closed_permanently', null, null],
 ];
+
+const MANUAL_CSV = `product,price,source,verified_on,brand,name,latitude,longitude,city
+E85,84.10,Visit,${toIndianDate(Date.now())},IndianOil,Neem Flex Point,12.9990,77.6600,Bengaluru`;
+
+/** Every HP outlet of one territory lists Power 100, so all 45 listings are withheld. */
+export function createAreaWideOutlets() {
+  return Array.from({ length: 45 }, (_, index) => ({
+    ...FIXED_OUTLETS[1],
+    outletId: String(910000 + index),
+    name: `Coral Auto Centre ${index + 1}`,
+    ...{ city: 'Kavaratti', state: 'Lakshadweep', pincode: '682555', lat: 10.56, lng: 72.64 },
+  }));
+}
 
 async function fillQueues(page: Page, feedServer: FeedServer) {
   const submit = (route: string, fields: object) =>
@@ -20,20 +41,20 @@ async function fillQueues(page: Page, feedServer: FeedServer) {
       data: { localId: randomUUID(), createdAt: new Date().toISOString(), ...fields },
       failOnStatusCode: true,
     });
-  for (const [stationId, reason, grade, note] of REPORTS) {
-    await submit('/reports', { stationId, reason, grade, note });
+  for (const [stationId, reason, grade, note, productName] of REPORTS) {
+    await submit('/reports', { stationId, reason, grade, note, productName });
   }
   await submit('/confirmations', { stationId: 'iocl-900001', grade: 'E0' });
+  await submit('/finds', { stationId: 'hpcl-900002', productName: 'E85', note: 'New nozzle.' });
+  await submit('/finds', { stationId: 'bpcl-0000900003', productName: 'Speed 100' });
 
-  const areaWideOutlets = Array.from({ length: 45 }, (_, index) => ({
-    ...FIXED_OUTLETS[1],
-    outletId: String(910000 + index),
-    name: `Coral Auto Centre ${index + 1}`,
-    ...{ city: 'Kavaratti', state: 'Lakshadweep', pincode: '682555', lat: 10.56, lng: 72.64 },
-  }));
+  const csvPath = test.info().outputPath('manual.csv');
+  await writeFile(csvPath, MANUAL_CSV);
+  await feedServer.runCommand('import-csv', csvPath);
   await feedServer.importOutlets([
-    ...areaWideOutlets,
+    ...createAreaWideOutlets(),
     { ...FIXED_OUTLETS[1], lat: 13.1, ageDays: 1 },
+    { ...FIXED_OUTLETS[0], outletId: '900099', name: 'Neem Fuels', lat: 12.99902, lng: 77.66 },
   ]);
 }
 
@@ -71,6 +92,13 @@ export async function walkThroughReviewPages(
   await page.getByLabel('Price of XP100').fill('171.20');
   await press('Save price');
   await capture('station-saved', 'resolved 2 reports');
+  await page.getByText('Correct the position').click();
+  await page.getByLabel('Latitude, longitude').fill('12.9936, 77.6046');
+  await press('Save position');
+  await capture('station-question', 'Move it 2.2 km');
+  await openLink('Resolved');
+  await page.getByText('Erase this note').click();
+  await capture('station-resolved', 'This cannot be undone');
   await press('Mark as closed');
   await page.getByText('Correct the position').click();
   await page.getByText('Marked as closed').last().scrollIntoViewIfNeeded();
@@ -84,6 +112,19 @@ export async function walkThroughReviewPages(
   await openSection('moved');
   await capture('moved', '13 km away');
   await press('Accept move');
+  await openSection('checks');
+  await capture('checks', 'Manual stations that a locator');
+  await page.getByRole('main').getByRole('link', { name: 'Duplicates' }).click();
+  await capture('duplicates', '2 m apart');
+  await press('Merge');
+  await capture('duplicates-empty', 'Merged into iocl-900099');
+  await openLink('Finds');
+  await capture('finds', 'New nozzle.');
+  await press('Publish E85');
+  await capture('finds-published', 'E85 published');
+  await openSection('bulk');
+  await capture('bulk', '1 confirmation at 1 station');
+  await press('Clear confirmations');
   await openLink('History');
   await capture('history', 'Undone by Maintainer');
   await openLink('Sources');
@@ -91,4 +132,10 @@ export async function walkThroughReviewPages(
   await page.getByRole('searchbox').fill('gulmohar');
   await press('Search');
   await capture('search', 'iocl-900001');
+  await openSection('unknown');
+  await capture('not-found', 'Nothing at this address');
+  await page.goto(`${feedServer.url}/privacy`);
+  await capture('privacy', 'Erased 180 days');
+  await openLink('हिन्दी');
+  await capture('privacy-hindi', '180 दिन');
 }
