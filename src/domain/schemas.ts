@@ -13,9 +13,19 @@ export const timestampSchema = v.pipe(
 
 /** Checks a whole column at once: a schema for each item is too slow for a million values. */
 export const integerColumnSchema = v.custom<number[]>(
-  (value) => Array.isArray(value) && value.every(Number.isInteger),
-  'Expected an array of integers',
+  isInt32Column,
+  'Expected an array of 32-bit integers',
 );
+
+/** On Hermes, `every(Number.isInteger)` is three times slower. */
+function isInt32Column(column: unknown): boolean {
+  if (!Array.isArray(column)) return false;
+  for (let row = 0, rowCount = column.length; row < rowCount; row++) {
+    const value: unknown = column[row];
+    if (typeof value !== 'number' || (value | 0) !== value) return false;
+  }
+  return true;
+}
 
 /** An array schema that drops invalid items and keeps the others. */
 export function createListSchema<Item>(

@@ -1,12 +1,11 @@
 /** Latin accents, the Devanagari nukta, zero-width joiners and the typographic apostrophe. */
-const IGNORED_CHARACTERS = /[\u0300-\u036f]|\u093c|\u200c|\u200d|\u2019/g;
+const IGNORED_CHARACTERS = /[\u0300-\u036f\u093c\u2019\u200c\u200d]/g;
 /** The chandrabindu, and a half nasal before a stop: मुम्बई is also spelled मुंबई. */
 const NASAL_SPELLINGS = /\u0901|[ङञणनम]\u094d(?=[क-घच-झट-ढत-धप-भ])/g;
 const ANUSVARA = '\u0902';
 const DEVANAGARI_DIGITS = /[\u0966-\u096f]/g;
 const DEVANAGARI_ZERO = 0x966;
-/** A full stop ends a word where more than an initial follows: "M.G.Road" is "mg road". */
-const WORD_ENDING_STOP = /\.(?=[a-z]{2})/g;
+const TWO_LETTERS = /^[a-z]{2}$/;
 const WORD_SEPARATORS = /[\s,/()-]+/;
 const IRREGULAR_SEPARATORS = /[ ,/()-]{2,}|[,/()-]/g;
 const DIGIT_ZERO = 0x30;
@@ -20,12 +19,19 @@ export function foldText(text: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
-    .replace(WORD_ENDING_STOP, ' ')
-    .replaceAll('.', '')
+    .replaceAll('.', foldFullStop)
     .replaceAll("'", '')
     .replaceAll('&', 'and')
     .replace(NASAL_SPELLINGS, ANUSVARA)
     .replace(DEVANAGARI_DIGITS, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+/**
+ * A full stop ends a word where more than an initial follows: "M.G.Road" is "mg road". On Hermes, a
+ * pattern with a lookahead would cost more than the rest of the fold.
+ */
+function foldFullStop(_stop: string, offset: number, text: string): string {
+  return TWO_LETTERS.test(text.slice(offset + 1, offset + 3)) ? ' ' : '';
 }
 
 /** Also leaves one space between the words of each line. */

@@ -1,5 +1,10 @@
 import { isWordBoundary } from '../text';
 
+/** The rows of a block are summarised in runs of this length. */
+export const GROUP_SIZE = 64;
+
+export type RowPredicate = (row: number) => boolean;
+
 /** One string per row, held as one string: 100,000 separate strings cost far more memory. */
 export class TextColumn {
   private cachedOffsets: Int32Array | undefined;
@@ -46,28 +51,30 @@ export class TextColumn {
   }
 
   /**
-   * Sets `marks[row]` to 1 for each row with a word that starts with `prefix`, which must not be
-   * empty. Returns whether there is such a row.
+   * Tests whether `prefix`, which must not be empty, starts a word of a row. Null when it starts
+   * none. The predicate scans the text once, so it must be called with ascending rows.
    */
-  markRows(prefix: string, marks: Uint8Array): boolean {
+  matchPrefix(prefix: string): RowPredicate | null {
     const { text } = this;
-    let offset = text.indexOf(prefix);
-    if (offset === -1) return false;
+    let matchOffset = findWordStart(text, prefix, 0);
+    if (matchOffset === Infinity) return null;
     const { offsets } = this;
-    let nextRow = 1;
-    let isFound = false;
-    while (offset !== -1) {
-      if (offset > 0 && !isWordBoundary(text.charCodeAt(offset - 1))) {
-        offset = text.indexOf(prefix, offset + 1);
-        continue;
-      }
-      while (offsets[nextRow] <= offset) nextRow++;
-      marks[nextRow - 1] = 1;
-      isFound = true;
-      offset = text.indexOf(prefix, offsets[nextRow]);
-    }
-    return isFound;
+    return (row) => {
+      if (matchOffset >= offsets[row + 1]) return false;
+      if (matchOffset >= offsets[row]) return true;
+      matchOffset = findWordStart(text, prefix, offsets[row]);
+      return matchOffset < offsets[row + 1];
+    };
   }
+}
+
+/** The first offset from `startOffset` on at which `prefix` starts a word, or Infinity. */
+function findWordStart(text: string, prefix: string, startOffset: number): number {
+  let offset = text.indexOf(prefix, startOffset);
+  while (offset > 0 && !isWordBoundary(text.charCodeAt(offset - 1))) {
+    offset = text.indexOf(prefix, offset + 1);
+  }
+  return offset === -1 ? Infinity : offset;
 }
 
 function findRowOffsets(text: string, rowCount: number): Int32Array {
@@ -110,4 +117,14 @@ export function createDictionaryColumn<K extends number | string, T>(
     indexes[row] = index;
   }
   return { values, indexes };
+}
+
+/** On Hermes, passing `values` to the constructor is 15 times slower. */
+export function toTypedArray<Column extends { set(values: ArrayLike<number>): void }>(
+  ColumnType: new (length: number) => Column,
+  values: ArrayLike<number>,
+): Column {
+  const column = new ColumnType(values.length);
+  column.set(values);
+  return column;
 }

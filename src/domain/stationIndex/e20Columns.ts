@@ -2,7 +2,7 @@ import { fromEpochDay } from '../calendar';
 import type { E20BlockRecord, E20Header } from '../payloads/e20Format';
 import { decodeDeltas, isValidColumn } from '../payloads/integerColumns';
 import type { Product, Station } from '../station';
-import { TextColumn } from './columns';
+import { TextColumn, toTypedArray } from './columns';
 
 type ColumnName<Column> = {
   [Name in keyof E20BlockRecord]: E20BlockRecord[Name] extends Column ? Name : never;
@@ -54,11 +54,18 @@ export class E20Columns {
 
     this.lats = readDegrees('latDeltas', 90);
     this.lngs = readDegrees('lngDeltas', 180);
-    this.stateIndexes = new Uint16Array(readIntegers('stateIndexes', count, 0, states.length - 1));
-    this.sourceIndexes = new Uint16Array(
+    this.stateIndexes = toTypedArray(
+      Uint16Array,
+      readIntegers('stateIndexes', count, 0, states.length - 1),
+    );
+    this.sourceIndexes = toTypedArray(
+      Uint16Array,
       readIntegers('sourceIndexes', count, 0, sources.length - 1),
     );
-    this.confirmedDays = new Uint16Array(readIntegers('confirmedDays', count, 0, MAX_UINT16));
+    this.confirmedDays = toTypedArray(
+      Uint16Array,
+      readIntegers('confirmedDays', count, 0, MAX_UINT16),
+    );
     this.outletIds = readTextColumn(record, 'outletIds');
     this.names = readTextColumn(record, 'names');
     this.addresses = readTextColumn(record, 'addresses');
@@ -67,16 +74,19 @@ export class E20Columns {
     this.phones = readTextColumn(record, 'phones');
 
     const productCounts = readIntegers('productCounts', count, 1, MAX_UINT16);
-    this.productOffsets = new Int32Array(decodeDeltas([0].concat(productCounts), 1));
+    this.productOffsets = toTypedArray(Int32Array, decodeDeltas([0].concat(productCounts), 1));
     const total = this.productOffsets[count];
-    this.productNameIndexes = new Uint16Array(
+    this.productNameIndexes = toTypedArray(
+      Uint16Array,
       readIntegers('productNameIndexes', total, 0, productNames.length - 1),
     );
-    this.pricesPaise = new Int32Array(readIntegers('pricesPaise', total, 0, MAX_INT32));
-    this.verifiedDayOffsets = new Int16Array(
+    this.pricesPaise = toTypedArray(Int32Array, readIntegers('pricesPaise', total, 0, MAX_INT32));
+    this.verifiedDayOffsets = toTypedArray(
+      Int16Array,
       readIntegers('verifiedDayOffsets', total, -MAX_INT16, MAX_INT16),
     );
-    this.priceDayOffsets = new Int16Array(
+    this.priceDayOffsets = toTypedArray(
+      Int16Array,
       readIntegers('priceDayOffsets', total, -MAX_INT16, MAX_INT16),
     );
   }
@@ -94,7 +104,7 @@ export class E20Columns {
   /** For each row, the latest day on which one of its products was verified. */
   getLatestVerifiedDays(): Int32Array {
     const { productOffsets, verifiedDayOffsets } = this;
-    const days = new Int32Array(this.confirmedDays);
+    const days = toTypedArray(Int32Array, this.confirmedDays);
     if (!verifiedDayOffsets.some(Boolean)) return days;
     for (let row = 0, index = 0; row < days.length; row++) {
       let minOffset = MAX_INT16;
@@ -149,7 +159,7 @@ export class E20Columns {
 
 function readTextColumn(record: E20BlockRecord, name: ColumnName<string>): TextColumn {
   const text = record[name];
-  const valueCount = text.length - text.replaceAll('\n', '').length + 1;
+  const valueCount = text.split('\n').length;
   if (valueCount !== record.count) {
     throw new Error(`E20 column ${name} has ${valueCount} values, expected ${record.count}`);
   }

@@ -1,45 +1,56 @@
-import { createDictionaryColumn, TextColumn } from './columns';
-import { foldAddress } from '../search/searchQuery';
 import type { Station } from '../station';
-import { createStationBlock, getOutletId, type StationBlock } from './stationBlock';
+import { createDictionaryColumn, TextColumn, toTypedArray } from './columns';
+import { createSearchColumns, type SearchColumns } from './searchColumns';
+import { getOutletId, type StationBlock } from './stationBlock';
 import { sortByZOrder } from './zOrder';
 
 /** `feedStations` must not be empty. */
 export function createMainFeedBlock(feedStations: Station[]): StationBlock {
   // The feed is in ID order. A query can skip a row group only when its stations are close together.
   const stations = sortByZOrder(feedStations);
-  const joinColumn = (getValue: (station: Station) => string): string =>
-    stations.map((station) => getValue(station).replaceAll('\n', ' ')).join('\n');
-  let details: TextColumn | undefined;
+  // The first screen is the map, which reads no text.
+  let searchColumns: SearchColumns | undefined;
 
-  return createStationBlock(
-    {
-      count: stations.length,
-      outletIds: new TextColumn(
-        joinColumn(({ id }) => getOutletId(id)),
-        stations.length,
-      ),
-      lats: new Float64Array(stations.map(({ lat }) => lat)),
-      lngs: new Float64Array(stations.map(({ lng }) => lng)),
-      listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
-      getId: (row) => stations[row].id,
-      getStation: (row) => stations[row],
-      getDetails: () =>
-        (details ??= new TextColumn(foldAddress(joinColumn(getDetailText)), stations.length)),
-    },
-    {
-      names: joinColumn(({ name }) => name),
-      cities: joinColumn(({ city }) => city),
-      states: createDictionaryColumn(
-        stations.map(({ state }) => state),
-        (state) => state,
-      ),
-      brands: createDictionaryColumn(
-        stations.map(({ brand }) => brand),
-        (brand) => brand,
-      ),
-    },
-  );
+  return {
+    count: stations.length,
+    outletIds: new TextColumn(
+      joinLines(stations.map(({ id }) => getOutletId(id))),
+      stations.length,
+    ),
+    lats: toTypedArray(
+      Float64Array,
+      stations.map(({ lat }) => lat),
+    ),
+    lngs: toTypedArray(
+      Float64Array,
+      stations.map(({ lng }) => lng),
+    ),
+    listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
+    getId: (row) => stations[row].id,
+    getStation: (row) => stations[row],
+    getSearchColumns: () => (searchColumns ??= createFeedSearchColumns(stations)),
+  };
+}
+
+function createFeedSearchColumns(stations: Station[]): SearchColumns {
+  return createSearchColumns({
+    rowCount: stations.length,
+    names: joinLines(stations.map(({ name }) => name)),
+    cities: joinLines(stations.map(({ city }) => city)),
+    details: joinLines(stations.map(getDetailText)),
+    states: createDictionaryColumn(
+      stations.map(({ state }) => state),
+      (state) => state,
+    ),
+    brands: createDictionaryColumn(
+      stations.map(({ brand }) => brand),
+      (brand) => brand,
+    ),
+  });
+}
+
+function joinLines(values: string[]): string {
+  return values.map((value) => value.replaceAll('\n', ' ')).join('\n');
 }
 
 function getDetailText({ address, pincode, products }: Station): string {

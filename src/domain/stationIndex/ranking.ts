@@ -1,4 +1,5 @@
 import { getCenter, getDistanceKm, getRadiusKm, type Coordinates } from '../geo';
+import { GROUP_SIZE } from './columns';
 import type { RowGroup, RowReference } from './rowGroup';
 import type { StationBlock } from './stationBlock';
 
@@ -14,8 +15,9 @@ interface RankedRow<Key> extends RowReference {
 
 export function rankByName(groups: RowGroup[], limit: number): RowReference[] {
   return rankRows(groups, limit, {
-    getKey: (block, row) => block.foldedNames.getValue(row),
-    getLowerBound: ({ minName }) => minName,
+    getKey: (block, row) => block.getSearchColumns().names.getValue(row),
+    getLowerBound: ({ block, rows }) =>
+      block.getSearchColumns().minNames[Math.floor(rows[0] / GROUP_SIZE)],
   });
 }
 

@@ -1,8 +1,7 @@
 import type { Listing } from '../filter';
 import { mergeBounds, type Bounds, type Coordinates } from '../geo';
+import { GROUP_SIZE, type RowPredicate } from './columns';
 import type { StationBlock } from './stationBlock';
-
-const GROUP_SIZE = 64;
 
 /** One station of the index. */
 export interface RowReference {
@@ -16,15 +15,11 @@ export interface RowReference {
  */
 export interface RowGroup {
   block: StationBlock;
-  /** Not empty. */
+  /** Not empty, and all from one run of `GROUP_SIZE` rows. */
   rows: number[];
   bounds: Bounds;
   centroid: Coordinates;
-  /** No folded name of `rows` sorts before this. */
-  minName: string;
 }
-
-export type RowPredicate = (row: number) => boolean;
 
 /** A block, and row groups that hold each of its rows once. */
 export interface GroupedBlock {
@@ -38,12 +33,12 @@ export function groupRows(block: StationBlock): GroupedBlock {
     const end = Math.min(start + GROUP_SIZE, block.count);
     const rows: number[] = [];
     for (let row = start; row < end; row++) rows.push(row);
-    groups.push(createRowGroup(block, rows, block.foldedNames.getMinValue(start, end)));
+    groups.push(createRowGroup(block, rows));
   }
   return { block, groups };
 }
 
-export function createRowGroup(block: StationBlock, rows: number[], minName: string): RowGroup {
+export function createRowGroup(block: StationBlock, rows: number[]): RowGroup {
   const { lats, lngs } = block;
   let south = Infinity;
   let west = Infinity;
@@ -63,7 +58,7 @@ export function createRowGroup(block: StationBlock, rows: number[], minName: str
     lngSum += lng;
   }
   const centroid = { lat: latSum / rows.length, lng: lngSum / rows.length };
-  return { block, rows, bounds: { south, west, north, east }, centroid, minName };
+  return { block, rows, bounds: { south, west, north, east }, centroid };
 }
 
 /**
@@ -83,11 +78,20 @@ export function filterGroups(
       predicate = createPredicate(block);
     }
     if (predicate === null) continue;
-    const rows = predicate === 'all' ? group.rows : group.rows.filter(predicate);
+    const rows = predicate === 'all' ? group.rows : filterRows(group.rows, predicate);
     if (rows.length === group.rows.length) keptGroups.push(group);
-    else if (rows.length > 0) keptGroups.push(createRowGroup(block, rows, group.minName));
+    else if (rows.length > 0) keptGroups.push(createRowGroup(block, rows));
   }
   return keptGroups;
+}
+
+/** On Hermes, `Array.prototype.filter` is three times slower. */
+function filterRows(rows: number[], predicate: RowPredicate): number[] {
+  const keptRows: number[] = [];
+  for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
+    if (predicate(rows[index])) keptRows.push(rows[index]);
+  }
+  return keptRows;
 }
 
 /** Keeps the rows whose products pass `predicate`, which runs once for each distinct listing. */

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo';
+import { toTypedArray } from './columns';
 
 /** Cells of about 1 km, so that a row or column number fits in 16 bits. */
 const CELLS_PER_DEGREE = 2 ** 15 / 360;
@@ -7,8 +8,12 @@ const CELLS_PER_DEGREE = 2 ** 15 / 360;
 export function sortByZOrder<T extends Coordinates>(points: T[]): T[] {
   const count = points.length;
   // The index is packed into the key, because a typed array sorts without a comparator.
-  const keys = new Float64Array(points.map((point, index) => getZOrder(point) * count + index));
-  return Array.from(keys.sort(), (key) => points[key % count]);
+  const keys = toTypedArray(
+    Float64Array,
+    points.map((point, index) => getZOrder(point) * count + index),
+  );
+  keys.sort();
+  return points.map((_, index) => points[keys[index] % count]);
 }
 
 function getZOrder({ lat, lng }: Coordinates): number {

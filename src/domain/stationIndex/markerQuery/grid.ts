@@ -93,10 +93,7 @@ export class Grid {
   }
 
   /** Adds one group for each run of rows in a cell. Adjacent rows usually share their cell. */
-  private splitGroup(
-    { block, rows, minName }: RowGroup,
-    groupsByCell: Map<number, RowGroup[]>,
-  ): void {
+  private splitGroup({ block, rows }: RowGroup, groupsByCell: Map<number, RowGroup[]>): void {
     const { lats, lngs } = block;
     for (let start = 0, end = 1; start < rows.length; start = end++) {
       const cellId = this.getCellId(lats[rows[start]], lngs[rows[start]]);
@@ -106,7 +103,7 @@ export class Grid {
         const lng = lngs[rows[end]];
         if (lat <= south || lat >= north || lng <= west || lng >= east) break;
       }
-      appendValue(groupsByCell, cellId, createRowGroup(block, rows.slice(start, end), minName));
+      appendValue(groupsByCell, cellId, createRowGroup(block, rows.slice(start, end)));
     }
   }
 }

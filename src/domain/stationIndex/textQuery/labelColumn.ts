@@ -1,10 +1,10 @@
-import { TextColumn } from '../columns';
+import { TextColumn, type RowPredicate } from '../columns';
 
 /** The city, state or brand of each row of a block. A search scans only the distinct labels. */
 export class LabelColumn {
-  readonly labels: string[];
+  private readonly labels: string[];
   /** For each row, the index of its label in `labels`. */
-  readonly indexes: ArrayLike<number>;
+  private readonly indexes: ArrayLike<number>;
   private readonly searchTexts: TextColumn;
 
   /** `getSearchText` returns the folded words by which a label is found. */
@@ -17,9 +17,20 @@ export class LabelColumn {
     this.searchTexts = new TextColumn(values.map(getSearchText).join('\n'), values.length);
   }
 
-  /** For each of `labels`, 1 if `word` starts one of its words. Null when there is no such label. */
-  markLabels(word: string): Uint8Array | null {
-    const marks = new Uint8Array(this.labels.length);
-    return this.searchTexts.markRows(word, marks) ? marks : null;
+  /** Tests whether a row has `label`. Null when no row can. */
+  matchLabel(label: string): RowPredicate | null {
+    if (!this.labels.includes(label)) return null;
+    return this.matchRows(this.labels.map((other) => other === label));
+  }
+
+  /** Tests whether `prefix` starts a word of a row's label. Null when it starts none. */
+  matchPrefix(prefix: string): RowPredicate | null {
+    const hasPrefix = this.searchTexts.matchPrefix(prefix);
+    return hasPrefix && this.matchRows(this.labels.map((_, index) => hasPrefix(index)));
+  }
+
+  private matchRows(matchesByLabel: boolean[]): RowPredicate {
+    const { indexes } = this;
+    return (row) => matchesByLabel[indexes[row]];
   }
 }
