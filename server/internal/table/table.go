@@ -24,7 +24,7 @@ var (
 
 	// A spreadsheet keeps digits as text when they are written as ="0123" or '0123.
 	textFormulaPattern = regexp.MustCompile(`^="(.*)"$|^'([+\d].*)$`)
-	emptyValuePattern  = regexp.MustCompile(`(?i)^(-+|–|—|n/?a|n\.a\.|null|nil|none|nan)$`)
+	emptyValuePattern  = regexp.MustCompile(`(?i)^(-+|–|—|n/?a|n\.a\.|null|nil|none)$`)
 )
 
 // Row is one row of a table.

@@ -37,7 +37,7 @@ func newRowParser(input *table.Table, row table.Row, columns []Column) *rowParse
 		case index >= len(columns) || columns[index] == "":
 			r.reject(Column(table.FormatColumn(index)), "%.40q has no heading: move it, or put quotes around a cell that contains the separator", cell)
 		case columns[index] != ColumnNotes:
-			r.addCell(columns[index], cell)
+			r.addCell(columns[index], expandExponent(columns[index], cell))
 		}
 	}
 	return r
