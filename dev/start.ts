@@ -75,7 +75,7 @@ async function prepareDatabase(server: ServerSettings, datasetDirectory?: string
   await runStationfeed(server, ['migrate']);
   const summary = datasetDirectory
     ? await runStationfeed(server, ['import', datasetDirectory])
-    : await importSampleOutlets(server, generateOutlets());
+    : await importSampleOutlets(server, generateOutlets(), '--force');
   console.log(summary);
   console.log(`Importing ${process.env.ROAD_DATA_FILE || 'sample highways'}…`);
   console.log(await importRoads(server, process.env.ROAD_DATA_FILE));

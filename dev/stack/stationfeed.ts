@@ -88,10 +88,17 @@ export async function issueSignInLink(
 export function importSampleOutlets(
   settings: ServerSettings,
   outlets: SampleOutlet[],
+  ...flags: string[]
 ): Promise<string> {
   return withTemporaryDirectory(async (directory) => {
     await writeDataset(directory, outlets, toIndianDate(Date.now()));
-    return runStationfeed(settings, ['import', directory, '--source-name', 'Sample data']);
+    return runStationfeed(settings, [
+      'import',
+      directory,
+      '--source-name',
+      'Sample data',
+      ...flags,
+    ]);
   });
 }
 
