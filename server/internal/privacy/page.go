@@ -3,9 +3,7 @@ package privacy
 
 import (
 	"bytes"
-	"crypto/sha256"
 	"embed"
-	"encoding/base64"
 	"fmt"
 	"html/template"
 	"log/slog"
@@ -13,20 +11,16 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"sahifuel/server/internal/assets"
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/report"
 )
 
-var (
-	//go:embed templates/*.gohtml
-	templateFiles embed.FS
-	//go:embed templates/style.css
-	stylesheet string
-)
+//go:embed templates
+var templateFiles embed.FS
 
 type statement struct {
 	config.Privacy
-	Stylesheet         template.CSS
 	NoteDays           int
 	ConfirmationDays   int
 	UnavailabilityDays int
@@ -39,7 +33,6 @@ func RegisterRoutes(router gin.IRouter, settings config.Privacy, logger *slog.Lo
 	}
 	data := statement{
 		Privacy:            settings,
-		Stylesheet:         template.CSS(stylesheet), //nolint:gosec // It is embedded.
 		NoteDays:           noteRetentionDays,
 		ConfirmationDays:   report.MaxConfirmationAgeDays,
 		UnavailabilityDays: report.MaxUnavailabilityAgeDays,
@@ -52,17 +45,20 @@ func RegisterRoutes(router gin.IRouter, settings config.Privacy, logger *slog.Lo
 	if err != nil {
 		return err
 	}
-	digest := sha256.Sum256([]byte(stylesheet))
-	policy := "default-src 'none'; style-src 'sha256-" + base64.StdEncoding.EncodeToString(digest[:]) + "'; frame-ancestors 'none'; base-uri 'none'"
 
 	router.Match([]string{http.MethodGet, http.MethodHead}, "/privacy", func(c *gin.Context) {
 		body := english
 		if c.Query("lang") == "hi" {
 			body = hindi
 		}
-		c.Header("Content-Security-Policy", policy)
+		c.Header("Content-Security-Policy", assets.ContentSecurityPolicy)
 		c.Header("Cache-Control", "max-age=600")
 		c.Data(http.StatusOK, "text/html; charset=utf-8", body)
+	})
+	router.GET("/privacy/assets/:name", func(c *gin.Context) {
+		if !assets.ServeFile(c.Writer, c.Request, c.Param("name")) {
+			c.Status(http.StatusNotFound)
+		}
 	})
 	return nil
 }

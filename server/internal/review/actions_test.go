@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
@@ -246,4 +247,14 @@ func TestFormForUnknownIDAnswers404(t *testing.T) {
 	for _, target := range []string{"/review/stations/iocl-2", stationPath + "%20", "/review/corrections/1/undo", "/review/corrections/x/undo"} {
 		assert.Equal(t, http.StatusNotFound, f.sendRequest(http.MethodPost, target, "nonce=1&kind=close_station").Code, target)
 	}
+}
+
+func TestStationPageExplainsAPriceThatIsWithheldAsAnOutlier(t *testing.T) {
+	f := newFixture(t)
+	stations, err := f.store.GetStations(t.Context(), []string{"iocl-1"})
+	require.NoError(t, err)
+	stations[0].Products[1].PriceOutlier = true
+	f.saveStation(stations[0])
+
+	assert.Contains(t, f.getPage(stationPath).listTexts("summary .line"), "The source says ₹110.50, which is too far from nearby prices to publish")
 }

@@ -12,8 +12,10 @@ import (
 
 // ExplainRefusal returns why a manual product with name would not reach riders at this station, or the empty string.
 func (v *stationView) ExplainRefusal(name string) string {
-	product := v.FindProduct(name)
+	product, brand := v.FindProduct(name), station.GetProductBrand(name)
 	switch {
+	case brand != "" && brand != v.Brand:
+		return "Only " + brand.DisplayName() + " sells " + name + ". The rider may have picked another pump or fuel."
 	case v.Closed || v.Retired:
 		return "Riders do not see " + v.Name + "."
 	case v.IsExpired(name):

@@ -111,6 +111,14 @@ func TestFindThatWouldNotReachRidersSaysWhyInPlaceOfPublish(t *testing.T) {
 	}
 }
 
+func TestFindOfAnotherBrandsProductCannotBePublished(t *testing.T) {
+	f := newFixture(t)
+	f.saveProductReport("iocl-1", report.ReasonAlsoSells, "Power 100", "")
+
+	assert.Equal(t, []string{"Only HP sells Power 100. The rider may have picked another pump or fuel.", "Dismiss"},
+		f.getPage(findsPath).listTexts("main .caution, main button"))
+}
+
 func (f *fixture) saveStation(saved station.Station) {
 	require.NoError(f.t, f.store.SaveStations(f.t.Context(), []*station.Station{&saved}, func(int, int) {}))
 }
@@ -187,6 +195,16 @@ func TestUndoOfAMergeRestoresBothStations(t *testing.T) {
 
 	assert.Equal(t, duplicatedFeed, f.describeFeed())
 	assert.Equal(t, 1, f.countQueue(duplicatesPath))
+}
+
+func TestUndoOfAMergeReachesAnE20DownloadThatLacksTheLocatorsStation(t *testing.T) {
+	f := newDuplicateFixture(t)
+	f.importOutlets(newOutlet(2, 0, "Petrol"))
+	f.clickButton(f.getPage(stationPath), "Mark as closed", "")
+
+	f.clickButton(f.clickButton(f.getPage(duplicatesPath), "Merge", ""), "Undo", "")
+
+	assert.Equal(t, "iocl-2", f.buildFeed().E20Changes.Stations[0].ID)
 }
 
 func TestMergeIntoAStationThatChangedGetsAConflict(t *testing.T) {

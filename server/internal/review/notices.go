@@ -32,7 +32,7 @@ var (
 	noticeInvalidForm = notice{Status: http.StatusBadRequest, Icon: "triangle-alert", Title: "That form could not be read",
 		Text: "Nothing was changed. Go back, reload the page and try again."}
 	noticeNotFound = notice{Status: http.StatusNotFound, Icon: "search", Title: "Nothing at this address",
-		Text: "The link may be mistyped or cut short. To find a station, use the search field."}
+		Text: "The link may be mistyped, or cut short when it was copied."}
 	noticeUnavailable = notice{Status: http.StatusServiceUnavailable, Icon: "database", Title: "The database did not answer",
 		Text: "It may be down, or busy with an import. Reload this page in a minute to try again."}
 )

@@ -5,7 +5,6 @@ import (
 	"context"
 	"embed"
 	"html/template"
-	"io/fs"
 	"log/slog"
 	"net/http"
 	"strings"
@@ -14,6 +13,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/access"
+	"sahifuel/server/internal/assets"
 	"sahifuel/server/internal/config"
 	"sahifuel/server/internal/storage"
 )
@@ -23,12 +23,10 @@ const (
 	maxFormBytes = 8 << 10
 	pageTimeout  = 10 * time.Second
 	// formTimeout lets a correction wait for a running import.
-	formTimeout           = time.Minute
-	contentSecurityPolicy = "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; " +
-		"form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
+	formTimeout = time.Minute
 )
 
-//go:embed assets templates
+//go:embed templates
 var files embed.FS
 
 type handlers struct {
@@ -84,7 +82,7 @@ func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.S
 }
 
 func setSecurityHeaders(c *gin.Context) {
-	c.Header("Content-Security-Policy", contentSecurityPolicy)
+	c.Header("Content-Security-Policy", assets.ContentSecurityPolicy)
 	c.Header("X-Content-Type-Options", "nosniff")
 	c.Header("Cache-Control", "no-store")
 	// With no-referrer, browsers send "Origin: null", which the cross-origin check refuses over plain HTTP.
@@ -114,11 +112,7 @@ func (h *handlers) protectRequest(c *gin.Context) {
 }
 
 func (h *handlers) serveAsset(c *gin.Context) {
-	name := "assets/" + c.Param("name")
-	if _, err := fs.Stat(files, name); err != nil {
+	if !assets.ServeFile(c.Writer, c.Request, c.Param("name")) {
 		h.renderNotice(c, noticeNotFound)
-		return
 	}
-	c.Header("Cache-Control", "max-age=600")
-	http.ServeFileFS(c.Writer, c.Request, files, name)
 }

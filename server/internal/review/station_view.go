@@ -95,6 +95,16 @@ func (v *stationView) HasCorrectedPrice(name string) bool {
 	return correction.FindPriceCorrection(v.Stored, v.Corrections, name) != nil
 }
 
+// GetOutlierPrice returns the source's price of the product with name if that is withheld as an outlier, or zero.
+func (v *stationView) GetOutlierPrice(name string) station.Paise {
+	for _, product := range v.Stored.Products {
+		if product.Name == name && product.PriceOutlier {
+			return product.Price
+		}
+	}
+	return 0
+}
+
 func loadStationView(c *gin.Context, store *storage.Store, id string) (*stationView, error) {
 	views, err := loadStationViews(c, store, []string{id})
 	if err != nil {

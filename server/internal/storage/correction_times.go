@@ -14,8 +14,11 @@ func (s *Store) GetCorrectionTimes(ctx context.Context) (map[string]time.Time, e
 		StationID   string
 		CorrectedAt time.Time
 	}
-	err := s.db.WithContext(ctx).Table("corrections").Select("station_id, MAX(COALESCE(undone_at, created_at)) AS corrected_at").
-		Where("kind NOT IN ?", correction.SubmissionKinds).Group("station_id").Find(&rows).Error
+	const changedAt = "COALESCE(undone_at, created_at) AS changed_at"
+	corrected := s.db.Table("corrections").Select("station_id, "+changedAt).Where("kind NOT IN ?", correction.SubmissionKinds)
+	mergedInto := s.db.Table("corrections").Select("other_station_id, "+changedAt).Where("kind = ?", correction.KindMergeStation)
+	err := s.db.WithContext(ctx).Table("(? UNION ALL ?) AS changes", corrected, mergedInto).
+		Select("station_id, MAX(changed_at) AS corrected_at").Group("station_id").Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("read correction times: %w", err)
 	}

@@ -31,6 +31,7 @@ export function createAreaWideOutlets() {
     ...FIXED_OUTLETS[1],
     outletId: String(910000 + index),
     name: `Coral Auto Centre ${index + 1}`,
+    contact: null,
     ...{ city: 'Kavaratti', state: 'Lakshadweep', pincode: '682555', lat: 10.56, lng: 72.64 },
   }));
 }

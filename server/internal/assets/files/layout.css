@@ -168,7 +168,7 @@ main.notice {
 /* Enter presses a form's first button, which is shown last. */
 .actions.default-last {
   flex-direction: row-reverse;
-  justify-content: start;
+  justify-content: flex-start;
 }
 .heading {
   display: grid;

@@ -13,7 +13,7 @@
   unicode-range: U+100-24F, U+20B9;
 }
 
-/* For notes in Hindi. */
+/* For text in Hindi. */
 @font-face {
   font-family: 'Noto Sans Devanagari';
   font-display: swap;
