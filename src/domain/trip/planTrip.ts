@@ -1,29 +1,23 @@
 import type { Coordinates } from '../geo';
 import type { IsoDate } from '../station';
-import type { StationIndex, StationSelection } from '../stationIndex/stationIndex';
+import type { StationIndex } from '../stationIndex/stationIndex';
 import type { Steps } from '../steps';
+import { planCourse } from './planner/course';
 import { listFillUpAlternatives } from './planner/fillUps';
 import { listFuelPumps, selectFuel } from './planner/fuelPumps';
-import { buildItinerary } from './planner/itinerary';
 import {
   createPlanContext,
   createWaypointVisit,
   type PlanContext,
   type Visit,
 } from './planner/planContext';
-import { findDrySpans, placeTopUp, placeVisits } from './planner/plannedPoints';
 import { chooseRoadsideStops, listRoadsideVisits } from './planner/roadsideStops';
 import { findPumpPasses } from './planner/routePumps';
 import { getStraightKm, rankByExtraKm } from './planner/shortTrip';
+import { findLongSpans } from './planner/spans';
 import { searchStops } from './planner/stopSearch';
-import {
-  describeRejectedRoad,
-  findDryStretches,
-  findPumplessStretches,
-  type Course,
-} from './planner/stretches';
+import { describeRejectedRoad, findPumpGap } from './planner/stretches';
 import { applySwaps } from './planner/swaps';
-import { TopUpPlanner } from './planner/topUps';
 import type { RoadNetwork } from './roadNetwork';
 import {
   getRoadNameAt,
@@ -33,7 +27,7 @@ import {
   type Route,
 } from './roads/route';
 import { Router } from './roads/router';
-import type { RoutePlan, TripPlan, TripRequest, TripVerdict } from './tripPlan';
+import type { RoutePlan, Stretch, TripPlan, TripRequest } from './tripPlan';
 
 const MAX_SHORT_TRIP_KM = 50;
 /** Of the shortest road. */
@@ -81,44 +75,22 @@ function* planRoute(
   { stations, hasE20Data, today }: TripSources,
 ): Steps<RoutePlan> {
   const { request } = context;
-  const waypointVisits = request.waypoints.map(createWaypointVisit);
-  const sections = yield* traceLegs(context, waypointVisits);
-  const shortestRoad = indexRoute(sections);
-  const shortestKm = getRouteLengthKm(shortestRoad.points);
-  const needsStop = context.startUsedKm + shortestKm > context.maxLegKm;
-  const roadsideStops = needsStop ? yield* chooseRoadsideStops(context, shortestRoad) : [];
-  const foundVisits = needsStop
-    ? yield* searchStops(context, sections.map(getRouteLengthKm), MAX_DETOUR_SHARE * shortestKm)
-    : waypointVisits;
-  const visits = foundVisits ?? listRoadsideVisits(context, roadsideStops);
+  const shortestRoad = yield* traceRoute(context, request.waypoints.map(createWaypointVisit));
+  const { visits, avoidedGaps } = yield* chooseVisits(context, shortestRoad);
   applySwaps(visits, request.swaps, (index) => listFillUpAlternatives(context, visits, index));
 
-  const route = indexRoute(yield* traceLegs(context, visits));
-  const course = yield* planCourse(
-    context,
-    visits,
-    route,
-    hasE20Data ? selectFuel(stations, 'regular', today) : null,
-  );
-  const { itinerary } = course;
-  const dryStretches = findDryStretches(context, course);
-  const pumplessStretches = hasE20Data ? findPumplessStretches(context, course) : [];
-  const totalKm = itinerary[itinerary.length - 1].routeKm;
+  const route = yield* traceRoute(context, visits);
   const passes = yield* findPumpPasses(route, context.pumps);
-
-  let verdict: TripVerdict = 'allClear';
-  if (pumplessStretches.length > 0) verdict = 'noPumpInRange';
-  else if (dryStretches.length > 0) verdict = hasE20Data ? 'needsTopUp' : 'needsE20Data';
+  const petrolPumps = hasE20Data ? selectFuel(stations, 'regular', today) : null;
+  const course = yield* planCourse(context, visits, { route, passes }, petrolPumps);
+  const totalKm = course.itinerary[course.itinerary.length - 1].routeKm;
   return {
+    ...course,
     kind: 'route',
-    verdict,
     totalKm,
-    detourKm: Math.max(0, totalKm - shortestKm),
-    rejectedRoad: foundVisits && describeRejectedRoad(shortestRoad.points, roadsideStops, route),
-    itinerary,
-    stops: itinerary.filter((item) => item.kind !== 'waypoint'),
-    dryStretches,
-    pumplessStretches,
+    detourKm: Math.max(0, totalKm - getRouteLengthKm(shortestRoad.points)),
+    rejectedRoad: describeRejectedRoad(shortestRoad.points, avoidedGaps, route),
+    stops: course.itinerary.filter((item) => item.kind !== 'waypoint'),
     pumps: passes.map(({ pump: { station, product }, line, vertex, km, offsetKm }) => ({
       station,
       product,
@@ -130,33 +102,30 @@ function* planRoute(
   };
 }
 
-function* traceLegs({ router }: PlanContext, visits: Visit[]): Steps<Route[]> {
+/** `avoidedGaps` are the dry stretches of the shortest road, when the visits leave none. */
+function* chooseVisits(
+  context: PlanContext,
+  shortestRoad: IndexedRoute,
+): Steps<{ visits: Visit[]; avoidedGaps: Stretch[] }> {
+  const { points, legStartKms } = shortestRoad;
+  const shortestKm = getRouteLengthKm(points);
+  if (context.startUsedKm + shortestKm <= context.maxLegKm) {
+    return { visits: context.request.waypoints.map(createWaypointVisit), avoidedGaps: [] };
+  }
+  const sectionKms = legStartKms.slice(1).map((km, index) => km - legStartKms[index]);
+  const visits = yield* searchStops(context, sectionKms, MAX_DETOUR_SHARE * shortestKm);
+  const passes = yield* findPumpPasses(shortestRoad, context.pumps);
+  const roadsideStops = yield* chooseRoadsideStops(context, shortestRoad, passes);
+  if (!visits) return { visits: listRoadsideVisits(context, roadsideStops), avoidedGaps: [] };
+  const drySpans = findLongSpans(context, roadsideStops);
+  return { visits, avoidedGaps: drySpans.map((span) => findPumpGap(points, span, passes)) };
+}
+
+function* traceRoute({ router }: PlanContext, visits: Visit[]): Steps<IndexedRoute> {
   const legs: Route[] = [];
   for (let index = 1; index < visits.length; index++) {
     legs.push(router.getRoute(visits[index - 1].position, visits[index].position));
     yield;
   }
-  return legs;
-}
-
-/** Adds the top-ups to `visits`, unless `petrolPumps` is null. */
-function* planCourse(
-  context: PlanContext,
-  visits: Visit[],
-  route: IndexedRoute,
-  petrolPumps: StationSelection | null,
-): Steps<Course> {
-  const points = yield* placeVisits(context, visits, route);
-  if (petrolPumps) {
-    const planner = new TopUpPlanner(route, petrolPumps, context.maxLegKm);
-    for (const span of findDrySpans(context, points)) {
-      points.push(...(yield* planner.planTopUps(span, context.request.swaps)).map(placeTopUp));
-    }
-    points.sort((a, b) => a.routeKm - b.routeKm);
-  }
-  return {
-    points,
-    itinerary: yield* buildItinerary(context, points, route.points),
-    route: route.points,
-  };
+  return indexRoute(legs);
 }

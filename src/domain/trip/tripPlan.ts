@@ -83,7 +83,7 @@ interface Stop extends ItineraryPoint, RoutePump {
 /** A full tank of the trip's fuel. */
 export interface FillUpStop extends Stop {
   kind: 'fillUp';
-  /** The length of the dry stretch that starts here, if one does. */
+  /** The length of the dry stretch that this tank must enter, if there is one. */
   dryStretchKm: number | null;
 }
 
@@ -114,7 +114,7 @@ export interface Stretch {
   path: Coordinates[];
 }
 
-/** A stretch without the trip's fuel. */
+/** A stretch without the trip's fuel, between pumps that the route passes, which need not be stops. */
 export interface DryStretch extends Stretch {
   /** Empty without the E20 download, and where no pump is in range. */
   topUps: TopUpStop[];
@@ -149,7 +149,7 @@ export interface RoutePlan {
   /** The stops of `itinerary`. */
   stops: TripStop[];
   dryStretches: DryStretch[];
-  /** Each lies within a dry stretch. Known only with the E20 download. */
+  /** Known only with the E20 download. */
   pumplessStretches: Stretch[];
   /** The pumps with the trip's fuel near the route, in travel order; twice if passed twice. */
   pumps: RoutePump[];

@@ -62,6 +62,17 @@ describe('a dry stretch of 300 km', () => {
   });
 });
 
+test('a dry stretch runs between the pumps that are passed, also where they are no stops', () => {
+  const plan = planWith([createPump('A', at(6)), createPump('B', at(395.5))], {
+    hasE20Data: false,
+  });
+
+  expect(plan.stops).toEqual([]);
+  expect(plan.dryStretches).toMatchObject([
+    { lengthKm: 390, from: { name: 'A' }, to: { name: 'B' } },
+  ]);
+});
+
 test('two dry stretches keep the pump between them', () => {
   const plan = planWith([createPump('A', at(300, 5))], {
     waypoints: [at(0), at(600)],

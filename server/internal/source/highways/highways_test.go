@@ -69,6 +69,8 @@ func TestRoadName(t *testing.T) {
 		`{"Name":"NH 151 a"}`:                    "NH 151A",
 		`{"Name":"NH 48 NH 148D"}`:               "NH 48",
 		`{"Name":" Rohtak\nBypass"}`:             "Rohtak Bypass",
+		`{"Name":"TOWN BYPASS"}`:                 "Town Bypass",
+		`{"ref":"MDR 12"}`:                       "MDR 12",
 		`{"ref":"NH48;AH47","name":"Pune Road"}`: "NH 48",
 		`{"ref":null,"name":"Pune Road"}`:        "Pune Road",
 	} {

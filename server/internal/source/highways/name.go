@@ -4,6 +4,9 @@ import (
 	"cmp"
 	"regexp"
 	"strings"
+
+	"golang.org/x/text/cases"
+	"golang.org/x/text/language"
 )
 
 const maxNameRunes = 60
@@ -21,6 +24,9 @@ func getRoadName(properties map[string]any) string {
 	name := cmp.Or(getText("ref"), getText("Name"), getText("name"))
 	match := routeNumberPattern.FindStringSubmatch(strings.ToUpper(name))
 	if match == nil {
+		if name == strings.ToUpper(name) && !strings.ContainsAny(name, "0123456789") {
+			name = cases.Title(language.English).String(name)
+		}
 		runes := []rune(name)
 		return string(runes[:min(len(runes), maxNameRunes)])
 	}

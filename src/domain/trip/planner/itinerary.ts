@@ -1,8 +1,9 @@
 import type { Steps } from '../../steps';
 import { sliceRoute, type Route, type RoutePoint } from '../roads/route';
-import type { ItineraryItem, TripLeg } from '../tripPlan';
+import type { ItineraryItem, Stretch, TripLeg } from '../tripPlan';
 import type { PlanContext } from './planContext';
-import { exceedsLimit, type PlannedPoint } from './plannedPoints';
+import type { PlannedPoint } from './plannedPoints';
+import { roundUpKm, TOLERANCE_KM, type RoutePosition } from './spans';
 import { Tank } from './tank';
 
 const MAX_ROAD_NAME_COUNT = 3;
@@ -14,6 +15,7 @@ export function* buildItinerary(
   { request, maxLegKm, startUsedKm }: PlanContext,
   points: PlannedPoint[],
   route: Route,
+  gapsByStart: Map<PlannedPoint, Stretch>,
 ): Steps<ItineraryItem[]> {
   const tripKms = listTripKms(points);
   const reserveKm = request.rangeKm - maxLegKm;
@@ -25,75 +27,51 @@ export function* buildItinerary(
   let refuelKm = -startUsedKm;
   for (let index = 1; index < points.length; index++) {
     yield;
-    const [previous, point] = points.slice(index - 1);
+    const point = points[index];
     const routeKm = tripKms[index];
     const lengthKm = routeKm - tripKms[index - 1];
-    const legPoints = sliceRoute(route, previous.routeKm, point.routeKm);
     tank.drive(lengthKm);
     const leg: TripLeg = {
+      ...describeRoads(route, points[index - 1], point),
       lengthKm: roundUpKm(lengthKm),
-      rangeLeftKm: Math.floor(tank.rangeLeftKm + 1e-6),
-      roadNames: listMainRoads(legPoints),
-      offHighwayKm:
-        previous.spurKm + sumKm(legPoints, ({ isOffHighway }) => isOffHighway) + point.spurKm,
-      exceedsRange: exceedsLimit(routeKm - refuelKm, maxLegKm),
+      rangeLeftKm: Math.floor(tank.rangeLeftKm + TOLERANCE_KM),
+      exceedsRange: routeKm - refuelKm > maxLegKm + TOLERANCE_KM,
     };
-    if (!point.stop) {
+    if (point.kind === 'waypoint') {
       items.push({ kind: 'waypoint', waypointIndex: ++waypointIndex, routeKm, leg });
       continue;
     }
 
     refuelKm = routeKm;
-    const {
-      kind,
-      pump: { station, product },
-      offsetKm,
-      roadName,
-      alternatives,
-    } = point.stop;
-    const shouldCallFirst = !point.stop.hasOtherPumpWithin(tank.rangeLeftKm);
+    const { kind, pump, offsetKm, roadName, alternatives } = point;
     const stop = {
-      station,
-      product,
+      station: pump.station,
+      product: pump.product,
       routeKm,
       offsetKm,
       roadName,
       leg,
       alternatives,
-      shouldCallFirst,
+      shouldCallFirst: !point.hasOtherPumpWithin(tank.rangeLeftKm),
       stopNumber: ++stopNumber,
     };
-    const getKmToNext = (isEnd: (next: PlannedPoint) => boolean): number =>
-      (tripKms.find((_, other) => other > index && isEnd(points[other])) ?? tripKms.at(-1)!) -
-      routeKm;
     if (kind === 'fillUp') {
-      tank.fill(product.grade, Infinity);
-      const nextKm = getKmToNext((next) => next.stop?.kind === 'fillUp');
-      items.push({
-        ...stop,
-        kind,
-        dryStretchKm: exceedsLimit(nextKm, maxLegKm) ? roundUpKm(nextKm) : null,
-      });
+      tank.fill(pump.product.grade, Infinity);
+      items.push({ ...stop, kind, dryStretchKm: gapsByStart.get(point)?.lengthKm ?? null });
     } else {
-      const addedKm = tank.fill(
-        product.grade,
-        getKmToNext((next) => next.stop !== null) + reserveKm,
-      );
-      const ethanolPercent = Math.round(tank.ethanolPercent);
+      const nextStopKm =
+        tripKms.find((_, next) => next > index && points[next].pump) ?? tripKms.at(-1)!;
+      const addedKm = tank.fill(pump.product.grade, nextStopKm - routeKm + reserveKm);
       items.push({
         ...stop,
         kind,
         litres: tank.getLitres(addedKm),
         addedRangeKm: roundUpKm(addedKm),
-        ethanolPercent,
+        ethanolPercent: Math.round(tank.ethanolPercent),
       });
     }
   }
   return items;
-}
-
-export function roundUpKm(km: number): number {
-  return Math.max(0, Math.ceil(km - 1e-6));
 }
 
 /** The distance driven up to each point, with the spurs to the top-ups. */
@@ -105,12 +83,17 @@ function listTripKms(points: PlannedPoint[]): number[] {
   });
 }
 
-function sumKm(points: RoutePoint[], isCounted: (segmentEnd: RoutePoint) => boolean): number {
-  return points.reduce(
-    (km, point, index) =>
-      index > 0 && isCounted(point) ? km + point.km - points[index - 1].km : km,
-    0,
-  );
+function describeRoads(
+  route: Route,
+  from: RoutePosition,
+  to: RoutePosition,
+): Pick<TripLeg, 'roadNames' | 'offHighwayKm'> {
+  const points = sliceRoute(route, from.routeKm, to.routeKm);
+  let offHighwayKm = from.spurKm + to.spurKm;
+  for (let index = 1; index < points.length; index++) {
+    if (points[index].isOffHighway) offHighwayKm += points[index].km - points[index - 1].km;
+  }
+  return { roadNames: listMainRoads(points), offHighwayKm };
 }
 
 function listMainRoads(points: RoutePoint[]): string[] {

@@ -3,7 +3,8 @@ import type { IndexedRoute } from '../roads/route';
 import { OFF_HIGHWAY_FACTOR } from '../roads/site';
 import type { FuelPump } from './fuelPumps';
 import { createPumpVisit, createWaypointVisit, type PlanContext, type Visit } from './planContext';
-import { findPumpPasses } from './routePumps';
+import type { PumpPass } from './routePumps';
+import type { RoutePosition } from './spans';
 
 /** A pump that is further by road lies across a river or a ridge. */
 const MAX_SPUR_KM = 25;
@@ -11,15 +12,10 @@ const MAX_SPUR_KM = 25;
 const DRY_LEG_COST_KM = 150;
 
 /** The start, a fill-up or the destination, along the shortest road. */
-export interface RoadsidePoint {
+interface RoadsidePoint extends RoutePosition {
   pump: FuelPump | null;
   /** The index of the waypoint before it. */
   section: number;
-  routeKm: number;
-  /** One way, between the road and the pump. */
-  spurKm: number;
-  /** Whether the leg that ends here is too long. */
-  isAfterDryLeg: boolean;
 }
 
 /**
@@ -29,8 +25,9 @@ export interface RoadsidePoint {
 export function* chooseRoadsideStops(
   context: PlanContext,
   road: IndexedRoute,
+  passes: PumpPass[],
 ): Steps<RoadsidePoint[]> {
-  const points = yield* listRoadsidePoints(context, road);
+  const points = yield* listRoadsidePoints(context, road, passes);
   // Above 1 by enough that skipping the pump between two dry legs, to make them one, never pays.
   const excessFactor = 1 + DRY_LEG_COST_KM / context.maxLegKm;
   const costKms = [0];
@@ -51,7 +48,6 @@ export function* chooseRoadsideStops(
       }
     }
     costKms[to] = bestKm + 2 * spurKm + (pump?.stopCostKm ?? 0);
-    points[to].isAfterDryLeg = routeKm + spurKm > reachKms[previousIndexes[to]];
   }
 
   const chosen: RoadsidePoint[] = [];
@@ -72,22 +68,20 @@ export function listRoadsideVisits({ request }: PlanContext, points: RoadsidePoi
 }
 
 function* listRoadsidePoints(
-  { request, router, pumps }: PlanContext,
+  { request, router }: PlanContext,
   road: IndexedRoute,
+  passes: PumpPass[],
 ): Steps<RoadsidePoint[]> {
   const { legStartKms } = road;
-  const start = { pump: null, section: 0, routeKm: 0, spurKm: 0, isAfterDryLeg: false };
+  const start = { pump: null, section: 0, routeKm: 0, spurKm: 0 };
   const points: RoadsidePoint[] = [start];
-  for (const [index, { pump, line, km, offsetKm }] of (yield* findPumpPasses(
-    road,
-    pumps,
-  )).entries()) {
+  for (const [index, { pump, line, km, offsetKm }] of passes.entries()) {
     if (index % 64 === 0) yield;
     const [from, to] = request.waypoints.slice(line);
     const viaPumpKm = router.getKm(from, pump.station) + router.getKm(to, pump.station);
     const extraKm = viaPumpKm - (legStartKms[line + 1] - legStartKms[line]);
     const spurKm = Math.max(extraKm / 2, OFF_HIGHWAY_FACTOR * offsetKm);
-    if (spurKm <= MAX_SPUR_KM) points.push({ ...start, pump, section: line, routeKm: km, spurKm });
+    if (spurKm <= MAX_SPUR_KM) points.push({ pump, section: line, routeKm: km, spurKm });
   }
   return [...points, { ...start, routeKm: legStartKms[legStartKms.length - 1] }];
 }

@@ -1,98 +1,47 @@
-import type { Coordinates } from '../../geo';
-import type { Station } from '../../station';
 import { getRouteLengthKm, sliceRoute, type IndexedRoute, type Route } from '../roads/route';
-import type { DryStretch, ItineraryItem, RejectedRoad, Stretch } from '../tripPlan';
-import { roundUpKm } from './itinerary';
-import type { PlanContext } from './planContext';
-import { exceedsLimit, type PlannedPoint } from './plannedPoints';
-import type { RoadsidePoint } from './roadsideStops';
+import type { RejectedRoad, Stretch } from '../tripPlan';
+import type { PumpPass } from './routePumps';
+import { getLegKm, roundUpKm, type CoursePoint, type Span } from './spans';
 
+/** A pump this near an end of a dry span can be passed without a stop. One further in is out of reach. */
+const END_ZONE_KM = 40;
 /** A plan that passes this close to each sampled point of a gap has not left that road. */
 const SAME_ROAD_KM = 5;
 const SAMPLE_SHARES = [0.1, 0.3, 0.5, 0.7, 0.9];
 
-/** A plan's points before and after the fuel is counted, which correspond by index. */
-export interface Course {
-  points: PlannedPoint[];
-  itinerary: ItineraryItem[];
-  route: Route;
+export function createStretch(route: Route, from: CoursePoint, to: CoursePoint): Stretch {
+  return {
+    startKm: from.routeKm,
+    endKm: to.routeKm,
+    lengthKm: roundUpKm(getLegKm(from, to)),
+    from: from.pump?.station ?? null,
+    to: to.pump?.station ?? null,
+    path: sliceRoute(route, from.routeKm, to.routeKm),
+  };
 }
 
-export function findDryStretches(context: PlanContext, course: Course): DryStretch[] {
-  return findStretches(context, course, ['fillUp']).map((stretch) => ({
-    ...stretch,
-    topUps: course.itinerary
-      .filter((item) => item.kind === 'topUp')
-      .filter(({ routeKm }) => routeKm >= stretch.startKm && routeKm < stretch.endKm),
-  }));
+/** The part of `span` from the last pump that the route passes to the first, stops or not. */
+export function findPumpGap(route: Route, { from, to }: Span, passes: PumpPass[]): Stretch {
+  const passedPumps = passes
+    .filter(({ km }) => km > from.routeKm && km < to.routeKm)
+    .filter(({ km }) => Math.min(km - from.routeKm, to.routeKm - km) <= END_ZONE_KM)
+    .map(({ km, pump }) => ({ routeKm: km, spurKm: 0, pump }));
+  const points = [from, ...passedPumps, to];
+  const gapKms = points.slice(1).map((point, index) => getLegKm(points[index], point));
+  const longest = gapKms.indexOf(Math.max(...gapKms));
+  return createStretch(route, points[longest], points[longest + 1]);
 }
 
-export function findPumplessStretches(context: PlanContext, course: Course): Stretch[] {
-  return findStretches(context, course, ['fillUp', 'topUp']);
-}
-
-/** The stretches that are too long between the start, the stops of `stopKinds` and the destination. */
-function findStretches(
-  { maxLegKm, startUsedKm }: PlanContext,
-  { points, itinerary, route }: Course,
-  stopKinds: ItineraryItem['kind'][],
-): Stretch[] {
-  const getStation = (item: ItineraryItem): Station | null =>
-    item.kind === 'waypoint' ? null : item.station;
-  const stretches: Stretch[] = [];
-  let start = 0;
-  for (let end = 1; end < itinerary.length; end++) {
-    if (!stopKinds.includes(itinerary[end].kind) && end < itinerary.length - 1) continue;
-    const [from, to] = [itinerary[start], itinerary[end]];
-    if (exceedsLimit(to.routeKm - from.routeKm + (start === 0 ? startUsedKm : 0), maxLegKm)) {
-      const path = sliceRoute(route, points[start].routeKm, points[end].routeKm);
-      stretches.push(
-        createStretch(from.routeKm, to.routeKm, getStation(from), getStation(to), path),
-      );
-    }
-    start = end;
-  }
-  return stretches;
-}
-
-/** Null unless `shortestRoad`, with its best `stops`, has a dry stretch that `route` goes round. */
+/** Null unless `route` goes round one of the `gaps` of `shortestRoad`. */
 export function describeRejectedRoad(
   shortestRoad: Route,
-  stops: RoadsidePoint[],
+  gaps: Stretch[],
   route: IndexedRoute,
 ): RejectedRoad | null {
-  const [gap] = stops
-    .flatMap((to, index) => {
-      if (!to.isAfterDryLeg) return [];
-      const from = stops[index - 1];
-      const path = sliceRoute(shortestRoad, from.routeKm, to.routeKm);
-      const stretch = createStretch(
-        from.routeKm,
-        to.routeKm,
-        from.pump?.station ?? null,
-        to.pump?.station ?? null,
-        path,
-      );
-      return {
-        ...stretch,
-        lengthKm: roundUpKm(from.spurKm + to.routeKm - from.routeKm + to.spurKm),
-      };
-    })
-    .filter(({ startKm, endKm }) =>
-      SAMPLE_SHARES.map((share) => startKm + share * (endKm - startKm))
-        .map((km) => sliceRoute(shortestRoad, km, km)[0])
-        .some((point) => route.index.findNearestPoints(point, SAME_ROAD_KM).length === 0),
-    )
-    .sort((a, b) => b.lengthKm - a.lengthKm);
+  const isAvoided = ({ startKm, endKm }: Stretch): boolean =>
+    SAMPLE_SHARES.map((share) => startKm + share * (endKm - startKm))
+      .map((km) => sliceRoute(shortestRoad, km, km)[0])
+      .some((point) => route.index.findNearestPoints(point, SAME_ROAD_KM).length === 0);
+  const [gap] = gaps.filter(isAvoided).sort((a, b) => b.lengthKm - a.lengthKm);
   return gap ? { lengthKm: getRouteLengthKm(shortestRoad), path: shortestRoad, gap } : null;
-}
-
-function createStretch(
-  startKm: number,
-  endKm: number,
-  from: Station | null,
-  to: Station | null,
-  path: Coordinates[],
-): Stretch {
-  return { startKm, endKm, lengthKm: roundUpKm(endKm - startKm), from, to, path };
 }

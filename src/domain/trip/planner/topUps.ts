@@ -5,7 +5,9 @@ import { getRoadNameAt, sliceRoute, type IndexedRoute } from '../roads/route';
 import { OFF_HIGHWAY_FACTOR } from '../roads/site';
 import type { Pump, StopSwap } from '../tripPlan';
 import { NEARBY_KM } from './fuelPumps';
-import { applySwaps, type Alternative } from './swaps';
+import type { PlannedStop } from './plannedPoints';
+import { getLegKm, type RoutePosition, type Span } from './spans';
+import { applySwaps, toDetourPump, type Alternative } from './swaps';
 
 /** Ordinary pumps line the highways, and one that is further off may be in another valley. */
 const CORRIDOR_KM = 5;
@@ -15,35 +17,14 @@ const WINDOW_KM = 20;
 const SPUR_WEIGHT = 20;
 const MAX_ALTERNATIVE_COUNT = 10;
 
-/** A point of the route at which fuel is added, or the end of a dry stretch. */
-export interface FuelPoint {
-  routeKm: number;
-  /** One way, between the route and the pump. */
-  spurKm: number;
-}
-
-export interface TopUp extends FuelPoint {
+interface TopUp extends RoutePosition {
   pump: Pump;
   offsetKm: number;
   roadName: string | null;
 }
 
-interface Candidate extends FuelPoint, Omit<TopUp, 'pump'> {
+interface Candidate extends Omit<TopUp, 'pump'> {
   location: StationLocation;
-}
-
-export interface PlannedTopUp extends TopUp {
-  alternatives: Alternative<TopUp>[];
-  /** To the nearest other pump, along the route. Infinite when that is not near. */
-  nearestOtherKm: number;
-}
-
-/** A stretch of the route between two tanks of the trip's fuel. */
-export interface DrySpan {
-  startKm: number;
-  endKm: number;
-  /** The part of `maxLegKm` that the tank lacks at `startKm`. */
-  usedKm: number;
 }
 
 /** Finds ordinary petrol along one route. */
@@ -57,12 +38,13 @@ export class TopUpPlanner {
   ) {}
 
   /** The fewest top-ups that cross `span`. A leg remains too long only where no pump lies on it. */
-  *planTopUps(span: DrySpan, swaps: StopSwap[]): Steps<PlannedTopUp[]> {
-    const start = { routeKm: span.startKm, spurKm: span.usedKm };
-    const end = { routeKm: span.endKm, spurKm: 0 };
+  *planTopUps(span: Span, swaps: StopSwap[]): Steps<PlannedStop[]> {
+    // The fuel that the tank lacks counts like a spur that has been driven already.
+    const start = { routeKm: span.from.routeKm, spurKm: span.usedKm };
+    const end = span.to;
     const topUps: TopUp[] = [];
-    for (let last: FuelPoint = start; !this.fitsLeg(last, end);) {
-      const candidate = yield* this.findNextPump(last, span.endKm);
+    for (let last: RoutePosition = start; !this.fitsLeg(last, end);) {
+      const candidate = yield* this.findNextPump(last, end.routeKm);
       if (!candidate) break;
       if (topUps.length > 0 && this.fitsLeg(topUps.at(-2) ?? start, candidate)) topUps.pop();
       topUps.push(this.toTopUp(candidate));
@@ -72,16 +54,14 @@ export class TopUpPlanner {
     const listAlternatives = (index: number): Alternative<TopUp>[] =>
       this.listAlternatives(topUps[index - 1] ?? start, topUps[index], topUps[index + 1] ?? end);
     applySwaps(topUps, swaps, listAlternatives);
-    const planned: PlannedTopUp[] = [];
+    const planned: PlannedStop[] = [];
     for (const [index, topUp] of topUps.entries()) {
       yield;
-      const otherKms = this.listOthers(topUp, this.maxLegKm / 4).map((other) =>
-        getLegKm(topUp, other),
-      );
       planned.push({
         ...topUp,
-        alternatives: listAlternatives(index),
-        nearestOtherKm: Math.min(...otherKms),
+        kind: 'topUp',
+        alternatives: listAlternatives(index).map(toDetourPump),
+        hasOtherPumpWithin: (rangeKm) => this.hasOtherPumpWithin(topUp, rangeKm),
       });
     }
     return planned;
@@ -92,15 +72,15 @@ export class TopUpPlanner {
     return { ...candidate, pump: { station, product } };
   }
 
-  private fitsLeg(from: FuelPoint, to: FuelPoint): boolean {
+  private fitsLeg(from: RoutePosition, to: RoutePosition): boolean {
     return getLegKm(from, to) <= this.maxLegKm;
   }
 
   /** The furthest pump in range that is close to the route, or else the first one out of range. */
-  private *findNextPump(from: FuelPoint, endKm: number): Steps<Candidate | null> {
-    const getScore = ({ routeKm, spurKm }: FuelPoint): number => routeKm - SPUR_WEIGHT * spurKm;
+  private *findNextPump(from: RoutePosition, endKm: number): Steps<Candidate | null> {
+    const getScore = ({ routeKm, spurKm }: RoutePosition): number => routeKm - SPUR_WEIGHT * spurKm;
     // A pump must leave the rider with less to go than `from` does.
-    const isAhead = ({ routeKm, spurKm }: FuelPoint): boolean =>
+    const isAhead = ({ routeKm, spurKm }: RoutePosition): boolean =>
       routeKm >= from.routeKm && routeKm < endKm && routeKm - spurKm > from.routeKm - from.spurKm;
     const firstWindow = Math.floor(from.routeKm / WINDOW_KM);
     const reachWindow = Math.floor((from.routeKm - from.spurKm + this.maxLegKm) / WINDOW_KM);
@@ -122,11 +102,11 @@ export class TopUpPlanner {
   }
 
   private listAlternatives(
-    previous: FuelPoint,
+    previous: RoutePosition,
     topUp: TopUp,
-    next: FuelPoint,
+    next: RoutePosition,
   ): Alternative<TopUp>[] {
-    const keepsRange = (other: FuelPoint, neighbour: FuelPoint): boolean =>
+    const keepsRange = (other: RoutePosition, neighbour: RoutePosition): boolean =>
       getLegKm(other, neighbour) <= Math.max(this.maxLegKm, getLegKm(topUp, neighbour));
     return this.listOthers(topUp, NEARBY_KM)
       .filter((other) => other.routeKm >= previous.routeKm && other.routeKm < next.routeKm)
@@ -135,6 +115,12 @@ export class TopUpPlanner {
       .slice(0, MAX_ALTERNATIVE_COUNT)
       .map((other) => this.toTopUp(other))
       .map((stop) => ({ ...stop.pump, extraKm: 2 * (stop.spurKm - topUp.spurKm), stop }));
+  }
+
+  private hasOtherPumpWithin(topUp: TopUp, rangeKm: number): boolean {
+    return [NEARBY_KM, rangeKm].some((radiusKm) =>
+      this.listOthers(topUp, radiusKm).some((other) => getLegKm(topUp, other) <= rangeKm),
+    );
   }
 
   /** The other pumps within `radiusKm` of `topUp` along the route. */
@@ -192,8 +178,4 @@ export class TopUpPlanner {
     }
     return candidates.sort((a, b) => a.routeKm - b.routeKm);
   }
-}
-
-function getLegKm(a: FuelPoint, b: FuelPoint): number {
-  return a.spurKm + Math.abs(b.routeKm - a.routeKm) + b.spurKm;
 }
