@@ -4,6 +4,7 @@ import type { LinkingService } from '../../src/services/services';
 export type LinkingCall =
   | { kind: 'dialler'; phone: string }
   | { kind: 'directions'; destination: Coordinates; label: string }
+  | { kind: 'webPage'; url: string }
   | { kind: 'appSettings' }
   | { kind: 'share'; text: string };
 
@@ -26,6 +27,7 @@ export function createRecordingLinking(onCall?: (call: LinkingCall) => void): Re
     openDialler: (phone) => recordCall({ kind: 'dialler', phone }),
     openDirections: ({ lat, lng }, label) =>
       recordCall({ kind: 'directions', destination: { lat, lng }, label }),
+    openWebPage: (url) => recordCall({ kind: 'webPage', url }),
     openAppSettings: () => recordCall({ kind: 'appSettings' }),
     shareText: (text) => recordCall({ kind: 'share', text }),
   };

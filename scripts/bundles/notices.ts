@@ -1,21 +1,21 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createStandardLicense, type LicensedPackage } from './standardLicense';
+
 export const NOTICES_PATH = 'assets/notices.json';
 
 const PACKAGE_DIRECTORY_PATTERN = /^(?:.*\/)?node_modules\/(?:@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
 interface Notices {
-  /** `textIndex` points into `texts`; it is null for a package that ships no licence file. */
-  packages: { name: string; version: string; license: string; textIndex: number | null }[];
+  /** `textIndex` points into `texts`. */
+  packages: { name: string; version: string; license: string; textIndex: number }[];
   texts: string[];
 }
 
-interface PackageManifest {
-  name: string;
+interface PackageManifest extends LicensedPackage {
   version: string;
-  license?: string;
   dependencies?: Record<string, string>;
 }
 
@@ -36,11 +36,11 @@ export function createNotices(projectRoot: string, sourcePaths: string[]): Notic
     }),
   );
   const entries = [...packagesById].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, entry]) => entry);
-  const texts = [...new Set(entries.map(({ text }) => text).filter(Boolean))];
+  const texts = [...new Set(entries.map(({ text }) => text))];
   return {
     packages: entries.map(({ text, ...entry }) => ({
       ...entry,
-      textIndex: text ? texts.indexOf(text) : null,
+      textIndex: texts.indexOf(text),
     })),
     texts,
   };
@@ -51,14 +51,15 @@ function readManifest(directory: string): PackageManifest {
 }
 
 function readPackage(directory: string): Record<'name' | 'version' | 'license' | 'text', string> {
-  const { name, version, license } = readManifest(directory);
+  const manifest = readManifest(directory);
+  const { name, version, license } = manifest;
   if (!license) throw new Error(`${name}@${version} has no "license" field in its package.json.`);
   const text = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
     .sort()
     .map((fileName) => unwrapParagraphs(readFileSync(path.join(directory, fileName), 'utf8')))
     .join('\n\n');
-  return { name, version, license, text };
+  return { name, version, license, text: text || createStandardLicense(manifest) };
 }
 
 /** Removes line breaks inside paragraphs, so that the text wraps to a phone's width. */

@@ -6,6 +6,7 @@ import { positiveCountSchema } from '../domain/schemas';
 import type { FeedTransport, Unsubscribe } from '../services/services';
 import { runRequest } from './request';
 import { parseJson } from './json';
+import { getRequestFailure } from './requestFailure';
 import { readBody, withTimeout } from './responseBody';
 import { ResponseError } from './responseError';
 import type { components, paths } from './schema';
@@ -62,26 +63,38 @@ const announcementSchema = v.object({ version: v.string() });
 function postSubmission(
   client: Client<paths>,
   submission: Submission,
-): Promise<{ data?: components['schemas']['Receipt']; response: Response }> {
+): Promise<{ data?: components['schemas']['Receipt']; error?: components['schemas']['Error']; response: Response }> {
   const { localId, stationId, createdAt } = submission;
   switch (submission.kind) {
     case 'report': {
       const { reason, grade, note } = submission;
+      const productName = submission.productName ?? undefined;
       return client.POST('/reports', {
-        body: { localId, stationId, reason, grade, note, createdAt },
+        body: { localId, stationId, reason, grade, productName, note, createdAt },
       });
     }
     case 'confirmation': {
       const { grade } = submission;
       return client.POST('/confirmations', { body: { localId, stationId, grade, createdAt } });
     }
+    case 'find': {
+      const { productName, note } = submission;
+      return client.POST('/finds', { body: { localId, stationId, productName, note, createdAt } });
+    }
   }
 }
 
-export function createFeedClient(transport: FeedTransport): FeedClient {
+/** `onDownload` is called after each successful download, which shows that the server works. */
+export function createFeedClient(transport: FeedTransport, onDownload?: () => void): FeedClient {
+  async function runDownload<Result>(send: (client: Client<paths>) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+    const result = await runRequest(transport, send, signal);
+    onDownload?.();
+    return result;
+  }
+
   return {
     getDocument: (path, etag, stallTimeoutMs) =>
-      runRequest(transport, async (client) => {
+      runDownload(async (client) => {
         const header = { 'If-None-Match': etag ?? undefined };
         const { data, response } = await withTimeout(
           client.GET(path, { params: { header }, parseAs: 'stream' }),
@@ -95,8 +108,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
       }),
 
     getE20Meta: (signal) =>
-      runRequest(
-        transport,
+      runDownload(
         async (client) => {
           const { data } = await withTimeout(client.GET('/stations/e20/meta'));
           return v.parse(e20MetaSchema, data);
@@ -105,8 +117,7 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
       ),
 
     streamE20Lines: ({ onLine, onProgress }, signal) =>
-      runRequest(
-        transport,
+      runDownload(
         async (client) => {
           const { data, response } = await withTimeout(
             client.GET('/stations/e20', { parseAs: 'stream' }),
@@ -126,11 +137,12 @@ export function createFeedClient(transport: FeedTransport): FeedClient {
 
     sendSubmission: (submission) =>
       runRequest<SendResult>(transport, async (client) => {
-        const { data, response } = await withTimeout(postSubmission(client, submission));
+        const { data, error, response } = await withTimeout(postSubmission(client, submission));
         // A 200 without the receipt comes from an intermediary, such as a captive portal.
         if (data?.localId === submission.localId) return 'accepted';
+        if (error?.code === 'limit_reached') return 'limitReached';
         return response.status >= 400 && response.status < 500 ? 'rejected' : 'unavailable';
-      }).catch(() => 'unavailable'),
+      }).catch((error) => (getRequestFailure(error) === 'network' ? 'unreachable' : 'unavailable')),
 
     listenForUpdates: ({ onVersion, onClose }) =>
       transport.openSocket(

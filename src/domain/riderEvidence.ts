@@ -37,3 +37,8 @@ export function getRiderEvidence(
   const ageDays = getAgeDays(latest.date, today);
   return ageDays <= MAX_AGE_DAYS[latest.kind] ? { kind: latest.kind, ageDays, isOwn } : null;
 }
+
+/** An area-wide listing is no evidence of stock at one station until a rider confirms it. */
+export function needsCallFirst(product: Product, evidence: RiderEvidence | null): boolean {
+  return product.areaWide && evidence?.kind !== 'available';
+}

@@ -28,12 +28,14 @@ export function useSavedActions(): SavedActions {
 
   async function removeStation(stationId: string): Promise<void> {
     const removal = await saved.getState().remove(stationId);
-    if (!removal) return showFailure();
+    // The second tap of a double tap must leave the first one's Undo on screen.
+    if (removal === 'absent') return;
+    if (removal === 'storageFailed') return showFailure();
     const undoRemoval = async (): Promise<void> => {
       if (!(await removal.undo())) showFailure();
     };
     showToast({
-      text: t('saved.removed'),
+      text: t('saved.removed', { name: removal.name }),
       action: { label: t('common.undo'), onPress: () => void undoRemoval() },
     });
   }

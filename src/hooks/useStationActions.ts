@@ -1,28 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Station } from '../domain/station';
-import { getShareText } from '../i18n/labels';
 import { useServices } from './useAppContext';
-import { useCopyText } from './useCopyText';
-import { useShowToast } from './useShowToast';
+import { useCopyFallback } from './useCopyFallback';
+
+export type ContactableStation = Pick<Station, 'name' | 'phone' | 'lat' | 'lng'>;
 
 interface StationActions {
   /** Undefined when the station has no phone number. */
   callStation?(): void;
   openDirections(): void;
-  shareStation(): void;
 }
 
 /** Actions that open another app. When that fails, a toast has an action that copies the value. */
-export function useStationActions(station: Station): StationActions {
+export function useStationActions(station: ContactableStation): StationActions {
   const { t } = useTranslation();
   const { linking } = useServices();
-  const copyText = useCopyText();
-  const showToast = useShowToast();
-
-  function showCopyToast(text: string, value: string): void {
-    showToast({ text, action: { label: t('common.copy'), onPress: () => copyText(value) } });
-  }
+  const showCopyToast = useCopyFallback();
 
   function callPhone(phone: string): void {
     linking.openDialler(phone).catch(() => showCopyToast(t('station.noDialler', { phone }), phone));
@@ -36,11 +30,6 @@ export function useStationActions(station: Station): StationActions {
       .catch(() => showCopyToast(t('station.noMaps', { coordinates }), coordinates));
   }
 
-  function shareStation(): void {
-    const text = getShareText(station, t);
-    linking.shareText(text).catch(() => showCopyToast(t('share.unavailable'), text));
-  }
-
   const { phone } = station;
-  return { callStation: phone ? () => callPhone(phone) : undefined, openDirections, shareStation };
+  return { callStation: phone ? () => callPhone(phone) : undefined, openDirections };
 }

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SubmitOutcome } from '../store/outboxStore';
-import { useServices, useStores } from './useAppContext';
+import type { SubmitResult } from '../store/outboxStore';
+import type { ToastMessage } from '../store/uiStores';
+import { useServices } from './useAppContext';
 import { useShowToast } from './useShowToast';
 
-/** Returns a function that shows a submission's outcome and returns whether it was stored. */
-export function useSubmitFeedback(): (outcome: SubmitOutcome) => boolean {
+type ShowResult = (result: SubmitResult, options?: Omit<ToastMessage, 'text'>) => void;
+
+/** Returns a function that says whether a submission was stored. `useSendAlerts` says the rest. */
+export function useSubmitFeedback(): ShowResult {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { feed } = useStores();
   const showToast = useShowToast();
-  return (outcome) => {
-    const isStored = outcome === 'sending' || outcome === 'queuedOffline';
-    if (isStored) haptics.signalSuccess();
-    // With a connection but no server, the app shows itself as offline and the submission stays queued.
-    const isQueued = outcome === 'sending' && feed.getState().failure === 'network';
-    showToast({ text: t(`report.outcome.${isQueued ? 'queuedOffline' : outcome}`) });
-    return isStored;
+  return ({ outcome, localId }, options) => {
+    if (localId) haptics.signalSuccess();
+    showToast({ text: t(`report.outcome.${outcome}`), ...options });
   };
 }

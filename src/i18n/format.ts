@@ -65,7 +65,9 @@ export function formatLocality({ city, state }: Pick<Station, 'city' | 'state'>)
   return [...new Set([city, state])].filter(Boolean).join(', ');
 }
 
-export function formatAddress(station: Station): string {
+export function formatAddress(
+  station: Pick<Station, 'address' | 'city' | 'state' | 'pincode'>,
+): string {
   const address = [station.address, formatLocality(station)].filter(Boolean).join(', ');
   return [address, station.pincode].filter(Boolean).join(' ');
 }

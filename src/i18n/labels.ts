@@ -4,9 +4,9 @@ import { type FilterGrade, getFilterGradeCategory } from '../domain/filter';
 import { getFuelCategory } from '../domain/grade';
 import type { MapMarker } from '../domain/markers/mapMarker';
 import type { Place } from '../domain/search/places';
-import type { Product, Station } from '../domain/station';
+import type { Product } from '../domain/station';
 import type { Waypoint } from '../domain/trip/waypoint';
-import { formatAddress, formatLocality, joinPhrases } from './format';
+import { formatLocality, joinPhrases } from './format';
 
 /** A flex-fuel product always carries its warning. E20 products are named by their grade. */
 export function getProductLabel(
@@ -41,17 +41,4 @@ export function getMarkerLabel(marker: MapMarker, t: TFunction): string {
     return `${t('stations.count', { count: marker.stationCount })}, ${category}`;
   }
   return `${marker.name}, ${category}`;
-}
-
-export function getShareText(station: Station, t: TFunction): string {
-  const fuels = new Set(station.products.map((product) => getProductLabel(product, t)));
-  return [
-    `${station.name} (${station.brand})`,
-    formatAddress(station),
-    t('share.fuels', { fuels: [...fuels].join(', ') }),
-    `https://www.google.com/maps/search/?api=1&query=${station.lat},${station.lng}`,
-    t('share.footer'),
-  ]
-    .filter(Boolean)
-    .join('\n');
 }

@@ -64,6 +64,7 @@ export interface LocationService {
 export interface LinkingService {
   openDialler(phone: string): Promise<void>;
   openDirections(destination: Coordinates, label: string): Promise<void>;
+  openWebPage(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
 }

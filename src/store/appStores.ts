@@ -19,6 +19,7 @@ import { startDeviceSync } from './sync/deviceSync';
 import { startE20Sync } from './sync/e20Sync';
 import { startOutboxRetries } from './sync/outboxRetries';
 import { startPayloadSync } from './sync/payloadSync';
+import { startSavedSync } from './sync/savedSync';
 
 export interface AppStores {
   preferences: StoreApi<PreferencesState>;
@@ -37,8 +38,12 @@ export interface AppStores {
 
 /** Performs no I/O and starts no timer. */
 export function createAppStores(services: Services): AppStores {
-  const client = createFeedClient(services.feedTransport);
+  const client = createFeedClient(
+    services.feedTransport,
+    () => void outbox.getState().sendRetries(),
+  );
   const network = createNetworkStore();
+  const outbox = createOutboxStore(services, client, network);
   const feed = createFeedStore(client, createFeedCache(services), network);
   const e20 = createE20Store(client, createE20Cache(services, client));
   return {
@@ -52,7 +57,7 @@ export function createAppStores(services: Services): AppStores {
     places: createPlacesStore(services, client),
     roads: createRoadsStore(services, client),
     location: createLocationStore(services.location),
-    outbox: createOutboxStore(services, client, network),
+    outbox,
     saved: createSavedStore(services.storage),
   };
 }
@@ -74,6 +79,7 @@ export function startAppStores(stores: AppStores, services: Services): Unsubscri
     startClock(stores.clock, services.lifecycle),
     startOutboxRetries(stores.outbox),
     startPayloadSync(stores.feed, [stores.places, stores.roads]),
+    startSavedSync(stores.stationIndex, stores.saved),
     startE20Sync(stores),
     startDeviceSync(stores, services),
   ];

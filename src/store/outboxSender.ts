@@ -1,17 +1,20 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { FeedClient } from '../api/feedClient';
+import { getTimeUntilDueMs, isUndoPending, recordAttempt } from '../domain/submission/retry';
 import type { Submission } from '../domain/submission/submission';
-import { getTimeUntilDueMs, recordAttempt } from '../domain/submission/retry';
 import { createSerialQueue } from './concurrency';
 import type { NetworkState } from './networkStore';
 import { updateSubmission } from './persistence/storedOutbox';
 import { attemptStorage, type StoredValue } from './persistence/storedValue';
 
-interface OutboxSender {
-  /** Sends the due submissions one at a time, oldest first. Never rejects. */
+/** Each method sends one submission at a time, oldest first, and never rejects. */
+export interface OutboxSender {
+  /** Sends each queued submission whose delay has elapsed. */
   sendDue(): Promise<void>;
-  /** Runs `task` while no submission can start to be sent, with the ID of the one being sent. */
-  runWithLock<Result>(task: (sendingId?: string) => Promise<Result>): Promise<Result>;
+  /** Also sends those that wait for a retry. */
+  sendRetries(): Promise<void>;
+  /** Also sends those that wait for an Undo. */
+  sendUndoPending(): Promise<void>;
 }
 
 export function createOutboxSender(
@@ -20,44 +23,55 @@ export function createOutboxSender(
   network: StoreApi<NetworkState>,
 ): OutboxSender {
   const enqueue = createSerialQueue();
-  const runExclusive = createSerialQueue();
-  let inFlight: { submission: Submission; wasDisconnected: boolean } | null = null;
+  /** The submissions that get one attempt before their delay has elapsed. */
+  const expeditedIds = new Set<string>();
 
-  network.subscribe(({ isConnected }) => {
-    if (inFlight && !isConnected) inFlight.wasDisconnected = true;
-  });
-
-  async function claimOldestDue(): Promise<typeof inFlight> {
-    const submission = (await stored.read())
-      .filter((entry) => getTimeUntilDueMs(entry, Date.now()) === 0)
-      .pop();
-    if (submission && network.getState().isConnected) {
-      inFlight = { submission, wasDisconnected: false };
+  async function expedite(isSelected: (submission: Submission) => boolean): Promise<void> {
+    for (const submission of await stored.read()) {
+      if (submission.status === 'queued' && isSelected(submission)) expeditedIds.add(submission.localId);
     }
-    return inFlight;
+  }
+
+  const expediteRetries = (): Promise<void> => expedite((entry) => !isUndoPending(entry, Date.now()));
+
+  function isDue(submission: Submission): boolean {
+    if (submission.status === 'queued' && expeditedIds.has(submission.localId)) return true;
+    return getTimeUntilDueMs(submission, Date.now()) === 0;
+  }
+
+  async function sendSubmission(submission: Submission): Promise<void> {
+    const { localId } = submission;
+    // Stored before the request, so that a deletion knows of it even after process termination.
+    const marked = await updateSubmission(stored, localId, (entry) =>
+      entry.mayBeStored ? entry : { ...entry, mayBeStored: true },
+    );
+    if (marked?.status !== 'queued') return;
+    const result = await client.sendSubmission(submission);
+    expeditedIds.delete(localId);
+    await updateSubmission(stored, localId, (entry) =>
+      entry.status === 'deleted' && result !== 'accepted'
+        ? entry
+        : recordAttempt({ ...entry, mayBeStored: submission.mayBeStored }, result, Date.now()),
+    );
+    if (result === 'accepted') await expediteRetries();
   }
 
   async function drainQueue(): Promise<void> {
     for (;;) {
-      const claim = await runExclusive(claimOldestDue);
-      if (!claim) return;
-      try {
-        const result = await client.sendSubmission(claim.submission);
-        // Time offline uses no attempts.
-        if (result === 'unavailable' && claim.wasDisconnected) continue;
-        await updateSubmission(stored, claim.submission.localId, (submission) =>
-          recordAttempt(submission, result, Date.now()),
-        );
-      } finally {
-        inFlight = null;
-      }
+      const oldestDue = (await stored.read()).filter(isDue).pop();
+      if (!oldestDue || !network.getState().isConnected) return;
+      await sendSubmission(oldestDue);
     }
   }
 
+  async function sendDue(): Promise<void> {
+    await attemptStorage(enqueue(drainQueue));
+  }
+
   return {
-    async sendDue() {
-      await attemptStorage(enqueue(drainQueue));
-    },
-    runWithLock: (task) => runExclusive(() => task(inFlight?.submission.localId)),
+    sendDue,
+    sendRetries: () => attemptStorage(expediteRetries()).then(sendDue),
+    sendUndoPending: () =>
+      attemptStorage(expedite((entry) => isUndoPending(entry, Date.now()))).then(sendDue),
   };
 }

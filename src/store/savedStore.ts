@@ -1,20 +1,29 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { GRADES } from '../domain/grade';
-import { createSavedStation, type SavedStation } from '../domain/savedStation';
+import { createSavedStation, getContact, type SavedStation } from '../domain/savedStation';
 import { createListSchema } from '../domain/schemas';
 import type { Station } from '../domain/station';
+import type { StationIndex } from '../domain/stationIndex/stationIndex';
 import type { KeyValueStorage } from '../services/services';
 import { attemptStorage, createStoredValue } from './persistence/storedValue';
 
-/** An action that resolves to false or null changed nothing, because storage failed. */
+interface Removal {
+  name: string;
+  /** Restores the entry at its former index. */
+  undo(): Promise<boolean>;
+}
+
+/** An action that resolves to false changed nothing, because storage failed. */
 export interface SavedState {
   /** Newest first. */
   stations: SavedStation[];
   load(): Promise<void>;
   save(station: Station): Promise<boolean>;
-  /** `undo` restores the entry at its former index. */
-  remove(id: string): Promise<{ undo(): Promise<boolean> } | null>;
+  remove(id: string): Promise<Removal | 'absent' | 'storageFailed'>;
+  /** Copies the current address, position and phone of each saved station that `index` holds. */
+  updateContacts(index: StationIndex): Promise<boolean>;
 }
 
 const savedStationSchema = v.object({
@@ -24,12 +33,34 @@ const savedStationSchema = v.object({
   city: v.string(),
   state: v.string(),
   products: v.array(v.object({ grade: v.picklist(GRADES), productName: v.string() })),
+  contact: v.nullable(
+    v.object({
+      address: v.string(),
+      pincode: v.nullable(v.string()),
+      phone: v.nullable(v.string()),
+      lat: v.number(),
+      lng: v.number(),
+    }),
+  ),
 });
+
+/** Format 1 had no `contact`. */
+const migrateFormat1 = createListSchema(
+  v.pipe(
+    v.looseObject({}),
+    v.transform((entry) => ({ ...entry, contact: null })),
+  ),
+);
 
 /** Returns `stations` itself when it already holds `entry.id`. */
 function insertEntry(stations: SavedStation[], entry: SavedStation, index: number): SavedStation[] {
   if (stations.some(({ id }) => id === entry.id)) return stations;
   return [...stations.slice(0, index), entry, ...stations.slice(index)];
+}
+
+function updateContact(entry: SavedStation, station: Station | undefined): SavedStation {
+  const contact = station ? getContact(station) : entry.contact;
+  return shallow(contact, entry.contact) ? entry : { ...entry, contact };
 }
 
 export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState> {
@@ -38,16 +69,13 @@ export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState>
       storage,
       key: 'saved',
       schema: createListSchema(savedStationSchema),
+      migrations: [migrateFormat1],
       defaultValue: [],
       onCommit: (stations) => set({ stations }),
     });
 
-    async function restoreEntry(formerStations: SavedStation[], id: string): Promise<boolean> {
-      const index = formerStations.findIndex((entry) => entry.id === id);
-      if (index === -1) return true;
-      return attemptStorage(
-        stored.update((stations) => insertEntry(stations, formerStations[index], index)),
-      );
+    function storeEntry(entry: SavedStation, index: number): Promise<boolean> {
+      return attemptStorage(stored.update((stations) => insertEntry(stations, entry, index)));
     }
 
     return {
@@ -57,20 +85,28 @@ export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState>
         await attemptStorage(stored.read());
       },
 
-      save: (station) =>
-        attemptStorage(
-          stored.update((stations) => insertEntry(stations, createSavedStation(station), 0)),
-        ),
+      save: (station) => storeEntry(createSavedStation(station), 0),
 
       async remove(id) {
-        try {
-          const stations = await stored.read();
-          await stored.update((current) => current.filter((entry) => entry.id !== id));
-          return { undo: () => restoreEntry(stations, id) };
-        } catch {
-          return null;
-        }
+        const change = await stored
+          .update((stations) => stations.filter((entry) => entry.id !== id))
+          .catch(() => null);
+        if (!change) return 'storageFailed';
+        const index = change.previous.findIndex((entry) => entry.id === id);
+        if (index === -1) return 'absent';
+        const entry = change.previous[index];
+        return { name: entry.name, undo: () => storeEntry(entry, index) };
       },
+
+      updateContacts: (index) =>
+        attemptStorage(
+          stored.update((stations) => {
+            const updated = stations.map((entry) =>
+              updateContact(entry, index.getStation(entry.id)),
+            );
+            return shallow(updated, stations) ? stations : updated;
+          }),
+        ),
     };
   });
 }

@@ -6,6 +6,8 @@ import { createTripStore, type TripState } from './tripStore';
 export interface ToastMessage {
   text: string;
   action?: { label: string; onPress(): void };
+  /** Replaces the default, for an action that expires. */
+  durationMs?: number;
 }
 
 interface OverlayState {

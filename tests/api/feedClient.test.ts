@@ -8,7 +8,9 @@ const localFields = {
   stationName: 'Kaveri Fuels',
   status: 'queued',
   attempts: 2,
-  backoffStartMs: 1,
+  delay: null,
+  lastFailure: 'unreachable',
+  mayBeStored: true,
 };
 const commonFields = {
   localId: 'id-1',
@@ -16,7 +18,14 @@ const commonFields = {
   grade: 'E0',
   createdAt: '2027-01-10T06:30:00.000Z',
 };
-const report = { ...localFields, ...commonFields, kind: 'report', reason: 'other', note: 'बंद 🚫' };
+const report = {
+  ...localFields,
+  ...commonFields,
+  kind: 'report',
+  reason: 'other',
+  productName: 'XP100',
+  note: 'बंद 🚫',
+};
 
 let feed;
 let client;
@@ -92,17 +101,33 @@ describe('sendSubmission', () => {
         method: 'POST',
         path: '/reports',
         headers: { 'content-type': 'application/json' },
-        body: { ...commonFields, reason: 'other', note: 'बंद 🚫' },
+        body: { ...commonFields, reason: 'other', productName: 'XP100', note: 'बंद 🚫' },
       },
     ]);
   });
 
   test('a confirmation carries only the fields of the contract', async () => {
-    await client.sendSubmission({ ...localFields, ...commonFields, kind: 'confirmation' });
+    await client.sendSubmission({
+      ...localFields,
+      ...commonFields,
+      kind: 'confirmation',
+      productName: 'XP100',
+    });
     expect([feed.requests[0].path, feed.requests[0].body]).toEqual([
       '/confirmations',
       commonFields,
     ]);
+  });
+
+  test('a find carries only the fields of the contract', async () => {
+    const { grade: _grade, ...findFields } = { ...commonFields, productName: 'E85', note: null };
+    await client.sendSubmission({ ...localFields, ...findFields, kind: 'find' });
+    expect([feed.requests[0].path, feed.requests[0].body]).toEqual(['/finds', findFields]);
+  });
+
+  test('a 503 with the code limit_reached is limitReached', async () => {
+    feed.overrides.set('/reports', () => Response.json({ code: 'limit_reached' }, { status: 503 }));
+    expect(await client.sendSubmission(report)).toBe('limitReached');
   });
 
   test('a repeated localId is accepted', async () => {
@@ -115,7 +140,7 @@ describe('sendSubmission', () => {
     [429, 'rejected'],
     [500, 'unavailable'],
     [503, 'unavailable'],
-    ['noConnection', 'unavailable'],
+    ['noConnection', 'unreachable'],
   ])('status %s is %s', async (status, expected) => {
     feed.status = status;
     expect(await client.sendSubmission(report)).toBe(expected);
@@ -129,11 +154,11 @@ describe('sendSubmission', () => {
     },
   );
 
-  test('no response within 30 seconds is unavailable', async () => {
+  test('no response within 30 seconds is unreachable', async () => {
     feed.delayMs = 31_000;
     const result = client.sendSubmission(report);
     await advanceTime(30_000);
-    expect(await result).toBe('unavailable');
+    expect(await result).toBe('unreachable');
   });
 });
 

@@ -26,11 +26,13 @@ beforeEach(() => {
 afterEach(() => rmSync(projectRoot, { recursive: true }));
 
 test('direct dependencies and bundled packages are listed by name, without build tools', () => {
-  writePackage('node_modules/maps/node_modules/@geo/math', createManifest('@geo/math'));
+  writePackage('node_modules/maps/node_modules/@geo/math', createManifest('@geo/math'), {
+    LICENSE: 'Use it.',
+  });
   const sourcePaths = ['index.ts', 'node_modules/maps/node_modules/@geo/math/lib/index.js'];
   expect(createNotices(projectRoot, sourcePaths).packages).toEqual([
-    { name: '@geo/math', version: '1.0.0', license: 'MIT', textIndex: null },
-    { name: 'maps', version: '1.0.0', license: 'MIT', textIndex: 0 },
+    { name: '@geo/math', version: '1.0.0', license: 'MIT', textIndex: 0 },
+    { name: 'maps', version: '1.0.0', license: 'MIT', textIndex: 1 },
   ]);
 });
 
@@ -46,6 +48,23 @@ test("a font package includes the font's own licence", () => {
   writePackage('node_modules/font', createManifest('font'), files);
   expect(createNotices(projectRoot, ['node_modules/font/index.js']).texts[0]).toBe(
     'Code licence\n\nFont licence',
+  );
+});
+
+test.each([
+  ['router', 'Ada Example <ada@example.com>', 'Ada Example'],
+  ['router', { name: 'Ada Example' }, 'Ada Example'],
+  ['@react-native/polyfills', undefined, 'Meta Platforms, Inc. and affiliates.'],
+])('%s by %j, without a licence file, gets the MIT text for %s', (name, author, holder) => {
+  writePackage(`node_modules/${name}`, { ...createManifest(name), author });
+  expect(createNotices(projectRoot, [`node_modules/${name}/index.js`]).texts).toContainEqual(
+    expect.stringContaining(`Copyright (c) ${holder}\n\nPermission is hereby granted`),
+  );
+});
+
+test('a package with neither a licence file nor an author is an error', () => {
+  expect(() => createNotices(projectRoot, ['node_modules/linter/index.js'])).toThrow(
+    'linter ships no licence file',
   );
 });
 

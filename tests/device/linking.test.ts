@@ -48,6 +48,11 @@ test('a missing handler on Android rejects, without a canOpenURL check', async (
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });
 
+test('a web page opens with its URL', async () => {
+  await linkingService.openWebPage('https://feed.invalid/privacy');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://feed.invalid/privacy');
+});
+
 test("openAppSettings opens the app's system settings", async () => {
   await linkingService.openAppSettings();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);

@@ -1,6 +1,7 @@
 import rules from '../../server/internal/sharedrules/testdata/rules.json';
 import { fromEpochDay } from '../../src/domain/calendar';
-import { getConfidence, getRiderConfirmationAgeDays } from '../../src/domain/confidence';
+import { getConfidence } from '../../src/domain/confidence';
+import { getRiderEvidence } from '../../src/domain/riderEvidence';
 import { STATE_NAMES } from '../../src/domain/search/stateNames';
 import { XP100 } from './support/fixtures';
 
@@ -15,12 +16,14 @@ test.each([
   expect(getConfidence(FIRST_DAY, fromEpochDay(ageDays))).toBe(expected);
 });
 
-test('a rider confirmation expires when it does on the server', () => {
-  const product = { ...XP100, riderConfirmedAt: FIRST_DAY };
-  const maxAgeDays = rules.maxRiderConfirmationAgeDays;
+test.each([
+  ['riderConfirmedAt', rules.maxRiderConfirmationAgeDays],
+  ['riderUnavailableAt', rules.maxRiderUnavailabilityAgeDays],
+])('%s expires when it does on the server', (field, maxAgeDays) => {
+  const product = { ...XP100, [field]: FIRST_DAY };
 
-  expect(getRiderConfirmationAgeDays(product, fromEpochDay(maxAgeDays))).toBe(maxAgeDays);
-  expect(getRiderConfirmationAgeDays(product, fromEpochDay(maxAgeDays + 1))).toBeNull();
+  expect(getRiderEvidence(product, fromEpochDay(maxAgeDays))?.ageDays).toBe(maxAgeDays);
+  expect(getRiderEvidence(product, fromEpochDay(maxAgeDays + 1))).toBeNull();
 });
 
 test("the official state names are the server's", () => {

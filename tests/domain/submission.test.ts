@@ -1,10 +1,6 @@
-import {
-  countNoteCharacters,
-  isConfirmedToday,
-  isReportLimited,
-  normalizeNote,
-  pruneSubmissions,
-} from '../../src/domain/submission/submission';
+import { isRepetition, listAnswers } from '../../src/domain/submission/answers';
+import { getRecentReport, pruneSubmissions } from '../../src/domain/submission/limits';
+import { countNoteCharacters, normalizeNote } from '../../src/domain/submission/submission';
 
 const CREATED_MS = Date.parse('2027-01-10T06:30:00Z');
 const DAY_DURATION_MS = 86_400_000;
@@ -32,7 +28,9 @@ describe('notes', () => {
   });
 });
 
-describe('isReportLimited', () => {
+const isReportLimited = (...args) => getRecentReport(...args) !== undefined;
+
+describe('getRecentReport', () => {
   test.each([
     [0, true],
     [DAY_DURATION_MS - 1, true],
@@ -54,20 +52,34 @@ describe('isReportLimited', () => {
   });
 });
 
-describe('isConfirmedToday', () => {
-  const confirmation = { ...report, kind: 'confirmation', createdAt: '2027-01-10T18:30:00Z' };
+describe('answers', () => {
+  const XP100 = { grade: 'E0', productName: 'XP100' };
+  const outage = { ...report, reason: 'grade_not_available', productName: 'XP100' };
+  const confirmation = { ...report, kind: 'confirmation', createdAt: '2027-01-10T18:29:00Z' };
 
-  test('the day is the Indian calendar day', () => {
-    expect(isConfirmedToday([confirmation], 'iocl-1', 'E0', '2027-01-11')).toBe(true);
-    expect(isConfirmedToday([confirmation], 'iocl-1', 'E0', '2027-01-10')).toBe(false);
+  test.each([
+    ['a confirmation', confirmation, ['available']],
+    ['a confirmation of another grade', { ...confirmation, grade: 'E85' }, []],
+    ['a report on the product', outage, ['unavailable']],
+    ['a report on the grade alone', { ...outage, productName: null }, ['unavailable']],
+    ['a report on another product', { ...outage, productName: 'Power 100' }, []],
+    ['a report without a grade', { ...outage, grade: null, productName: null }, []],
+    ['a report on another station', { ...outage, stationId: 'iocl-2' }, []],
+    ['a report with another reason', { ...outage, reason: 'wrong_price' }, []],
+    ['a find', { ...outage, kind: 'find' }, []],
+  ])('%s gives XP100 the answers %j', (_, submission, expected) => {
+    expect(listAnswers([submission], 'iocl-1', XP100).map(({ kind }) => kind)).toEqual(expected);
   });
 
-  test('another grade is not confirmed', () => {
-    expect(isConfirmedToday([confirmation], 'iocl-1', 'E85', '2027-01-11')).toBe(false);
-  });
-
-  test('a report is not a confirmation', () => {
-    expect(isConfirmedToday([report], 'iocl-1', 'E0', '2027-01-10')).toBe(false);
+  test.each([
+    [confirmation, 'available', '2027-01-10T18:29:59Z', true],
+    [confirmation, 'available', '2027-01-10T18:30:00Z', false],
+    [confirmation, 'unavailable', '2027-01-10T18:29:59Z', false],
+    [outage, 'unavailable', '2027-01-11T06:29:59Z', true],
+    [outage, 'unavailable', '2027-01-11T06:30:00Z', false],
+  ])('isRepetition, case %#', (submission, kind, time, expected) => {
+    const [latest] = listAnswers([submission], 'iocl-1', XP100);
+    expect(isRepetition(latest, kind, Date.parse(time))).toBe(expected);
   });
 });
 
@@ -83,6 +95,15 @@ describe('pruneSubmissions', () => {
   test('keeps sent entries that the 24-hour limit depends on', () => {
     expect(pruneSubmissions(createEntries('sent'), CREATED_MS + DAY_DURATION_MS - 1)).toHaveLength(
       120,
+    );
+  });
+
+  test.each([
+    [DAY_DURATION_MS - 1, 120],
+    [DAY_DURATION_MS, 0],
+  ])('%d ms later it keeps %d deleted entries', (elapsedMs, expectedCount) => {
+    expect(pruneSubmissions(createEntries('deleted'), CREATED_MS + elapsedMs)).toHaveLength(
+      expectedCount,
     );
   });
 

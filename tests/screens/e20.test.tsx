@@ -2,8 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { MARKER_COLORS } from '../../src/theme/colors';
 import { createStreamedResponse, getSecondVersionBody } from '../store/harness';
-import { advanceTime, launchApp, relaunchApp, setConnected } from '../support/renderApp';
 import {
+  advanceTime,
+  createServices,
+  launchApp,
+  relaunchApp,
+  setConnected,
+} from '../support/renderApp';
+import {
+  closeSheet,
   expectNoText,
   expectText,
   getButton,
@@ -11,6 +18,7 @@ import {
   listMarkerLabels,
   listStationNames,
   navigateTo,
+  openSheet,
   openStation,
   openTab,
   press,
@@ -33,6 +41,11 @@ async function launchWithE20() {
   const services = await launchWithOffer();
   await press(DOWNLOAD);
   return services;
+}
+
+async function removeDownload() {
+  await openSheet('Remove from this phone');
+  await closeSheet(() => press('Remove'));
 }
 
 /** Starts a download that stalls after the first half of the body. */
@@ -213,18 +226,83 @@ describe('after the download', () => {
     expectText('Indus Valley Filling Point');
   });
 
+  test('removal asks first, and Keep keeps the data', async () => {
+    await launchWithE20();
+    await navigateTo('/e20-data');
+
+    await openSheet('Remove from this phone');
+    expectText('Remove all petrol pumps?');
+    await closeSheet(() => press('Keep'));
+
+    expectText('4 stations');
+  });
+
   test('Settings removes the data', async () => {
     const { files } = await launchWithE20();
     await openTab('Settings');
     await press(/^All petrol pumps/);
     expectText('4 stations');
 
-    await press('Remove from this phone');
+    await removeDownload();
 
     expect(getButton(DOWNLOAD)).toBeOnTheScreen();
     expect([...files.entries.keys()].filter((fileName) => fileName.includes('e20'))).toEqual([]);
     await press('Back');
     await openTab('Stations');
     expectText('12 stations · by name');
+  });
+});
+
+describe('an E20 station without the download', () => {
+  const STATION_URL = '/station/nayara-900015';
+
+  async function saveThenRemoveDownload() {
+    const services = await launchWithE20();
+    await navigateTo(STATION_URL);
+    await press('Save station');
+    await navigateTo('/e20-data');
+    await removeDownload();
+    return services;
+  }
+
+  test.each(['/saved', STATION_URL])(
+    'keeps its address and Directions on %s, if saved',
+    async (url) => {
+      const services = await saveThenRemoveDownload();
+      await relaunchApp(services, url);
+
+      await press('Directions');
+
+      expectText('Nayara · 15 Main Road, Hassan, Karnataka 573201');
+      expectNoText(/may have closed/);
+      expect(services.linking.calls).toMatchObject([
+        { destination: { lat: 13.0072, lng: 76.0962 } },
+      ]);
+    },
+  );
+
+  test('offers the download in Saved', async () => {
+    await relaunchApp(await saveThenRemoveDownload(), '/saved');
+
+    await press('Get the download');
+
+    expect(getButton(DOWNLOAD)).toBeEnabled();
+  });
+
+  test('opens from a link once the offered download is done', async () => {
+    await launchApp(createServices(), STATION_URL);
+    expectText('This station isn’t on this phone');
+
+    await press(DOWNLOAD);
+
+    expectText('Hemavathi Fuels');
+  });
+
+  test('is called no longer listed only when the download lacks it too', async () => {
+    await launchApp(createServices(), '/station/nayara-1');
+
+    await press(DOWNLOAD);
+
+    expectText('This station is no longer listed');
   });
 });

@@ -11,9 +11,11 @@ import {
   expectText,
   getButton,
   listStationNames,
+  navigateTo,
   openStation,
   openTab,
   press,
+  search,
 } from '../support/userActions';
 
 const STORAGE_FAILURE = 'Couldn’t save the change. Free some space on your phone and try again.';
@@ -53,6 +55,40 @@ test('a removal can be undone', async () => {
   await press('Undo');
 
   expect(listStationNames()).toEqual(['Kaveri Fuels']);
+});
+
+test('a double tap on Remove removes one station, and names it', async () => {
+  await launchWithSavedStation();
+  await navigateTo('/station/hpcl-900002');
+  await press('Save station');
+  await press('Back');
+
+  await press('Remove Lalbagh Service Station from saved');
+  await press('Remove Kaveri Fuels from saved');
+
+  expect(listStationNames()).toEqual(['Kaveri Fuels']);
+  expectText('Removed Lalbagh Service Station from saved');
+});
+
+test('distances are said to be from the user’s location after Near Me', async () => {
+  await launchWithSavedStation();
+  await openTab('Stations');
+  await press('Near Me');
+
+  await openTab('Saved');
+
+  expectText('Straight-line distances from your location');
+});
+
+test('distances are said to be from the town that was searched', async () => {
+  await launchWithSavedStation();
+  await openTab('Stations');
+  await search('Hassan');
+  await press(/Hassan, Karnataka/);
+
+  await openTab('Saved');
+
+  expectText('Straight-line distances from Hassan, Karnataka');
 });
 
 test('a station that stops listing its fuel says so', async () => {

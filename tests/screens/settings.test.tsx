@@ -14,6 +14,7 @@ import {
   chooseOption,
   chooseWaypoint,
   closeSheet,
+  expectNoText,
   expectText,
   getButton,
   getCheckbox,
@@ -52,6 +53,34 @@ describe('Refresh station data', () => {
 
     expectText('Couldn’t reach the server. Check your connection and try again.');
   });
+});
+
+describe('the privacy policy', () => {
+  test('opens on the server', async () => {
+    const { linking } = await launchApp(createServices(), '/privacy');
+
+    await press('Full policy and contact');
+
+    expect(linking.calls).toEqual([
+      { kind: 'webPage', url: 'https://feed.invalid/privacy?lang=en' },
+    ]);
+  });
+
+  test('has an address to copy on a phone without a browser', async () => {
+    const { linking, copiedTexts } = await launchApp(createServices(), '/privacy');
+    linking.isAvailable = false;
+
+    await press('Full policy and contact');
+    await press('Copy');
+
+    expect(copiedTexts).toEqual(['https://feed.invalid/privacy?lang=en']);
+  });
+});
+
+test('no count of unreadable records is shown when there are none', async () => {
+  await launchOnSettings();
+
+  expectNoText(/unreadable/);
 });
 
 test('records without coordinates are dropped and counted', async () => {

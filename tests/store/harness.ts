@@ -1,5 +1,5 @@
 import { createFixtureStations } from '../../dev/standIns/fixtureStations';
-import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
+import { createMemoryFeed, type MemoryFeed } from '../../dev/standIns/memoryFeed';
 import { createStandInServices, type StandInServices } from '../../dev/standIns/standInServices';
 import { createAppStores, loadAppStores, startAppStores } from '../../src/store/appStores';
 
@@ -101,4 +101,13 @@ export function createStreamedResponse() {
     close: () => controller.close(),
     fail: () => controller.error(new Error('Connection reset')),
   };
+}
+
+/** Lets `server` handle each request, then fails it as a connection lost before the response. */
+export function loseResponses(server: MemoryFeed) {
+  const { fetch } = server;
+  return jest.spyOn(server, 'fetch').mockImplementation(async (url, init) => {
+    await fetch(url, init);
+    throw new TypeError('Network request failed');
+  });
 }

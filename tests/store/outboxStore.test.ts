@@ -3,11 +3,14 @@ import {
   KAVERI,
   MINUTE_MS,
   advanceTime,
+  awaitWithTimers,
   installFakeTimers,
   launchApp,
   launchOfflineApp,
   listRequests,
+  loseResponses,
   relaunchApp,
+  relaunchOffline,
   resumeAfter,
   setConnected,
 } from './harness';
@@ -15,9 +18,9 @@ import {
 installFakeTimers();
 
 async function submitReport(app, reason = 'wrong_price') {
-  const outcome = await app.outbox
+  const { outcome } = await app.outbox
     .getState()
-    .submitReport({ station: KAVERI, reason, grade: 'E0', note: ' Now ₹170 ' });
+    .submitReport({ station: KAVERI, reason, product: KAVERI.products[0], note: ' Now ₹170 ' });
   await advanceTime();
   return outcome;
 }
@@ -51,7 +54,7 @@ describe('submitting', () => {
     app.server.delayMs = 20_000;
     await app.outbox
       .getState()
-      .submitReport({ station: KAVERI, reason: 'other', grade: null, note: null });
+      .submitReport({ station: KAVERI, reason: 'other', product: null, note: null });
     expect(app.services.storage.entries.get('outbox')).toContain('"status":"queued"');
   });
 
@@ -70,15 +73,13 @@ describe('submitting', () => {
     ]);
   });
 
-  test('a confirmation is allowed again after midnight in India', async () => {
-    const app = await launchApp();
-    const confirm = () =>
-      app.outbox.getState().submitConfirmation({ station: KAVERI, grade: 'E0' });
-    expect([await confirm(), await confirm()]).toEqual(['sending', 'limited']);
-    await advanceTime(DAY_DURATION_MS / 2);
-    expect(await confirm()).toBe('sending');
-    await advanceTime();
-    expect(listRequests(app.services, '/confirmations')).toHaveLength(2);
+  test('a product is found once in 24 hours at a station', async () => {
+    const { submitFind } = (await launchApp()).outbox.getState();
+    const outcomes = [];
+    for (const productName of ['E85', 'E85', 'Power 100']) {
+      outcomes.push((await submitFind({ station: KAVERI, productName, note: null })).outcome);
+    }
+    expect(outcomes).toEqual(['sending', 'limited', 'sending']);
   });
 
   test('the sent history stays bounded', async () => {
@@ -135,6 +136,49 @@ describe('retrying', () => {
     }
     expect(retryMinutes).toEqual([1, 6, 36, 66]);
     expect(getNewest(app)).toMatchObject({ status: 'failed', attempts: 5 });
+  });
+
+  test.each([
+    ['fails at once', { status: 'noConnection' }],
+    ['times out', { delayMs: 60_000 }],
+  ])('a report outlasts a day in which every request %s', async (_, fault) => {
+    const app = await launchApp();
+    Object.assign(app.server, fault);
+    await submitReport(app);
+    await advanceTime(DAY_DURATION_MS);
+    Object.assign(app.server, { status: 200, delayMs: 0 });
+    await advanceTime(2 * MINUTE_MS);
+    expect(getNewest(app)).toMatchObject({ status: 'sent', attempts: 1 });
+  });
+
+  test('a report past the server’s daily limit stays queued', async () => {
+    const app = await launchApp();
+    app.server.overrides.set('/reports', () =>
+      Response.json({ code: 'limit_reached' }, { status: 503 }),
+    );
+    await submitReport(app);
+    await advanceTime(DAY_DURATION_MS);
+    expect(getNewest(app)).toMatchObject({ status: 'queued', attempts: 0 });
+  });
+
+  test.each([
+    ['a newer report', (app) => submitReport(app, 'other')],
+    ['a refresh', (app) => app.feed.getState().refresh()],
+    ['a request for the E20 size', (app) => app.e20.getState().fetchDownloadInfo()],
+  ])('after one 503, the success of %s sends the report', async (_, makeRequest) => {
+    const app = await launchWithReport(503);
+    app.server.status = 200;
+    await makeRequest(app);
+    await advanceTime();
+    expect(app.outbox.getState().submissions.at(-1).status).toBe('sent');
+  });
+
+  test('successful refreshes cannot use up the attempts of a report', async () => {
+    const app = await launchApp();
+    app.server.overrides.set('/reports', () => new Response(null, { status: 503 }));
+    await submitReport(app);
+    for (let count = 0; count < 10; count++) await awaitWithTimers(app.feed.getState().refresh());
+    expect(getNewest(app)).toMatchObject({ status: 'queued', attempts: 1 });
   });
 
   test('a 4xx fails at once', async () => {
@@ -200,22 +244,71 @@ describe('deleting', () => {
     await submitReport(app);
     const deletion = deleteNewest(app);
     await setConnected(app, true);
-    expect([await deletion, countPosts(app)]).toEqual([true, 0]);
+    expect([(await deletion).outcome, countPosts(app)]).toEqual(['deleted', 0]);
   });
 
-  test('deleting a report lifts its limit', async () => {
+  test('deleting a report that the server refused lifts its limit', async () => {
     const app = await launchWithReport(400);
     await deleteNewest(app);
     expect(await submitReport(app)).toBe('sending');
   });
 
-  test.each([
-    ['is being sent', 5_000],
-    ['was sent', 0],
-  ])('a report that %s cannot be deleted', async (_, delayMs) => {
-    const app = await launchWithReport(200, delayMs);
-    expect(await deleteNewest(app)).toBe(false);
-    expect(app.outbox.getState().submissions).toHaveLength(1);
+  test('a sent report cannot be deleted', async () => {
+    const app = await launchWithReport(200);
+    expect([(await deleteNewest(app)).outcome, getNewest(app).status]).toEqual([
+      'alreadySent',
+      'sent',
+    ]);
+  });
+
+  test('a report deleted during its request is shown as sent when that succeeds', async () => {
+    const app = await launchWithReport(200, 5_000);
+    expect((await deleteNewest(app)).outcome).toBe('mayHaveBeenSent');
+    await advanceTime(5_000);
+    expect(getNewest(app).status).toBe('sent');
+  });
+
+  test('a report whose request was cut by process termination may have been sent', async () => {
+    const firstRun = await launchWithReport(200, 5_000);
+    expect((await deleteNewest(await relaunchOffline(firstRun))).outcome).toBe('mayHaveBeenSent');
+  });
+
+  async function deleteAfterLostResponse() {
+    const app = await launchApp();
+    const lossSpy = loseResponses(app.server);
+    await submitReport(app);
+    const deletion = await deleteNewest(app);
+    lossSpy.mockRestore();
+    return { app, deletion };
+  }
+
+  test('a report whose response was lost may have been sent', async () => {
+    expect((await deleteAfterLostResponse()).deletion.outcome).toBe('mayHaveBeenSent');
+  });
+
+  test('a report that may have been sent keeps its limit', async () => {
+    const { app } = await deleteAfterLostResponse();
+    expect([await submitReport(app), app.server.submissions.size]).toEqual(['limited', 1]);
+  });
+
+  test('a report that may have been sent loses its note', async () => {
+    const { app } = await deleteAfterLostResponse();
+    expect(app.services.storage.entries.get('outbox')).not.toContain('₹170');
+  });
+
+  test('undo restores a report that may have been sent, with its note', async () => {
+    const { app, deletion } = await deleteAfterLostResponse();
+    await deletion.undo();
+    expect(getNewest(app)).toMatchObject({ status: 'queued', note: 'Now ₹170' });
+  });
+
+  test('undo restores a report at its former index', async () => {
+    const app = await launchOfflineApp();
+    for (const reason of ['wrong_price', 'other', 'wrong_location'])
+      await submitReport(app, reason);
+    const { submissions, deleteSubmission } = app.outbox.getState();
+    await (await deleteSubmission(submissions[1].localId)).undo();
+    expect(app.outbox.getState().submissions).toEqual(submissions);
   });
 });
 

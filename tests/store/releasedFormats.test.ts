@@ -34,7 +34,7 @@ function launchOffline(asyncStorage: Record<string, string> = release1.asyncStor
 async function rewriteUserValues(app) {
   app.preferences.getState().setAppearance('dark');
   app.filter.getState().setGrades(['XP100', 'E85']);
-  await (await app.saved.getState().remove(KAVERI.id))?.undo();
+  await (await app.saved.getState().remove(KAVERI.id)).undo?.();
   await app.outbox.getState().retrySubmission('00000000-0000-4000-8000-000000000009');
   await advanceTime();
 }
@@ -82,6 +82,18 @@ describe('storage of the first release', () => {
       },
       { id: 'shell-900014', name: 'Ulsoor Lake Fuels', brand: 'Shell', ...locality, products: [] },
     ]);
+  });
+
+  test('gives a saved station its address once its data is read', async () => {
+    const app = await launchOffline();
+    await awaitWithTimers(app.e20.getState().load());
+    const addresses = app.saved.getState().stations.map(({ contact }) => contact.address);
+    expect(addresses).toEqual(['1 Main Road', '3 Main Road', '14 Main Road']);
+  });
+
+  test('keeps the retry delay of a queued submission', async () => {
+    const { delay } = (await launchOffline()).outbox.getState().submissions[1];
+    expect(delay).toEqual({ startMs: Date.parse('2027-01-10T07:40:03.200Z'), durationMs: 60_000 });
   });
 
   test('keeps the queued, failed and sent submissions', async () => {
@@ -183,7 +195,7 @@ test('no key or file of a newer release is overwritten, deleted or added to', as
   await app.saved.getState().save(KAVERI);
   await app.outbox
     .getState()
-    .submitReport({ station: KAVERI, reason: 'other', grade: null, note: null });
+    .submitReport({ station: KAVERI, reason: 'other', product: null, note: null });
   await awaitWithTimers(app.e20.getState().download());
   await awaitWithTimers(app.e20.getState().remove());
   const listEntries = (entries, prefix) => [...entries].filter(([name]) => prefix.test(name));

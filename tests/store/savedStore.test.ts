@@ -2,6 +2,7 @@ import {
   KAVERI,
   LALBAGH,
   STATIONS,
+  advanceTime,
   installFakeTimers,
   launchApp,
   relaunchApp,
@@ -43,11 +44,26 @@ test('undo after saving the station again adds no duplicate', async () => {
   expect(listIds(app)).toEqual(['iocl-900001']);
 });
 
+test('the second of two simultaneous removals finds nothing', async () => {
+  const { remove } = (await launchWithSaved(KAVERI, LALBAGH)).saved.getState();
+  expect(await Promise.all([remove(KAVERI.id), remove(KAVERI.id)])).toMatchObject([
+    { name: 'Kaveri Fuels' },
+    'absent',
+  ]);
+});
+
+test('a bookmark follows a corrected position', async () => {
+  const app = await launchWithSaved(KAVERI);
+  app.server.publish([{ ...KAVERI, lat: 12.99 }, ...STATIONS.slice(1)]);
+  await advanceTime(3_100);
+  expect(app.saved.getState().stations[0].contact.lat).toBe(12.99);
+});
+
 test('a failed write is reported and changes nothing', async () => {
   const app = await launchWithSaved(KAVERI);
   app.services.storage.failWrites = true;
   const { save, remove } = app.saved.getState();
-  expect([await save(LALBAGH), await remove(KAVERI.id)]).toEqual([false, null]);
+  expect([await save(LALBAGH), await remove(KAVERI.id)]).toEqual([false, 'storageFailed']);
   expect(listIds(app)).toEqual(['iocl-900001']);
 });
 

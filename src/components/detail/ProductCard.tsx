@@ -3,19 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getConfidence, needsCallFirst } from '../../domain/confidence';
+import { getConfidence } from '../../domain/confidence';
 import { getFuelCategory, isSpecialty } from '../../domain/grade';
+import { needsCallFirst } from '../../domain/riderEvidence';
 import type { Product, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
+import { useRiderEvidence } from '../../hooks/useRiderEvidence';
 import { formatDate, formatRupees, joinPhrases } from '../../i18n/format';
+import { RiderEvidence } from '../report/RiderEvidence';
 import { ConfidenceLabel } from '../station/ConfidenceLabel';
 import { GradeBadge } from '../station/GradeBadge';
 import { Price } from '../station/Price';
-import { RiderConfirmationNote } from '../station/RiderConfirmationNote';
 import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { ConfirmationButton } from './ConfirmationButton';
 
 interface Props {
   station: Station;
@@ -26,6 +27,7 @@ interface Props {
 export function ProductCard({ station, product }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const today = useStoreValue('clock', (state) => state.today);
+  const evidence = useRiderEvidence(station, product);
   const { grade, productName, lastVerifiedAt } = product;
   const category = getFuelCategory(grade);
   const gradeNotes = { ethanolFree: t('fuel.noEthanol'), flex: t('fuel.flexOnly'), regular: null };
@@ -52,7 +54,7 @@ export function ProductCard({ station, product }: Props): ReactElement {
           />
           <TankCost product={product} />
         </View>
-        {needsCallFirst(product, today) && (
+        {needsCallFirst(product, evidence) && (
           <Banner
             isSilent
             icon={PhoneCall}
@@ -61,12 +63,7 @@ export function ProductCard({ station, product }: Props): ReactElement {
           />
         )}
       </View>
-      {isSpecialty(grade) && (
-        <View className="gap-2.5 py-3.5">
-          <RiderConfirmationNote product={product} />
-          <ConfirmationButton station={station} grade={grade} />
-        </View>
-      )}
+      {isSpecialty(grade) && <RiderEvidence station={station} product={{ ...product, grade }} />}
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -15,8 +16,9 @@ import { useServices, useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { showStationOnMap } from '../../hooks/useRequestedStation';
 import { useSavedActions } from '../../hooks/useSavedActions';
-import { useStationActions } from '../../hooks/useStationActions';
+import { useShareStation } from '../../hooks/useShareStation';
 import { joinPhrases } from '../../i18n/format';
+import { StationUnsentNotices } from '../report/UnsentNotice';
 import { BrandTile } from '../station/BrandTile';
 import { ContactButtons } from '../station/ContactButtons';
 import { OfflineBanner } from '../station/OfflineBanner';
@@ -51,6 +53,7 @@ export function StationDetail({ station }: Props): ReactElement {
       <ContactDetails station={station} />
       <ContactButtons station={station} />
       <OfflineBanner />
+      <StationUnsentNotices station={station} />
       {cardProducts.map((product) => (
         <ProductCard key={product.productName} station={station} product={product} />
       ))}
@@ -72,6 +75,11 @@ export function StationDetail({ station }: Props): ReactElement {
           icon={Flag}
           label={t('report.title')}
           onPress={() => router.navigate({ pathname: '/report/[id]', params: { id: station.id } })}
+        />
+        <LinkRow
+          icon={CirclePlus}
+          label={t('find.title')}
+          onPress={() => router.navigate({ pathname: '/find/[id]', params: { id: station.id } })}
         />
         <LinkRow
           icon={BookOpen}
@@ -111,7 +119,7 @@ function StationTitle({ station }: Props): ReactElement {
 function HeaderActions({ station }: Props): ReactElement {
   const { t } = useTranslation();
   const { StationMap } = useServices();
-  const { shareStation } = useStationActions(station);
+  const shareStation = useShareStation(station);
   const { saveStation, removeStation } = useSavedActions();
   const isSaved = useStoreValue('saved', (state) =>
     state.stations.some(({ id }) => id === station.id),

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { formatSize, formatTimestamp } from '../../i18n/format';
 import { Button } from '../ui/Button';
+import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 import { LinkRow } from '../ui/LinkRow';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
@@ -14,11 +15,15 @@ import { E20Download } from './E20Download';
 
 export function E20DataScreen(): ReactElement {
   const { t, i18n } = useTranslation();
-  const { e20 } = useStores();
+  const { e20, saved } = useStores();
   const showToast = useShowToast();
   const stored = useStoreValue('e20', (state) => state.stored);
+  const [isConfirming, setConfirming] = useState(false);
 
   async function removeData(): Promise<void> {
+    setConfirming(false);
+    // Loading the data gives the first release's bookmarks their addresses before it goes.
+    if (saved.getState().stations.some(({ contact }) => !contact)) await e20.getState().load();
     await e20.getState().remove();
     showToast({ text: t(e20.getState().stored ? 'common.storageFailed' : 'e20.removed') });
   }
@@ -48,7 +53,17 @@ export function E20DataScreen(): ReactElement {
           variant="destructive"
           icon={Trash}
           label={t('e20.remove')}
-          onPress={() => void removeData()}
+          onPress={() => setConfirming(true)}
+        />
+      )}
+      {isConfirming && (
+        <ConfirmationSheet
+          title={t('e20.removeTitle')}
+          detail={t('e20.removeDetail')}
+          cancelLabel={t('e20.keep')}
+          confirmLabel={t('e20.confirmRemoval')}
+          onConfirm={() => void removeData()}
+          onClose={() => setConfirming(false)}
         />
       )}
     </Page>

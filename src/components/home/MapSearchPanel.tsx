@@ -7,6 +7,7 @@ import type { StationSelection } from '../../domain/stationIndex/stationIndex';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEmptyReason } from '../../hooks/useEmptyReason';
 import { FLOATING_SHADOW } from '../../theme/dimensions';
+import { FindButton } from '../find/FindButton';
 import { Text } from '../ui/Text';
 import { ResetFiltersButton } from './ResetFiltersButton';
 import { SearchSuggestions } from './SearchSuggestions';
@@ -32,6 +33,7 @@ export function MapSearchPanel({
     >
       {isEmpty && <EmptyMessage hasQuery={query !== ''} />}
       <SearchSuggestions query={query} placeLimit={isEmpty ? 3 : 1} onSelectPlace={onSelectPlace} />
+      {isEmpty && <FindButton />}
     </ScrollView>
   );
 }

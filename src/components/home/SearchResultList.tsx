@@ -7,6 +7,7 @@ import { useStoreValue } from '../../hooks/useAppContext';
 import { useEmptyReason } from '../../hooks/useEmptyReason';
 import { useOrigin } from '../../hooks/useOrigin';
 import { joinPhrases } from '../../i18n/format';
+import { FindButton } from '../find/FindButton';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
 import type { SearchResultProps } from './MapSearchPanel';
@@ -54,6 +55,7 @@ function EmptyMessage(props: Omit<SearchResultProps, 'selection'>): ReactElement
     <StatusMessage icon={SearchX} title={t('stations.empty')} detail={useEmptyReason()}>
       <SearchSuggestions {...props} placeLimit={3} />
       <ResetFiltersButton />
+      <FindButton />
     </StatusMessage>
   );
 }

@@ -30,7 +30,7 @@ export function NoticesScreen(): ReactElement {
             <LinkRow
               label={item.name}
               value={joinPhrases(item.version, item.license)}
-              onPress={item.textIndex === null ? undefined : () => setOpenNotice(item)}
+              onPress={() => setOpenNotice(item)}
             />
           </View>
         )}
@@ -48,7 +48,7 @@ export function NoticesScreen(): ReactElement {
           onClose={() => setOpenNotice(null)}
           renderContent={() => (
             <Text variant="secondary" color="muted">
-              {openNotice.textIndex !== null && notices.texts[openNotice.textIndex]}
+              {notices.texts[openNotice.textIndex]}
             </Text>
           )}
         />

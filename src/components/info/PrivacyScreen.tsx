@@ -1,5 +1,6 @@
 import Bug from 'lucide-react-native/icons/bug';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -9,8 +10,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useServices } from '../../hooks/useAppContext';
+import { useCopyFallback } from '../../hooks/useCopyFallback';
 import { InfoRow } from '../ui/InfoRow';
+import { LinkRow } from '../ui/LinkRow';
 import { Page } from '../ui/Page';
+import { Section } from '../ui/Section';
 
 const TOPICS = [
   { key: 'location', icon: LocateFixed },
@@ -36,6 +41,25 @@ export function PrivacyScreen(): ReactElement {
           />
         ))}
       </View>
+      <PolicyLink />
     </Page>
+  );
+}
+
+/** The server's page, which names its operator. */
+function PolicyLink(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { linking, feedTransport } = useServices();
+  const showCopyToast = useCopyFallback();
+  const url = `${feedTransport.baseUrl}/privacy?lang=${i18n.language}`;
+
+  function openPolicy(): void {
+    linking.openWebPage(url).catch(() => showCopyToast(t('privacy.noBrowser', { url }), url));
+  }
+
+  return (
+    <Section footer={t('privacy.policyNote')}>
+      <LinkRow icon={ExternalLink} label={t('privacy.policy')} onPress={openPolicy} />
+    </Section>
   );
 }

@@ -10,16 +10,17 @@ import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { Button } from '../ui/Button';
 import { List } from '../ui/List';
 import { PageFrame, PageTitle } from '../ui/Page';
+import { RemovalGuard } from '../ui/RemovalGuard';
 import { StatusMessage } from '../ui/StatusMessage';
-import { SubmissionCard } from './SubmissionCard';
+import { type ListedSubmission, SubmissionCard } from './SubmissionCard';
 
 export function MyReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const submissions = useStoreValue('outbox', (state) => state.submissions);
+  const submissions = useStoreValue('outbox', (state) => state.submissions).filter((entry): entry is ListedSubmission => entry.status !== 'deleted');
   return (
     <PageFrame>
-      <List
+      <RemovalGuard itemCount={submissions.length}><List
         data={submissions}
         keyExtractor={({ localId }) => localId}
         renderItem={({ item }) => <SubmissionCard submission={item} />}
@@ -38,7 +39,7 @@ export function MyReportsScreen(): ReactElement {
             <Button label={t('common.findStations')} onPress={() => router.dismissTo('/')} />
           </StatusMessage>
         }
-      />
+      /></RemovalGuard>
     </PageFrame>
   );
 }

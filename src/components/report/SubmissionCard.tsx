@@ -1,20 +1,20 @@
-import type { TFunction } from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Submission } from '../../domain/submission/submission';
-import { useStores } from '../../hooks/useAppContext';
-import { useShowToast } from '../../hooks/useShowToast';
+import { useSubmissionActions } from '../../hooks/useSubmissionActions';
 import { formatTimestamp, joinPhrases } from '../../i18n/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { getFailureText, getSubject } from './submissionText';
 
 const STATUS_STYLES = {
   queued: { icon: Clock, color: 'warning' },
@@ -22,70 +22,61 @@ const STATUS_STYLES = {
   failed: { icon: CircleAlert, color: 'error' },
 } as const;
 
-function describeSubmission(
-  submission: Submission,
-  t: TFunction,
-): { subject: string; note: string | null } {
-  switch (submission.kind) {
-    case 'report':
-      return { subject: t(`report.reason.${submission.reason}`), note: submission.note };
-    case 'confirmation':
-      return { subject: t('confirmation.action'), note: null };
-  }
-}
+const COLLAPSED_LINE_COUNT = 3;
 
-export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
+export type ListedSubmission = Submission & { status: keyof typeof STATUS_STYLES };
+
+export function SubmissionCard({ submission }: { submission: ListedSubmission }): ReactElement {
   const { t, i18n } = useTranslation();
-  const { outbox } = useStores();
-  const showToast = useShowToast();
-  const { localId, status } = submission;
+  const { deleteSubmission, retrySubmission } = useSubmissionActions(submission);
+  const { localId, status, lastFailure, createdAt } = submission;
   const { icon, color } = STATUS_STYLES[status];
-  const { subject, note } = describeSubmission(submission, t);
-
-  async function deleteSubmission(): Promise<void> {
-    const isDeleted = await outbox.getState().deleteSubmission(localId);
-    showToast({ text: t(isDeleted ? 'myReports.deleted' : 'myReports.notDeleted') });
-  }
-
+  const isFailed = status === 'failed';
   return (
     <View className="mb-2.5 gap-2 rounded-card bg-surface p-4">
       <View>
         <Text variant="name">{submission.stationName}</Text>
         <Text variant="secondary" color="muted">
-          {joinPhrases(
-            subject,
-            submission.grade,
-            formatTimestamp(submission.createdAt, i18n.language),
-          )}
+          {joinPhrases(getSubject(submission, t), formatTimestamp(createdAt, i18n.language))}
         </Text>
       </View>
-      {note && <Text variant="secondary">{note}</Text>}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      {'note' in submission && submission.note && <Note key={localId} text={submission.note} />}
+      <View className="gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <Icon icon={icon} color={color} size={16} />
           <Text variant="badge" color={color}>
             {t(`myReports.status.${status}`)}
           </Text>
         </View>
-        {status !== 'sent' && (
-          <View className="-mb-2 -mr-2 ml-auto max-w-full flex-row flex-wrap">
-            <Button
-              variant="destructive"
-              icon={Trash}
-              label={t('common.delete')}
-              onPress={() => void deleteSubmission()}
-            />
-            {status === 'failed' && (
-              <Button
-                variant="tonal"
-                icon={RotateCw}
-                label={t('common.retry')}
-                onPress={() => void outbox.getState().retrySubmission(localId)}
-              />
-            )}
-          </View>
+        {(isFailed || lastFailure) && (
+          <Text variant="caption" color="muted">
+            {getFailureText(submission, t)}
+          </Text>
         )}
       </View>
+      {status !== 'sent' && (
+        <View className="flex-row flex-wrap justify-end gap-x-1">
+          <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={() => void deleteSubmission()} />
+          <Button
+            variant="tonal"
+            icon={isFailed ? RotateCw : Send}
+            label={t(isFailed ? 'common.retry' : 'myReports.sendNow')}
+            onPress={() => void retrySubmission()}
+          />
+        </View>
+      )}
     </View>
+  );
+}
+
+/** Clamped until pressed. A screen reader reads the whole text in both states. */
+function Note({ text }: { text: string }): ReactElement {
+  const [isExpanded, setExpanded] = useState(false);
+  return (
+    <Pressable accessible={false} onPress={() => setExpanded(!isExpanded)}>
+      <Text variant="secondary" numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+        {text}
+      </Text>
+    </Pressable>
   );
 }

@@ -1,22 +1,24 @@
+import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Database from 'lucide-react-native/icons/database';
 import Navigation from 'lucide-react-native/icons/navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSavedStatus, type SavedStation } from '../../domain/savedStation';
+import { listRemovedProducts, type SavedStation } from '../../domain/savedStation';
 import type { Station } from '../../domain/station';
+import { useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { useStationActions } from '../../hooks/useStationActions';
-import { formatLocality, joinPhrases } from '../../i18n/format';
 import { StationLink } from '../station/StationLink';
 import { StationSummary } from '../station/StationSummary';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { SavedContact } from './SavedContact';
 
 interface Props {
   saved: SavedStation;
@@ -61,7 +63,7 @@ function ListedContent({
   const { t } = useTranslation();
   const { openDirections } = useStationActions(station);
   const distanceLabel = useDistanceLabel(station);
-  const status = getSavedStatus(saved, station);
+  const removedNames = listRemovedProducts(saved, station);
   return (
     <>
       <StationLink stationId={station.id}>
@@ -71,11 +73,11 @@ function ListedContent({
           distanceLabel={distanceLabel}
         />
       </StationLink>
-      {status.kind === 'fuelRemoved' && (
+      {removedNames.length > 0 && (
         <Banner
           isSilent
           icon={TriangleAlert}
-          message={t('saved.fuelRemoved', { fuels: status.productNames.join(', ') })}
+          message={t('saved.fuelRemoved', { fuels: removedNames.join(', ') })}
         />
       )}
       <View className="flex-row items-center gap-2">
@@ -94,24 +96,27 @@ function ListedContent({
 
 function MissingContent({ saved, removeButton }: ContentProps): ReactElement {
   const { t } = useTranslation();
+  const isE20Absent = useStoreValue('e20', (state) => state.status === 'absent');
   const fuels = saved.products.map(({ productName }) => productName).join(', ');
   return (
     <>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="name">{saved.name}</Text>
-          <Text variant="secondary" color="muted">
-            {joinPhrases(saved.brand, formatLocality(saved))}
-          </Text>
-        </View>
-        {removeButton}
-      </View>
-      <Banner
-        isSilent
-        icon={TriangleAlert}
-        message={t('saved.missing')}
-        detail={fuels ? t('saved.missingFuel', { fuels }) : t('saved.missingRegular')}
-      />
+      <SavedContact saved={saved} action={removeButton} />
+      {isE20Absent && !fuels ? (
+        <Banner
+          isSilent
+          tone="accent"
+          icon={Database}
+          message={t('saved.notDownloaded')}
+          action={{ label: t('saved.download'), onPress: () => router.navigate('/e20-data') }}
+        />
+      ) : (
+        <Banner
+          isSilent
+          icon={TriangleAlert}
+          message={t('saved.missing')}
+          detail={fuels ? t('saved.missingFuel', { fuels }) : t('saved.missingRegular')}
+        />
+      )}
     </>
   );
 }

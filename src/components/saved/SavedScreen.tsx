@@ -5,15 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStoreValue } from '../../hooks/useAppContext';
+import { isPlace, useOrigin } from '../../hooks/useOrigin';
 import { useStationLookup } from '../../hooks/useStationLookup';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
+import { getPlaceLabel } from '../../i18n/labels';
 import { NoDataMessage } from '../station/NoDataMessage';
 import { OfflineBanner } from '../station/OfflineBanner';
 import { Button } from '../ui/Button';
 import { List } from '../ui/List';
+import { RemovalGuard } from '../ui/RemovalGuard';
 import { Skeleton } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
 import { TabPage } from '../ui/TabPage';
+import { Text } from '../ui/Text';
 import { SavedCard } from './SavedCard';
 
 export function SavedScreen(): ReactElement {
@@ -39,18 +43,35 @@ export function SavedScreen(): ReactElement {
 
   return (
     <TabPage title={t('tabs.saved')}>
-      <List
-        data={canShowCards ? entries : []}
-        keyExtractor={({ saved }) => saved.id}
-        renderItem={({ item }) => <SavedCard {...item} />}
-        bottomInset={clearance}
-        ListHeaderComponent={
-          <View className="pb-2">
-            <OfflineBanner />
-          </View>
-        }
-        ListEmptyComponent={renderEmptyState()}
-      />
+      <RemovalGuard itemCount={savedStations.length}>
+        <List
+          data={canShowCards ? entries : []}
+          keyExtractor={({ saved }) => saved.id}
+          renderItem={({ item }) => <SavedCard {...item} />}
+          bottomInset={clearance}
+          ListHeaderComponent={
+            <View className="gap-2 pb-2">
+              <OfflineBanner />
+              {canShowCards && stations.some(Boolean) && <OriginNote />}
+            </View>
+          }
+          ListEmptyComponent={renderEmptyState()}
+        />
+      </RemovalGuard>
     </TabPage>
+  );
+}
+
+/** Says where the cards' distances are measured from. */
+function OriginNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const origin = useOrigin();
+  if (!origin) return null;
+  return (
+    <Text variant="secondary" color="muted" className="px-1">
+      {isPlace(origin)
+        ? t('saved.fromPlace', { place: getPlaceLabel(origin) })
+        : t('saved.fromUser')}
+    </Text>
   );
 }

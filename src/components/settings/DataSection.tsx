@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Database from 'lucide-react-native/icons/database';
 import Flag from 'lucide-react-native/icons/flag';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -54,6 +55,7 @@ export function DataSection(): ReactElement {
         value={joinPhrases(...pendingSummaries) || undefined}
         onPress={() => router.navigate('/my-reports')}
       />
+      <LinkRow icon={CirclePlus} label={t('find.entry')} onPress={() => router.navigate('/find')} />
     </Section>
   );
 }

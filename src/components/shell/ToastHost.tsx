@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
+import { useSendAlerts } from '../../hooks/useSendAlerts';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { ToastMessage } from '../../store/uiStores';
 import { FLOATING_SHADOW, NEAR_ME_BUTTON_HEIGHT, SCREEN_MARGIN } from '../../theme/dimensions';
@@ -14,6 +15,7 @@ const TOAST_DURATION_MS = 4_000;
 const ACTION_TOAST_DURATION_MS = 10_000;
 
 export function ToastHost(): ReactElement | null {
+  useSendAlerts();
   const toast = useStoreValue('overlay', (state) => state.toast);
   return toast && <Toast toast={toast} />;
 }
@@ -35,7 +37,7 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const durationMs = toast.durationMs ?? (toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     const timer = setTimeout(() => overlay.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [toast, overlay]);

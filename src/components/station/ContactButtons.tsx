@@ -4,12 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Station } from '../../domain/station';
-import { useStationActions } from '../../hooks/useStationActions';
+import { type ContactableStation, useStationActions } from '../../hooks/useStationActions';
 import { Button } from '../ui/Button';
 
 interface Props {
-  station: Station;
+  station: ContactableStation;
   /** Shows Call as its icon. */
   isCompact?: boolean;
   /** Further buttons for the same row. */

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getAgeDays,
-  getConfidence,
-  getRiderConfirmationAgeDays,
-  needsCallFirst,
-} from '../../domain/confidence';
+import { getAgeDays, getConfidence } from '../../domain/confidence';
+import { needsCallFirst } from '../../domain/riderEvidence';
 import type { Product, Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useHoursNote } from '../../hooks/useHoursNote';
-import { formatAge, joinPhrases } from '../../i18n/format';
+import { useRiderEvidence } from '../../hooks/useRiderEvidence';
+import { formatAge } from '../../i18n/format';
 import { ConfidenceLabel, type Note } from './ConfidenceLabel';
 
 interface Props {
@@ -25,15 +22,16 @@ export function ListingStatus({ station, product, showsOpenHours }: Props): Reac
   const { t } = useTranslation();
   const today = useStoreValue('clock', (state) => state.today);
   const hoursNote = useHoursNote(station);
-  const riderAgeDays = getRiderConfirmationAgeDays(product, today);
+  const evidence = useRiderEvidence(station, product);
   const age = formatAge(getAgeDays(product.lastVerifiedAt, today), t);
 
-  const notes: Note[] = [{ text: t('confidence.verified', { age }) }];
-  if (riderAgeDays !== null) {
-    const evidence = t('confirmation.found', { age: formatAge(riderAgeDays, t) });
-    notes.push({ text: joinPhrases(evidence, t('confirmation.unverified')) });
-  }
-  if (needsCallFirst(product, today)) notes.push({ text: t('station.callFirst'), isWarning: true });
+  const notes: Note[] = [
+    evidence
+      ? { text: evidence.text, isWarning: evidence.kind === 'unavailable' }
+      : { text: t('confidence.verified', { age }) },
+  ];
+  if (needsCallFirst(product, evidence))
+    notes.push({ text: t('station.callFirst'), isWarning: true });
   if (hoursNote && (showsOpenHours || hoursNote.isWarning)) notes.push(hoursNote);
 
   return (

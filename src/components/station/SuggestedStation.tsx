@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Product, Station } from '../../domain/station';
 import { getAreaName } from '../../domain/stationArea';
 import { useHoursNote } from '../../hooks/useHoursNote';
+import { useRiderEvidence } from '../../hooks/useRiderEvidence';
 import { joinPhrases } from '../../i18n/format';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -18,6 +19,11 @@ interface Props {
 /** Another station that a screen suggests, as the content of a button. */
 export function SuggestedStation({ station, product, distanceLabel }: Props): ReactElement {
   const hoursNote = useHoursNote(station);
+  const evidence = useRiderEvidence(station, product);
+  const warning = joinPhrases(
+    evidence?.kind === 'unavailable' && evidence.text,
+    hoursNote?.isWarning && hoursNote.text,
+  );
   return (
     <View className="min-h-12 flex-row items-center gap-1.5">
       <View className="flex-1">
@@ -32,9 +38,9 @@ export function SuggestedStation({ station, product, distanceLabel }: Props): Re
         <Text variant="caption" color="muted">
           {joinPhrases(product.productName, getAreaName(station) || station.city)}
         </Text>
-        {hoursNote?.isWarning && (
+        {warning !== '' && (
           <Text variant="badge" color="warning">
-            {hoursNote.text}
+            {warning}
           </Text>
         )}
       </View>

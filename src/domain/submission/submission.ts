@@ -1,6 +1,5 @@
-import { DAY_DURATION_MS, toIndianDate } from '../calendar';
 import type { SpecialtyGrade } from '../grade';
-import type { Grade, IsoDate } from '../station';
+import type { Grade } from '../station';
 
 export const REPORT_REASONS = [
   'grade_not_available',
@@ -12,10 +11,28 @@ export const REPORT_REASONS = [
 
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+/** The products that a find can name. */
+export const FIND_PRODUCTS = [
+  { productName: 'XP100', grade: 'E0' },
+  { productName: 'Power 100', grade: 'E0' },
+  { productName: 'Speed 100', grade: 'E0' },
+  { productName: 'E85', grade: 'E85' },
+  { productName: 'Ethanol 100', grade: 'E100' },
+] as const;
+
+export type FindProduct = (typeof FIND_PRODUCTS)[number];
+
 export const NOTE_MAX_LENGTH = 300;
 
-const REPORT_LIMIT_MS = DAY_DURATION_MS;
-const MAX_SENT_COUNT = 100;
+/**
+ * - `unreachable`: no server answered.
+ * - `limitReached`: the server takes no more from this address for now.
+ * - `unavailable`: a 5xx or an unusable answer.
+ * - `rejected`: a 4xx.
+ */
+export const SEND_FAILURES = ['unreachable', 'limitReached', 'unavailable', 'rejected'] as const;
+
+export type SendFailure = (typeof SEND_FAILURES)[number];
 
 export interface BaseSubmission {
   localId: string;
@@ -23,25 +40,39 @@ export interface BaseSubmission {
   /** For display on the device only. */
   stationName: string;
   createdAt: string;
-  status: 'queued' | 'sent' | 'failed';
+  /** A `deleted` entry is not shown. It stays for the daily limits, because `mayBeStored` is set. */
+  status: 'queued' | 'sent' | 'failed' | 'deleted';
   attempts: number;
-  /** When the current retry delay began. Null when no delay applies. */
-  backoffStartMs: number | null;
+  /** The wait before the next attempt: the time for Undo, or a retry delay. */
+  delay: { startMs: number; durationMs: number } | null;
+  lastFailure: SendFailure | null;
+  /** Whether a request has started that the server is not known to have refused. */
+  mayBeStored: boolean;
 }
 
 export interface Report extends BaseSubmission {
   kind: 'report';
   reason: ReportReason;
   grade: Grade | null;
+  productName: string | null;
   note: string | null;
 }
 
 export interface Confirmation extends BaseSubmission {
   kind: 'confirmation';
   grade: SpecialtyGrade;
+  /** For display on the device only: the server confirms the whole grade. */
+  productName: string | null;
 }
 
-export type Submission = Report | Confirmation;
+/** "This pump also sells…". */
+export interface Find extends BaseSubmission {
+  kind: 'find';
+  productName: FindProduct['productName'];
+  note: string | null;
+}
+
+export type Submission = Report | Confirmation | Find;
 
 /** Counts Unicode code points, as the server does. */
 export function countNoteCharacters(note: string): number {
@@ -54,69 +85,7 @@ export function normalizeNote(note: string | null): string | null {
   return characters.slice(0, NOTE_MAX_LENGTH).join('') || null;
 }
 
-/** Uses the absolute difference, so a `createdAt` from a wrong future clock cannot limit forever. */
-function isWithinLimitPeriod(submission: Submission, nowMs: number): boolean {
-  return Math.abs(nowMs - Date.parse(submission.createdAt)) < REPORT_LIMIT_MS;
-}
-
-export function isReportLimited(
-  submissions: readonly Submission[],
-  stationId: string,
-  reason: ReportReason,
-  nowMs: number,
-): boolean {
-  return submissions.some(
-    (submission) =>
-      submission.kind === 'report' &&
-      submission.stationId === stationId &&
-      submission.reason === reason &&
-      isWithinLimitPeriod(submission, nowMs),
-  );
-}
-
-export function isConfirmedToday(
-  submissions: readonly Submission[],
-  stationId: string,
-  grade: Grade,
-  today: IsoDate,
-): boolean {
-  return submissions.some(
-    (submission) =>
-      submission.kind === 'confirmation' &&
-      submission.stationId === stationId &&
-      submission.grade === grade &&
-      toIndianDate(Date.parse(submission.createdAt)) === today,
-  );
-}
-
-/** Whether `candidate` repeats one of `submissions`, judged at `candidate.createdAt`. */
-export function isSubmissionLimited(
-  submissions: readonly Submission[],
-  candidate: Submission,
-): boolean {
-  const nowMs = Date.parse(candidate.createdAt);
-  switch (candidate.kind) {
-    case 'report':
-      return isReportLimited(submissions, candidate.stationId, candidate.reason, nowMs);
-    case 'confirmation':
-      return isConfirmedToday(
-        submissions,
-        candidate.stationId,
-        candidate.grade,
-        toIndianDate(nowMs),
-      );
-  }
-}
-
-/**
- * Drops sent entries beyond the first `MAX_SENT_COUNT` of `submissions` (newest first), except
- * those that the daily limits still depend on.
- */
-export function pruneSubmissions(submissions: readonly Submission[], nowMs: number): Submission[] {
-  const excess = new Set(
-    submissions.filter(({ status }) => status === 'sent').slice(MAX_SENT_COUNT),
-  );
-  return submissions.filter(
-    (submission) => !excess.has(submission) || isWithinLimitPeriod(submission, nowMs),
-  );
+export function markDeleted(submission: Submission): Submission {
+  const deleted = { ...submission, status: 'deleted' as const, delay: null };
+  return 'note' in deleted ? { ...deleted, note: null } : deleted;
 }

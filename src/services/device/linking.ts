@@ -6,6 +6,7 @@ import type { LinkingService } from '../services';
 export const linkingService: LinkingService = {
   openDialler: (phone) => openUrl(`tel:${phone}`),
   openDirections: (destination, label) => openUrl(createDirectionsUrl(destination, label)),
+  openWebPage: openUrl,
   async openAppSettings() {
     await Linking.openSettings();
   },

@@ -25,7 +25,7 @@ interface StoredValueOptions<Value> {
 export interface StoredValue<Value> {
   read(): Promise<Value>;
   /** Writes nothing when `transform` returns its argument. */
-  update(transform: (current: Value) => Value): Promise<Value>;
+  update(transform: (current: Value) => Value): Promise<{ previous: Value; value: Value }>;
 }
 
 const envelopeSchema = v.object({ formatVersion: positiveCountSchema, value: v.unknown() });
@@ -69,13 +69,13 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
     read: () => enqueue(readOnce),
     update: (transform) =>
       enqueue(async () => {
-        const current = await readOnce();
-        const value = transform(current);
-        if (value === current) return current;
+        const previous = await readOnce();
+        const value = transform(previous);
+        if (value === previous) return { previous, value };
         // A rejected write may still have been applied, so the next operation reads again.
         committed = null;
         await storage.setItem(key, JSON.stringify({ formatVersion, value }));
-        return commitValue(value);
+        return { previous, value: commitValue(value) };
       }),
   };
 }

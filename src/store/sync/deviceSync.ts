@@ -22,7 +22,7 @@ export function startDeviceSync(stores: DeviceSyncStores, services: Services): U
   const { feed, location, network, outbox, saved } = stores;
   const client = createFeedClient(services.feedTransport);
   let isForeground = true;
-  /** Sending before the monitor's first report could use an attempt while offline. */
+  /** Sending before the monitor's first report could mark a submission as possibly sent while offline. */
   let isConnectivityKnown = false;
   let feedSubscriptions: Unsubscribe[] = [];
 
@@ -57,13 +57,15 @@ export function startDeviceSync(stores: DeviceSyncStores, services: Services): U
       isConnectivityKnown = true;
       if (isConnected === network.getState().isConnected) return;
       network.setState({ isConnected });
-      if (isConnected) void outbox.getState().sendAll();
+      if (isConnected) void outbox.getState().sendRetries();
       restartFeedSync();
     }),
     services.lifecycle.subscribe((isNowForeground) => {
       if (isNowForeground === isForeground) return;
       isForeground = isNowForeground;
       if (isForeground) enterForeground();
+      // Timers pause in the background, and a user who leaves for directions may not return soon.
+      else void outbox.getState().sendUndoPending();
       restartFeedSync();
     }),
     stopFeedSync,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
 import type { PreviewSettings } from '../../../dev/preview/previewSettings';
 import { PROJECT_ROOT } from '../../../dev/stack/processes';
@@ -18,6 +18,8 @@ interface Options {
 
 interface Fixtures {
   feedServer: FeedServer;
+  /** A page with its own storage, on the same server. */
+  secondPhone: Page;
   preview: ReturnType<typeof createPreviewDriver>;
 }
 
@@ -35,6 +37,36 @@ function createPreviewDriver(page: Page) {
 
 function isExternalUrl({ protocol, hostname }: URL) {
   return /^(http|ws)s?:$/.test(protocol) && !LOOPBACK_HOSTNAMES.includes(hostname);
+}
+
+/** Points `context` at `feedServer` for the duration of `runTest`, then checks what it did. */
+async function runAsPhone(
+  context: BrowserContext,
+  feedServer: FeedServer,
+  previewSettings: Partial<PreviewSettings>,
+  runTest: () => Promise<void>,
+) {
+  const externalUrls: string[] = [];
+  const uncaughtErrors: Error[] = [];
+  await context.route(isExternalUrl, (route) => {
+    externalUrls.push(route.request().url());
+    return route.abort();
+  });
+  context.on('page', (page) =>
+    page.on('websocket', (socket) => {
+      if (isExternalUrl(new URL(socket.url()))) externalUrls.push(socket.url());
+    }),
+  );
+  context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+  await context.addInitScript((config) => void (window.previewConfig = config), {
+    apiUrl: feedServer.url,
+    settings: { isControlVisible: false, ...previewSettings },
+  });
+
+  await runTest();
+
+  expect(externalUrls, 'requests to external hosts').toEqual([]);
+  expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
 }
 
 /** Each test gets its own server and database, and fails on an uncaught error or external request. */
@@ -59,28 +91,15 @@ export const test = base.extend<Options & Fixtures>({
     { timeout: SEED_TIMEOUT_MS },
   ],
 
-  context: async ({ context, feedServer, previewSettings }, provide) => {
-    const externalUrls: string[] = [];
-    const uncaughtErrors: Error[] = [];
-    await context.route(isExternalUrl, (route) => {
-      externalUrls.push(route.request().url());
-      return route.abort();
-    });
-    context.on('page', (page) =>
-      page.on('websocket', (socket) => {
-        if (isExternalUrl(new URL(socket.url()))) externalUrls.push(socket.url());
-      }),
+  context: ({ context, feedServer, previewSettings }, provide) =>
+    runAsPhone(context, feedServer, previewSettings, () => provide(context)),
+
+  async secondPhone({ browser, feedServer, previewSettings }, provide) {
+    const context = await browser.newContext();
+    await runAsPhone(context, feedServer, previewSettings, async () =>
+      provide(await context.newPage()),
     );
-    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-    await context.addInitScript((config) => void (window.previewConfig = config), {
-      apiUrl: feedServer.url,
-      settings: { isControlVisible: false, ...previewSettings },
-    });
-
-    await provide(context);
-
-    expect(externalUrls, 'requests to external hosts').toEqual([]);
-    expect(uncaughtErrors, 'uncaught errors in the page').toEqual([]);
+    await context.close();
   },
 
   preview: ({ page }, provide) => provide(createPreviewDriver(page)),

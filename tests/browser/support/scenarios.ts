@@ -1,26 +1,16 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import {
-  createFoundLocation,
-  POSITIONS,
-  type PreviewSettings,
-} from '../../../dev/preview/previewSettings';
+import { createFoundLocation, POSITIONS } from '../../../dev/preview/previewSettings';
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
-import type { AppDriver } from './appDriver';
-import type { FeedServer } from './feedServer';
-
-export interface ScenarioContext extends AppDriver {
-  page: Page;
-  feedServer: FeedServer;
-  updateSettings(settings: Partial<PreviewSettings>): Promise<void>;
-  /** Called once the screen shows the state that `name` describes. */
-  capture(name: string): Promise<void>;
-}
+import type { ScenarioContext } from './scenarioContext';
+import { SUBMISSION_SCENARIOS } from './submissionScenarios';
 
 const STATION_NAME = 'Gulmohar Service Station';
 
 /** Walks through every screen and state, for the screenshots and the accessibility checks. */
 export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<void>> = {
+  ...SUBMISSION_SCENARIOS,
+
   async 'first launch'({ page, t, press, expectText, capture, updateSettings }) {
     await page.route('**/stations', () => undefined);
     await page.goto('/');
@@ -99,8 +89,8 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await press(t('nearMe.action'));
     await openStation(STATION_NAME);
     await capture('detail');
-    await press(t('confirmation.action'));
-    await expectText(t('confirmation.unverified'));
+    await press(t('evidence.answer.available'));
+    await expectText(t('evidence.unverified'));
     await capture('detail-confirmed');
     await press(t('confidence.explain'));
     await capture('confidence');
@@ -109,6 +99,9 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await press(t('station.directions'));
     await capture('detail-no-phone-no-maps');
     await page.goto('/station/iocl-0');
+    await expectText(t('e20.notOnPhone'));
+    await capture('station-not-downloaded');
+    await press(/MB/);
     await expectText(t('station.gone'));
     await capture('station-gone');
     await page.goto('/nowhere');

@@ -1,0 +1,1 @@
+export { FindStationScreen as default } from '../../src/components/find/FindStationScreen';

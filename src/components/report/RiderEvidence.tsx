@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SpecialtyGrade } from '../../domain/grade';
+import type { Product, Station } from '../../domain/station';
+import { listAnswers } from '../../domain/submission/answers';
+import { useStoreValue } from '../../hooks/useAppContext';
+import { useRiderEvidence } from '../../hooks/useRiderEvidence';
+import { useSubmitAnswer } from '../../hooks/useSubmitAnswer';
+import { joinPhrases } from '../../i18n/format';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { NextNearestStation } from './NextNearestStation';
+import { UnsentNotice } from './UnsentNotice';
+
+const ANSWERS = [
+  { kind: 'available', icon: ThumbsUp },
+  { kind: 'unavailable', icon: CircleSlash },
+] as const;
+
+interface Props {
+  station: Station;
+  product: Product & { grade: SpecialtyGrade };
+}
+
+/** What riders last said of `product`, and the user's two possible answers. */
+export function RiderEvidence({ station, product }: Props): ReactElement {
+  const { t } = useTranslation();
+  const evidence = useRiderEvidence(station, product);
+  const submitAnswer = useSubmitAnswer(station, product);
+  const latestSubmission = useStoreValue(
+    'outbox',
+    (state) => listAnswers(state.submissions, station.id, product)[0]?.submission,
+  );
+  const selectedKind = evidence?.isOwn && evidence.ageDays === 0 ? evidence.kind : null;
+  const isUnavailable = evidence?.kind === 'unavailable';
+  const color = isUnavailable ? 'warning' : 'muted';
+  return (
+    <View className="gap-2.5 py-3.5">
+      <View className="flex-row items-center gap-2">
+        <Icon icon={Users} color={color} size={16} />
+        <Text variant={isUnavailable ? 'emphasis' : 'secondary'} color={color} className="flex-1">
+          {evidence ? capitalize(evidence.text) : t('evidence.prompt')}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {ANSWERS.map(({ kind, icon }) => {
+          const isSelected = kind === selectedKind;
+          const label = t(`evidence.answer.${kind}`);
+          return (
+            <Button
+              key={kind}
+              variant={isSelected ? 'primary' : 'tonal'}
+              icon={isSelected ? Check : icon}
+              label={label}
+              accessibilityLabel={joinPhrases(
+                `${label}: ${product.productName}`,
+                isSelected && t('evidence.selected'),
+              )}
+              onPress={() => void submitAnswer(kind)}
+              className="grow"
+            />
+          );
+        })}
+      </View>
+      {latestSubmission?.status === 'failed' && <UnsentNotice submission={latestSubmission} />}
+      {selectedKind === 'unavailable' && <NextNearestStation station={station} product={product} />}
+    </View>
+  );
+}
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SavedStation } from '../../domain/savedStation';
+import { formatAddress, formatLocality, joinPhrases } from '../../i18n/format';
+import { BrandTile } from '../station/BrandTile';
+import { ContactButtons } from '../station/ContactButtons';
+import { Text } from '../ui/Text';
+
+interface Props {
+  saved: SavedStation;
+  /** A control beside the name. */
+  action?: ReactNode;
+}
+
+/** What a bookmark itself holds, for a station that is not in the data on this phone. */
+export function SavedContact({ saved, action }: Props): ReactElement {
+  const station = saved.contact && { ...saved, ...saved.contact };
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        <BrandTile brand={saved.brand} />
+        <View className="flex-1">
+          <Text variant="name">{saved.name}</Text>
+          <Text variant="secondary" color="muted">
+            {joinPhrases(saved.brand, station ? formatAddress(station) : formatLocality(saved))}
+          </Text>
+        </View>
+        {action}
+      </View>
+      {station && <ContactButtons station={station} />}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+/** Longer than the interval of a double tap. */
+const GUARD_DURATION_MS = 600;
+
+interface Props {
+  itemCount: number;
+  children: ReactNode;
+}
+
+/** Ignores touches briefly after `itemCount` falls, so that none lands on the item that moved up. */
+export function RemovalGuard({ itemCount, children }: Props): ReactElement {
+  const [settledCount, setSettledCount] = useState(itemCount);
+  if (itemCount > settledCount) setSettledCount(itemCount);
+  const isGuarding = itemCount < settledCount;
+
+  useEffect(() => {
+    if (!isGuarding) return;
+    const timer = setTimeout(() => setSettledCount(itemCount), GUARD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isGuarding, itemCount]);
+
+  return (
+    <View className="flex-1" pointerEvents={isGuarding ? 'none' : 'auto'}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { i18n as I18n } from 'i18next';
+
+import { getFuelCategory } from '../domain/grade';
+import type { Product, Station } from '../domain/station';
+import { formatAddress, formatDate, formatPrice, joinPhrases } from './format';
+
+/** Dates are absolute, because the text is read later than it is shared. */
+function formatProduct(product: Product, { t, language }: I18n): string {
+  const { grade, productName, pricePerLitre, priceUpdatedAt, lastVerifiedAt } = product;
+  const isPriceOlder =
+    pricePerLitre !== null && priceUpdatedAt !== null && priceUpdatedAt < lastVerifiedAt;
+  return joinPhrases(
+    productName === grade ? grade : `${productName} (${grade})`,
+    getFuelCategory(grade) === 'flex' && t('fuel.flexOnly'),
+    pricePerLitre === null
+      ? t('station.noPrice')
+      : formatPrice(pricePerLitre) + t('units.perLitre'),
+    isPriceOlder && t('share.priceOf', { date: formatDate(priceUpdatedAt, language) }),
+    t('share.verified', { date: formatDate(lastVerifiedAt, language) }),
+  );
+}
+
+export function getShareText(station: Station, i18n: I18n): string {
+  return [
+    `${station.name} (${station.brand})`,
+    formatAddress(station),
+    ...station.products.map((product) => formatProduct(product, i18n)),
+    station.phone && i18n.t('share.phone', { phone: station.phone }),
+    `https://www.google.com/maps/search/?api=1&query=${station.lat},${station.lng}`,
+    i18n.t('share.footer'),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+
+import { createServices, launchApp, setConnected } from '../support/renderApp';
+import {
+  chooseOption,
+  enterNote,
+  expectNoText,
+  expectText,
+  openMyReports,
+  openTab,
+  press,
+  search,
+} from '../support/userActions';
+
+const ENTRY = 'Found fuel we don’t list?';
+
+const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
+
+async function submitFind(productName: RegExp) {
+  await press('This pump also sells…');
+  await chooseOption(productName);
+  await press('Submit');
+}
+
+test('the form offers only the products that the station does not list', async () => {
+  await launchOnKaveri();
+
+  await press('This pump also sells…');
+
+  expectText('Already listed here: XP100');
+  expect(screen.getAllByRole('radio')).toHaveLength(4);
+  expect(screen.queryByRole('radio', { name: /^XP100/ })).toBeNull();
+});
+
+test('an offline find waits in My reports', async () => {
+  await setConnected(await launchOnKaveri(), false);
+  await submitFind(/^E85/);
+
+  await openMyReports();
+
+  expectText('Also sells E85 · 10 Jan 2027');
+  expectText('Queued');
+});
+
+test('a find adds no product to the station', async () => {
+  await launchOnKaveri();
+
+  await submitFind(/^E85/);
+
+  expectNoText(/E85/);
+});
+
+test('a product that was found today cannot be chosen again', async () => {
+  await launchOnKaveri();
+  await submitFind(/^E85/);
+
+  await press('This pump also sells…');
+
+  expect(screen.getByRole('radio', { disabled: true })).toHaveTextContent(/^E85Already reported/);
+});
+
+test('from Settings, a pump of the E20 download is picked, and no position is sent', async () => {
+  const { feedTransport } = await launchApp();
+  await press('Near Me');
+  await openTab('Settings');
+  await press(ENTRY);
+  await press('Download 0.1 MB');
+
+  await search('Ulsoor');
+  await press(/Ulsoor Lake Fuels/);
+  await chooseOption(/^XP100/);
+  await enterNote('New nozzle on the left');
+  await press('Submit');
+
+  expectText('Thanks');
+  expect(feedTransport.requests.filter(({ body }) => body)).toEqual([
+    {
+      method: 'POST',
+      path: '/finds',
+      headers: { 'content-type': 'application/json' },
+      body: {
+        localId: expect.any(String),
+        stationId: 'shell-900014',
+        productName: 'XP100',
+        note: 'New nozzle on the left',
+        createdAt: expect.any(String),
+      },
+    },
+  ]);
+});
+
+test('an empty result leads to the picker, which offers the E20 download', async () => {
+  await launchApp();
+  await press('Show list');
+  await search('Hemavathi');
+
+  await press(ENTRY);
+  await press('Download 0.1 MB');
+
+  expectText('Which pump was it?');
+  expectText('Hemavathi Fuels');
+});
