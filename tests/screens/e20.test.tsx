@@ -298,7 +298,18 @@ describe('an E20 station without the download', () => {
     expectText('Hemavathi Fuels');
   });
 
-  test('is called no longer listed only when the download lacks it too', async () => {
+  test('is called no longer listed when the main feed says that it closed', async () => {
+    const services = createServices();
+    const e20Changes = { stations: [], products: [], removedStationIds: ['nayara-900015'] };
+    const payload = { ...JSON.parse(await getSecondVersionBody('/stations')), e20Changes };
+    services.feedTransport.overrides.set('/stations', () => Response.json(payload));
+
+    await launchApp(services, STATION_URL);
+
+    expectText('This station is no longer listed');
+  });
+
+  test('is called no longer listed when the download lacks it too', async () => {
     await launchApp(createServices(), '/station/nayara-1');
 
     await press(DOWNLOAD);

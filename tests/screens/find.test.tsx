@@ -100,3 +100,13 @@ test('an empty result leads to the picker, which offers the E20 download', async
   expectText('Which pump was it?');
   expectText('Hemavathi Fuels');
 });
+
+test('the picker without any data asks for a connection, and does not claim that nothing matches', async () => {
+  const services = createServices();
+  services.network.set(false);
+
+  await launchApp(services, '/find');
+
+  expectText('Connect once to download station data');
+  expectNoText('No pump matches');
+});

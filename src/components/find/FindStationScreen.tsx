@@ -14,6 +14,7 @@ import { useStationSelection } from '../../hooks/useStationSelection';
 import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { E20OfferCard } from '../e20/E20OfferCard';
 import { BrandTile } from '../station/BrandTile';
+import { NoDataMessage } from '../station/NoDataMessage';
 import { StationHeading } from '../station/StationHeading';
 import { List } from '../ui/List';
 import { PageFrame, PageTitle } from '../ui/Page';
@@ -35,13 +36,21 @@ export function FindStationScreen(): ReactElement {
   const loadE20 = useStoreValue('e20', (state) => state.load);
   useEffect(() => void loadE20(), [loadE20]);
 
-  const isLoading = e20Status === 'stored' || e20Status === 'loading';
+  const feedStatus = useStoreValue('feed', (state) => state.status);
+  const isLoading = feedStatus === 'loading' || e20Status === 'stored' || e20Status === 'loading';
   const selection = useStationSelection({
     grades: ALL_GRADES,
     hideLow: false,
     query: useDeferredValue(query),
   });
   const matches = useMemo(() => selection.listStations(origin, RESULT_COUNT), [selection, origin]);
+
+  function renderEmptyState(): ReactElement {
+    if (isLoading) return <Skeleton label={t('feed.loading')} />;
+    if (feedStatus === 'unavailable') return <NoDataMessage />;
+    const detail = t(e20Status === 'absent' ? 'find.noMatchDownload' : 'find.noMatchDetail');
+    return <StatusMessage icon={SearchX} title={t('find.noMatch')} detail={detail} />;
+  }
 
   return (
     <PageFrame
@@ -59,17 +68,7 @@ export function FindStationScreen(): ReactElement {
             {e20Status === 'absent' && <E20OfferCard title={t('find.downloadTitle')} />}
           </View>
         }
-        ListEmptyComponent={
-          isLoading ? (
-            <Skeleton label={t('e20.loading')} />
-          ) : (
-            <StatusMessage
-              icon={SearchX}
-              title={t('find.noMatch')}
-              detail={t(e20Status === 'absent' ? 'find.noMatchDownload' : 'find.noMatchDetail')}
-            />
-          )
-        }
+        ListEmptyComponent={renderEmptyState()}
       />
     </PageFrame>
   );

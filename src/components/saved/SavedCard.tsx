@@ -9,8 +9,8 @@ import { View } from 'react-native';
 
 import { listRemovedProducts, type SavedStation } from '../../domain/savedStation';
 import type { Station } from '../../domain/station';
-import { useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import { useNeedsE20Download } from '../../hooks/useNeedsE20Download';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { useStationActions } from '../../hooks/useStationActions';
 import { StationLink } from '../station/StationLink';
@@ -96,12 +96,12 @@ function ListedContent({
 
 function MissingContent({ saved, removeButton }: ContentProps): ReactElement {
   const { t } = useTranslation();
-  const isE20Absent = useStoreValue('e20', (state) => state.status === 'absent');
+  const needsDownload = useNeedsE20Download(saved.id);
   const fuels = saved.products.map(({ productName }) => productName).join(', ');
   return (
     <>
       <SavedContact saved={saved} action={removeButton} />
-      {isE20Absent && !fuels ? (
+      {needsDownload && !fuels ? (
         <Banner
           isSilent
           tone="accent"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { isSpecialty } from '../../domain/grade';
 import type { Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
+import { useNeedsE20Download } from '../../hooks/useNeedsE20Download';
 import { useStationLookup } from '../../hooks/useStationLookup';
 import { StationNotDownloaded } from '../e20/StationNotDownloaded';
 import { Button } from '../ui/Button';
@@ -53,10 +54,10 @@ function AbsentStationMessage({
 }: AbsentProps): ReactElement {
   const { t } = useTranslation();
   const feedStatus = useStoreValue('feed', (state) => state.status);
-  const isE20Absent = useStoreValue('e20', (state) => state.status === 'absent');
+  const needsDownload = useNeedsE20Download(stationId);
   if (isLoading) return <Skeleton label={t('feed.loading')} />;
   if (feedStatus === 'unavailable') return <NoDataMessage />;
-  if (isE20Absent && !hasLeftMainFeed) return <StationNotDownloaded stationId={stationId} />;
+  if (needsDownload && !hasLeftMainFeed) return <StationNotDownloaded stationId={stationId} />;
   return (
     <StatusMessage icon={MapPinOff} title={t('station.gone')} detail={t('station.goneDetail')}>
       <Button label={t('common.backToStations')} onPress={() => router.dismissTo('/')} />
