@@ -24,7 +24,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
   async function openStation(name: string) {
     await press(t('stations.showList'));
     await search(name);
-    await press(new RegExp(`^${name}`));
+    await press(name);
     await expectText(t('station.footer'));
   }
 
