@@ -5,7 +5,6 @@ import { getFuelCategory } from '../domain/grade';
 import type { MapMarker } from '../domain/markers/mapMarker';
 import type { Place } from '../domain/search/places';
 import type { Product } from '../domain/station';
-import type { Waypoint } from '../domain/trip/waypoint';
 import { formatLocality, joinPhrases } from './format';
 
 /** A flex-fuel product always carries its warning. E20 products are named by their grade. */
@@ -29,10 +28,6 @@ export function getFilterGradeLabel(grade: FilterGrade, t: TFunction): string {
 
 export function getPlaceLabel(place: Place): string {
   return formatLocality({ city: place.name, state: place.state });
-}
-
-export function getWaypointLabel(waypoint: Waypoint, t: TFunction): string {
-  return waypoint.kind === 'userPosition' ? t('trip.myLocation') : getPlaceLabel(waypoint);
 }
 
 export function getMarkerLabel(marker: MapMarker, t: TFunction): string {

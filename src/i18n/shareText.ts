@@ -26,9 +26,13 @@ export function getShareText(station: Station, i18n: I18n): string {
     formatAddress(station),
     ...station.products.map((product) => formatProduct(product, i18n)),
     station.phone && i18n.t('share.phone', { phone: station.phone }),
-    `https://www.google.com/maps/search/?api=1&query=${station.lat},${station.lng}`,
+    getMapsUrl(station),
     i18n.t('share.footer'),
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+export function getMapsUrl({ lat, lng }: Station): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
 }

@@ -14,12 +14,14 @@ import { createPlacesStore, type PlacesState } from './placesStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createRoadsStore, type RoadsState } from './roadsStore';
 import { createSavedStore, type SavedState } from './savedStore';
+import { createSavedTripsStore, type SavedTripsState } from './savedTripsStore';
 import { createStationIndexStore, type StationIndexState } from './stationIndexStore';
 import { startDeviceSync } from './sync/deviceSync';
 import { startE20Sync } from './sync/e20Sync';
 import { startOutboxRetries } from './sync/outboxRetries';
 import { startPayloadSync } from './sync/payloadSync';
 import { startSavedSync } from './sync/savedSync';
+import { createTripStore, type TripState } from './tripStore';
 
 export interface AppStores {
   preferences: StoreApi<PreferencesState>;
@@ -34,6 +36,8 @@ export interface AppStores {
   location: StoreApi<LocationState>;
   outbox: StoreApi<OutboxState>;
   saved: StoreApi<SavedState>;
+  trip: StoreApi<TripState>;
+  savedTrips: StoreApi<SavedTripsState>;
 }
 
 /** Performs no I/O and starts no timer. */
@@ -46,6 +50,7 @@ export function createAppStores(services: Services): AppStores {
   const outbox = createOutboxStore(services, client, network);
   const feed = createFeedStore(client, createFeedCache(services), network);
   const e20 = createE20Store(client, createE20Cache(services, client));
+  const trip = createTripStore(services.storage);
   return {
     preferences: createPreferencesStore(services.storage),
     filter: createFilterStore(services.storage),
@@ -59,6 +64,8 @@ export function createAppStores(services: Services): AppStores {
     location: createLocationStore(services.location),
     outbox,
     saved: createSavedStore(services.storage),
+    trip,
+    savedTrips: createSavedTripsStore(services.storage, trip),
   };
 }
 
@@ -69,6 +76,8 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
     stores.filter.getState().load(),
     stores.outbox.getState().load(),
     stores.saved.getState().load(),
+    stores.trip.getState().load(),
+    stores.savedTrips.getState().load(),
     stores.e20.getState().loadManifest(),
   ]);
 }

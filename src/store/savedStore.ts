@@ -7,13 +7,8 @@ import { createListSchema } from '../domain/schemas';
 import type { Station } from '../domain/station';
 import type { StationIndex } from '../domain/stationIndex/stationIndex';
 import type { KeyValueStorage } from '../services/services';
+import { createListEditor, type RemovalOutcome } from './persistence/storedList';
 import { attemptStorage, createStoredValue } from './persistence/storedValue';
-
-interface Removal {
-  name: string;
-  /** Restores the entry at its former index. */
-  undo(): Promise<boolean>;
-}
 
 /** An action that resolves to false changed nothing, because storage failed. */
 export interface SavedState {
@@ -21,7 +16,7 @@ export interface SavedState {
   stations: SavedStation[];
   load(): Promise<void>;
   save(station: Station): Promise<boolean>;
-  remove(id: string): Promise<Removal | 'absent' | 'storageFailed'>;
+  remove(id: string): Promise<RemovalOutcome<SavedStation>>;
   /** Copies the current address, position and phone of each saved station that `index` holds. */
   updateContacts(index: StationIndex): Promise<boolean>;
 }
@@ -52,12 +47,6 @@ const migrateFormat1 = createListSchema(
   ),
 );
 
-/** Returns `stations` itself when it already holds `entry.id`. */
-function insertEntry(stations: SavedStation[], entry: SavedStation, index: number): SavedStation[] {
-  if (stations.some(({ id }) => id === entry.id)) return stations;
-  return [...stations.slice(0, index), entry, ...stations.slice(index)];
-}
-
 function updateContact(entry: SavedStation, station: Station | undefined): SavedStation {
   const contact = station ? getContact(station) : entry.contact;
   return shallow(contact, entry.contact) ? entry : { ...entry, contact };
@@ -74,9 +63,7 @@ export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState>
       onCommit: (stations) => set({ stations }),
     });
 
-    function storeEntry(entry: SavedStation, index: number): Promise<boolean> {
-      return attemptStorage(stored.update((stations) => insertEntry(stations, entry, index)));
-    }
+    const { prepend, remove } = createListEditor(stored, ({ id }) => id);
 
     return {
       stations: [],
@@ -85,18 +72,8 @@ export function createSavedStore(storage: KeyValueStorage): StoreApi<SavedState>
         await attemptStorage(stored.read());
       },
 
-      save: (station) => storeEntry(createSavedStation(station), 0),
-
-      async remove(id) {
-        const change = await stored
-          .update((stations) => stations.filter((entry) => entry.id !== id))
-          .catch(() => null);
-        if (!change) return 'storageFailed';
-        const index = change.previous.findIndex((entry) => entry.id === id);
-        if (index === -1) return 'absent';
-        const entry = change.previous[index];
-        return { name: entry.name, undo: () => storeEntry(entry, index) };
-      },
+      save: (station) => prepend(createSavedStation(station)),
+      remove,
 
       updateContacts: (index) =>
         attemptStorage(

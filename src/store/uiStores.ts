@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Place } from '../domain/search/places';
-import { createTripStore, type TripState } from './tripStore';
+import { createTripPlanStore, type TripPlanState } from './tripPlanStore';
 
 export interface ToastMessage {
   text: string;
@@ -24,13 +24,13 @@ interface OriginState {
 export interface UiStores {
   overlay: StoreApi<OverlayState>;
   origin: StoreApi<OriginState>;
-  trip: StoreApi<TripState>;
+  tripPlan: StoreApi<TripPlanState>;
 }
 
 export function createUiStores(): UiStores {
   return {
     overlay: createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0 })),
     origin: createStore<OriginState>(() => ({ place: null })),
-    trip: createTripStore(),
+    tripPlan: createTripPlanStore(),
   };
 }

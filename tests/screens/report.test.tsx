@@ -381,7 +381,7 @@ test('after Near Me, a trip from the user’s position and a report, no position
   await press(/Choose a start/);
   await press('Use my location');
   await chooseWaypoint(/Choose a destination/, 'Hyderabad');
-  await press('Show on map');
+  await press('Map');
   await navigateTo('/station/iocl-900001');
   await submitReport('Wrong price');
   await submitReport('Other');

@@ -1,154 +1,264 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeLocation } from '../../dev/standIns/fakeLocation';
-import { createServices, launchApp } from '../support/renderApp';
+import { advanceTime, relaunchApp, setConnected } from '../support/renderApp';
+import { createTripServices, planTrip, TRIP_STATIONS } from '../support/tripFixture';
 import {
-  chooseWaypoint,
+  chooseOption,
+  closeSheet,
   expectNoText,
   expectText,
-  listMarkerLabels,
+  getButton,
   listStationNames,
+  openSheet,
   openStation,
+  openTab,
   press,
-  search,
   toggleCheckbox,
 } from '../support/userActions';
 
-const launchOnTrip = (services = createServices()) => launchApp(services, '/trip');
-
-async function planTrip(start: string, destination: string) {
-  const services = await launchOnTrip();
-  await chooseWaypoint(/Choose a start/, start);
-  await chooseWaypoint(/Choose a destination/, destination);
-  return services;
+/** Services whose Anantapur pump, the only one between Bengaluru and Hyderabad, is changed. */
+function changePenna({ product = {}, ...changes }) {
+  return createTripServices(
+    TRIP_STATIONS.map((station) =>
+      station.name === 'Penna Highway Fuels'
+        ? { ...station, ...changes, products: [{ ...station.products[0], ...product }] }
+        : station,
+    ),
+  );
 }
 
-describe('the timeline', () => {
-  test('lists the pumps within 25 km in travel order, with the straight-line caveat', async () => {
-    await planTrip('Hyderabad', 'Bengaluru');
+const LONG_RANGE = { tankLitres: 16 };
 
-    expectText('4 pumps on the way · 501 km');
-    expect(listStationNames()).toEqual([
-      'Deccan Filling Station',
-      'Hebbal Auto Centre',
-      'Kaveri Fuels',
-      'Lalbagh Service Station',
-    ]);
-    expectText('Pumps within 25 km of your line. Distances are straight lines; roads are longer.');
+describe('an all-clear plan', () => {
+  test('names the stop, and the road and range left on each leg', async () => {
+    await planTrip('Bengaluru', 'Hyderabad', { vehicle: LONG_RANGE });
+
+    expectText('Ethanol-free · 400 km range · full tank');
+    expectText('Ethanol-free all the way');
+    expectText('1 stop · about 507 km by highway.');
+    expect(listStationNames()).toEqual(['Penna Highway Fuels']);
+    expectText('317 km · NH 44 · 83 km left');
   });
 
-  test('highlights a gap until the range covers it', async () => {
-    await planTrip('Anantapur', 'Hyderabad');
-    expectText('1 gap is longer than your range');
-    expectText('317 km gap, longer than your range');
+  test('says what leaving the shortest road costs', async () => {
+    await planTrip('Mysuru', 'Anantapur');
 
-    await press(/^My vehicle/);
-    for (let stepCount = 0; stepCount < 3; stepCount++) await press('Increase tank size');
-    await press('Back');
-
-    expectText('317 km gap');
-    expectNoText(/longer than your range/);
+    expectText(/The shortest road saves 3\d km, but has no ethanol-free pump in range\./);
   });
 
-  test('follows the grade chips', async () => {
-    await planTrip('Anantapur', 'Hyderabad');
+  test('needs no stop within the range', async () => {
+    await planTrip('Bengaluru', 'Hassan');
 
-    await toggleCheckbox('XP100');
+    expectText(/^No stops · about 16\d km/);
+    expectNoText('Go to stop 1');
+  });
+
+  test('adds a stop when the tank is not full at the start', async () => {
+    await planTrip('Bengaluru', 'Hassan');
+    await press(/Edit the trip/);
+
+    await chooseOption('¼');
+    await press('Done');
+
+    expectText('Ethanol-free · 250 km range · quarter tank');
+    expectText(/^1 stop/);
+  });
+
+  test('ignores the filter of the Stations tab', async () => {
+    await planTrip('Bengaluru', 'Hyderabad', { vehicle: LONG_RANGE });
+    await openTab('Stations');
+
+    await toggleCheckbox('Power 100');
+    await openTab('Trip');
 
     expect(listStationNames()).toEqual(['Penna Highway Fuels']);
   });
 
-  test('can be reversed', async () => {
-    await planTrip('Anantapur', 'Hyderabad');
+  test('opens Directions to the first stop', async () => {
+    const { linking } = await planTrip('Bengaluru', 'Hyderabad', { vehicle: LONG_RANGE });
 
-    await press('Reverse the trip');
-
-    expect(listStationNames()).toEqual(['Deccan Filling Station', 'Penna Highway Fuels']);
-  });
-
-  test('passes through a stop until it is removed', async () => {
-    await planTrip('Anantapur', 'Hyderabad');
-
-    await chooseWaypoint('Add a stop', 'Panaji');
-    expect(listStationNames()).toEqual([
-      'Penna Highway Fuels',
-      'Mandovi Motors',
-      'Deccan Filling Station',
-    ]);
-
-    await press('Remove the stop at Panaji, Goa');
-    expectText('2 pumps on the way · 317 km');
-  });
-
-  test('says what to do when no pump is on the way', async () => {
-    await planTrip('Hassan', 'Mysuru');
-
-    await toggleCheckbox('Power 100');
-
-    expectText('No pumps on the way · 99 km');
-    expectText('Add a stop in a bigger city, or choose more grades.');
-  });
-
-  test('opens Directions and the detail for a pump', async () => {
-    const { linking } = await planTrip('Anantapur', 'Hyderabad');
-
-    await press('Directions to Penna Highway Fuels');
-    await openStation('Penna Highway Fuels');
+    await press('Go to stop 1');
 
     expect(linking.calls).toMatchObject([{ destination: { lat: 14.6819, lng: 77.6006 } }]);
-    expectText('Availability is not guaranteed. Confirm at the pump.');
+  });
+
+  test('of a flex-fuel vehicle uses its range on E85, and stops at E85 pumps', async () => {
+    await planTrip('Mysuru', 'Anantapur', { vehicle: { fuelType: 'flex', tankLitres: 13 } });
+
+    expectText('Flex fuel · 247 km range on E85 · full tank');
+    expect(listStationNames()).toEqual(['Hebbal Auto Centre']);
+  });
+
+  test('says that the range is assumed until the rider enters a vehicle', async () => {
+    await planTrip('Bengaluru', 'Hassan', { vehicle: { isSizeKnown: false } });
+    expectText('This plan assumes a range of 250 km');
+
+    await press('Enter my tank and mileage');
+    await press('Increase tank size');
+    await press('Back');
+
+    expectText('Ethanol-free · 275 km range · full tank');
+    expectNoText(/assumes a range/);
   });
 });
 
-test('the trip map shows the waypoints and only the pumps on the way', async () => {
-  await planTrip('Anantapur', 'Hyderabad');
+describe('a stop', () => {
+  const planViaPenna = (services = createTripServices()) =>
+    planTrip('Bengaluru', 'Hyderabad', { vehicle: LONG_RANGE, services });
 
-  await press('Show on map');
+  test('opens its detail', async () => {
+    await planViaPenna();
 
-  expect(screen.getAllByTestId('map-waypoint')).toHaveLength(2);
-  expect(listMarkerLabels()).toEqual([
-    'Deccan Filling Station, No ethanol',
-    'Penna Highway Fuels, No ethanol',
-  ]);
-});
+    await openStation('Penna Highway Fuels');
 
-test('Clear returns to the empty state', async () => {
-  await planTrip('Anantapur', 'Hyderabad');
-
-  await press('Clear');
-
-  expectText('Plan your fuel stops');
-});
-
-describe('the place picker', () => {
-  test('says when no town matches', async () => {
-    await launchOnTrip();
-    await press(/Choose a start/);
-
-    await search('qzxv');
-
-    expectText('No town or PIN code matches');
+    expect(screen).toHavePathname('/station/iocl-900005');
   });
 
-  test('falls back to a search when location is denied', async () => {
-    await launchOnTrip(createServices({ location: createFakeLocation({ status: 'denied' }) }));
-    await press(/Choose a start/);
+  test('without an alternative in range offers a call', async () => {
+    const { linking } = await planTrip('Bengaluru', 'Hyderabad', {
+      vehicle: { tankLitres: 10 },
+    });
 
-    await press('Use my location');
+    await press('Only one here: call first');
 
-    expectText('Location off – search a city instead');
+    expect(linking.calls).toMatchObject([{ phone: '+915550900005' }]);
   });
 
-  test('offers Retry until the list of towns has been downloaded', async () => {
-    const services = createServices();
-    services.feedTransport.overrides.set('/places', () => new Response(null, { status: 503 }));
-    await launchOnTrip(services);
-    await press(/Choose a start/);
-    expectText('Connect once to download the list of towns');
-    services.feedTransport.overrides.clear();
+  test('says when its listed hours are over', async () => {
+    await planViaPenna(changePenna({ openingHours: { opensAt: '14:00', closesAt: '22:00' } }));
 
+    expectText(/closed until 2 pm/);
+  });
+
+  test('says when a rider found it out', async () => {
+    await planViaPenna(changePenna({ product: { riderUnavailableAt: '2027-01-10' } }));
+
+    expectText(/a rider says it’s out today/i);
+  });
+
+  test('that is listed area-wide says to call first', async () => {
+    await planViaPenna(changePenna({ product: { areaWide: true } }));
+
+    expectText(/^(· )?call first$/);
+  });
+
+  test('can be swapped for one nearby, which survives a restart', async () => {
+    const services = await planTrip('Mysuru', 'Anantapur');
+    expect(listStationNames()).not.toEqual(['Kaveri Fuels']);
+
+    await openSheet(/others? nearby/);
+    await closeSheet(() => press(/Kaveri Fuels/));
+    await relaunchApp(services, '/trip');
+
+    expect(listStationNames()).toEqual(['Kaveri Fuels']);
+  });
+});
+
+describe('a stretch without the fuel', () => {
+  test('is named, with the offer of the E20 download', async () => {
+    await planTrip('Bengaluru', 'Hyderabad');
+
+    expectText('One stretch is beyond your range');
+    expectText('No ethanol-free pump for 317 km after Anantapur.');
+    expectText('Fill up: last for 317 km');
+    expectText('Too far: your fuel runs out here');
+    expect(getButton(/^Download/)).toBeEnabled();
+  });
+
+  test('gets a top-up, with litres and the blend, after that download', async () => {
+    await planTrip('Bengaluru', 'Hyderabad');
+
+    await press(/^Download/);
+
+    expectText('One stretch needs ordinary petrol');
+    expectText(/Add about 5 L of E20 on the way: your tank will hold about E1\d\./);
+    expect(listStationNames()).toEqual(['Penna Highway Fuels', 'Tungabhadra Fuels']);
+  });
+
+  test('gets its top-up from the stored download after a restart, offline', async () => {
+    const services = await planTrip('Bengaluru', 'Hyderabad');
+    await press(/^Download/);
+    await setConnected(services, false);
+
+    await relaunchApp(services, '/trip');
+    await advanceTime();
+
+    expectText('One stretch needs ordinary petrol');
+  });
+
+  test('gives the top-up as a distance while the tank is unknown', async () => {
+    await planTrip('Bengaluru', 'Hyderabad', { vehicle: { isSizeKnown: false } });
+
+    await press(/^Download/);
+
+    expectText(/^Add enough for 1\d\d km/);
+  });
+
+  test('with no pump of any kind in range leads with that', async () => {
+    await planTrip('Bengaluru', 'Hyderabad', { vehicle: { tankLitres: 6 } });
+
+    await press(/^Download/);
+
+    expect(
+      screen.getByRole('heading', { name: /^No pump of any kind for 1\d\d km$/ }),
+    ).toBeVisible();
+  });
+});
+
+describe('a trip without a verdict', () => {
+  test('lists the pumps by the distance that they add when it is short', async () => {
+    await planTrip('Bengaluru', '560042');
+
+    expectText('A short trip');
+    expect(listStationNames()).toEqual([
+      'Kaveri Fuels',
+      'Lalbagh Service Station',
+      'Hebbal Auto Centre',
+    ]);
+  });
+
+  test('says when a short one has no pump to list', async () => {
+    const services = createTripServices([TRIP_STATIONS[0]]);
+
+    await planTrip('Bengaluru', '560042', { services, vehicle: { fuelType: 'flex' } });
+
+    expectText('No flex-fuel pump is listed anywhere');
+  });
+
+  test('names the place that no road reaches', async () => {
+    await planTrip('Bengaluru', 'Puducherry');
+
+    expectText('No road to Puducherry');
+  });
+
+  test.each([
+    ['no server answers', () => Promise.reject(new TypeError()), /^Connect once to download the/],
+    [
+      'the server fails',
+      () => new Response(null, { status: 500 }),
+      'Couldn’t download the highways',
+    ],
+    ['the server has no roads', () => new Response(null, { status: 404 }), 'No road data yet'],
+  ])('says so when %s, and plans after Retry', async (_, respond, expectedText) => {
+    const services = createTripServices();
+    const { overrides } = services.feedTransport;
+    const serveRoads = overrides.get('/roads');
+    overrides.set('/roads', respond);
+    await planTrip('Bengaluru', 'Hassan', { services });
+    expectText(expectedText);
+
+    overrides.set('/roads', serveRoads);
     await press('Retry');
 
-    expectText('Type a town or a six-digit PIN code');
+    expectText('Ethanol-free all the way');
+  });
+
+  test('shows that the highways are loading', async () => {
+    const services = createTripServices();
+    services.feedTransport.overrides.set('/roads', () => new Promise(() => {}));
+
+    await planTrip('Bengaluru', 'Hassan', { services });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading highways…' })).toBeVisible();
   });
 });

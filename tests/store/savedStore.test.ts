@@ -47,7 +47,7 @@ test('undo after saving the station again adds no duplicate', async () => {
 test('the second of two simultaneous removals finds nothing', async () => {
   const { remove } = (await launchWithSaved(KAVERI, LALBAGH)).saved.getState();
   expect(await Promise.all([remove(KAVERI.id), remove(KAVERI.id)])).toMatchObject([
-    { name: 'Kaveri Fuels' },
+    { entry: { name: 'Kaveri Fuels' } },
     'absent',
   ]);
 });

@@ -16,7 +16,8 @@ import { useServices, useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { showStationOnMap } from '../../hooks/useRequestedStation';
 import { useSavedActions } from '../../hooks/useSavedActions';
-import { useShareStation } from '../../hooks/useShareStation';
+import { useShareText } from '../../hooks/useShareText';
+import { getShareText } from '../../i18n/shareText';
 import { joinPhrases } from '../../i18n/format';
 import { StationUnsentNotices } from '../report/UnsentNotice';
 import { BrandTile } from '../station/BrandTile';
@@ -117,9 +118,9 @@ function StationTitle({ station }: Props): ReactElement {
 }
 
 function HeaderActions({ station }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { StationMap } = useServices();
-  const shareStation = useShareStation(station);
+  const shareText = useShareText();
   const { saveStation, removeStation } = useSavedActions();
   const isSaved = useStoreValue('saved', (state) =>
     state.stations.some(({ id }) => id === station.id),
@@ -138,7 +139,7 @@ function HeaderActions({ station }: Props): ReactElement {
         variant="surface"
         icon={Share2}
         label={t('share.action')}
-        onPress={shareStation}
+        onPress={() => shareText(getShareText(station, i18n))}
       />
       <IconButton
         variant="surface"

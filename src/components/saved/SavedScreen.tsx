@@ -11,6 +11,7 @@ import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { getPlaceLabel } from '../../i18n/labels';
 import { NoDataMessage } from '../station/NoDataMessage';
 import { OfflineBanner } from '../station/OfflineBanner';
+import { SavedTrips } from '../trip/SavedTrips';
 import { Button } from '../ui/Button';
 import { List } from '../ui/List';
 import { RemovalGuard } from '../ui/RemovalGuard';
@@ -52,6 +53,7 @@ export function SavedScreen(): ReactElement {
           ListHeaderComponent={
             <View className="gap-2 pb-2">
               <OfflineBanner />
+              <SavedTrips />
               {canShowCards && stations.some(Boolean) && <OriginNote />}
             </View>
           }

@@ -1,38 +1,38 @@
-import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { Waypoint } from '../../domain/trip/waypoint';
+import { EMPTY_DRAFT, MAX_VIA_COUNT } from '../../domain/trip/tripDraft';
 import { useStoreValue } from '../../hooks/useAppContext';
-import { getWaypointLabel } from '../../i18n/labels';
-import { MAX_STOP_COUNT, type WaypointRole } from '../../store/tripStore';
-import { Icon } from '../ui/Icon';
+import { useUndoableTripChange } from '../../hooks/useUndoableTripChange';
+import { getWaypointName, TANK_LEVELS } from '../../i18n/tripLabels';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { VehicleLink } from '../vehicle/VehicleLink';
+import { openPlacePicker, WaypointRow } from './WaypointRow';
 
-function openPlacePicker(role: WaypointRole): void {
-  router.navigate({ pathname: '/trip-place', params: { role } });
-}
-
-export function TripForm(): ReactElement {
+export function TripForm({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { start, stops, destination, removeStop, reverseTrip } = useStoreValue(
-    'trip',
-    (state) => state,
-  );
+  const { draft, reverseTrip, replaceDraft } = useStoreValue('trip', (state) => state);
+  const applyChange = useUndoableTripChange();
+  const { start, vias, destination } = draft;
+
+  function clearTrip(): void {
+    applyChange(() => replaceDraft(EMPTY_DRAFT), t('trip.form.cleared'));
+    onClose();
+  }
+
   return (
     <Section>
-      <WaypointRow icon={CircleDot} role="start" waypoint={start}>
+      <WaypointRow role="start" waypoint={start}>
         <IconButton
           icon={ArrowUpDown}
           color="accent"
@@ -40,69 +40,89 @@ export function TripForm(): ReactElement {
           onPress={reverseTrip}
         />
       </WaypointRow>
-      {stops.map((stop, stopIndex) => (
-        <WaypointRow key={stopIndex} icon={Circle} role="stop" waypoint={stop}>
-          <IconButton
-            icon={X}
-            color="muted"
-            label={t('trip.removeStop', { place: getWaypointLabel(stop, t) })}
-            onPress={() => removeStop(stopIndex)}
-          />
+      {vias.map((via, viaIndex) => (
+        <WaypointRow key={viaIndex} role="stop" waypoint={via}>
+          <ViaButtons viaIndex={viaIndex} place={getWaypointName(via, t)} />
         </WaypointRow>
       ))}
-      <WaypointRow icon={MapPin} role="destination" waypoint={destination}>
+      <WaypointRow role="destination" waypoint={destination}>
         <IconButton
           icon={Plus}
           color="accent"
           label={t('trip.choose.stop')}
-          isDisabled={stops.length >= MAX_STOP_COUNT}
+          isDisabled={vias.length >= MAX_VIA_COUNT}
           onPress={() => openPlacePicker('stop')}
         />
       </WaypointRow>
       <VehicleLink />
+      <TankLevelPicker />
+      {(start ?? destination) && (
+        <View className="flex-row flex-wrap gap-2 py-3">
+          <Button
+            variant="tonal"
+            label={t('trip.form.clear')}
+            onPress={clearTrip}
+            className="grow"
+          />
+          {start && destination && (
+            <Button label={t('trip.form.done')} onPress={onClose} className="grow-[2]" />
+          )}
+        </View>
+      )}
     </Section>
   );
 }
 
-interface WaypointRowProps {
-  icon: LucideIcon;
-  role: WaypointRole;
-  waypoint: Waypoint | null;
-  /** The button at the row's end. */
-  children: ReactNode;
-}
-
-const CONTENT_CLASSES = 'min-h-14 flex-1 flex-row items-center gap-3 py-2';
-
-function WaypointRow({ icon, role, waypoint, children }: WaypointRowProps): ReactElement {
+function ViaButtons({ viaIndex, place }: { viaIndex: number; place: string }): ReactElement {
   const { t } = useTranslation();
-  const content = (
+  const { draft, exchangeVias, removeVia } = useStoreValue('trip', (state) => state);
+  const applyChange = useUndoableTripChange();
+  return (
     <>
-      <Icon icon={icon} color="accent" />
-      <View className="flex-1">
-        <Text variant="caption" color="muted">
-          {t(`trip.role.${role}`)}
-        </Text>
-        <Text variant="label" color={waypoint ? 'ink' : 'accent'}>
-          {waypoint ? getWaypointLabel(waypoint, t) : t(`trip.choose.${role}`)}
-        </Text>
-      </View>
+      {viaIndex > 0 && (
+        <IconButton
+          icon={ArrowUp}
+          color="accent"
+          label={t('trip.form.moveUp', { place })}
+          onPress={() => exchangeVias(viaIndex - 1)}
+        />
+      )}
+      {viaIndex < draft.vias.length - 1 && (
+        <IconButton
+          icon={ArrowDown}
+          color="accent"
+          label={t('trip.form.moveDown', { place })}
+          onPress={() => exchangeVias(viaIndex)}
+        />
+      )}
+      <IconButton
+        icon={X}
+        color="muted"
+        label={t('trip.form.removeVia', { place })}
+        onPress={() => applyChange(() => removeVia(viaIndex), t('trip.form.viaRemoved', { place }))}
+      />
     </>
   );
+}
+
+function TankLevelPicker(): ReactElement {
+  const { t } = useTranslation();
+  const { draft, setStartTankShare } = useStoreValue('trip', (state) => state);
   return (
-    <View className="-mr-2 flex-row items-center">
-      {role === 'stop' ? (
-        <View className={CONTENT_CLASSES}>{content}</View>
-      ) : (
-        <Pressable
-          role="button"
-          onPress={() => openPlacePicker(role)}
-          className={`${CONTENT_CLASSES} active:opacity-70`}
-        >
-          {content}
-        </Pressable>
-      )}
-      {children}
+    <View className="gap-2 py-3">
+      <Text variant="caption" color="muted">
+        {t('trip.form.tankLevel')}
+      </Text>
+      <SegmentedControl
+        isOnCard
+        label={t('trip.form.tankLevel')}
+        segments={TANK_LEVELS.map(({ share, symbol }) => ({
+          value: share,
+          label: symbol ?? t('trip.form.full'),
+        }))}
+        value={draft.startTankShare}
+        onChange={setStartTankShare}
+      />
     </View>
   );
 }

@@ -1,71 +1,82 @@
-import Route from 'lucide-react-native/icons/route';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { DetourPump, ItineraryItem } from '../../domain/trip/tripPlan';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import { type Trip, useTripPlan } from '../../hooks/useTripPlan';
-import { E20Prompt } from '../e20/E20Prompt';
-import { GradeChips } from '../home/GradeChips';
+import { isRouteTrip, type Trip, useTrip } from '../../hooks/useTrip';
+import { getExtraDistanceLabel } from '../../i18n/tripLabels';
 import { NoDataMessage } from '../station/NoDataMessage';
 import { OfflineBanner } from '../station/OfflineBanner';
-import { Button } from '../ui/Button';
 import { List } from '../ui/List';
+import { RemovalGuard } from '../ui/RemovalGuard';
 import { Skeleton } from '../ui/Skeleton';
-import { StatusMessage } from '../ui/StatusMessage';
 import { TabPage } from '../ui/TabPage';
-import { TimelineEnd, TimelinePump, TimelineStart } from './Timeline';
+import { ItineraryRow } from './ItineraryRow';
+import { PlanFooter } from './PlanFooter';
+import { PumpCard } from './PumpCard';
+import { SavedTrips } from './SavedTrips';
+import { TripActions } from './TripActions';
 import { TripForm } from './TripForm';
+import { TripOutcome } from './TripOutcome';
 import { TripSummary } from './TripSummary';
+
+type Row = ItineraryItem | DetourPump;
+
+function listRows(trip: Trip): Row[] {
+  if (trip.status !== 'planned') return [];
+  const { plan } = trip;
+  if (plan.kind === 'route') return plan.itinerary;
+  return plan.kind === 'short' ? plan.pumps : [];
+}
 
 export function TripScreen(): ReactElement {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
-  const hasFeed = useStoreValue('feed', (state) => state.status === 'ready');
-  const hasWaypoint = useStoreValue('trip', (state) => Boolean(state.start ?? state.destination));
-  const clearTrip = useStoreValue('trip', (state) => state.clearTrip);
-  const plannedTrip = useTripPlan();
-  const trip = hasFeed ? plannedTrip : null;
+  const trip = useTrip();
+  const viaCount = useStoreValue('trip', (state) => state.draft.vias.length);
+
+  function renderRow(row: Row): ReactElement | null {
+    if ('extraKm' in row) {
+      return <PumpCard pump={row} distanceLabel={getExtraDistanceLabel(row.extraKm, t)} />;
+    }
+    return isRouteTrip(trip) ? <ItineraryRow item={row} waypoints={trip.waypoints} /> : null;
+  }
 
   return (
-    <TabPage
-      title={t('tabs.trip')}
-      action={hasWaypoint && <Button variant="plain" label={t('trip.clear')} onPress={clearTrip} />}
-    >
-      <List
-        data={trip?.plan.pumps ?? []}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <TimelinePump pump={item} />}
-        bottomInset={clearance}
-        ListHeaderComponent={<TripHeader trip={trip} />}
-        ListFooterComponent={trip && <TimelineEnd trip={trip} />}
-      />
+    <TabPage title={t('tabs.trip')} action={<TripActions trip={trip} />}>
+      <RemovalGuard itemCount={viaCount}>
+        <List
+          data={listRows(trip)}
+          getItemType={(row) => ('extraKm' in row ? 'pump' : row.kind)}
+          renderItem={({ item }) => renderRow(item)}
+          bottomInset={clearance}
+          ListHeaderComponent={<TripHeader trip={trip} />}
+          ListFooterComponent={isRouteTrip(trip) ? <PlanFooter plan={trip.plan} /> : null}
+        />
+      </RemovalGuard>
     </TabPage>
   );
 }
 
-function TripHeader({ trip }: { trip: Trip | null }): ReactElement {
+function TripHeader({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const status = useStoreValue('feed', (state) => state.status);
-  if (status === 'loading') return <Skeleton label={t('feed.loading')} />;
-  if (status === 'unavailable') return <NoDataMessage />;
+  const feedStatus = useStoreValue('feed', (state) => state.status);
+  const [isEditing, setEditing] = useState(false);
+  if (feedStatus === 'loading') return <Skeleton label={t('feed.loading')} />;
+  if (feedStatus === 'unavailable') return <NoDataMessage />;
+  const isIncomplete = trip.status === 'incomplete';
   return (
-    <View className="gap-2 pt-1">
+    <View className="gap-2.5 pb-2.5 pt-1">
       <OfflineBanner />
-      <TripForm />
-      <View className="-mx-4 -my-1">
-        <GradeChips />
-      </View>
-      <E20Prompt />
-      {trip ? (
-        <>
-          <TripSummary plan={trip.plan} />
-          <TimelineStart trip={trip} />
-        </>
+      {isEditing || isIncomplete ? (
+        <TripForm onClose={() => setEditing(false)} />
       ) : (
-        <StatusMessage icon={Route} title={t('trip.empty')} detail={t('trip.emptyDetail')} />
+        <TripSummary onEdit={() => setEditing(true)} />
       )}
+      {isIncomplete && <SavedTrips />}
+      <TripOutcome trip={trip} />
     </View>
   );
 }

@@ -1,52 +1,47 @@
-import { router } from 'expo-router';
-import MapIcon from 'lucide-react-native/icons/map';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { CORRIDOR_KM, type TripPlan } from '../../domain/trip/trip';
-import { useServices } from '../../hooks/useAppContext';
-import { useEmptyReason } from '../../hooks/useEmptyReason';
-import { formatDistance, joinPhrases } from '../../i18n/format';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { getTripFuelRange, listWaypoints } from '../../domain/trip/tripDraft';
+import { useStoreValue } from '../../hooks/useAppContext';
+import { getFuelLabel, getViaLabel, getWaypointName } from '../../i18n/tripLabels';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export function TripSummary({ plan }: { plan: TripPlan }): ReactElement {
+/** The form, folded to its answers. */
+export function TripSummary({ onEdit }: { onEdit(): void }): ReactElement | null {
   const { t } = useTranslation();
-  const hasMap = useServices().StationMap !== null;
-  const emptyReason = useEmptyReason();
-  const hasPumps = plan.pumpCount > 0;
+  const draft = useStoreValue('trip', (state) => state.draft);
+  const vehicle = useStoreValue('preferences', (state) => state.vehicle);
+  const waypoints = listWaypoints(draft);
+  if (!waypoints) return null;
+  const viaLabel = getViaLabel(waypoints, t);
   return (
-    <View className="gap-3 rounded-card bg-surface p-4">
-      <View className="gap-0.5">
-        <Text role="heading" variant="name">
-          {joinPhrases(
-            hasPumps ? t('trip.pumpCount', { count: plan.pumpCount }) : t('trip.noPumps'),
-            formatDistance(plan.totalKm, t),
-          )}
-        </Text>
-        {!hasPumps && <Text variant="secondary">{emptyReason ?? t('trip.noPumpsDetail')}</Text>}
+    <Pressable
+      role="button"
+      onPress={onEdit}
+      className="flex-row items-center gap-3 rounded-card bg-surface px-4 py-3.5 active:opacity-70"
+    >
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="name" className="shrink">
+            {getWaypointName(waypoints[0], t)}
+          </Text>
+          <Icon icon={ArrowRight} color="muted" size={16} />
+          <Text variant="name" className="shrink">
+            {getWaypointName(waypoints[waypoints.length - 1], t)}
+          </Text>
+        </View>
+        {viaLabel && <Text variant="secondary">{viaLabel}</Text>}
         <Text variant="secondary" color="muted">
-          {t('trip.straightLines', { corridor: CORRIDOR_KM })}
+          {getFuelLabel({ ...getTripFuelRange(vehicle), startTankShare: draft.startTankShare }, t)}
         </Text>
       </View>
-      {plan.longGapCount > 0 && (
-        <Banner
-          icon={TriangleAlert}
-          message={t('trip.longGaps', { count: plan.longGapCount })}
-          detail={t('trip.longestGap', { distance: formatDistance(plan.longestGapKm, t) })}
-        />
-      )}
-      {hasMap && (
-        <Button
-          variant="tonal"
-          icon={MapIcon}
-          label={t('trip.showMap')}
-          onPress={() => router.navigate('/trip-map')}
-        />
-      )}
-    </View>
+      <View role="img" aria-label={t('trip.form.edit')}>
+        <Icon icon={Pencil} color="accent" />
+      </View>
+    </Pressable>
   );
 }

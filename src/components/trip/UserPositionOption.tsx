@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Coordinates } from '../../domain/geo';
 import { useStoreValue } from '../../hooks/useAppContext';
 import type { LocationResult } from '../../services/services';
 import type { Waypoint } from '../../domain/trip/waypoint';
@@ -10,13 +11,15 @@ import { Banner } from '../ui/Banner';
 import { LinkRow } from '../ui/LinkRow';
 import { Section } from '../ui/Section';
 
+/** Sets the trip's "My location" to the current position. */
 export function UserPositionOption({
   onSelect,
 }: {
-  onSelect(waypoint: Waypoint): void;
+  onSelect?(waypoint: Waypoint): void;
 }): ReactElement {
   const { t } = useTranslation();
   const locate = useStoreValue('location', (state) => state.locate);
+  const setUserPosition = useStoreValue('trip', (state) => state.setUserPosition);
   const [isRequested, setRequested] = useState(false);
   const [result, setResult] = useState<LocationResult | null>(null);
 
@@ -27,10 +30,12 @@ export function UserPositionOption({
   }
 
   // An effect, so that a position that arrives after the user has left selects nothing.
-  const selectPosition = useEffectEvent(onSelect);
+  const selectPosition = useEffectEvent((position: Coordinates) => {
+    setUserPosition(position);
+    onSelect?.({ kind: 'userPosition' });
+  });
   useEffect(() => {
-    if (result?.status !== 'found') return;
-    selectPosition({ kind: 'userPosition', lat: result.position.lat, lng: result.position.lng });
+    if (result?.status === 'found') selectPosition(result.position);
   }, [result]);
 
   return (

@@ -63,6 +63,7 @@ export function MixSection({ mix, onShareChange }: Props): ReactElement {
           onValueChange={(step) => onShareChange(step / STEP_COUNT)}
           minimumTrackTintColor={colors[color]}
           maximumTrackTintColor={colors.regular}
+          thumbSize={26}
           thumbTintColor={colors.ink}
           style={{ height: 48 }}
         />

@@ -13,9 +13,9 @@ interface Props {
 
 export function NumberRow({ label, detail, error, children }: Props): ReactElement {
   return (
-    <View className="py-1">
+    <View className="py-2">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="shrink grow basis-28 py-1">
+        <View className="shrink grow basis-28">
           <Text variant="label">{label}</Text>
           {detail && (
             <Text variant="caption" color="muted">

@@ -15,8 +15,6 @@ import {
 } from './rowGroup';
 import type { FuelCategory, IsoDate, Product, Station } from '../station';
 
-export { findCorridor, type CorridorRow } from './corridor';
-
 export type { StationLocation };
 
 export interface StationMatch {
@@ -41,8 +39,6 @@ export interface StationSelection {
   listLocations(bounds: Bounds): StationLocation[];
   /** `reference` must be a row of `groups`. */
   getMatch(reference: RowReference, origin: Coordinates | null): StationMatch;
-  /** A selection with the same filter, of `subgroups`, whose rows must be rows of `groups`. */
-  narrowTo(subgroups: RowGroup[]): StationSelection;
 }
 
 /** Every row of `groups` must have a product that passes `filter`. */
@@ -98,6 +94,5 @@ export function createStationSelection(
       });
       return markerSource.getMarkers(region, pinned);
     },
-    narrowTo: (subgroups) => createStationSelection(subgroups, filter, today),
   };
 }

@@ -1,5 +1,4 @@
-import type { Coordinates } from '../geo';
 import type { Place } from '../search/places';
 
-/** A trip's start, stop or destination. */
-export type Waypoint = Place | (Coordinates & { kind: 'userPosition' });
+/** A trip's start, via point or destination. The rider's position is a label without coordinates. */
+export type Waypoint = Place | { kind: 'userPosition' };

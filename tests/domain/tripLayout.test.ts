@@ -1,0 +1,48 @@
+import { groupPumpsByTown } from '../../src/domain/trip/pumpGroups';
+import { spreadPositions, thinPumps } from '../../src/domain/trip/tripLayout';
+
+const createPump = (city: string, routeKm: number, lat = 13, lng = 77) => ({
+  routeKm,
+  station: { city, state: 'Karnataka', lat, lng },
+});
+
+function listGroups(pumps) {
+  return groupPumpsByTown(pumps).map((town) => [town.city, town.pumps.length]);
+}
+
+test('pumps of neighbouring towns that alternate form one group each', () => {
+  const pumps = [createPump('Hubballi', 0), createPump('Dharwad', 8), createPump('Hubballi', 9)];
+  expect(listGroups(pumps)).toEqual([
+    ['Hubballi', 2],
+    ['Dharwad', 1],
+  ]);
+});
+
+test('a town that a return trip passes twice forms two groups', () => {
+  expect(listGroups([createPump('Mysuru', 0), createPump('Mysuru', 280)])).toEqual([
+    ['Mysuru', 1],
+    ['Mysuru', 1],
+  ]);
+});
+
+test.each([
+  ['distant positions stay', [0.25, 0.75], [0.25, 0.75]],
+  ['a close position moves on', [0.5, 0.5], [0.5, 0.625]],
+  ['positions at the end move back', [1, 1], [0.875, 1]],
+])('spreadPositions: %s', (_, positions, expectedPositions) => {
+  expect(spreadPositions(positions, 0.125)).toEqual(expectedPositions);
+});
+
+test.each([
+  [5, 1],
+  [14, 2],
+])('two pumps 1 km apart, and one out of view, at zoom %d get %d dots', (zoom, expectedCount) => {
+  const pumps = [13.001, 13.01, 20].map((lat) => createPump('Tumakuru', 0, lat));
+  const bounds = { south: 12, west: 76, north: 14, east: 78 };
+  expect(thinPumps(pumps, [], { viewport: { zoom }, bounds })).toHaveLength(expectedCount);
+});
+
+test('a pump beside a stop or waypoint gets no dot', () => {
+  const region = { viewport: { zoom: 6 }, bounds: { south: 12, west: 76, north: 14, east: 78 } };
+  expect(thinPumps([createPump('Tumakuru', 0)], [{ lat: 13.05, lng: 77 }], region)).toEqual([]);
+});

@@ -1,0 +1,28 @@
+import { createServices, launchApp } from '../support/renderApp';
+import { expectText, press, search } from '../support/userActions';
+
+const launchOnTrip = (services = createServices()) => launchApp(services, '/trip');
+
+describe('the place picker', () => {
+  test('says when no town matches', async () => {
+    await launchOnTrip();
+    await press(/Choose a start/);
+
+    await search('qzxv');
+
+    expectText('No town or PIN code matches');
+  });
+
+  test('offers Retry until the list of towns has been downloaded', async () => {
+    const services = createServices();
+    services.feedTransport.overrides.set('/places', () => new Response(null, { status: 503 }));
+    await launchOnTrip(services);
+    await press(/Choose a start/);
+    expectText('Connect once to download the list of towns');
+    services.feedTransport.overrides.clear();
+
+    await press('Retry');
+
+    expectText('Type a town or a six-digit PIN code');
+  });
+});
