@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '../src/components/AppRoot';
 import { PreviewControl } from './preview/PreviewControl';
+import { previewRoutes } from './preview/previewRoutes';
 import { createPreviewServices } from './preview/previewServices';
 import { createPreviewStore } from './preview/previewStore';
 
@@ -23,7 +24,7 @@ window.preview = {
 
 registerRootComponent(() => (
   <>
-    <AppRoot services={services} />
+    <AppRoot services={services} routes={previewRoutes} />
     <PreviewControl store={store} />
   </>
 ));

@@ -1,6 +1,6 @@
 import '../theme/global.css';
 
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, type RequireContext } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
@@ -10,9 +10,12 @@ import { AppProviders } from './AppProviders';
 // AppProviders hides the splash screen once the first screen can be drawn.
 void preventAutoHideAsync();
 
-const routes = require.context('../../app');
+interface Props {
+  services: Services;
+  routes: RequireContext;
+}
 
-export function AppRoot({ services }: { services: Services }): ReactElement {
+export function AppRoot({ services, routes }: Props): ReactElement {
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routes} />
