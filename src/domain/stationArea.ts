@@ -1,4 +1,5 @@
 import type { Station } from './station';
+import { splitWords } from './text';
 
 /** What precedes a name in an address part: "14 ", "Plot No. 28B/2 ", "Vill. ". */
 const NAME_PREFIX =
@@ -14,20 +15,21 @@ const HIGHWAY_NUMBER = /^[ns]h[\s-]*\d/i;
 /** A subdivision that means nothing without the name of its neighbourhood. */
 const SUBDIVISION =
   /^((\w{1,3}[\s-]+)?(block|phase|stage|pocket|site)([\s-]+\w{1,3})?|industrial (area|estate))$/i;
-const CITY_QUALIFIERS = /\b(north|south|east|west|central|new|city|urban|rural)\b/gi;
+/** With a city's name, these words name the city again or a district of it: "South West Delhi". */
+const CITY_QUALIFIERS = 'north south east west central new city urban rural'.split(' ');
 
 /**
  * The part of the address that best tells `station` from others in its city: a neighbourhood, else
  * a road, else a landmark. Empty when the address names none.
  */
 export function getAreaName(station: Pick<Station, 'address' | 'city' | 'state'>): string {
-  const localityKeys = [station.city, station.state].map(toLocalityKey);
+  const localityWords = [...CITY_QUALIFIERS, ...listWords(`${station.city} ${station.state}`)];
   const parts = station.address
     .split(',')
     .map((part) => removePrefix(part.trim()))
     .filter((part) => /\p{L}{3}/u.test(part) || HIGHWAY_NUMBER.test(part))
     .filter((part) => !UNUSABLE_PART.test(part) && !SUBDIVISION.test(part))
-    .filter((part) => !localityKeys.includes(toLocalityKey(part)));
+    .filter((part) => listWords(part).some((word) => !localityWords.includes(word)));
   // The last of equal parts is the widest, and so the best known.
   return parts.sort((a, b) => getPartRank(a) - getPartRank(b)).at(-1) ?? '';
 }
@@ -42,7 +44,6 @@ function removePrefix(part: string): string {
   return ORDINAL_NAME.test(part) ? part : part.replace(NAME_PREFIX, '');
 }
 
-/** Equal for a city and its districts, such as "New Delhi" and "South West Delhi". */
-function toLocalityKey(name: string): string {
-  return name.replace(CITY_QUALIFIERS, '').trim().toLowerCase();
+function listWords(name: string): string[] {
+  return splitWords(name.toLowerCase());
 }

@@ -17,6 +17,7 @@ test.each([
   ['Plot No 2, Opp. Tulsi Hospital', 'Opp. Tulsi Hospital'],
   ['पलाश नगर', 'पलाश नगर'],
   ['Khasra No 84/85/3', ''],
+  ['Delhi - New Delhi', ''],
   ['', ''],
 ])('the area of %p in New Delhi is %p', (address, expectedName) => {
   expect(getAreaName({ address, city: 'New Delhi', state: 'Delhi' })).toBe(expectedName);

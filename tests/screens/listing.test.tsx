@@ -92,7 +92,7 @@ describe('an area-wide listing', () => {
 
     await openStation('Kaveri Fuels');
 
-    expectText('IndianOil lists XP100 across this city, so this pump may not have it.');
+    expectText('IndianOil lists XP100 widely in this city, so this pump may not stock it.');
   });
 
   test('needs no call once a rider has confirmed it', async () => {

@@ -78,7 +78,7 @@ describe('with a position', () => {
     await press('Near Me');
 
     const card = within(getStationLink('Kaveri Fuels'));
-    expect(card.getByText('Nearest · Main Road, Bengaluru, Karnataka')).toBeOnTheScreen();
+    expect(card.getByText('Nearest · Main Road, Bengaluru')).toBeOnTheScreen();
     expect(card.getByLabelText('IndianOil')).toBeOnTheScreen();
     expect(card.getByText('XP100 · no ethanol')).toBeOnTheScreen();
     expect(card.getByText('₹167.35/L')).toBeOnTheScreen();
@@ -261,5 +261,5 @@ test('without a map key, the app opens on the list and Near Me puts the nearest 
   await press('Near Me');
 
   expectText('13 stations · nearest first');
-  expectText('Nearest · Main Road, Bengaluru, Karnataka');
+  expectText('Nearest · Main Road, Bengaluru');
 });

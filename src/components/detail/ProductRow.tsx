@@ -17,7 +17,7 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
   const date = formatShortDate(product.lastVerifiedAt, today, i18n.language);
   return (
     <View accessible className="flex-row flex-wrap items-start justify-between gap-x-2">
-      <View className="shrink flex-row flex-wrap items-center gap-x-2">
+      <View className="min-w-[50%] flex-1 flex-row flex-wrap items-center gap-x-2">
         <GradeBadge category={getFuelCategory(product.grade)} label={product.grade} />
         <Text className="shrink">{product.productName}</Text>
         <Text variant="caption" color="muted">

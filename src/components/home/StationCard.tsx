@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { getDistanceKm } from '../../domain/geo';
-import { getFuelCategory, isSpecialty } from '../../domain/grade';
+import { isSpecialty } from '../../domain/grade';
 import type { Station } from '../../domain/station';
 import { NEAR_ME_RADIUS_KM } from '../../domain/stationIndex/stationIndex';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useOrigin } from '../../hooks/useOrigin';
 import type { Card } from '../../hooks/useStationCard';
@@ -21,7 +20,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CardSheet } from './CardSheet';
 import { CardSummary } from './CardSummary';
-import { FlexFuelNotice } from './FlexFuelNotice';
+import { FlexFuelWarning, useNeedsFlexWarning } from './FlexFuelWarning';
 
 /** The card's usual height, for the layout around it until it is measured. */
 export const ESTIMATED_CARD_HEIGHT = 196;
@@ -49,10 +48,7 @@ export function StationCard({ card, onNext, onShowStation, ...sheetProps }: Prop
   const radiusWarning = isBeyondRadius && t('nearMe.noneWithin', { radius: NEAR_ME_RADIUS_KM });
   useAnnouncement(joinPhrases(radiusWarning, station.name, distanceLabel));
 
-  const isFlexVehicle = useStoreValue('preferences', ({ vehicle }) => vehicle.fuelType === 'flex');
-  const isFlexOnly =
-    getFuelCategory(product.grade) === 'flex' &&
-    !station.products.some(({ ethanolFree }) => ethanolFree);
+  const needsFlexWarning = useNeedsFlexWarning(listings[index]);
 
   const hasNext = listings.length > 1;
   const isNarrow = width / fontScale < MIN_LABELLED_WIDTH;
@@ -70,24 +66,30 @@ export function StationCard({ card, onNext, onShowStation, ...sheetProps }: Prop
     </ContactButtons>
   );
 
+  const summary = (
+    <StationLink stationId={station.id}>
+      <CardSummary
+        station={station}
+        product={product}
+        distanceLabel={distanceLabel}
+        qualifier={getQualifier(card, t)}
+      />
+    </StationLink>
+  );
+
   return (
     <CardSheet {...sheetProps} footer={buttons}>
       {radiusWarning && <Banner isSilent icon={TriangleAlert} message={radiusWarning} />}
-      <StationLink stationId={station.id}>
-        <CardSummary
-          station={station}
-          product={product}
-          distanceLabel={distanceLabel}
-          qualifier={getQualifier(card, t)}
-        />
-      </StationLink>
-      {isFlexOnly && !isFlexVehicle && (
-        <FlexFuelNotice
-          station={station}
-          product={product}
+      {needsFlexWarning ? (
+        <FlexFuelWarning
+          listing={listings[index]}
           // A card of the nearest stations follows the new filter by itself.
-          onPetrolAnswer={(nearest) => request.kind !== 'nearest' && onShowStation(nearest.station)}
-        />
+          onPetrolAnswer={(nearest) => request.kind !== 'nearest' && onShowStation(nearest)}
+        >
+          {summary}
+        </FlexFuelWarning>
+      ) : (
+        summary
       )}
     </CardSheet>
   );

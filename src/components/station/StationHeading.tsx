@@ -2,18 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Station } from '../../domain/station';
-import { formatArea, joinPhrases } from '../../i18n/format';
 import { Text } from '../ui/Text';
 
 interface Props {
   station: Station;
   distanceLabel: string | null;
-  /** Precedes the area, such as "Nearest". */
-  qualifier?: string;
+  subtitle: string;
 }
 
-/** A station's name and distance, above its neighbourhood, city and state. */
-export function StationHeading({ station, distanceLabel, qualifier }: Props): ReactElement {
+/** A station's name and distance, above `subtitle`. */
+export function StationHeading({ station, distanceLabel, subtitle }: Props): ReactElement {
   return (
     <View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -23,7 +21,7 @@ export function StationHeading({ station, distanceLabel, qualifier }: Props): Re
         {distanceLabel && <Text variant="button">{distanceLabel}</Text>}
       </View>
       <Text variant="secondary" color="muted">
-        {joinPhrases(qualifier, formatArea(station))}
+        {subtitle}
       </Text>
     </View>
   );

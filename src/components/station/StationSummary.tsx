@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { listOtherSpecialties } from '../../domain/grade';
 import type { Product, Station } from '../../domain/station';
+import { formatArea } from '../../i18n/format';
 import { BrandTile } from './BrandTile';
 import { ListingStatus } from './ListingStatus';
 import { Price } from './Price';
@@ -22,7 +23,11 @@ export function StationSummary({ station, product, distanceLabel }: Props): Reac
     <View className="flex-row gap-3">
       <BrandTile brand={station.brand} />
       <View className="flex-1 gap-1.5">
-        <StationHeading station={station} distanceLabel={distanceLabel} />
+        <StationHeading
+          station={station}
+          distanceLabel={distanceLabel}
+          subtitle={formatArea(station)}
+        />
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <ProductBadge isCompact product={product} />
           <Price product={product} size="small" />

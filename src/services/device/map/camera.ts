@@ -6,8 +6,8 @@ export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 19;
 export const CAMERA_ANIMATION_MS = 350;
 
-/** Keeps a marker on the edge of fitted bounds fully visible. */
-const FIT_MARGIN = 36;
+/** Keeps a marker on the edge of fitted bounds fully visible, the selected one's label too. */
+const FIT_MARGIN = { x: 68, y: 36 };
 /** The least extent, in points, that bounds are fitted into when controls cover most of the map. */
 const MIN_FIT_EXTENT = 64;
 
@@ -48,11 +48,11 @@ export function getFittingViewport(bounds: Bounds, maxZoom: number, frame: MapFr
   const northWest = projectCoordinates({ lat: bounds.north, lng: bounds.west }, 0);
   const southEast = projectCoordinates({ lat: bounds.south, lng: bounds.east }, 0);
   const getFittingZoom = (extent: number, projectedSpan: number): number =>
-    Math.log2(Math.max(MIN_FIT_EXTENT, extent - 2 * FIT_MARGIN) / projectedSpan);
+    Math.log2(Math.max(MIN_FIT_EXTENT, extent) / projectedSpan);
   const zoom = Math.min(
     maxZoom,
-    getFittingZoom(frame.width, southEast.x - northWest.x),
-    getFittingZoom(getUnpaddedHeight(frame), southEast.y - northWest.y),
+    getFittingZoom(frame.width - 2 * FIT_MARGIN.x, southEast.x - northWest.x),
+    getFittingZoom(getUnpaddedHeight(frame) - 2 * FIT_MARGIN.y, southEast.y - northWest.y),
   );
   const center = { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 };
   return { ...unprojectPoint(center, 0), zoom: Math.max(MIN_ZOOM, zoom) };
