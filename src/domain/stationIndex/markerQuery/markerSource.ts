@@ -39,7 +39,6 @@ const NO_GROUPS: GroupsByCategory = { ethanolFree: [], flex: [], regular: [] };
  */
 export class MarkerSource {
   private readonly specialtyGroups: RowGroup[];
-  private readonly specialtyClustersByZoom = new Map<number, Cluster[]>();
 
   constructor(private readonly groups: GroupsByCategory) {
     this.specialtyGroups = [...groups.ethanolFree, ...groups.flex];
@@ -74,16 +73,17 @@ export class MarkerSource {
     if (!fitsMarkerLimit(specialtyGroups, bounds, MAX_UNCLUSTERED_SPECIALTY_COUNT)) return null;
 
     const findObstacles = (area: Bounds): Coordinates[] =>
-      Array.from(iterateRows(specialtyGroups, area), ({ block, row }) => block.getStation(row));
+      Array.from(iterateRows(specialtyGroups, area), ({ block, row }) => ({
+        lat: block.lats[row],
+        lng: block.lngs[row],
+      }));
     const clusters = clusterRegularStations(groups.regular, bounds, zoom, findObstacles);
     return createMarkers(clusters, { ...groups, regular: [] }, bounds);
   }
 
   private getClusteredMarkers(bounds: Bounds, zoom: number): MapMarker[] {
     const { ethanolFree, flex, regular } = this.groups;
-    const specialtyClusters =
-      this.specialtyClustersByZoom.get(zoom) ?? clusterSpecialtyStations(ethanolFree, flex, zoom);
-    this.specialtyClustersByZoom.set(zoom, specialtyClusters);
+    const specialtyClusters = clusterSpecialtyStations(ethanolFree, flex, bounds, zoom);
 
     const findObstacles = (area: Bounds): Coordinates[] =>
       specialtyClusters

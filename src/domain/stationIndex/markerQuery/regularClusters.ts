@@ -4,7 +4,7 @@ import { SPACING_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
 const CELL_SIZE_POINTS = 100;
-const MAX_CANDIDATE_COUNT = 24;
+const MAX_CANDIDATE_COUNT = 12;
 
 /**
  * One cluster of E20 stations for each grid cell that has some in `bounds`. There are too many to
@@ -51,19 +51,21 @@ function choosePosition(
   const searchBounds = grid.expandBounds(cell, 0.5);
   const nearbyObstacles = obstacles.filter(({ lat, lng }) => containsPoint(searchBounds, lat, lng));
 
-  function getClearance(position: Coordinates): number {
+  /** Exact only above `minClearance`. */
+  function getClearance(position: Coordinates, minClearance: number): number {
     let clearance = Math.min(SPACING_POINTS, 2 * grid.getEdgeDistancePoints(position, cell));
     for (const obstacle of nearbyObstacles) {
+      if (clearance <= minClearance) break;
       clearance = Math.min(clearance, grid.getDistancePoints(position, obstacle));
     }
     return clearance;
   }
 
   let best = getCentroid(groups);
-  let bestClearance = getClearance(best);
+  let bestClearance = getClearance(best, -Infinity);
   if (bestClearance === SPACING_POINTS) return best;
   for (const candidate of listCandidates(groups)) {
-    const clearance = getClearance(candidate);
+    const clearance = getClearance(candidate, bestClearance);
     if (clearance === SPACING_POINTS) return candidate;
     if (clearance > bestClearance) {
       best = candidate;

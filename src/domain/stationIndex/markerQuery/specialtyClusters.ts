@@ -1,22 +1,29 @@
-import { extendBounds } from '../../geo';
+import { extendBounds, intersectsBounds, type Bounds } from '../../geo';
 import { countRows, getCentroid, getGroupBounds, type RowGroup } from '../rowGroup';
 import { SPACING_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
 
+/** A cell affects only its neighbours, so one this far outside the view all but never affects it. */
+const MARGIN_CELL_COUNT = 6;
+
 /**
- * Clusters all E0 and flex stations, whatever the viewport, so that panning changes no cluster.
+ * Clusters the specialty stations in and around `bounds`, so that panning changes no cluster.
  * From the fullest grid cell down, a cell joins the nearest cluster that its marker would touch,
  * or else starts one at its centroid.
  */
 export function clusterSpecialtyStations(
   ethanolFree: RowGroup[],
   flex: RowGroup[],
+  bounds: Bounds,
   zoom: number,
 ): Cluster[] {
   const grid = new Grid(zoom, SPACING_POINTS);
-  const ethanolFreeByCell = grid.partitionGroups(ethanolFree);
-  const flexByCell = grid.partitionGroups(flex);
+  const area = grid.expandBounds(bounds, MARGIN_CELL_COUNT);
+  const [ethanolFreeByCell, flexByCell] = [ethanolFree, flex].map((groups) =>
+    grid.partitionGroups(groups.filter((group) => intersectsBounds(group.bounds, area))),
+  );
   const cells = [...new Set([...ethanolFreeByCell.keys(), ...flexByCell.keys()])]
+    .filter((cellId) => intersectsBounds(grid.getCellBounds(cellId), area))
     .map((cellId) =>
       createCell(cellId, ethanolFreeByCell.get(cellId) ?? [], flexByCell.get(cellId) ?? [], zoom),
     )
