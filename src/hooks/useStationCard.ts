@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 
+import type { FilterGrade } from '../domain/filter';
 import { getDistanceKm } from '../domain/geo';
 import type { StationListing } from '../domain/markers/pinnedStations';
+import { useStores, useStoreValue } from './useAppContext';
 import { useListings } from './useListings';
 import { type Origin, useOrigin } from './useOrigin';
 import { useStationSelection } from './useStationSelection';
@@ -14,7 +16,7 @@ const NO_STATION_IDS: string[] = [];
 /** `specialty` is the Near Me rule. `any` also finds stations that list only E20. */
 export type NearestScope = 'specialty' | 'any';
 
-/** What the card shows. A `station` is shown even if it does not pass the filter. */
+/** What the card shows. A `station` need not pass the filter, until the filter changes. */
 export type CardRequest =
   { kind: 'marker' | 'station'; stationIds: string[] } | { kind: 'nearest'; scope: NearestScope };
 
@@ -36,6 +38,8 @@ export interface StationCardState {
 
 interface CardPage {
   request: CardRequest;
+  /** The filter's grades at the time of the request. */
+  grades: FilterGrade[];
   /** The station that Next reached, and the origin at that time. */
   next?: { stationId: string; origin: Origin | null };
 }
@@ -43,9 +47,11 @@ interface CardPage {
 /** The card is derived from its request, so it follows the position, the filter and the data. */
 export function useStationCard(): StationCardState {
   const origin = useOrigin();
+  const { filter } = useStores();
   const [page, setPage] = useState<CardPage | null>(null);
   const request = page?.request ?? null;
-  const listings = useRequestedListings(request, origin);
+  const isFilterUnchanged = useStoreValue('filter', ({ grades }) => grades === page?.grades);
+  const listings = useRequestedListings(request, origin, isFilterUnchanged);
 
   const next = page?.next;
   const hasMoved =
@@ -56,11 +62,11 @@ export function useStationCard(): StationCardState {
   return {
     request,
     card: request && listings.length > 0 ? { request, listings, index } : null,
-    openCard: (nextRequest) => setPage({ request: nextRequest }),
+    openCard: (nextRequest) => setPage({ request: nextRequest, grades: filter.getState().grades }),
     closeCard: () => setPage(null),
     showNextStation() {
       const stationId = listings[(index + 1) % listings.length].station.id;
-      setPage(request && { request, next: { stationId, origin } });
+      setPage(page && { ...page, next: { stationId, origin } });
     },
   };
 }
@@ -68,11 +74,12 @@ export function useStationCard(): StationCardState {
 function useRequestedListings(
   request: CardRequest | null,
   origin: Origin | null,
+  isFilterUnchanged: boolean,
 ): StationListing[] {
   const selection = useStationSelection({ query: '' });
   const namedListings = useListings(
     request && request.kind !== 'nearest' ? request.stationIds : NO_STATION_IDS,
-    request?.kind === 'station',
+    request?.kind === 'station' && isFilterUnchanged,
   );
   return useMemo(() => {
     if (request?.kind !== 'nearest' || !origin) return namedListings;

@@ -34,7 +34,7 @@ test('Near Me finds the nearest real station in Bengaluru, Bankura and Leh', asy
       await press(/Nearest · /);
 
       await expect(page).toHaveURL(`/station/${stationId}`);
-      await expectText(`${distance} away in a straight line`);
+      await expectText(`${distance} in a straight line`);
       await press('Back');
     });
   }

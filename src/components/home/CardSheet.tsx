@@ -18,6 +18,8 @@ interface Props {
   onClose(): void;
   /** Scrolls when the screen is too short for it. */
   children: ReactNode;
+  /** A new value scrolls `children` back to the top. */
+  contentKey?: string;
   /** Always shown whole. */
   footer: ReactNode;
 }
@@ -28,6 +30,7 @@ export function CardSheet({
   onHeightChange,
   onClose,
   children,
+  contentKey,
   footer,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -51,7 +54,7 @@ export function CardSheet({
           onAccessibilityEscape={onClose}
         >
           {/* Without the bounce, a swipe on content that fits reaches the sheet. */}
-          <ScrollView alwaysBounceVertical={false} persistentScrollbar>
+          <ScrollView key={contentKey} alwaysBounceVertical={false} persistentScrollbar>
             <View className="gap-3 px-3.5">{children}</View>
           </ScrollView>
           <View className="px-3.5">{footer}</View>

@@ -78,7 +78,7 @@ export function StationCard({ card, onNext, onShowStation, ...sheetProps }: Prop
   );
 
   return (
-    <CardSheet {...sheetProps} footer={buttons}>
+    <CardSheet {...sheetProps} contentKey={station.id} footer={buttons}>
       {radiusWarning && <Banner isSilent icon={TriangleAlert} message={radiusWarning} />}
       {needsFlexWarning ? (
         <FlexFuelWarning

@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 
 interface Props {
   station: ContactableStation;
-  /** Shows Call as its icon. */
+  /** Shows Call as an icon and Directions as a word, so that one row holds them and `children`. */
   isCompact?: boolean;
   /** Further buttons for the same row. */
   children?: ReactNode;
@@ -29,7 +29,8 @@ export function ContactButtons({ station, isCompact, children }: Props): ReactEl
         className="grow"
       />
       <Button
-        icon={Navigation}
+        icon={isCompact ? undefined : Navigation}
+        isCompact={isCompact}
         label={t('station.directions')}
         onPress={openDirections}
         className="grow-[2]"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/dimensions';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -24,6 +25,8 @@ interface Props {
   /** With `alone`, only a screen reader gets the label. */
   iconPosition?: 'leading' | 'trailing' | 'alone';
   isBusy?: boolean;
+  /** Limits the font scale, for a row of buttons that must not wrap. */
+  isCompact?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -35,6 +38,7 @@ export function Button({
   icon,
   iconPosition = 'leading',
   isBusy = false,
+  isCompact,
   accessibilityLabel,
   className = '',
 }: Props): ReactElement {
@@ -52,7 +56,12 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon icon={icon} color={color} size={18} />}
       {iconPosition !== 'alone' && (
-        <Text variant="button" color={color} className="shrink text-center">
+        <Text
+          variant="button"
+          color={color}
+          className="shrink text-center"
+          maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE_LIMIT : undefined}
+        >
           {label}
         </Text>
       )}
