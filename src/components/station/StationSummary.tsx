@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { listOtherSpecialties } from '../../domain/grade';
 import type { Product, Station } from '../../domain/station';
-import { formatArea } from '../../i18n/format';
 import { BrandTile } from './BrandTile';
 import { ListingStatus } from './ListingStatus';
 import { Price } from './Price';
@@ -23,11 +22,7 @@ export function StationSummary({ station, product, distanceLabel }: Props): Reac
     <View className="flex-row gap-3">
       <BrandTile brand={station.brand} />
       <View className="flex-1 gap-1.5">
-        <StationHeading
-          station={station}
-          distanceLabel={distanceLabel}
-          subtitle={formatArea(station)}
-        />
+        <StationHeading station={station} distanceLabel={distanceLabel} />
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <ProductBadge isCompact product={product} />
           <Price product={product} size="small" />

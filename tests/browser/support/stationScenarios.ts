@@ -1,4 +1,4 @@
-import { createFoundLocation } from '../../../dev/preview/previewSettings';
+import { createFoundLocation, POSITIONS } from '../../../dev/preview/previewSettings';
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
 import type { ScenarioContext } from './scenarioContext';
 
@@ -18,9 +18,14 @@ export const STATION_SCENARIOS: Record<string, (context: ScenarioContext) => Pro
     await capture('near-me-flex-warning');
   },
 
-  async 'empty view'({ page, t, launch, press, expectText, capture }) {
+  async 'empty view'({ page, t, launch, press, expectText, capture, updateSettings }) {
     await launch();
-    await page.goto('/station/iocl-900001');
+    await updateSettings({ location: createFoundLocation(POSITIONS.Hyderabad) });
+    await press(t('nearMe.action'));
+    await page
+      .getByRole('button', { name: `${t('nearMe.nearest')} · ` })
+      .first()
+      .click();
     await press(t('station.showOnMap'));
     await page.getByRole('checkbox', { name: /^E100/ }).click();
     await expectText(t('emptyView.title'));
