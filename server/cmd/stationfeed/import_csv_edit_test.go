@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/source/sourcetest"
 	"sahifuel/server/internal/storage"
 )
@@ -67,6 +68,17 @@ func TestPositionFarFromTheStatedCityIsRefused(t *testing.T) {
 
 	require.Error(t, err)
 	assert.Contains(t, output, "row 2, column latitude: 22.01230, 76.04560 is 1002 km from Hassan: correct the row (if the row is right as it is, add --confirm-rows 2)")
+}
+
+func TestPositionFarFromEveryOutletIsRefused(t *testing.T) {
+	f := newCSVFixture(t)
+	_, err := ingest.Apply(t.Context(), f.store, ingest.Run{Outlets: sourcetest.NewOutlets(3, 1000, 0, "Petrol")}, importTime)
+	require.NoError(t, err)
+
+	output, err := f.importRows(",E85,,Visit,04/01/2026,shell,Neem Fuels,15.0123,70.0456")
+
+	require.Error(t, err)
+	assert.Contains(t, output, "15.01230, 70.04560 is more than 50 km from every known outlet")
 }
 
 func TestConfirmedRowIsImportedDespiteItsPosition(t *testing.T) {

@@ -6,6 +6,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
 import { issueSignInLink } from '../../../dev/stack/stationfeed';
 import { toIndianDate } from '../../../src/domain/calendar';
+import { importExpiredListings } from './expiredScenario';
 import type { FeedServer } from './feedServer';
 
 const REPORTS = [
@@ -123,6 +124,13 @@ export async function walkThroughReviewPages(
   await capture('finds', 'New nozzle.');
   await press('Publish E85');
   await capture('finds-published', 'E85 published');
+  await importExpiredListings(feedServer);
+  await openSection('expired');
+  await capture('expired', 'Last checked 25 Jun 2025');
+  await press('Still sold');
+  await capture('expired-renewed', 'E85 renewed for a year');
+  await press('Remove');
+  await capture('expired-empty', 'No expired listings');
   await openSection('bulk');
   await capture('bulk', '1 confirmation at 1 station');
   await press('Clear confirmations');
