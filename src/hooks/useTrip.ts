@@ -4,6 +4,7 @@ import { createTripRequest, listWaypoints } from '../domain/trip/tripDraft';
 import type { RoutePlan, TripPlan, TripRequest } from '../domain/trip/tripPlan';
 import type { Waypoint } from '../domain/trip/waypoint';
 import { useStores, useStoreValue } from './useAppContext';
+import { useRiderEvidenceLookup } from './useRiderEvidence';
 
 export interface PlannedTrip<Plan extends TripPlan = TripPlan> {
   status: 'planned';
@@ -15,7 +16,7 @@ export interface PlannedTrip<Plan extends TripPlan = TripPlan> {
 
 export type RouteTrip = PlannedTrip<RoutePlan>;
 
-export type Trip = { status: 'incomplete' | 'needsPosition' | 'planning' } | PlannedTrip;
+export type Trip = { status: 'incomplete' | 'needsPosition' | 'planning' | 'failed' } | PlannedTrip;
 
 export function isRouteTrip(trip: Trip): trip is RouteTrip {
   return trip.status === 'planned' && trip.plan.kind === 'route';
@@ -35,7 +36,6 @@ export function useTrip(): Trip {
   usePlanning(request);
 
   const currentResult = request && result && isSameTrip(request, result.request) ? result : null;
-  if (currentResult && 'error' in currentResult) throw currentResult.error;
   const plan = currentResult?.plan;
 
   const needsE20Data = plan?.kind === 'route' && plan.verdict === 'needsE20Data';
@@ -47,6 +47,7 @@ export function useTrip(): Trip {
     const waypoints = listWaypoints(draft);
     if (!waypoints) return { status: 'incomplete' };
     if (!request) return { status: 'needsPosition' };
+    if (plan === null) return { status: 'failed' };
     return plan ? { status: 'planned', waypoints, request, plan } : { status: 'planning' };
   }, [draft, request, plan]);
 }
@@ -69,6 +70,7 @@ function usePlanning(request: TripRequest | null): void {
   const stations = useStoreValue('stationIndex', (state) => state.index);
   const hasE20Data = useStoreValue('e20', (state) => state.status === 'ready');
   const today = useStoreValue('clock', (state) => state.today);
+  const getEvidence = useRiderEvidenceLookup();
   const roads = useStoreValue('roads', (state) => state.value);
   const loadRoads = useStoreValue('roads', (state) => state.load);
 
@@ -78,6 +80,7 @@ function usePlanning(request: TripRequest | null): void {
   }, [hasFeed, hasRequest, loadRoads]);
 
   useEffect(() => {
-    if (hasFeed && request) void updatePlan(request, { roads, stations, hasE20Data, today });
-  }, [hasFeed, request, roads, stations, hasE20Data, today, updatePlan]);
+    if (hasFeed && request)
+      void updatePlan(request, { roads, stations, hasE20Data, today, getEvidence });
+  }, [hasFeed, request, roads, stations, hasE20Data, today, getEvidence, updatePlan]);
 }

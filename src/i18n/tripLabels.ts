@@ -99,7 +99,7 @@ export function listVerdictParagraphs(trip: DescribedTrip, t: TFunction): string
     pumplessSentences.length > 0 ? [...pumplessSentences, t('trip.verdict.noPumpAdvice')] : [],
     ...plan.dryStretches.map((stretch) => [
       t('trip.verdict.stretch', { ...getValues(stretch), kind }),
-      getTopUpSentence(stretch, t),
+      plan.verdict === 'needsTopUp' && getTopUpSentence(stretch, t),
     ]),
     [joinPhrases(getStopCountLabel(plan, t), length), getDetourSentence(plan, kind, t)],
   ]
@@ -128,7 +128,11 @@ function getDetourSentence(plan: RoutePlan, kind: string, t: TFunction): string 
 }
 
 /** What to buy at `stop`, where that is more than an ordinary fill-up. */
-export function getStopInstruction(stop: TripStop, t: TFunction): string | null {
+export function getStopInstruction(stop: TripStop, plan: RoutePlan, t: TFunction): string | null {
+  const pumpless = plan.pumplessStretches.find(({ from }) => from?.id === stop.station.id);
+  if (pumpless) {
+    return t('trip.stop.lastOfAnyKind', { distance: formatDistance(pumpless.lengthKm, t) });
+  }
   if (stop.kind === 'fillUp') {
     if (stop.dryStretchKm === null) return null;
     return t('trip.stop.lastBefore', { distance: formatDistance(stop.dryStretchKm, t) });
@@ -137,6 +141,13 @@ export function getStopInstruction(stop: TripStop, t: TFunction): string | null 
   return stop.litres === null
     ? t('trip.stop.addRange', { distance: formatDistance(stop.addedRangeKm, t), blend })
     : t('trip.stop.addLitres', { litres: formatLitres(stop.litres, t), blend });
+}
+
+/** Null unless `stop` is the only pump within the range that is left on arrival. */
+export function getCallFirstLabel(stop: TripStop, t: TFunction): string | null {
+  if (!stop.shouldCallFirst) return null;
+  if (!stop.station.phone) return t('trip.stop.noPhone');
+  return t(stop.alternatives.length > 0 ? 'trip.stop.lowFuel' : 'trip.stop.onlyOne');
 }
 
 export function getLegWarning(leg: TripLeg, t: TFunction): string | null {
@@ -156,7 +167,6 @@ export function getOffsetLabel({ offsetKm, roadName }: RoutePump, t: TFunction):
 }
 
 export function getExtraDistanceLabel(extraKm: number, t: TFunction): string {
-  if (Math.abs(extraKm) < 0.1) return t('trip.extra.none');
   const distance = formatDistance(Math.abs(extraKm), t);
-  return t(extraKm > 0 ? 'trip.extra.longer' : 'trip.extra.shorter', { distance });
+  return t(extraKm > -0.1 ? 'trip.extra.longer' : 'trip.extra.shorter', { distance });
 }

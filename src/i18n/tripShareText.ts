@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { ItineraryItem } from '../domain/trip/tripPlan';
-import type { Waypoint } from '../domain/trip/waypoint';
 import { formatLocality, joinPhrases } from './format';
 import { getProductLabel } from './labels';
 import { getMapsUrl } from './shareText';
 import {
   type DescribedTrip,
+  getCallFirstLabel,
   getFuelLabel,
   getRouteKmLabel,
   getStopInstruction,
@@ -22,7 +22,7 @@ export function getTripShareText(trip: DescribedTrip, t: TFunction): string {
   return [
     [getTripTitle(waypoints, t), getFuelLabel(request, t)],
     [getVerdictTitle(trip, t), ...listVerdictParagraphs(trip, t)],
-    ...plan.itinerary.slice(1, -1).map((item) => listItemLines(item, waypoints, t)),
+    ...plan.itinerary.slice(1, -1).map((item) => listItemLines(item, trip, t)),
     [t('share.footer')],
   ]
     .map((lines) => lines.filter(Boolean).join('\n'))
@@ -31,7 +31,7 @@ export function getTripShareText(trip: DescribedTrip, t: TFunction): string {
 
 function listItemLines(
   item: ItineraryItem,
-  waypoints: Waypoint[],
+  { waypoints, plan }: DescribedTrip,
   t: TFunction,
 ): (string | null)[] {
   const position = getRouteKmLabel(item, t);
@@ -42,8 +42,8 @@ function listItemLines(
   const { station, product } = item;
   return [
     `${item.stopNumber}. ${station.name} (${station.brand}), ${formatLocality(station)}`,
-    joinPhrases(position, getProductLabel(product, t), getStopInstruction(item, t)),
-    joinPhrases(item.shouldCallFirst && t('trip.stop.onlyOne'), station.phone),
+    joinPhrases(position, getProductLabel(product, t), getStopInstruction(item, plan, t)),
+    joinPhrases(getCallFirstLabel(item, t), station.phone),
     getMapsUrl(station),
   ];
 }

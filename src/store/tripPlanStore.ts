@@ -5,7 +5,11 @@ import { planTrip, type TripSources } from '../domain/trip/planTrip';
 import type { TripPlan, TripRequest } from '../domain/trip/tripPlan';
 import { runStepsInSlices } from './stepRunner';
 
-type PlanResult = { request: TripRequest } & ({ plan: TripPlan } | { error: unknown });
+interface PlanResult {
+  request: TripRequest;
+  /** Null when the planner threw. The trip is stored, so its form must stay usable then. */
+  plan: TripPlan | null;
+}
 
 /** The one plan that the Trip tab, its map and its list of pumps share. */
 export interface TripPlanState {
@@ -30,7 +34,8 @@ export function createTripPlanStore(): StoreApi<TripPlanState> {
         const plan = await runStepsInSlices(planTrip(request, sources), isCancelled);
         if (plan && !isCancelled()) set({ result: { request, plan } });
       } catch (error) {
-        set({ result: { request, error } });
+        console.error('planTrip threw', error);
+        set({ result: { request, plan: null } });
       }
     },
   }));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as planner from '../../src/domain/trip/planTrip';
 import { advanceTime, relaunchApp, setConnected } from '../support/renderApp';
 import { createTripServices, planTrip, TRIP_STATIONS } from '../support/tripFixture';
 import {
@@ -142,6 +143,17 @@ describe('a stop', () => {
     expectText(/^(· )?call first$/);
   });
 
+  test('is replaced once the rider says that it was out, also offline', async () => {
+    const services = await planTrip('Mysuru', 'Anantapur');
+    await setConnected(services, false);
+    await openStation('Lalbagh Service Station');
+
+    await press(/^It was out/);
+    await press('Back');
+
+    expect(listStationNames()).toEqual([expect.stringMatching(/^(Kaveri|Hebbal)/)]);
+  });
+
   test('can be swapped for one nearby, which survives a restart', async () => {
     const services = await planTrip('Mysuru', 'Anantapur');
     expect(listStationNames()).not.toEqual(['Kaveri Fuels']);
@@ -158,11 +170,18 @@ describe('a stretch without the fuel', () => {
   test('is named, with the offer of the E20 download', async () => {
     await planTrip('Bengaluru', 'Hyderabad');
 
-    expectText('One stretch is beyond your range');
+    expectText('One stretch is beyond your safe range');
     expectText('No ethanol-free pump for 317 km after Anantapur.');
     expectText('Fill up: last for 317 km');
     expectText('Too far: your fuel runs out here');
     expect(getButton(/^Download/)).toBeEnabled();
+  });
+
+  test('that precedes the first stop takes away the button that goes there', async () => {
+    await planTrip('Hyderabad', 'Bengaluru');
+
+    expect(listStationNames()).toEqual(['Penna Highway Fuels']);
+    expectNoText('Go to stop 1');
   });
 
   test('gets a top-up, with litres and the blend, after that download', async () => {
@@ -202,6 +221,15 @@ describe('a stretch without the fuel', () => {
     expect(
       screen.getByRole('heading', { name: /^No pump of any kind for 1\d\d km$/ }),
     ).toBeVisible();
+  });
+
+  test('with no pump of any kind in range has the tank filled before it', async () => {
+    await planTrip('Anantapur', 'Hyderabad', { vehicle: { tankLitres: 7 } });
+
+    await press(/^Download/);
+
+    expectText('Fill the tank: no pump of any kind for 159 km');
+    expectNoText(/on the way: your tank will hold/);
   });
 });
 
@@ -251,6 +279,19 @@ describe('a trip without a verdict', () => {
     await press('Retry');
 
     expectText('Ethanol-free all the way');
+  });
+
+  test('stays editable when the planner throws', async () => {
+    jest.spyOn(planner, 'planTrip').mockImplementation(() => {
+      throw new RangeError('simulated planner failure');
+    });
+    jest.mocked(console.error).mockImplementation(() => {});
+
+    await planTrip('Bengaluru', 'Hassan');
+
+    expectText('Couldn’t plan this trip');
+    expect(getButton(/Edit the trip/)).toBeEnabled();
+    jest.mocked(console.error).mockClear();
   });
 
   test('shows that the highways are loading', async () => {

@@ -3,7 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../dev/standIns/fakeLocation';
 import { advanceTime, relaunchApp, setConnected } from '../support/renderApp';
 import { createTripServices, launchOnTrip, planTrip, TRIP_STATIONS } from '../support/tripFixture';
-import { chooseWaypoint, expectNoText, expectText, openTab, press } from '../support/userActions';
+import {
+  chooseWaypoint,
+  closeSheet,
+  listStationNames,
+  openSheet,
+  expectNoText,
+  expectText,
+  openTab,
+  press,
+} from '../support/userActions';
 
 async function planWithVias() {
   await planTrip('Bengaluru', 'Anantapur');
@@ -128,7 +137,7 @@ describe('My location', () => {
 
     await relaunchApp(services, '/trip');
 
-    expectText('One stretch is beyond your range');
+    expectText('One stretch is beyond your safe range');
   });
 
   test('is asked for after a restart without the permission', async () => {
@@ -139,7 +148,7 @@ describe('My location', () => {
 
     await press('Use my location');
 
-    expectText('One stretch is beyond your range');
+    expectText('One stretch is beyond your safe range');
   });
 
   test('falls back to a search when location is denied', async () => {
@@ -177,6 +186,19 @@ describe('a saved trip', () => {
     await press('Bengaluru to Hassan');
 
     expect(screen).toHavePathname('/trip');
+  });
+
+  test('keeps a stop that was swapped after it was saved', async () => {
+    await planTrip('Mysuru', 'Anantapur');
+    await press('Save the trip');
+    await openSheet(/others nearby/);
+    await closeSheet(() => press(/Kaveri Fuels/));
+    await press(/Edit the trip/);
+    await press('Clear');
+
+    await press('Mysuru to Anantapur');
+
+    expect(listStationNames()).toEqual(['Kaveri Fuels']);
   });
 
   test('can be removed, and restored with Undo', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItineraryItem, TripLeg, WaypointVisit } from '../../domain/trip/tripPlan';
-import type { Waypoint } from '../../domain/trip/waypoint';
+import type { RouteTrip } from '../../hooks/useTrip';
 import { formatDistance, joinPhrases } from '../../i18n/format';
 import { getLegWarning, getWaypointName } from '../../i18n/tripLabels';
 import { Banner } from '../ui/Banner';
@@ -19,17 +19,17 @@ const MIN_STATED_OFF_HIGHWAY_KM = 15;
 
 interface Props<Item = ItineraryItem> {
   item: Item;
-  waypoints: Waypoint[];
+  trip: RouteTrip;
 }
 
 /** A point of the itinerary, below the leg that leads to it. */
-export function ItineraryRow({ item, waypoints }: Props): ReactElement {
+export function ItineraryRow({ item, trip }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       {item.leg && <Leg leg={item.leg} />}
       {item.kind === 'waypoint' ? (
-        <WaypointName item={item} waypoints={waypoints} />
+        <WaypointName item={item} trip={trip} />
       ) : (
         <View className="flex-row gap-2.5">
           <Rail>
@@ -41,14 +41,17 @@ export function ItineraryRow({ item, waypoints }: Props): ReactElement {
               <StopNumber stop={item} />
             </View>
           </Rail>
-          <StopCard stop={item} />
+          <StopCard stop={item} plan={trip.plan} />
         </View>
       )}
     </>
   );
 }
 
-function WaypointName({ item: { waypointIndex }, waypoints }: Props<WaypointVisit>): ReactElement {
+function WaypointName({
+  item: { waypointIndex },
+  trip: { waypoints },
+}: Props<WaypointVisit>): ReactElement {
   const { t } = useTranslation();
   const laterRole = waypointIndex === waypoints.length - 1 ? 'destination' : 'stop';
   return (

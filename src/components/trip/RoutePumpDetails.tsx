@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { RoutePump } from '../../domain/trip/tripPlan';
+import type { RoutePlan, RoutePump } from '../../domain/trip/tripPlan';
 import { joinPhrases } from '../../i18n/format';
 import { getOffsetLabel, getRouteKmLabel, getStopInstruction } from '../../i18n/tripLabels';
 import { ListingStatus } from '../station/ListingStatus';
@@ -13,10 +13,16 @@ import { isStop } from './routePins';
 import { StopNumber } from './StopNumber';
 
 /** The details of the pump that is selected on the trip's map. */
-export function RoutePumpDetails({ pump }: { pump: RoutePump }): ReactElement {
+export function RoutePumpDetails({
+  pump,
+  plan,
+}: {
+  pump: RoutePump;
+  plan: RoutePlan;
+}): ReactElement {
   const { t } = useTranslation();
   const { station, product } = pump;
-  const instruction = isStop(pump) && getStopInstruction(pump, t);
+  const instruction = isStop(pump) && getStopInstruction(pump, plan, t);
   return (
     <StationLink stationId={station.id} className="flex-row gap-2.5">
       {isStop(pump) && <StopNumber stop={pump} />}

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { getAreaName } from '../../domain/stationArea';
-import type { TripStop } from '../../domain/trip/tripPlan';
+import type { RoutePlan, TripStop } from '../../domain/trip/tripPlan';
 import { useStationActions } from '../../hooks/useStationActions';
 import { joinPhrases } from '../../i18n/format';
-import { getStopInstruction } from '../../i18n/tripLabels';
+import { getCallFirstLabel, getStopInstruction } from '../../i18n/tripLabels';
 import { ListingStatus } from '../station/ListingStatus';
 import { ProductBadge } from '../station/ProductBadge';
 import { StationLink } from '../station/StationLink';
@@ -19,12 +19,13 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SwapSheet } from './SwapSheet';
 
-export function StopCard({ stop }: { stop: TripStop }): ReactElement {
+export function StopCard({ stop, plan }: { stop: TripStop; plan: RoutePlan }): ReactElement {
   const { t } = useTranslation();
   const { station, product } = stop;
   const { openDirections, callStation } = useStationActions(station);
   const [swappedStop, setSwappedStop] = useState<TripStop | null>(null);
-  const instruction = getStopInstruction(stop, t);
+  const callFirstLabel = getCallFirstLabel(stop, t);
+  const instruction = getStopInstruction(stop, plan, t);
 
   return (
     <View className="flex-1 rounded-card bg-surface px-3 pt-3">
@@ -51,13 +52,8 @@ export function StopCard({ stop }: { stop: TripStop }): ReactElement {
         <View className="max-w-full py-2">
           <ProductBadge isCompact product={product} />
         </View>
-        {stop.shouldCallFirst && (
-          <StopAction
-            icon={Phone}
-            color="warning"
-            label={t(callStation ? 'trip.stop.onlyOne' : 'trip.stop.onlyOneNoPhone')}
-            onPress={callStation}
-          />
+        {callFirstLabel && (
+          <StopAction icon={Phone} color="warning" label={callFirstLabel} onPress={callStation} />
         )}
         {stop.alternatives.length > 0 && (
           <StopAction

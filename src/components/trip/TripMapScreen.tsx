@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  type Bounds,
   containsPoint,
   getBounds,
   getCenter,
@@ -32,6 +33,7 @@ import { RoutePumpDetails } from './RoutePumpDetails';
 const HEADER_HEIGHT = 72;
 const ESTIMATED_CARD_HEIGHT = 190;
 const MAX_FIT_ZOOM = 12;
+const LABEL_MARGIN_SHARE = 0.15;
 
 /** The trip's pumps are pins of its route. */
 const NO_MARKERS = {
@@ -40,6 +42,13 @@ const NO_MARKERS = {
   getMarkerLabel: () => '',
   onMarkerPress() {},
 } satisfies Partial<StationMapProps>;
+
+/** Wider than the roads, so that a label on the outermost one stays in view. */
+function getPlanBounds({ path, rejectedRoad }: RoutePlan): Bounds {
+  const bounds = getBounds([...path, ...(rejectedRoad?.path ?? [])]);
+  const margin = (bounds.east - bounds.west) * LABEL_MARGIN_SHARE;
+  return { ...bounds, west: bounds.west - margin, east: bounds.east + margin };
+}
 
 function findPump(plan: RoutePlan, key: string | null): RoutePump | TripStop | undefined {
   return [...plan.stops, ...plan.pumps].find((pump) => getPumpKey(pump) === key);
@@ -57,7 +66,7 @@ export function TripMapScreen({ trip }: { trip: RouteTrip }): ReactElement {
   const [region, setRegion] = useState<VisibleRegion | null>(null);
   const [selectedKey, setSelectedKey] = useState(plan.stops[0] ? getPumpKey(plan.stops[0]) : null);
   const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
-  const [bounds] = useState(() => getBounds([...plan.path, ...(plan.rejectedRoad?.path ?? [])]));
+  const [bounds] = useState(() => getPlanBounds(plan));
   useEffect(() => mapRef.current?.fitBounds(bounds, MAX_FIT_ZOOM), [bounds]);
 
   function selectPump(pump: RoutePump): void {
@@ -126,7 +135,7 @@ export function TripMapScreen({ trip }: { trip: RouteTrip }): ReactElement {
             </ContactButtons>
           }
         >
-          <RoutePumpDetails pump={selectedPump} />
+          <RoutePumpDetails pump={selectedPump} plan={plan} />
         </CardSheet>
       )}
     </View>

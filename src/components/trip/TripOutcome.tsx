@@ -40,6 +40,10 @@ export function TripOutcome({ trip }: { trip: Trip }): ReactElement {
       );
     case 'planning':
       return <Skeleton label={t('trip.planning')} />;
+    case 'failed':
+      return (
+        <StatusMessage icon={RouteOff} title={t('trip.failed')} detail={t('trip.failedDetail')} />
+      );
     case 'planned':
       return <PlanOutcome trip={trip} />;
   }

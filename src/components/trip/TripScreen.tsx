@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,19 +36,26 @@ export function TripScreen(): ReactElement {
   const { t } = useTranslation();
   const { clearance } = useTabBarLayout();
   const trip = useTrip();
-  const viaCount = useStoreValue('trip', (state) => state.draft.vias.length);
+  const { start, vias, destination } = useStoreValue('trip', (state) => state.draft);
+  const listRef = useRef<FlashListRef<Row>>(null);
+
+  // A saved trip opens on its verdict, wherever the previous trip was scrolled to.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [start, destination]);
 
   function renderRow(row: Row): ReactElement | null {
     if ('extraKm' in row) {
       return <PumpCard pump={row} distanceLabel={getExtraDistanceLabel(row.extraKm, t)} />;
     }
-    return isRouteTrip(trip) ? <ItineraryRow item={row} waypoints={trip.waypoints} /> : null;
+    return isRouteTrip(trip) ? <ItineraryRow item={row} trip={trip} /> : null;
   }
 
   return (
     <TabPage title={t('tabs.trip')} action={<TripActions trip={trip} />}>
-      <RemovalGuard itemCount={viaCount}>
+      <RemovalGuard itemCount={vias.length}>
         <List
+          ref={listRef}
           data={listRows(trip)}
           getItemType={(row) => ('extraKm' in row ? 'pump' : row.kind)}
           renderItem={({ item }) => renderRow(item)}

@@ -39,6 +39,7 @@ export function VerdictCard({ trip }: { trip: RouteTrip }): ReactElement {
   const { icon, color: warningColor } = VERDICT_STYLES[plan.verdict];
   const color = warningColor ?? CATEGORY_STYLES[request.fuel].color;
   const isCritical = plan.verdict === 'noPumpInRange';
+  const firstStop = plan.stops.at(0);
   const title = getVerdictTitle(trip, t);
   useAnnouncement(title);
 
@@ -73,7 +74,9 @@ export function VerdictCard({ trip }: { trip: RouteTrip }): ReactElement {
               className="grow"
             />
           )}
-          {plan.stops.length > 0 && <FirstStopButton station={plan.stops[0].station} />}
+          {firstStop && !firstStop.leg?.exceedsRange && (
+            <FirstStopButton station={firstStop.station} />
+          )}
         </View>
       </View>
       {plan.verdict === 'needsE20Data' && <TopUpOffer />}

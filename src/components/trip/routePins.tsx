@@ -77,7 +77,10 @@ function listGapPins({ trip: { plan, request }, scheme }: PinOptions, t: TFuncti
   const distance = formatDistance(longest.lengthKm, t);
   const label = isPumpless
     ? t('trip.verdict.noPump', { distance })
-    : t('trip.mapGap', { distance, kind: t(`trip.pumpKind.${request.fuel}`) });
+    : t(plan.rejectedRoad ? 'trip.mapRejectedGap' : 'trip.mapGap', {
+        distance,
+        kind: t(`trip.pumpKind.${request.fuel}`),
+      });
   return [
     {
       key: `gap:${scheme}:${label}`,

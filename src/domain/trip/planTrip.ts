@@ -4,7 +4,7 @@ import type { StationIndex } from '../stationIndex/stationIndex';
 import type { Steps } from '../steps';
 import { planCourse } from './planner/course';
 import { listFillUpAlternatives } from './planner/fillUps';
-import { listFuelPumps, selectFuel } from './planner/fuelPumps';
+import { type EvidenceLookup, listFuelPumps, selectFuel } from './planner/fuelPumps';
 import {
   createPlanContext,
   createWaypointVisit,
@@ -39,6 +39,8 @@ export interface TripSources {
   /** Whether `stations` holds the E20 download. */
   hasE20Data: boolean;
   today: IsoDate;
+  /** Defaults to the feed's evidence, which lacks the rider's own latest answers. */
+  getEvidence?: EvidenceLookup;
 }
 
 /** docs/roads.md states the rules. */
@@ -48,7 +50,11 @@ export function* planTrip(request: TripRequest, sources: TripSources): Steps<Tri
     throw new RangeError(`waypoints has ${waypoints.length} points, expected at least 2`);
   }
   const { roads, stations, today } = sources;
-  const pumps = yield* listFuelPumps(selectFuel(stations, request.fuel, today), today);
+  const pumps = yield* listFuelPumps(
+    selectFuel(stations, request.fuel, today),
+    today,
+    sources.getEvidence,
+  );
   const straightKm = getStraightKm(waypoints);
   if (straightKm < MAX_SHORT_TRIP_KM) {
     return { kind: 'short', straightKm, pumps: rankByExtraKm(pumps, waypoints) };

@@ -1,7 +1,7 @@
 import type { FilterGrade } from '../../filter';
 import { getDistanceKm, KM_PER_DEGREE } from '../../geo';
-import { getRiderEvidence } from '../../riderEvidence';
-import type { IsoDate } from '../../station';
+import { getRiderEvidence, type RiderEvidence } from '../../riderEvidence';
+import type { IsoDate, Product, Station } from '../../station';
 import type { StationIndex, StationSelection } from '../../stationIndex/stationIndex';
 import type { Steps } from '../../steps';
 import type { Pump, TripFuel } from '../tripPlan';
@@ -36,7 +36,13 @@ export function selectFuel(
   return stations.select({ grades: GRADES_BY_FUEL[fuel], hideLow: false, query: '' }, today);
 }
 
-export function* listFuelPumps(selection: StationSelection, today: IsoDate): Steps<FuelPump[]> {
+export type EvidenceLookup = (station: Station, product: Product) => RiderEvidence | null;
+
+export function* listFuelPumps(
+  selection: StationSelection,
+  today: IsoDate,
+  getEvidence: EvidenceLookup = (_, product) => getRiderEvidence(product, today),
+): Steps<FuelPump[]> {
   const bounds = selection.getBounds();
   const locations = bounds ? selection.listLocations(bounds).sort((a, b) => a.lat - b.lat) : [];
   function hasNeighbour(index: number, step: 1 | -1): boolean {
@@ -52,7 +58,7 @@ export function* listFuelPumps(selection: StationSelection, today: IsoDate): Ste
   for (let index = 0; index < locations.length; index++) {
     if (index % 256 === 0) yield;
     const { station, product } = selection.getMatch(locations[index], null);
-    const evidence = getRiderEvidence(product, today)?.kind;
+    const evidence = getEvidence(station, product)?.kind;
     const isReportedOut = evidence === 'unavailable';
     let stopCostKm = STOP_COST_KM;
     if (isReportedOut) stopCostKm += REPORTED_OUT_COST_KM;
