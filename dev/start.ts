@@ -17,6 +17,7 @@ import { findFreePort, LOOPBACK_HOST, stopProcess, waitUntilServing } from './st
 import {
   buildStationfeed,
   getServerUrl,
+  importPostOffices,
   importRoads,
   importSampleOutlets,
   issueSignInLink,
@@ -79,6 +80,8 @@ async function prepareDatabase(server: ServerSettings, datasetDirectory?: string
   console.log(summary);
   console.log(`Importing ${process.env.ROAD_DATA_FILE || 'sample highways'}…`);
   console.log(await importRoads(server, process.env.ROAD_DATA_FILE));
+  console.log(`Importing ${process.env.POST_OFFICE_FILE || 'sample neighbourhoods'}…`);
+  console.log(await importPostOffices(server, process.env.POST_OFFICE_FILE));
 }
 
 async function runServers(

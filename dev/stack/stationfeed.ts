@@ -13,6 +13,7 @@ import { promisify } from 'node:util';
 
 import { toIndianDate } from '../../src/domain/calendar';
 import { formatGeoJson, generateHighways } from '../sample/highways';
+import { formatPostOffices } from '../sample/postOffices';
 import type { SampleOutlet } from '../sample/sampleOutlet';
 import { writeDataset } from '../sample/writeDataset';
 import { LOOPBACK_HOST, PROJECT_ROOT, waitUntilServing } from './processes';
@@ -104,13 +105,27 @@ export function importSampleOutlets(
 
 /** Replaces the roads, whatever their size, with the file at `filePath` or else the sample highways. */
 export function importRoads(settings: ServerSettings, filePath?: string): Promise<string> {
-  const importFile = (source: string): Promise<string> =>
-    runStationfeed(settings, ['import-roads', source, '--allow-smaller']);
-  if (filePath) return importFile(filePath);
+  return importFile(settings, 'import-roads', filePath, () => formatGeoJson(generateHighways()));
+}
+
+/** Replaces the post offices, whatever their number, with the file at `filePath` or else the sample ones. */
+export function importPostOffices(settings: ServerSettings, filePath?: string): Promise<string> {
+  return importFile(settings, 'import-post-offices', filePath, formatPostOffices);
+}
+
+function importFile(
+  settings: ServerSettings,
+  command: string,
+  filePath: string | undefined,
+  formatSample: () => string,
+): Promise<string> {
+  const runImport = (source: string): Promise<string> =>
+    runStationfeed(settings, [command, source, '--allow-smaller']);
+  if (filePath) return runImport(filePath);
   return withTemporaryDirectory(async (directory) => {
-    const samplePath = path.join(directory, 'highways.geojson');
-    await writeFile(samplePath, formatGeoJson(generateHighways()));
-    return importFile(samplePath);
+    const samplePath = path.join(directory, 'sample');
+    await writeFile(samplePath, formatSample());
+    return runImport(samplePath);
   });
 }
 

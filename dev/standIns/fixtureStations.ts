@@ -1,6 +1,7 @@
 /** Invented stations in real cities. */
 import { fromEpochDay, toEpochDay } from '../../src/domain/calendar';
 import type { Grade, IsoDate, Station } from '../../src/domain/station';
+import type { Neighbourhood } from '../feedEncoding';
 
 const BRANDS: Record<string, string> = {
   iocl: 'IndianOil',
@@ -75,6 +76,11 @@ const ROWS: Row[] = [
   ['nayara-900015', 'Hemavathi Fuels', 'Hassan', 13.0072, 76.0962, 10, ['Petrol']],
   ['iocl-900016', 'Malnad Service Station', 'Hassan', 13.0112, 76.1042, 2, ['XP95', 'Petrol']],
   ['hpcl-900017', 'Indus Valley Filling Point', 'Leh', 34.1526, 77.5771, 35, ['Petrol']],
+];
+
+export const FIXTURE_NEIGHBOURHOODS: Neighbourhood[] = [
+  { name: 'HSR Layout', pincode: '560042', lat: 12.91, lng: 77.64, weight: 20 },
+  { name: 'Andheri', pincode: '400050', lat: 19.12, lng: 72.85, weight: 10 },
 ];
 
 function subtractDays(date: IsoDate, dayCount: number): IsoDate {

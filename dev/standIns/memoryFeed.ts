@@ -5,7 +5,7 @@ import type { FeedTransport, SocketListeners } from '../../src/services/services
 import { encodeE20Payload, encodePlaces, encodeStationFeed } from '../feedEncoding';
 import { encodeRoads } from '../roadsEncoding';
 import { generateHighways } from '../sample/highways';
-import { createFixtureStations } from './fixtureStations';
+import { createFixtureStations, FIXTURE_NEIGHBOURHOODS } from './fixtureStations';
 
 /** A reserved name that never resolves. */
 const BASE_URL = 'https://feed.invalid';
@@ -66,7 +66,7 @@ function encodeBodies(stations: Station[], version: string, today: IsoDate): Map
     ['/stations', JSON.stringify(encodeStationFeed(mainStations, meta))],
     ['/stations/e20', e20Body],
     ['/stations/e20/meta', JSON.stringify(e20Meta)],
-    ['/places', JSON.stringify(encodePlaces(stations, version))],
+    ['/places', JSON.stringify(encodePlaces(stations, version, FIXTURE_NEIGHBOURHOODS))],
     ['/roads', JSON.stringify(encodeRoads(generateHighways(), version))],
   ]);
 }

@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"regexp"
 	"strings"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 var (
@@ -16,7 +18,7 @@ var (
 // CleanPostalName returns the place that a post office or district of India Post's
 // directory is named after, without the office's type, under its current name.
 func CleanPostalName(raw, rawState string) string {
-	name := cleanText(raw)
+	name := cleanText(norm.NFC.String(raw))
 	// Twice, for "Pune G.P.O. H.O".
 	name = officeTypePattern.ReplaceAllString(officeTypePattern.ReplaceAllString(name, ""), "")
 	name = bracketPattern.ReplaceAllString(directionPattern.ReplaceAllString(name, " $1"), " ")

@@ -38,3 +38,24 @@ func TestMainTownPincodeOutweighsASlightlyLargerGroup(t *testing.T) {
 
 	require.InDelta(t, 12.5, place.BuildGazetteer(outlets, nil).Towns[0].Position.Lat, 1e-9)
 }
+
+func TestTownMovesToThePostOfficeOfItsName(t *testing.T) {
+	outlets := append(newOutlets("Hassan", "573103", "", 13.3, 13.3, 13.3, 13.3), newOutlet("Hassan", "573201", "", 13))
+	offices := []place.PostOffice{{Name: "Hassan", Pincode: 573201, Type: place.HeadOffice}}
+
+	require.InDelta(t, 13, place.BuildGazetteer(outlets, offices).Towns[0].Position.Lat, 1e-9)
+}
+
+func TestTownIgnoresADistantPostOfficeOfItsName(t *testing.T) {
+	outlets := append(newOutlets("Rampur", "573103", "", 13.5), newOutlet("Bidar", "585401", "", 17.9))
+	offices := []place.PostOffice{{Name: "Rampur", Pincode: 585401, Type: place.SubOffice}}
+
+	require.InDelta(t, 13.5, place.BuildGazetteer(outlets, offices).Towns[1].Position.Lat, 1e-9)
+}
+
+func TestTownCountsTheNearbyOutletsThatMentionIt(t *testing.T) {
+	outlets := append(newOutlets("Hassan", "573115", "Temple Street Belur", 13.16, 13.17), newOutlet("Belur", "573115", "", 13.16))
+	outlets = append(outlets, newOutlet("Hassan", "573115", "Belur Road", 13.15), newOutlet("Hassan", "573201", "Belur", 12.9))
+
+	require.Equal(t, 3, place.BuildGazetteer(outlets, nil).Towns[0].OutletCount)
+}
