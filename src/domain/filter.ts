@@ -1,7 +1,6 @@
 import { getConfidence } from './confidence';
 import { getFuelCategory } from './grade';
 import type { FuelCategory, IsoDate, Product } from './station';
-import { toLookupKey } from './text';
 import type { FuelType } from './vehicle/vehicle';
 
 export const FILTER_GRADES = [
@@ -28,17 +27,6 @@ export type ProductFilter = Pick<FilterState, 'grades' | 'hideLow'>;
 
 /** The fields of a product that the filter reads. */
 export type Listing = Pick<Product, 'grade' | 'productName' | 'ethanolFree' | 'lastVerifiedAt'>;
-
-/** Lookup keys that users type for a grade, other than its own name. */
-const GRADE_SPELLINGS: Record<FilterGrade, string[]> = {
-  E0: ['eo', 'ethanolfree', 'noethanol', 'ई0', 'इथेनॉलफ्री', 'इथेनॉलमुक्त', 'एथेनॉलमुक्त'],
-  XP100: ['एक्सपी100'],
-  'Power 100': ['पावर100', 'पॉवर100'],
-  'Speed 100': ['स्पीड100'],
-  E85: ['ई85'],
-  E100: ['ethanol100', 'ई100', 'इथेनॉल100'],
-  E20: ['ई20'],
-};
 
 export function isDefaultGrades(grades: readonly FilterGrade[]): boolean {
   return FILTER_GRADES.every((grade) => grades.includes(grade) === DEFAULT_GRADES.includes(grade));
@@ -79,15 +67,6 @@ export function findMatchingProduct<T extends Listing>(
       filter.grades.some((filterGrade) => matchesGrade(product, filterGrade)) &&
       !(filter.hideLow && getConfidence(product.lastVerifiedAt, today) === 'low'),
   );
-}
-
-/** The grade that the whole of `query` names, with or without a trailing "petrol". */
-export function suggestFilterGrade(query: string): FilterGrade | null {
-  const key = toLookupKey(query).replace(/(petrol|पेट्रोल)$/, '');
-  const namedGrade = FILTER_GRADES.find(
-    (grade) => key === toLookupKey(grade) || GRADE_SPELLINGS[grade].includes(key),
-  );
-  return namedGrade ?? null;
 }
 
 function matchesGrade(product: Listing, filterGrade: FilterGrade): boolean {

@@ -1,8 +1,9 @@
 import type { Place } from '../domain/search/places';
 import type { UserPosition } from '../services/services';
+import type { MapArea } from '../store/uiStores';
 import { useStoreValue } from './useAppContext';
 
-export type Origin = Place | UserPosition;
+export type Origin = Place | MapArea | UserPosition;
 
 /** The point that distances are measured from: the chosen place, else the user's position. */
 export function useOrigin(): Origin | null {
@@ -11,6 +12,6 @@ export function useOrigin(): Origin | null {
   return place ?? position;
 }
 
-export function isPlace(origin: Origin): origin is Place {
+export function isPlace(origin: Origin): origin is Place | MapArea {
   return 'kind' in origin;
 }

@@ -1,15 +1,23 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
-import type { Place } from '../domain/search/places';
-import { useStoreValue } from './useAppContext';
+import type { Coordinates } from '../domain/geo';
+import type { PlaceIndex } from '../domain/search/places';
+import { type Stores, useStoreValue } from './useAppContext';
 
-/** Towns and PIN codes that match `query`. The places file is read on the first keystroke. */
-export function usePlaceSearch(query: string, limit: number): Place[] {
-  const index = useStoreValue('places', (state) => state.value);
+/** From this zoom, the map shows one city or a few districts. */
+const MIN_LOCAL_ZOOM = 8;
+
+/** Null until the places are loaded. Each time `isNeeded` becomes true, a failed load is tried again. */
+export function usePlaceIndex(isNeeded: boolean): PlaceIndex | null {
   const load = useStoreValue('places', (state) => state.load);
-  const hasQuery = query !== '';
   useEffect(() => {
-    if (hasQuery) void load();
-  }, [hasQuery, load]);
-  return useMemo(() => index?.search(query, limit) ?? [], [index, query, limit]);
+    if (isNeeded) void load();
+  }, [isNeeded, load]);
+  return useStoreValue('places', (state) => state.value);
+}
+
+/** The point near which places rank higher: the area on the map, else the user's position. */
+export function getSearchCentre({ preferences, location }: Stores): Coordinates | null {
+  const viewport = preferences.getState().lastViewport;
+  return viewport && viewport.zoom >= MIN_LOCAL_ZOOM ? viewport : location.getState().position;
 }

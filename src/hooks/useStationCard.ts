@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import type { FilterGrade } from '../domain/filter';
 import { getDistanceKm } from '../domain/geo';
 import type { StationListing } from '../domain/markers/pinnedStations';
+import { getTermText } from '../domain/search/searchQuery';
 import { useStores, useStoreValue } from './useAppContext';
 import { useListings } from './useListings';
 import { type Origin, useOrigin } from './useOrigin';
@@ -76,7 +77,8 @@ function useRequestedListings(
   origin: Origin | null,
   isFilterUnchanged: boolean,
 ): StationListing[] {
-  const selection = useStationSelection({ query: '' });
+  const query = useStoreValue('filter', (state) => getTermText(state.query));
+  const selection = useStationSelection({ query });
   const namedListings = useListings(
     request && request.kind !== 'nearest' ? request.stationIds : NO_STATION_IDS,
     request?.kind === 'station' && isFilterUnchanged,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { FilterState } from '../domain/filter';
+import { getTermText } from '../domain/search/searchQuery';
 import type { StationSelection } from '../domain/stationIndex/stationIndex';
 import { useStoreValue } from './useAppContext';
 
@@ -10,7 +11,12 @@ export function useStationSelection(overrides: Partial<FilterState>): StationSel
   const today = useStoreValue('clock', (state) => state.today);
   const grades = useStoreValue('filter', (state) => overrides.grades ?? state.grades);
   const hideLow = useStoreValue('filter', (state) => overrides.hideLow ?? state.hideLow);
-  const query = useStoreValue('filter', (state) => overrides.query ?? state.query);
+  // The words that name the origin select no station.
+  const hasPlace = useStoreValue('origin', (state) => state.place !== null);
+  const query = useStoreValue(
+    'filter',
+    (state) => overrides.query ?? (hasPlace ? getTermText(state.query) : state.query),
+  );
   return useMemo(
     () => index.select({ grades, hideLow, query }, today),
     [index, grades, hideLow, query, today],

@@ -3,9 +3,8 @@ import type { TFunction } from 'i18next';
 import { type FilterGrade, getFilterGradeCategory } from '../domain/filter';
 import { getFuelCategory } from '../domain/grade';
 import type { MapMarker } from '../domain/markers/mapMarker';
-import type { Place } from '../domain/search/places';
 import type { Product } from '../domain/station';
-import { formatLocality, joinPhrases } from './format';
+import { joinPhrases } from './format';
 
 /** A flex-fuel product always carries its warning. E20 products are named by their grade. */
 export function getProductLabel(
@@ -24,10 +23,6 @@ export function getProductLabel(
 
 export function getFilterGradeLabel(grade: FilterGrade, t: TFunction): string {
   return joinPhrases(grade, getFilterGradeCategory(grade) === 'flex' && t('fuel.flexOnly'));
-}
-
-export function getPlaceLabel(place: Place): string {
-  return formatLocality({ city: place.name, state: place.state });
 }
 
 export function getMarkerLabel(marker: MapMarker, t: TFunction): string {

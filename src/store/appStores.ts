@@ -12,6 +12,7 @@ import { createE20Cache } from './persistence/e20Cache';
 import { createFeedCache } from './persistence/feedCache';
 import { createPlacesStore, type PlacesState } from './placesStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import { createRecentPlacesStore, type RecentPlacesState } from './recentPlacesStore';
 import { createRoadsStore, type RoadsState } from './roadsStore';
 import { createSavedStore, type SavedState } from './savedStore';
 import { createSavedTripsStore, type SavedTripsState } from './savedTripsStore';
@@ -32,6 +33,7 @@ export interface AppStores {
   e20: StoreApi<E20State>;
   stationIndex: StoreApi<StationIndexState>;
   places: StoreApi<PlacesState>;
+  recentPlaces: StoreApi<RecentPlacesState>;
   roads: StoreApi<RoadsState>;
   location: StoreApi<LocationState>;
   outbox: StoreApi<OutboxState>;
@@ -60,6 +62,7 @@ export function createAppStores(services: Services): AppStores {
     e20,
     stationIndex: createStationIndexStore(feed, e20),
     places: createPlacesStore(services, client),
+    recentPlaces: createRecentPlacesStore(services.storage),
     roads: createRoadsStore(services, client),
     location: createLocationStore(services.location),
     outbox,
@@ -76,6 +79,7 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
     stores.filter.getState().load(),
     stores.outbox.getState().load(),
     stores.saved.getState().load(),
+    stores.recentPlaces.getState().load(),
     stores.trip.getState().load(),
     stores.savedTrips.getState().load(),
     stores.e20.getState().loadManifest(),

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Bounds, Coordinates } from '../domain/geo';
 import type { Place } from '../domain/search/places';
 import { createTripPlanStore, type TripPlanState } from './tripPlanStore';
 
@@ -15,9 +16,18 @@ interface OverlayState {
   openSheetCount: number;
 }
 
+/** The part of the map that the list shows. Its coordinates are the map's centre. */
+export interface MapArea extends Coordinates {
+  kind: 'mapArea';
+  name: string;
+  bounds: Bounds;
+}
+
 interface OriginState {
-  /** The town or PIN code that distances are measured from, in place of the user's position. */
-  place: Place | null;
+  /** The place that distances are measured from, in place of the user's position. */
+  place: Place | MapArea | null;
+  /** Whether `place` follows the search field's text. Otherwise the user has chosen it. */
+  isTyped: boolean;
 }
 
 /** State that several screens share and that is never persisted. */
@@ -30,7 +40,7 @@ export interface UiStores {
 export function createUiStores(): UiStores {
   return {
     overlay: createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0 })),
-    origin: createStore<OriginState>(() => ({ place: null })),
     tripPlan: createTripPlanStore(),
+    origin: createStore<OriginState>(() => ({ place: null, isTyped: true })),
   };
 }

@@ -177,7 +177,7 @@ test('acceptance check 12: no screen asks for a login, an OTP or an e-mail addre
   }
 
   expect([...fieldLabels]).toEqual([
-    'Station, city or PIN',
+    'Area, station or PIN',
     'Choose a destination',
     'Note (optional)',
   ]);

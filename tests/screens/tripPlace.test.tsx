@@ -10,7 +10,7 @@ describe('the place picker', () => {
 
     await search('qzxv');
 
-    expectText('No town or PIN code matches');
+    expectText('No area, town or PIN code matches');
   });
 
   test('offers Retry until the list of towns has been downloaded', async () => {
@@ -18,11 +18,11 @@ describe('the place picker', () => {
     services.feedTransport.overrides.set('/places', () => new Response(null, { status: 503 }));
     await launchOnTrip(services);
     await press(/Choose a start/);
-    expectText('Connect once to download the list of towns');
+    expectText('Our server couldn’t send the list of areas, towns and PIN codes');
     services.feedTransport.overrides.clear();
 
     await press('Retry');
 
-    expectText('Type a town or a six-digit PIN code');
+    expectText('Type an area, a town or a six-digit PIN code');
   });
 });

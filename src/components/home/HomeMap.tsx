@@ -17,6 +17,7 @@ interface Props {
   topInset: number;
   bottomInset: number;
   onRegionChange?(region: VisibleRegion): void;
+  onBackgroundPress(): void;
 }
 
 export function HomeMap({
@@ -25,6 +26,7 @@ export function HomeMap({
   topInset,
   bottomInset,
   onRegionChange,
+  onBackgroundPress,
 }: Props): ReactElement {
   const { preferences } = useStores();
   const place = useStoreValue('origin', (state) => state.place);
@@ -49,7 +51,10 @@ export function HomeMap({
         selection={selection}
         selected={card && card.listings[card.index]}
         onSelect={(stationIds) => finder.openCard({ kind: 'marker', stationIds })}
-        onDeselect={finder.closeCard}
+        onDeselect={() => {
+          finder.closeCard();
+          onBackgroundPress();
+        }}
         initialViewport={initialViewport}
         cameraBounds={finder.cameraBounds}
         waypoints={waypoints}

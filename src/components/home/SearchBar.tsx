@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useIsFilterActive } from '../../hooks/useIsFilterActive';
+import type { StationSearch } from '../../hooks/useStationSearch';
 import { FilterSheet } from './FilterSheet';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
@@ -21,18 +22,12 @@ interface Props {
   viewMode: ViewMode;
   /** Undefined when the build has no map. */
   onViewModeChange?(viewMode: ViewMode): void;
-  onQueryEdit(): void;
+  search: StationSearch;
 }
 
-export function SearchBar({
-  fieldRef,
-  viewMode,
-  onViewModeChange,
-  onQueryEdit,
-}: Props): ReactElement {
+export function SearchBar({ fieldRef, viewMode, onViewModeChange, search }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useStoreValue('filter', (state) => state.query);
-  const setQuery = useStoreValue('filter', (state) => state.setQuery);
   const isFilterActive = useIsFilterActive();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
@@ -45,10 +40,9 @@ export function SearchBar({
         label={t('search.label')}
         placeholder={width / fontScale < MIN_FULL_LABEL_WIDTH ? t('search.shortLabel') : undefined}
         query={query}
-        onQueryChange={(nextQuery) => {
-          setQuery(nextQuery);
-          onQueryEdit();
-        }}
+        onQueryChange={search.editQuery}
+        onSubmit={search.submit}
+        onFocus={search.open}
       />
       <IconButton
         variant="floating"

@@ -1,61 +1,59 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStoreValue } from '../../hooks/useAppContext';
-import { useEmptyReason } from '../../hooks/useEmptyReason';
-import { useOrigin } from '../../hooks/useOrigin';
+import { isPlace, useOrigin } from '../../hooks/useOrigin';
+import type { StationSearch } from '../../hooks/useStationSearch';
 import { joinPhrases } from '../../i18n/format';
-import { FindButton } from '../find/FindButton';
-import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
-import type { SearchResultProps } from './MapSearchPanel';
-import { ResetFiltersButton } from './ResetFiltersButton';
+import { EmptyResult } from './EmptyResult';
 import { SearchSuggestions } from './SearchSuggestions';
 import { StationList } from './StationList';
 
-interface Props extends SearchResultProps {
+interface Props {
+  search: StationSearch;
   bottomInset: number;
 }
 
 /** The list, with the search's suggestions, count and empty message. */
-export function SearchResultList({ selection, bottomInset, ...searchProps }: Props): ReactElement {
+export function SearchResultList({ search, bottomInset }: Props): ReactElement {
   const { t } = useTranslation();
   const origin = useOrigin();
   const filterKey = useStoreValue('filter', ({ grades, hideLow }) => `${grades.join()}|${hideLow}`);
-  const placeId = useStoreValue('origin', (state) => state.place?.id);
-
-  const header = (
-    <View className="gap-2 py-2">
-      <SearchSuggestions {...searchProps} placeLimit={1} />
-      <Text variant="secondary" color="muted" className="px-1">
-        {joinPhrases(
-          t('stations.count', { count: selection.count }),
-          t(origin ? 'stations.byDistance' : 'stations.byName'),
-        )}
-      </Text>
-    </View>
+  const place = origin && isPlace(origin) ? origin : null;
+  const areaSelection = useMemo(
+    () => (place?.kind === 'mapArea' ? search.selection.selectWithin(place.bounds) : null),
+    [search.selection, place],
   );
+  // When the filter leaves the area empty, the nearest stations outside it are the answer.
+  const selection = areaSelection?.count ? areaSelection : search.selection;
+
+  function describeOrder(): string {
+    if (selection === areaSelection) return t('search.inArea');
+    if (place) return t('search.nearestTo', { place: place.name });
+    return t(origin ? 'stations.byDistance' : 'stations.byName');
+  }
 
   return (
     <StationList
       selection={selection}
-      criteriaKey={`${filterKey}|${placeId}|${searchProps.query}`}
+      criteriaKey={`${filterKey}|${place?.lat}|${place?.lng}|${search.query}`}
       bottomInset={bottomInset}
-      header={header}
-      emptyMessage={<EmptyMessage {...searchProps} />}
+      header={
+        <View className="gap-2 py-2">
+          <SearchSuggestions search={search} />
+          <Text variant="secondary" color="muted" className="px-1">
+            {joinPhrases(t('stations.count', { count: selection.count }), describeOrder())}
+          </Text>
+        </View>
+      }
+      emptyMessage={
+        <View className="py-2">
+          <SearchSuggestions search={search} />
+          <EmptyResult search={search} />
+        </View>
+      }
     />
-  );
-}
-
-function EmptyMessage(props: Omit<SearchResultProps, 'selection'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <StatusMessage icon={SearchX} title={t('stations.empty')} detail={useEmptyReason()}>
-      <SearchSuggestions {...props} placeLimit={3} />
-      <ResetFiltersButton />
-      <FindButton />
-    </StatusMessage>
   );
 }

@@ -1,65 +1,52 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { FilterGrade } from '../../domain/filter';
 import { parseQuery } from '../../domain/search/searchQuery';
-import type { Place } from '../../domain/search/places';
-import { useStores } from '../../hooks/useAppContext';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
-import { getFilterGradeLabel, getPlaceLabel } from '../../i18n/labels';
+import { useStoreValue } from '../../hooks/useAppContext';
+import type { StationSearch } from '../../hooks/useStationSearch';
+import { getFilterGradeLabel } from '../../i18n/labels';
+import { PlaceRow } from '../search/PlaceRow';
+import { PlacesStatus } from '../search/PlacesStatus';
+import { RecentPlaces } from '../search/RecentPlaces';
 import { Divided } from '../ui/Divided';
 import { LinkRow } from '../ui/LinkRow';
 
-interface Props {
-  query: string;
-  placeLimit: number;
-  onSelectPlace(place: Place): void;
-}
-
-/** Offers the grade filter, towns and PIN code that `query` may mean. */
-export function SearchSuggestions({
-  query,
-  placeLimit,
-  onSelectPlace,
-}: Props): ReactElement | null {
+/** Offers the recent places for an empty field, and otherwise the grade or places that its text may mean. */
+export function SearchSuggestions({ search }: { search: StationSearch }): ReactElement | null {
   const { t } = useTranslation();
-  const { filter } = useStores();
-  const places = usePlaceSearch(query, placeLimit);
-  const parsed = parseQuery(query);
-  const grade = parsed.words.length === 0 && parsed.brand === null ? parsed.grade : null;
-  if (!grade && places.length === 0) return null;
+  const setGrades = useStoreValue('filter', (state) => state.setGrades);
+  const arePlacesReady = useStoreValue('places', (state) => state.status === 'ready');
+  if (search.query === '')
+    return search.isOpen ? <RecentPlaces onSelect={search.choosePlace} /> : null;
+  // Without a station to show, the suggestions are the way on.
+  if (search.hasChosenOrigin || (!search.isOpen && search.selection.count > 0)) return null;
+
+  const { brand, grade, words } = parseQuery(search.query);
+  if (words.length > 0 && !arePlacesReady) return <PlacesStatus />;
+  const offeredGrade = words.length === 0 && brand === null ? grade : null;
+  if (!offeredGrade && search.suggestions.length === 0) return null;
 
   function selectGrade(selectedGrade: FilterGrade): void {
-    Keyboard.dismiss();
-    filter.getState().setGrades([selectedGrade]);
-    filter.getState().setQuery('');
-  }
-
-  function selectPlace(place: Place): void {
-    Keyboard.dismiss();
-    onSelectPlace(place);
+    setGrades([selectedGrade]);
+    search.editQuery('');
+    search.close();
   }
 
   return (
-    <View className="self-stretch rounded-card bg-surface px-4">
+    <View className="rounded-card bg-surface px-4">
       <Divided>
-        {grade && (
+        {offeredGrade && (
           <LinkRow
             icon={SlidersHorizontal}
-            label={t('search.onlyGrade', { grade: getFilterGradeLabel(grade, t) })}
-            onPress={() => selectGrade(grade)}
+            label={t('search.onlyGrade', { grade: getFilterGradeLabel(offeredGrade, t) })}
+            onPress={() => selectGrade(offeredGrade)}
           />
         )}
-        {places.map((place) => (
-          <LinkRow
-            key={place.id}
-            icon={MapPin}
-            label={t('search.nearPlace', { place: getPlaceLabel(place) })}
-            onPress={() => selectPlace(place)}
-          />
+        {search.suggestions.map(({ place }) => (
+          <PlaceRow key={place.id} place={place} onSelect={search.choosePlace} />
         ))}
       </Divided>
     </View>

@@ -1,35 +1,32 @@
-import { useNavigation } from 'expo-router';
-import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isEmptyQuery, parseQuery } from '../../domain/search/searchQuery';
-import { useServices, useStoreValue } from '../../hooks/useAppContext';
+import { useServices } from '../../hooks/useAppContext';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useMapPan } from '../../hooks/useMapPan';
 import { useRequestedStation } from '../../hooks/useRequestedStation';
 import type { NearestScope } from '../../hooks/useStationCard';
 import { useStationFinder } from '../../hooks/useStationFinder';
-import { useStationSelection } from '../../hooks/useStationSelection';
+import { useSearchCamera } from '../../hooks/useSearchCamera';
+import { useStationSearch } from '../../hooks/useStationSearch';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import { FLOATING_GAP } from '../../theme/dimensions';
+import { FLOATING_GAP, NEAR_ME_BUTTON_HEIGHT } from '../../theme/dimensions';
 import { GradeChips } from './GradeChips';
 import { ESTIMATED_CARD_HEIGHT, StationCard } from './StationCard';
 import type { TextFieldHandle } from '../ui/TextField';
 import { HomeMap } from './HomeMap';
+import { ListAreaButton } from './ListAreaButton';
 import { MapSearchPanel } from './MapSearchPanel';
 import { NearMeButtons } from './NearMeButtons';
 import { SearchBar, type ViewMode } from './SearchBar';
 import { SearchResultList } from './SearchResultList';
 import { StationNotices } from './StationNotices';
 
-const CAMERA_FIT_DELAY_MS = 400;
-const SEARCH_CONTROLS_HEIGHT = 112;
+const ESTIMATED_CONTROLS_HEIGHT = 112;
+/** The map keeps this much of its height, however much the controls cover. */
+const MIN_MAP_HEIGHT = 96;
 const SHORT_SCREEN_HEIGHT = 720;
 
 /** The map and the list, under one search bar and filter. */
@@ -41,30 +38,29 @@ export function StationBrowser(): ReactElement {
   const [viewMode, setViewMode] = useState<ViewMode>(hasMap ? 'map' : 'list');
   const [cardHeight, setCardHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const searchFieldRef = useRef<TextFieldHandle>(null);
-  // Deferring the query keeps typing responsive while all stations are searched.
-  const query = useDeferredValue(useStoreValue('filter', (state) => state.query));
-  const selection = useStationSelection({ query });
+  const [controlsBottom, setControlsBottom] = useState(insets.top + ESTIMATED_CONTROLS_HEIGHT);
   const finder = useStationFinder();
+  const search = useStationSearch(finder);
+  const pan = useMapPan(finder.cameraBounds);
   const isMapVisible = viewMode === 'map';
   const card = isMapVisible || !hasMap ? finder.card : null;
 
   const bottomInset = clearance + (card ? cardHeight + FLOATING_GAP : 0);
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isShortScreen = height < SHORT_SCREEN_HEIGHT;
+  const mapBottomInset = bottomInset + NEAR_ME_BUTTON_HEIGHT;
 
-  const fitSearchResults = useEffectEvent(() => finder.setCameraBounds(selection.getBounds()));
-  useEffect(() => {
-    if (!isMapVisible || isEmptyQuery(parseQuery(query))) return;
-    const timer = setTimeout(fitSearchResults, CAMERA_FIT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [query, isMapVisible]);
+  useSearchCamera(search, isMapVisible, finder.setCameraBounds);
+  useBackButton(useIsFocused() && search.isOpen, search.close);
 
   useRequestedStation((station) => {
     setViewMode(hasMap ? 'map' : 'list');
+    search.close();
     finder.showStation(station);
   });
 
   async function findNearUser(scope: NearestScope): Promise<void> {
-    Keyboard.dismiss();
+    search.close();
     const outcome = await finder.findNearUser(scope);
     if (outcome === 'superseded') return;
     if (outcome === 'found') setViewMode(hasMap ? 'map' : 'list');
@@ -72,13 +68,21 @@ export function StationBrowser(): ReactElement {
     else if (navigation.isFocused()) searchFieldRef.current?.focus();
   }
 
+  function showAreaList(): void {
+    finder.clearResult();
+    pan.reset();
+    setViewMode('list');
+  }
+
   return (
     <View className="flex-1 bg-canvas">
       <HomeMap
-        selection={isMapVisible ? selection : null}
+        selection={isMapVisible ? search.selection : null}
         finder={finder}
-        topInset={insets.top + SEARCH_CONTROLS_HEIGHT}
-        bottomInset={bottomInset}
+        topInset={Math.max(0, Math.min(controlsBottom, height - mapBottomInset - MIN_MAP_HEIGHT))}
+        bottomInset={mapBottomInset}
+        onRegionChange={pan.reportRegion}
+        onBackgroundPress={search.close}
       />
       <View
         pointerEvents="box-none"
@@ -89,23 +93,26 @@ export function StationBrowser(): ReactElement {
           fieldRef={searchFieldRef}
           viewMode={viewMode}
           onViewModeChange={hasMap ? setViewMode : undefined}
-          onQueryEdit={finder.clearResult}
+          search={search}
         />
         <GradeChips isFloating />
         <StationNotices finder={finder} onRetryNearMe={() => void findNearUser(finder.lastScope)} />
         {isMapVisible ? (
-          <MapSearchPanel
-            selection={selection}
-            query={query}
-            onSelectPlace={finder.findNearPlace}
-          />
+          <>
+            <MapSearchPanel search={{ ...search, isOpen: search.isOpen && !card }} />
+            <View
+              testID="free-map-area"
+              pointerEvents="box-none"
+              className="flex-1"
+              onLayout={({ nativeEvent }) => setControlsBottom(nativeEvent.layout.y)}
+            >
+              {pan.region && (
+                <ListAreaButton region={pan.region} search={search} onListed={showAreaList} />
+              )}
+            </View>
+          </>
         ) : (
-          <SearchResultList
-            selection={selection}
-            query={query}
-            bottomInset={bottomInset}
-            onSelectPlace={finder.findNearPlace}
-          />
+          <SearchResultList search={search} bottomInset={bottomInset} />
         )}
       </View>
       <NearMeButtons

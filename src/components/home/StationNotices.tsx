@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { parseQuery } from '../../domain/search/searchQuery';
 import { useServices, useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import type { StationFinder } from '../../hooks/useStationFinder';
-import { getPlaceLabel } from '../../i18n/labels';
 import { E20Prompt } from '../e20/E20Prompt';
 import { OfflineBanner } from '../station/OfflineBanner';
 import { Banner } from '../ui/Banner';
@@ -23,6 +23,7 @@ export function StationNotices({ finder, onRetryNearMe }: Props): ReactElement {
   const { t } = useTranslation();
   const { origin } = useStores();
   const place = useStoreValue('origin', (state) => state.place);
+  const hasPlaceText = useStoreValue('filter', ({ query }) => parseQuery(query).words.length > 0);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -31,11 +32,12 @@ export function StationNotices({ finder, onRetryNearMe }: Props): ReactElement {
     >
       <NearMeFailureBanner finder={finder} onRetryNearMe={onRetryNearMe} />
       <OfflineBanner />
-      {place && (
+      {/* The search field shows the place, until something clears it. */}
+      {place && !hasPlaceText && (
         <Banner
           tone="accent"
           icon={MapPin}
-          message={t('search.distancesFrom', { place: getPlaceLabel(place) })}
+          message={t('search.distancesFrom', { place: place.name })}
           onDismiss={() => {
             origin.setState({ place: null });
             finder.clearResult();

@@ -8,7 +8,6 @@ import { useStoreValue } from '../../hooks/useAppContext';
 import { isPlace, useOrigin } from '../../hooks/useOrigin';
 import { useStationLookup } from '../../hooks/useStationLookup';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import { getPlaceLabel } from '../../i18n/labels';
 import { NoDataMessage } from '../station/NoDataMessage';
 import { OfflineBanner } from '../station/OfflineBanner';
 import { SavedTrips } from '../trip/SavedTrips';
@@ -71,9 +70,7 @@ function OriginNote(): ReactElement | null {
   if (!origin) return null;
   return (
     <Text variant="secondary" color="muted" className="px-1">
-      {isPlace(origin)
-        ? t('saved.fromPlace', { place: getPlaceLabel(origin) })
-        : t('saved.fromUser')}
+      {isPlace(origin) ? t('saved.fromPlace', { place: origin.name }) : t('saved.fromUser')}
     </Text>
   );
 }

@@ -1,14 +1,18 @@
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStoreValue } from '../../hooks/useAppContext';
+import type { Place } from '../../domain/search/places';
+import { useStores, useStoreValue } from '../../hooks/useAppContext';
+import { getSearchCentre, usePlaceIndex } from '../../hooks/usePlaceSearch';
 import type { Waypoint } from '../../domain/trip/waypoint';
 import { navigateBack } from '../ui/BackButton';
 import { Page } from '../ui/Page';
 import { SearchField } from '../ui/SearchField';
 import { PlaceResults } from './PlaceResults';
 import { UserPositionOption } from './UserPositionOption';
+
+const RESULT_LIMIT = 8;
 
 /** Chooses the trip's start, destination or next stop, as the route's `role` says. */
 export function PlacePickerScreen(): ReactElement {
@@ -17,10 +21,24 @@ export function PlacePickerScreen(): ReactElement {
   const role = params.role === 'start' || params.role === 'stop' ? params.role : 'destination';
   const setWaypoint = useStoreValue('trip', (state) => state.setWaypoint);
   const [query, setQuery] = useState('');
+  const navigation = useNavigation();
+  const stores = useStores();
+  const index = usePlaceIndex(true);
+  const places = useMemo(
+    () => index?.search(query, RESULT_LIMIT, getSearchCentre(stores)) ?? null,
+    [index, query, stores],
+  );
 
   function selectWaypoint(waypoint: Waypoint): void {
+    // A second tap can land while this screen slides away.
+    if (!navigation.isFocused()) return;
     setWaypoint(role, waypoint);
     navigateBack();
+  }
+
+  function selectPlace(place: Place): void {
+    void stores.recentPlaces.getState().add([place]);
+    selectWaypoint(place);
   }
 
   return (
@@ -31,11 +49,12 @@ export function PlacePickerScreen(): ReactElement {
           label={t(`trip.choose.${role}`)}
           query={query}
           onQueryChange={setQuery}
+          onSubmit={() => places?.[0] && selectPlace(places[0])}
         />
       }
     >
       {role === 'start' && query === '' && <UserPositionOption onSelect={selectWaypoint} />}
-      <PlaceResults query={query} onSelect={selectWaypoint} />
+      <PlaceResults query={query} places={places} onSelect={selectPlace} />
     </Page>
   );
 }

@@ -18,6 +18,9 @@ interface Props {
   placeholder?: string;
   query: string;
   onQueryChange(query: string): void;
+  /** The keyboard's Search key. */
+  onSubmit?(): void;
+  onFocus?(): void;
   autoFocus?: boolean;
 }
 
@@ -27,6 +30,8 @@ export function SearchField({
   placeholder = label,
   query,
   onQueryChange,
+  onSubmit,
+  onFocus,
   autoFocus,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +48,10 @@ export function SearchField({
         placeholder={placeholder}
         value={query}
         onChangeText={onQueryChange}
+        onSubmitEditing={onSubmit}
+        onFocus={onFocus}
         autoFocus={autoFocus}
+        selectTextOnFocus
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

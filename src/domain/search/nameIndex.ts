@@ -61,7 +61,9 @@ export class NameIndex {
     const text = words.join(' ');
     const letters = words.join('');
     const key = toSpellingKey(text);
-    for (const entry of this.entriesByInitial.get(key[0]) ?? []) {
+    const entries = this.entriesByInitial.get(key[0]) ?? [];
+    for (let index = 0, count = entries.length; index < count; index++) {
+      const entry = entries[index];
       if (!keys[entry].startsWith(key)) continue;
       const name = names[entry];
       if (name.startsWith(text) && name !== text) {
@@ -81,14 +83,15 @@ export class NameIndex {
 
   /** Reports the names of several words in which each of `words` starts a word, and one a later word. */
   findByLaterWords(words: string[], onFit: FitListener): void {
-    const { names } = this;
+    const { names, multiWordEntries } = this;
     const text = words.join(' ');
     const wordStarts = words.map((word) => ` ${word}`);
-    // Only one of two words can be the name's first.
-    const [firstStart, secondStart] = wordStarts;
-    for (const entry of this.multiWordEntries) {
+    const longestWord = words.reduce((a, b) => (b.length > a.length ? b : a));
+    const rarestText = words.length === 1 ? wordStarts[0] : longestWord;
+    for (let index = 0, count = multiWordEntries.length; index < count; index++) {
+      const entry = multiWordEntries[index];
       const name = names[entry];
-      if (!name.includes(firstStart) && !(secondStart && name.includes(secondStart))) continue;
+      if (name.length < text.length || !name.includes(rarestText)) continue;
       const paddedName = ` ${name}`;
       if (!wordStarts.every((wordStart) => paddedName.includes(wordStart))) continue;
       if (name.length === text.length) onFit(entry, 'whole');
@@ -98,29 +101,51 @@ export class NameIndex {
 
   /** Reports the names that differ from `words` by one or two typos, besides spelling variants. */
   findByTypos(words: string[], onFit: FitListener): void {
-    const { names, keys, letterMasks } = this;
+    const { names, keys } = this;
     const text = words.join(' ');
     const { length } = words.join('');
     // Sector 17 is not a misspelling of Sector 47.
     if (length < MIN_INEXACT_LENGTH || /\d/.test(text)) return;
     const maxTypoCount = length < MIN_TWO_TYPO_LENGTH ? 1 : 2;
     const key = toSpellingKey(text);
-    const mask = getLetterMask(key);
-    for (let offset = -maxTypoCount; offset <= maxTypoCount; offset++) {
-      for (const entry of this.entriesByKeyLength.get(key.length + offset) ?? []) {
-        // A typo adds at most one letter and removes at most one. `x & (x - 1)` clears one bit.
-        let added = mask & ~letterMasks[entry];
-        added &= added - 1;
-        if (maxTypoCount === 2) added &= added - 1;
-        if (added !== 0) continue;
-        let removed = letterMasks[entry] & ~mask;
-        removed &= removed - 1;
-        if (maxTypoCount === 2) removed &= removed - 1;
-        if (removed !== 0) continue;
-        const fit = classifyTypos(text, key, names[entry], keys[entry]);
-        if (fit && (fit !== 'twoTypos' || maxTypoCount === 2)) onFit(entry, fit);
-      }
+    const sameInitialEntries = this.entriesByInitial.get(key[0]) ?? [];
+    // Two typos that include the first letter make another name.
+    const otherEntries = [-1, 0, 1]
+      .flatMap((offset) =>
+        this.screenEntries(this.entriesByKeyLength.get(key.length + offset) ?? [], key, 1),
+      )
+      .filter((entry) => keys[entry][0] !== key[0] && keys[entry].endsWith(key.slice(2)));
+    for (const entry of [
+      ...this.screenEntries(sameInitialEntries, key, maxTypoCount),
+      ...otherEntries,
+    ]) {
+      const fit = classifyTypos(text, key, names[entry], keys[entry]);
+      if (fit && (fit !== 'twoTypos' || maxTypoCount === 2)) onFit(entry, fit);
     }
+  }
+
+  /** Rules out, by their length and letters, most entries that are over `maxEditCount` edits from `key`. */
+  private screenEntries(entries: number[], key: string, maxEditCount: number): number[] {
+    const { keys, letterMasks } = this;
+    const mask = getLetterMask(key);
+    const keyLength = key.length;
+    const screened: number[] = [];
+    for (let index = 0, count = entries.length; index < count; index++) {
+      const entry = entries[index];
+      // Each letter that only the key has takes an edit, and so does each one by which it is shorter.
+      let surplus = mask & ~letterMasks[entry];
+      let editCount = keys[entry].length - keyLength;
+      if (editCount < 0) editCount = 0;
+      for (; surplus !== 0; surplus &= surplus - 1) editCount++;
+      if (editCount > maxEditCount) continue;
+      // Likewise the other way round.
+      surplus = letterMasks[entry] & ~mask;
+      editCount = keyLength - keys[entry].length;
+      if (editCount < 0) editCount = 0;
+      for (; surplus !== 0; surplus &= surplus - 1) editCount++;
+      if (editCount <= maxEditCount) screened.push(entry);
+    }
+    return screened;
   }
 }
 

@@ -20,6 +20,7 @@ interface Reading {
 }
 
 const MAX_NAME_WORD_COUNT = 3;
+const MIN_PART_LENGTH = 3;
 const MAX_REGION_COUNT = 4;
 /** How far a place can be from the town that qualifies its name. */
 const REGION_RADIUS_KM = 45;
@@ -95,7 +96,14 @@ function listQualifiedReadings(regionNames: PlaceNames, words: string[]): Readin
   const beforeState =
     trailing?.regions[0].kind === 'state' ? splitRegion(regionNames, trailing.words, 'end') : null;
   const leading = splitRegion(regionNames, words, 'start');
-  return [beforeState, trailing, leading].filter((reading) => reading !== null);
+  return [beforeState, trailing, leading].filter(
+    (reading): reading is Reading => reading !== null && isSpecific(reading.words),
+  );
+}
+
+/** Fewer letters start too many names to test each one against a region. */
+function isSpecific(words: string[]): boolean {
+  return words.join('').length >= MIN_PART_LENGTH;
 }
 
 /** Takes the most words that name a region from one side of `words`, and leaves at least one. */
@@ -133,7 +141,7 @@ function addPartialMatches(names: PlaceNames, ranking: PlaceRanking, reading: Re
   if (words.length < 2) return;
   const listener = createListener(names, ranking, reading);
   const parts = [words.slice(0, Math.min(2, words.length - 1)), words.slice(0, 1), words.slice(1)];
-  for (const part of parts) {
+  for (const part of parts.filter(isSpecific)) {
     if (ranking.hasFit('partial')) return;
     names.index.findByStart(part, (entry, fit) => fit === 'whole' && listener(entry, 'partial'));
   }

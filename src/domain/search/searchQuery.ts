@@ -71,6 +71,11 @@ export function parseQuery(text: string): SearchQuery {
   };
 }
 
+/** The brand and product words of `text`. */
+export function getTermText(text: string): string {
+  return parseQuery(text).termWords.join(' ');
+}
+
 export function isEmptyQuery({ termWords, words }: SearchQuery): boolean {
   return termWords.length === 0 && words.length === 0;
 }

@@ -4,7 +4,7 @@ import type { IsoDate } from '../station';
 import type { StationIndex, StationSelection } from '../stationIndex/stationIndex';
 import { foldText } from '../text';
 import type { Place, PlaceIndex, PlaceMatch } from './places';
-import { parseQuery } from './searchQuery';
+import { getTermText, parseQuery } from './searchQuery';
 
 export interface SearchInput {
   stations: StationIndex;
@@ -18,10 +18,10 @@ export interface SearchInput {
 
 export interface SearchResult {
   selection: StationSelection;
-  /** The query that `selection` matches. With a `place`, it has only the brand and product words. */
+  /** The query that `selection` matches. Around a place, it has only the brand and product words. */
   stationQuery: string;
-  /** The place that `selection` is listed from. */
-  place: Place | null;
+  /** The place that the text names, from which `selection` is to be listed. */
+  typedPlace: Place | null;
   suggestions: PlaceMatch[];
 }
 
@@ -51,24 +51,21 @@ export function searchStations(input: SearchInput): SearchResult {
     parseQuery(filter.query).state === null &&
     (selection.count === 0 || best.place.kind === 'pincode');
   return namesPlace
-    ? { ...searchNearPlace(input, best.place), suggestions }
-    : { selection, stationQuery: filter.query, place: null, suggestions };
+    ? { ...selectTermStations(input), typedPlace: best.place, suggestions }
+    : { selection, stationQuery: filter.query, typedPlace: null, suggestions };
 }
 
-/** The stations of the typed brand and product, to be listed by their distance from `place`. */
-export function searchNearPlace(
-  { stations, filter, today }: Pick<SearchInput, 'stations' | 'filter' | 'today'>,
-  place: Place,
-): SearchResult {
-  const stationQuery = parseQuery(filter.query).termWords.join(' ');
+/** The stations of the typed brand and product, for a query whose other words name a place. */
+export function selectTermStations({ stations, filter, today }: SearchInput): SearchResult {
+  const stationQuery = getTermText(filter.query);
   const selection = stations.select({ ...filter, query: stationQuery }, today);
-  return { selection, stationQuery, place, suggestions: [] };
+  return { selection, stationQuery, typedPlace: null, suggestions: [] };
 }
 
 /** The place that the Search key chooses. Null when the text is rather a station's name. */
 export function findSubmittedPlace(result: SearchResult): Place | null {
   const { selection, stationQuery, suggestions } = result;
-  if (result.place || suggestions.length === 0) return result.place;
+  if (result.typedPlace || suggestions.length === 0) return result.typedPlace;
   const [{ place, quality }] = suggestions;
   const [nearest] = selection.listStations(place, 1);
   if (!nearest) return place;

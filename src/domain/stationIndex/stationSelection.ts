@@ -1,5 +1,12 @@
 import { findMatchingProduct, type ProductFilter } from '../filter';
-import { getDistanceKm, type Bounds, type Coordinates, type VisibleRegion } from '../geo';
+import {
+  containsPoint,
+  getDistanceKm,
+  intersectsBounds,
+  type Bounds,
+  type Coordinates,
+  type VisibleRegion,
+} from '../geo';
 import { getFuelCategory, isSpecialty } from '../grade';
 import type { MapMarker } from '../markers/mapMarker';
 import { NO_PINNED_STATIONS, type PinnedStations } from '../markers/pinnedStations';
@@ -9,6 +16,7 @@ import { rankByDistance, rankByName } from './ranking';
 import {
   countRows,
   filterByListing,
+  filterGroups,
   getGroupBounds,
   type RowGroup,
   type RowReference,
@@ -29,6 +37,7 @@ export interface StationSelection {
   count: number;
   groups: RowGroup[];
   getBounds(): Bounds | null;
+  selectWithin(bounds: Bounds): StationSelection;
   /** The first `limit` stations by distance from `origin`, or by name without one. */
   listStations(origin: Coordinates | null, limit: number): StationMatch[];
   /** The Near Me rule: considers only stations with an E0, E85 or E100 product. */
@@ -74,6 +83,16 @@ export function createStationSelection(
     getMatch,
     listLocations: (bounds) => listLocations(groups, bounds),
     getBounds: () => (groups.length > 0 ? getGroupBounds(groups) : null),
+    selectWithin(bounds) {
+      const nearGroups = groups.filter((group) => intersectsBounds(group.bounds, bounds));
+      const innerGroups = filterGroups(
+        nearGroups,
+        ({ lats, lngs }) =>
+          (row) =>
+            containsPoint(bounds, lats[row], lngs[row]),
+      );
+      return createStationSelection(innerGroups, filter, today);
+    },
     listStations(origin, limit) {
       const rows = origin ? rankByDistance(groups, origin, limit) : rankByName(groups, limit);
       return rows.map((reference) => getMatch(reference, origin));

@@ -7,6 +7,7 @@ import { dropDatabase, getConfiguredDsn, replaceDatabaseName } from '../../../de
 import { findFreePort, LOOPBACK_HOST, stopProcess } from '../../../dev/stack/processes';
 import {
   getServerUrl,
+  importPostOffices,
   importRoads,
   importSampleOutlets,
   runStationfeed,
@@ -41,12 +42,16 @@ export class FeedServer {
     return getServerUrl(this.settings);
   }
 
-  /** Creates the database and imports `datasetDirectory` with ROAD_DATA_FILE, or else the samples. */
+  /** Creates the database and imports `datasetDirectory` with ROAD_DATA_FILE and POST_OFFICE_FILE, or else the samples. */
   async seed(datasetDirectory: string | null) {
     await this.runCommand('migrate');
     if (datasetDirectory) await this.runCommand('import', datasetDirectory);
     else await this.importOutlets(generateOutlets());
     await importRoads(this.settings, datasetDirectory ? process.env.ROAD_DATA_FILE : undefined);
+    await importPostOffices(
+      this.settings,
+      datasetDirectory ? process.env.POST_OFFICE_FILE : undefined,
+    );
   }
 
   /** Runs a `stationfeed` command on this database, and resolves to its standard output. */

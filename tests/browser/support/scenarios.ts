@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { createFoundLocation, POSITIONS } from '../../../dev/preview/previewSettings';
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
 import type { ScenarioContext } from './scenarioContext';
+import { SEARCH_SCENARIOS } from './searchScenarios';
 import { SUBMISSION_SCENARIOS } from './submissionScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 
@@ -10,6 +11,7 @@ const STATION_NAME = 'Gulmohar Service Station';
 
 /** Walks through every screen and state, for the screenshots and the accessibility checks. */
 export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<void>> = {
+  ...SEARCH_SCENARIOS,
   ...SUBMISSION_SCENARIOS,
   ...TRIP_SCENARIOS,
 
@@ -52,9 +54,10 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     await expectText(STATION_NAME);
     await press(t('stations.showList'));
     await capture('list');
-    await search('Hassan');
+    await search('zzz');
     await expectText(t('stations.empty'));
     await capture('list-empty');
+    await search('Hassan');
     await press(/Hassan, Karnataka/);
     await updateSettings({ isOnline: false });
     await capture('list-near-town-offline');
