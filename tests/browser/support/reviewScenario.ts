@@ -4,6 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
 
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
+import { generateOutlets } from '../../../dev/sample/generateOutlets';
 import { issueSignInLink } from '../../../dev/stack/stationfeed';
 import { toIndianDate } from '../../../src/domain/calendar';
 import { importExpiredListings } from './expiredScenario';
@@ -58,6 +59,27 @@ async function fillQueues(page: Page, feedServer: FeedServer) {
     { ...FIXED_OUTLETS[1], lat: 13.1, ageDays: 1 },
     { ...FIXED_OUTLETS[0], outletId: '900099', name: 'Neem Fuels', lat: 12.99902, lng: 77.66 },
   ]);
+}
+
+/** A run that doubles the prices of XP100, and puts one station far from its PIN code. */
+async function importFaultyRun(feedServer: FeedServer) {
+  const doubledOutlets = generateOutlets()
+    .filter(({ products }) => products[0].name === 'XP100')
+    .map((outlet) => ({
+      ...outlet,
+      products: [{ name: 'XP100', priceInr: 334.7 }, ...outlet.products.slice(1)],
+      ageDays: 0,
+    }));
+  const misplacedOutlet = {
+    ...FIXED_OUTLETS[0],
+    outletId: '920000',
+    name: 'Teak Fuels',
+    lat: 12.3,
+    lng: 76.64,
+  };
+  await expect(feedServer.importOutlets([...doubledOutlets, misplacedOutlet])).rejects.toThrow(
+    'held for a maintainer',
+  );
 }
 
 /** Shows every review page and state, and calls `inspect` for each in both colour schemes. */
@@ -141,6 +163,16 @@ export async function walkThroughReviewPages(
   await page.getByRole('searchbox').fill('gulmohar');
   await press('Search');
   await capture('search', 'iocl-900001');
+
+  await openSection('held');
+  await capture('held-empty', 'Nothing is held');
+  await importFaultyRun(feedServer);
+  await page.reload();
+  await capture('held', 'from a median of ₹167.35 to ₹334.70');
+  await press('Discard');
+  await capture('held-decided', 'Discarded by Maintainer');
+  await openSection('misplaced');
+  await capture('misplaced', 'km from 560001');
   await openSection('unknown');
   await capture('not-found', 'Nothing at this address');
   await page.goto(`${feedServer.url}/privacy`);
