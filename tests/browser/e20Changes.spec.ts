@@ -19,11 +19,12 @@ test('a move to the E20 payload and a closure reach a phone without a second dow
   await expectText('All petrol pumps downloaded');
   await press('Show list');
   await search('Gulmohar');
-  const row = page.getByRole('button', { name: /^Gulmohar Service Station/ });
+  const row = page.getByRole('button', { name: /Gulmohar Service Station/ });
   await expect(row).toContainText('XP100');
 
   const petrol = { name: 'Petrol', priceInr: 110.93 };
   await feedServer.importOutlets([{ ...FIXED_OUTLETS[0], products: [petrol], ageDays: 1 }]);
+  await expect(row).not.toContainText('XP100');
   await expect(row).toContainText('₹110.93');
 
   const reviewPage = await context.newPage();
