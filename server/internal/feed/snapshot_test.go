@@ -66,6 +66,21 @@ func TestOctoberSnapshot(t *testing.T) {
 		assert.Equal(t, 103652, summary.Added)
 	})
 
+	t.Run("has hours for the IndianOil and HP stations", func(t *testing.T) {
+		assert.Len(t, slices.DeleteFunc(slices.Clone(content.Stations), func(s api.Station) bool { return s.OpeningHours == nil }), 574)
+	})
+
+	t.Run("publishes no years-old price", func(t *testing.T) {
+		assert.InDelta(t, 452, summary.PriceOutliers, 5)
+		assert.False(t, slices.ContainsFunc(published.E20Only, func(s *station.Station) bool { return s.Products[0].Price == 6471 }))
+	})
+
+	t.Run("queues a Bengaluru address in Mysuru", func(t *testing.T) {
+		misplaced, err := store.ListMisplacedStationIDs(t.Context(), 1)
+		require.NoError(t, err)
+		assert.Contains(t, misplaced.Items, "iocl-197312")
+	})
+
 	t.Run("keeps stations without a price or phone", func(t *testing.T) {
 		var unpricedIDs []string
 		for _, product := range content.Products {
@@ -116,8 +131,12 @@ func TestSnapshotsInSequence(t *testing.T) {
 	september, october, july := readSnapshot(t, "2026-09-08"), readSnapshot(t, "2026-10-03"), readSnapshot(t, "2026-07-22")
 	store := storagetest.Open(t)
 	importOutlets(t, store, september...)
-	importOutlets(t, store, october...)
+	summary := importOutlets(t, store, october...)
 	before := loadStationSet(t, store)
+
+	t.Run("ordinary growth is not held", func(t *testing.T) {
+		assert.Empty(t, summary.Held)
+	})
 
 	t.Run("West Bengal keeps its 28 earlier Power 100 stations", func(t *testing.T) {
 		stationCount := 0

@@ -72,6 +72,11 @@ func (c *Change) SetStatus(status Status, maintainer string, now time.Time) {
 	c.Status, c.DecidedBy, c.DecidedAt = status, maintainer, &now
 }
 
+// CountOtherItems counts the items that are not among the examples.
+func (c *Change) CountOtherItems() int {
+	return c.ItemCount - len(c.Examples)
+}
+
 // IsPending reports whether c waits for a decision.
 func (c *Change) IsPending() bool {
 	return c.Status == StatusPending

@@ -1,7 +1,9 @@
 package hold
 
 import (
+	"cmp"
 	"fmt"
+	"slices"
 	"strings"
 
 	"sahifuel/server/internal/station"
@@ -18,6 +20,12 @@ func (c *Change) SetItems(items []Item) {
 	for i := range c.Examples {
 		item := items[i*len(items)/len(c.Examples)]
 		c.Examples[i] = Example{item.StationID, c.formatItem(item)}
+	}
+	if c.Kind == KindPositions {
+		longest := slices.MaxFunc(items, func(a, b Item) int { return cmp.Compare(a.getMoveKm(), b.getMoveKm()) })
+		if example := (Example{longest.StationID, c.formatItem(longest)}); !slices.Contains(c.Examples, example) {
+			c.Examples[0] = example
+		}
 	}
 }
 
@@ -44,7 +52,7 @@ func (c *Change) summarizeItems(items []Item) string {
 		for i, item := range items {
 			distances[i] = item.getMoveKm()
 		}
-		return fmt.Sprintf("%d of %d pins would move, by a median of %.1f km", len(items), c.BaseCount, station.FindMedian(distances))
+		return fmt.Sprintf("%d of %d pins would move, by a median of %.1f km and at most %.1f km", len(items), c.BaseCount, station.FindMedian(distances), slices.Max(distances))
 	}
 	return ""
 }

@@ -83,11 +83,11 @@ func (i Item) getMoveKm() float64 {
 	return cmp.Or(i.Before.Pin.Accepted, &i.Before.Pin.Position).DistanceKm(i.After.Pin.getSourcePosition())
 }
 
-// GetAcceptedState returns the state once a maintainer has accepted i. Later moves are measured
-// from there, unless the move is so long that it also waits in the queue of moved stations.
+// GetAcceptedState returns the state once a maintainer has accepted i. A pin then moves any
+// distance, and later moves are measured from there.
 func (i Item) GetAcceptedState() State {
-	if pin := i.After.Pin; pin != nil && pin.Moved == nil {
-		return State{Pin: &Pin{Position: pin.Position}}
+	if pin := i.After.Pin; pin != nil {
+		return State{Pin: &Pin{Position: pin.getSourcePosition()}}
 	}
 	return i.After
 }

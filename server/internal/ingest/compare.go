@@ -58,7 +58,8 @@ func comparePositions(stored []station.Station, merged *mergeResult) []*differen
 	differences := differencesByKey{}
 	for i := range stored {
 		before, after := &stored[i], &merged.stations[i]
-		if !isActiveOutlet(before) || !merged.replacedDetailIndexes[i] {
+		awaitsOwnDecision := before.MovedPosition != nil && after.MovedPosition != nil
+		if !isActiveOutlet(before) || !merged.replacedDetailIndexes[i] || awaitsOwnDecision {
 			continue
 		}
 		d := differences.get(before.Brand, hold.KindPositions, "")

@@ -19,6 +19,7 @@ var faultyRuns = map[string]func() []source.Outlet{
 	"gained listings": func() []source.Outlet { return newMarket(60, 1) },
 	"doubled prices":  func() []source.Outlet { return setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 221) },
 	"erased prices":   func() []source.Outlet { return setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 1105) },
+	"far pins":        func() []source.Outlet { return moveNorth(newMarket(20, 1), 8) },
 	"moved pins":      func() []source.Outlet { return moveNorth(newMarket(20, 1), 4) },
 }
 
@@ -92,6 +93,17 @@ func TestFaultIsHeldAgainAfterItWasDiscarded(t *testing.T) {
 	require.NoError(t, f.decide(f.holdChange(newMarket(0, 1)), 0, hold.StatusDiscarded))
 
 	require.Len(t, f.applyComplete(newMarket(0, 2)...).Held, 1)
+}
+
+func TestAcceptedMoveLeavesAStationThatAwaitsItsOwnDecision(t *testing.T) {
+	f := newFixture(t)
+	f.applyComplete(append(newMarket(20, -2), moveNorth(newOutlets(1, 1, 0), 900)...)...)
+	outlets := moveNorth(newMarket(20, 1), 4)
+	moveNorth(outlets[:1], 900)
+
+	require.NoError(t, f.decide(f.applyComplete(outlets...).Held[0], 0, hold.StatusAccepted))
+
+	require.Zero(t, f.getOffsetKm())
 }
 
 func TestLaterMovesAreMeasuredFromAnAcceptedMove(t *testing.T) {

@@ -63,6 +63,13 @@ func (f fixture) saveStation(s *station.Station) {
 	require.NoError(f.t, f.store.SaveStations(f.t.Context(), []*station.Station{s}, func(int, int) {}))
 }
 
+func (f fixture) addManualE85(id string, dayOffset int) {
+	stored := f.getStation(id)
+	stored.Products = append(stored.Products,
+		station.Product{Name: "E85", Grade: station.GradeE85, SourceKind: station.SourceManual, VerifiedAt: sourcetest.GetTime(dayOffset)})
+	f.saveStation(stored)
+}
+
 // formatProducts returns "<name> <verified day>" for each product, followed by " withheld" if it is.
 func (f fixture) formatProducts(id string) []string {
 	var lines []string
@@ -132,7 +139,7 @@ func (f fixture) countPublishedXP100() int {
 	return count
 }
 
-// getOffsetKm returns how far the stored station is from where newOutlet puts it.
-func (f fixture) getOffsetKm(id string) float64 {
-	return f.getStation(id).Position.DistanceKm(station.Position{Lat: 13, Lng: 76})
+// getOffsetKm returns how far iocl-1 is from where newOutlet puts it.
+func (f fixture) getOffsetKm() float64 {
+	return f.getStation("iocl-1").Position.DistanceKm(station.Position{Lat: 13, Lng: 76})
 }

@@ -7,8 +7,6 @@ import (
 
 	"sahifuel/server/internal/ingest"
 	"sahifuel/server/internal/source"
-	"sahifuel/server/internal/source/sourcetest"
-	"sahifuel/server/internal/station"
 )
 
 func (f fixture) applyForced(outlets ...source.Outlet) ingest.Summary {
@@ -37,7 +35,7 @@ func TestForcedRunMovesAPinAnyDistance(t *testing.T) {
 
 	f.applyForced(newOutlet(1, 0))
 
-	require.Zero(t, f.getOffsetKm("iocl-1"))
+	require.Zero(t, f.getOffsetKm())
 }
 
 func TestForcedRunKeepsItsNewestDuplicate(t *testing.T) {
@@ -61,14 +59,19 @@ func TestForcedEmptyProductListRemovesOnlyLaterProducts(t *testing.T) {
 func TestForcedRunKeepsManualProduct(t *testing.T) {
 	f := newFixture(t)
 	f.applyComplete(newOutlet(1, 5, "Petrol"))
-	stored := f.getStation("iocl-1")
-	stored.Products = append(stored.Products,
-		station.Product{Name: "E85", Grade: station.GradeE85, SourceKind: station.SourceManual, VerifiedAt: sourcetest.GetTime(6)})
-	f.saveStation(stored)
+	f.addManualE85("iocl-1", 6)
 
 	f.applyForced(newOutlet(1, 0, "Petrol"))
 
 	require.Equal(t, []string{"E85 2026-01-07", "Petrol 2026-01-01"}, f.formatProducts("iocl-1"))
+}
+
+func TestForcedRunKeepsALaterOutletWithAManualProduct(t *testing.T) {
+	f := newFixture(t)
+	f.applyComplete(newOutlets(1, 10, 5)...)
+	f.addManualE85("iocl-10", 6)
+
+	require.Zero(t, f.applyForced(newOutlets(1, 9, 0)...).Retired)
 }
 
 func TestForcedRunSupersedesAPendingChange(t *testing.T) {

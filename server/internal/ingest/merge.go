@@ -9,8 +9,6 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const maxMoveKm = station.MaxMoveKm
-
 // mergeResult is the stored stations with a run's captures applied.
 type mergeResult struct {
 	// stations holds the stored stations in their order, then the new ones.
@@ -84,7 +82,7 @@ func (m *mergeResult) applyCapture(index int, capture *normalize.Capture, source
 func replaceDetails(target *station.Station, capture *normalize.Capture) {
 	details, accepted := *capture.Details, target.GetAcceptedPosition()
 	target.MovedPosition = nil
-	if max(target.Position.DistanceKm(details.Position), accepted.DistanceKm(details.Position)) > maxMoveKm {
+	if max(target.Position.DistanceKm(details.Position), accepted.DistanceKm(details.Position)) > station.MaxMoveKm {
 		target.MovedPosition = new(details.Position)
 		details.Position = target.Position
 	}

@@ -111,10 +111,7 @@ func TestMoveWithin5KmIsAcceptedAndEndsReview(t *testing.T) {
 func TestLocatorRunKeepsManualProduct(t *testing.T) {
 	f := newFixture(t)
 	f.applyComplete(newOutlet(1, 0, "Petrol"))
-	stored := f.getStation("iocl-1")
-	stored.Products = append(stored.Products,
-		station.Product{Name: "E85", Grade: station.GradeE85, SourceKind: station.SourceManual, VerifiedAt: sourcetest.GetTime(1)})
-	f.saveStation(stored)
+	f.addManualE85("iocl-1", 1)
 
 	f.applyComplete(newOutlet(1, 5, "Petrol"))
 

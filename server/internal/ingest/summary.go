@@ -113,7 +113,7 @@ func (s Summary) formatDropReasons() string {
 func (s Summary) String() string {
 	var text strings.Builder
 	fmt.Fprintf(&text, "Added: %d\nChanged: %d\nRetired: %d\n", s.Added, s.Changed, s.Retired)
-	fmt.Fprintf(&text, "Moved over %d km, held for review: %d\n", maxMoveKm, s.Moved)
+	fmt.Fprintf(&text, "Moved over %d km, held for review: %d\n", station.MaxMoveKm, s.Moved)
 	fmt.Fprintf(&text, "Withheld area-wide listings: %d\n", s.Withheld)
 	fmt.Fprintf(&text, "Prices far from their neighbours', not published: %d\n", s.PriceOutliers)
 	fmt.Fprintf(&text, "Far from their PIN code: %d\n", s.Misplaced)

@@ -3,9 +3,12 @@ package review_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/source/sourcetest"
 )
 
@@ -75,6 +78,18 @@ func TestStalePageCannotAcceptAChangeThatARunHasReplaced(t *testing.T) {
 
 	require.Equal(t, http.StatusConflict, f.clickButton(shown, "Accept", "").Code)
 	require.Len(t, f.buildFeed().Stations, 12)
+}
+
+func TestForcedImportKeepsReportsAndCorrections(t *testing.T) {
+	f := newFixture(t)
+	f.clickButton(f.getPage(stationPath), "Remove Petrol", "")
+	f.saveReport("iocl-1", report.ReasonOther, "", "")
+
+	_, err := ingest.Apply(t.Context(), f.store, ingest.Run{Outlets: sourcetest.NewOutlets(1, 1, -5, "XP100", "Petrol"), Complete: true, Force: true}, time.Now())
+
+	require.NoError(t, err)
+	require.Len(t, f.buildFeed().Products, 1)
+	require.Equal(t, 1, f.countQueue("/review"))
 }
 
 func TestFormCannotSupersedeAHeldChange(t *testing.T) {

@@ -22,7 +22,7 @@ func TestMisplacedSpecialtyStationIsQueuedFirst(t *testing.T) {
 	shown := newFixture(t).importMisplaced()
 
 	require.Equal(t, []string{"iocl-6", "iocl-5"}, shown.listTexts("article .station-id"))
-	require.Equal(t, []string{"111 km from 573201", "222 km from 573201"}, shown.listTexts("article .warning"))
+	require.Equal(t, []string{"111 km from PIN 573201", "222 km from PIN 573201"}, shown.listTexts("article .warning"))
 }
 
 func TestKeptPinLeavesTheMisplacedQueue(t *testing.T) {

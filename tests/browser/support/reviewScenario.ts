@@ -172,7 +172,7 @@ export async function walkThroughReviewPages(
   await press('Discard');
   await capture('held-decided', 'Discarded by Maintainer');
   await openSection('misplaced');
-  await capture('misplaced', 'km from 560001');
+  await capture('misplaced', 'km from PIN 560001');
   await openSection('unknown');
   await capture('not-found', 'Nothing at this address');
   await page.goto(`${feedServer.url}/privacy`);
