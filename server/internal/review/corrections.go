@@ -2,7 +2,6 @@ package review
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -72,7 +71,7 @@ func describeResult(ctx context.Context, tx *storage.Store, c *correction.Correc
 	if c.IsDismissal() {
 		result.ChangesFeed, err = tx.HasResolvedEvidence(ctx, c.ID)
 	} else {
-		result.ChangesFeed = !slices.Contains([]correction.Kind{correction.KindEraseNote, correction.KindKeepSeparate}, c.Kind)
+		result.ChangesFeed = c.Kind != correction.KindEraseNote
 	}
 	return result, err
 }

@@ -47,6 +47,28 @@ func (h *handlers) showDuplicates(c *gin.Context) error {
 	return h.renderPage(c, http.StatusOK, page{Name: "duplicates", Title: "Likely duplicates", Pagination: shown.Pagination, Content: shown.Items})
 }
 
+type countAtRevision struct {
+	revision int64
+	count    int
+}
+
+// countDuplicates searches around every manual station, so it does so once per revision of the stations.
+func (h *handlers) countDuplicates(c *gin.Context) (int, error) {
+	revision, err := h.store.GetRevision(c.Request.Context())
+	if err != nil {
+		return 0, err
+	}
+	if cached := h.duplicateCount.Load(); cached != nil && cached.revision == revision {
+		return cached.count, nil
+	}
+	pairs, err := h.listDuplicates(c)
+	if err != nil {
+		return 0, err
+	}
+	h.duplicateCount.Store(&countAtRevision{revision, len(pairs)})
+	return len(pairs), nil
+}
+
 func (h *handlers) listDuplicates(c *gin.Context) ([]duplicate, error) {
 	manualIDs, err := h.store.ListManualStationIDs(c.Request.Context())
 	if err != nil || len(manualIDs) == 0 {

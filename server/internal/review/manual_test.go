@@ -10,6 +10,7 @@ import (
 
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
+	"sahifuel/server/internal/storage"
 )
 
 const (
@@ -120,7 +121,9 @@ func TestFindOfAnotherBrandsProductCannotBePublished(t *testing.T) {
 }
 
 func (f *fixture) saveStation(saved station.Station) {
-	require.NoError(f.t, f.store.SaveStations(f.t.Context(), []*station.Station{&saved}, func(int, int) {}))
+	require.NoError(f.t, f.store.UpdateStations(f.t.Context(), func(tx *storage.Store) (bool, error) {
+		return true, tx.SaveStations(f.t.Context(), []*station.Station{&saved}, func(int, int) {})
+	}))
 }
 
 // saveManualStation stores a station that lists XP100 and E85, at lat, 76.

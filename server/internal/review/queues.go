@@ -48,7 +48,7 @@ func (h *handlers) listQueues() []queue {
 		},
 		{
 			Name: "duplicates", Label: "Duplicates", Icon: "copy", Summary: "Manual stations that a locator now seems to list",
-			show: h.showDuplicates, count: countItems(h.listDuplicates),
+			show: h.showDuplicates, count: h.countDuplicates,
 		},
 		{
 			Name: "expired", Label: "Expired", Icon: "clock", Summary: "Manual listings that nobody has checked for a year",

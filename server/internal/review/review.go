@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net/http"
 	"strings"
+	"sync/atomic"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -36,6 +37,8 @@ type handlers struct {
 	templates   *template.Template
 	crossOrigin *http.CrossOriginProtection
 	usesHTTPS   bool
+
+	duplicateCount atomic.Pointer[countAtRevision]
 }
 
 // RegisterRoutes adds the routes under /review, unless the signing key is missing or too short.

@@ -3,6 +3,8 @@ package storage
 import (
 	"context"
 	"fmt"
+	"slices"
+	"strings"
 
 	"gorm.io/gorm"
 
@@ -62,24 +64,33 @@ func (s *Store) ListStationIDsNear(ctx context.Context, origins []*station.Stati
 	// A degree of longitude is at least this long in India.
 	const minKmPerDegree = 88
 	degrees := radiusKm / minKmPerDegree
-	inBoxes := s.db.Where("FALSE")
+	queries := []any{s.queryRepositionedIDs()}
+	// One query per origin: MariaDB answers a long OR of boxes by testing every box on every row.
 	for _, origin := range origins {
 		p := origin.Position
-		inBoxes = inBoxes.Or("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND brand = ?", p.Lat-degrees, p.Lat+degrees, p.Lng-degrees, p.Lng+degrees, origin.Brand)
+		queries = append(queries, s.db.Table("stations").Select("id").Where("origin = ? AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ? AND id LIKE ?",
+			station.SourceLocator, p.Lat-degrees, p.Lat+degrees, p.Lng-degrees, p.Lng+degrees, origin.Brand.IDPrefix()+"%"))
 	}
-	return s.listUnionIDs(ctx, s.db.Table("stations").Select("id").Where("origin = ?", station.SourceLocator).Where(inBoxes), s.queryRepositionedIDs())
+	return s.listUnionIDs(ctx, queries...)
 }
 
 func (s *Store) queryRepositionedIDs() *gorm.DB {
 	return s.queryActiveCorrections(correction.KindSetPosition, correction.KindAcceptMove).Select("c.station_id")
 }
 
-func (s *Store) listUnionIDs(ctx context.Context, first, second *gorm.DB) ([]string, error) {
+// listUnionIDs returns the distinct results of queries, in order. Each selects one column of station IDs.
+func (s *Store) listUnionIDs(ctx context.Context, queries ...any) ([]string, error) {
+	const batchSize = 100
 	var ids []string
-	if err := s.db.WithContext(ctx).Raw("? UNION ? ORDER BY id", first, second).Scan(&ids).Error; err != nil {
-		return nil, fmt.Errorf("list station IDs: %w", err)
+	for batch := range slices.Chunk(queries, batchSize) {
+		var batchIDs []string
+		if err := s.db.WithContext(ctx).Raw("?"+strings.Repeat(" UNION ALL ?", len(batch)-1), batch...).Scan(&batchIDs).Error; err != nil {
+			return nil, fmt.Errorf("list station IDs: %w", err)
+		}
+		ids = append(ids, batchIDs...)
 	}
-	return ids, nil
+	slices.Sort(ids)
+	return slices.Compact(ids), nil
 }
 
 // GetStations returns the stored ones of the stations with ids, as ListStations does.
