@@ -243,9 +243,11 @@ main.notice {
     position: sticky;
     inset: 16px auto auto;
     flex-direction: column;
-    margin: 28px 16px 0;
-    padding: 0;
+    max-height: calc(100vh - 32px);
+    margin: 24px 12px 0;
+    overflow-y: auto;
     border: 0;
+    border-radius: 0;
     background: none;
     box-shadow: none;
   }
