@@ -79,11 +79,21 @@ describe('the form', () => {
     );
   });
 
-  test('offers five reasons, states the limit, and needs a reason', async () => {
+  test('offers five reasons', async () => {
     await launchOnForm();
 
     expect(screen.getAllByRole('radio')).toHaveLength(5);
+  });
+
+  test('states the limit', async () => {
+    await launchOnForm();
+
     expectText('You can report each problem at a station once in 24 hours.');
+  });
+
+  test('needs a reason', async () => {
+    await launchOnForm();
+
     expect(getButton('Submit')).toBeDisabled();
   });
 
@@ -110,27 +120,36 @@ describe('the form', () => {
     ]);
   });
 
-  test('disables a reason for 24 hours, and says why before anything is typed', async () => {
-    const services = await launchOnKaveri();
+  test('disables a reported reason, and says why before anything is typed', async () => {
+    await launchOnKaveri();
     await submitReport('Wrong price');
 
     await press('Report a problem');
     expectText('Already reported in the last 24 hours');
     expect(screen.getByRole('radio', { disabled: true })).toHaveTextContent(/^Wrong price/);
+  });
 
-    await press('Back');
+  test('enables a reported reason again after 24 hours', async () => {
+    const services = await launchOnKaveri();
+    await submitReport('Wrong price');
+
     await resumeAfterDays(services, 1);
     await press('Report a problem');
     expect(screen.getByRole('radio', { name: 'Wrong price' })).toBeEnabled();
   });
 
-  test('accepts 300 code points and refuses 301 without cutting the note', async () => {
+  test('accepts 300 code points', async () => {
     await launchOnForm();
     await chooseOption('Other');
 
     await enterNote('🛵'.repeat(300));
     expectText('300/300');
     expect(getButton('Submit')).toBeEnabled();
+  });
+
+  test('refuses 301 code points without cutting the note', async () => {
+    await launchOnForm();
+    await chooseOption('Other');
 
     await enterNote('🛵'.repeat(301));
     expectText('Remove 1 character to send');
