@@ -6,6 +6,7 @@ import {
   enterNote,
   expectNoText,
   expectText,
+  getButton,
   openMyReports,
   openTab,
   press,
@@ -87,6 +88,14 @@ test('from Settings, a pump of the E20 download is picked, and no position is se
       },
     },
   ]);
+});
+
+test('the picker can put the nearest pump first', async () => {
+  await launchApp(createServices(), '/find');
+
+  await press('Show the pumps near me');
+
+  expect(getButton(/Kaveri Fuels/)).toHaveTextContent(/1\.5 km/);
 });
 
 test('an empty result leads to the picker, which offers the E20 download', async () => {

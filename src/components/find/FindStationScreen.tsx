@@ -9,7 +9,7 @@ import { FILTER_GRADES } from '../../domain/filter';
 import type { Station } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
-import { useOrigin } from '../../hooks/useOrigin';
+import { isPlace, useOrigin } from '../../hooks/useOrigin';
 import { useStationSelection } from '../../hooks/useStationSelection';
 import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { E20OfferCard } from '../e20/E20OfferCard';
@@ -21,6 +21,7 @@ import { PageFrame, PageTitle } from '../ui/Page';
 import { SearchField } from '../ui/SearchField';
 import { Skeleton } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
+import { NearbyOption } from './NearbyOption';
 
 const ALL_GRADES = [...FILTER_GRADES];
 const RESULT_COUNT = 50;
@@ -66,6 +67,7 @@ export function FindStationScreen(): ReactElement {
           <View className="gap-4 pb-4 pt-1">
             <PageTitle title={t('find.pickerTitle')} subtitle={t('find.pickerIntro')} />
             {e20Status === 'absent' && <E20OfferCard title={t('find.downloadTitle')} />}
+            {query === '' && (!origin || isPlace(origin)) && <NearbyOption />}
           </View>
         }
         ListEmptyComponent={renderEmptyState()}

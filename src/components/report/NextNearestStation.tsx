@@ -31,10 +31,12 @@ export function NextNearestStation({ station, product }: Props): ReactElement {
   const next =
     candidates.find((match) => getEvidence(match.station, match.product)?.kind !== 'unavailable') ??
     candidates.at(0);
-  const title = t(next ? 'evidence.nextNearest' : 'evidence.noAlternative', { grade: product.grade });
+  const title = t(next ? 'evidence.nextNearest' : 'evidence.noAlternative', {
+    grade: product.grade,
+  });
   useAnnouncement(next ? `${title}: ${next.station.name}` : title);
   return (
-    <View className="gap-1 rounded-button bg-canvas p-3">
+    <View className="gap-2 rounded-button bg-canvas p-3">
       <Text role="heading" variant="badge" color="muted">
         {title}
       </Text>
