@@ -415,7 +415,7 @@ test('after Near Me, a trip from the user’s position and a report, no position
     value: { lastViewport: { lat: 12.9, lng: 77.4, zoom: 10 } },
   });
   expect(new Set(requests.map(({ path }) => path))).toEqual(
-    new Set(['/stations', '/places', '/roads', '/reports', '/confirmations']),
+    new Set(['/stations', '/stations/e20/meta', '/places', '/roads', '/reports', '/confirmations']),
   );
   expect(new Set(requests.flatMap(({ headers }) => Object.keys(headers)))).toEqual(
     new Set(['content-type']),

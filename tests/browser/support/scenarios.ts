@@ -151,7 +151,7 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
     const products = [{ name: 'Petrol', priceInr: 110.93 }];
     await feedServer.importOutlets([{ ...FIXED_OUTLETS[1], products, ageDays: 0 }]);
     await page.goto('/saved');
-    await expectText(t('saved.missing'));
+    await expectText(t('saved.fuelRemoved', { fuels: 'Power 100' }));
     await capture('saved');
   },
 
