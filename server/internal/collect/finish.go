@@ -55,6 +55,9 @@ func (r *Runner) finishRun(ctx context.Context, run collection.Run, known collec
 	if len(summary.UnknownProducts) > 0 || len(summary.Dropped) > 0 {
 		r.logger.WarnContext(ctx, "run has unusable values", "run", run.ID, "unknownProducts", summary.UnknownProducts, "dropped", summary.Dropped)
 	}
+	for _, change := range summary.Held {
+		r.logger.WarnContext(ctx, "change is held for a maintainer", "run", run.ID, "change", change.Description)
+	}
 	return r.saveOutcome(ctx, run, &summary)
 }
 

@@ -101,9 +101,11 @@ func writeDistrictSitemap(w io.Writer, host string, slugs []string) {
 // writeOutletPage advertises XP100 and Power 100 on every page, as the real sites do.
 func writeOutletPage(w io.Writer, site platform, outlet source.Outlet) {
 	details := outlet.Details
+	opens, closes, _ := strings.Cut(details.Hours, " - ")
 	fmt.Fprint(w, `<html><head><title>Petrol pump</title><script type="application/ld+json">`)
 	_ = json.NewEncoder(w).Encode([]object{
 		{"@type": "ItemList", "itemListElement": []object{{"@type": "IndividualProduct", "name": "XP100"}}},
+		{"@type": "LocalBusiness", "openingHoursSpecification": slices.Repeat([]object{{"opens": opens, "closes": closes}}, 7)},
 		{"@type": "BreadcrumbList", "itemListElement": []object{
 			{"position": 1, "item": object{"name": "Home"}},
 			{"position": 2, "item": object{"name": site.breadcrumbPrefix + html.EscapeString(details.State)}},

@@ -23,6 +23,9 @@ func GenerateOutlets(brand station.Brand, count int, capturedAt time.Time) []sou
 		details.Address = fmt.Sprintf("Plot %d, Ring Road", index)
 		details.State = "Maharashtra"
 		details.Phone = fmt.Sprintf("+9190000%05d", index)
+		if brand != station.BrandBPCL {
+			details.Hours = "06:00 AM - 10:00 PM"
+		}
 		details.Lat += float64(index) / 1024
 
 		products := []source.Product{{Name: "Petrol", PriceINR: 104.5}, {Name: "Diesel", PriceINR: 91}}

@@ -2,15 +2,15 @@ package ingest
 
 import "sahifuel/server/internal/station"
 
-const minAreaOutletCount = 20
+const minStateOutletCount = 20
 
-type area struct {
+type brandState struct {
 	brand station.Brand
 	state string
 }
 
-type areaProduct struct {
-	area
+type stateProduct struct {
+	brandState
 	productName string
 }
 
@@ -22,29 +22,29 @@ func withholdStateWideListings(merged *mergeResult) {
 	outletCounts, listingCounts := countListings(merged.stations)
 	for index := range merged.replacedListIndexes {
 		s := &merged.stations[index]
-		stationArea := area{s.Brand, s.State}
-		outletCount := outletCounts[stationArea]
+		stationState := brandState{s.Brand, s.State}
+		outletCount := outletCounts[stationState]
 		for i := range s.Products {
 			product := &s.Products[i]
-			isAreaWide := outletCount >= minAreaOutletCount &&
-				2*listingCounts[areaProduct{stationArea, product.Name}] > outletCount
-			product.Withheld = product.Withheld && isAreaWide
+			isStateWide := outletCount >= minStateOutletCount &&
+				2*listingCounts[stateProduct{stationState, product.Name}] > outletCount
+			product.Withheld = product.Withheld && isStateWide
 		}
 	}
 }
 
-func countListings(stations []station.Station) (outletCounts map[area]int, listingCounts map[areaProduct]int) {
-	outletCounts, listingCounts = map[area]int{}, map[areaProduct]int{}
+func countListings(stations []station.Station) (outletCounts map[brandState]int, listingCounts map[stateProduct]int) {
+	outletCounts, listingCounts = map[brandState]int{}, map[stateProduct]int{}
 	for i := range stations {
 		s := &stations[i]
 		if !isActiveOutlet(s) {
 			continue
 		}
-		stationArea := area{s.Brand, s.State}
-		outletCounts[stationArea]++
+		stationState := brandState{s.Brand, s.State}
+		outletCounts[stationState]++
 		for _, product := range s.Products {
 			if product.SourceKind == station.SourceLocator {
-				listingCounts[areaProduct{stationArea, product.Name}]++
+				listingCounts[stateProduct{stationState, product.Name}]++
 			}
 		}
 	}
