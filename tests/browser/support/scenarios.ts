@@ -4,6 +4,7 @@ import { createFoundLocation, POSITIONS } from '../../../dev/preview/previewSett
 import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
 import type { ScenarioContext } from './scenarioContext';
 import { SEARCH_SCENARIOS } from './searchScenarios';
+import { STATION_SCENARIOS } from './stationScenarios';
 import { SUBMISSION_SCENARIOS } from './submissionScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 
@@ -12,6 +13,7 @@ const STATION_NAME = 'Gulmohar Service Station';
 /** Walks through every screen and state, for the screenshots and the accessibility checks. */
 export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<void>> = {
   ...SEARCH_SCENARIOS,
+  ...STATION_SCENARIOS,
   ...SUBMISSION_SCENARIOS,
   ...TRIP_SCENARIOS,
 
