@@ -1,22 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { type Bounds, getCenteredBounds } from '../domain/geo';
+import type { Bounds } from '../domain/geo';
 import { isEmptyQuery, parseQuery } from '../domain/search/searchQuery';
+import { getResultBounds } from '../domain/search/stationSearch';
 import type { StationSearch } from './useStationSearch';
 
 const CAMERA_FIT_DELAY_MS = 400;
 
-/** Once typing pauses, fits the matching stations, or the typed place and its nearest station. */
+/** Once typing pauses, fits the search's result into the map. */
 export function useSearchCamera(
-  { query, selection, typedPlace, hasChosenOrigin }: StationSearch,
+  search: StationSearch,
   isMapVisible: boolean,
   setCameraBounds: (bounds: Bounds) => void,
 ): void {
+  const { query, selection, suggestions, hasChosenOrigin } = search;
   const fitResults = useEffectEvent(() => {
-    const nearest = typedPlace && selection.listStations(typedPlace, 1).at(0);
-    const bounds = typedPlace
-      ? getCenteredBounds(typedPlace, nearest?.station ?? typedPlace)
-      : selection.getBounds();
+    const bounds = getResultBounds(search);
     if (bounds) setCameraBounds(bounds);
   });
   const isEmpty = selection.count === 0;
@@ -25,5 +24,5 @@ export function useSearchCamera(
     if (!isMapVisible || hasChosenOrigin || isEmptyQuery(parseQuery(query))) return;
     const timer = setTimeout(fitResults, CAMERA_FIT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [query, typedPlace?.id, isEmpty, hasChosenOrigin, isMapVisible]);
+  }, [query, suggestions[0]?.place.id, isEmpty, hasChosenOrigin, isMapVisible]);
 }

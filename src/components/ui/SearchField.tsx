@@ -51,7 +51,6 @@ export function SearchField({
         onSubmitEditing={onSubmit}
         onFocus={onFocus}
         autoFocus={autoFocus}
-        selectTextOnFocus
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -62,7 +62,7 @@ export class PlaceRanking {
       const { lats, lngs } = names.tables[entry];
       const row = names.rows[entry];
       const distanceKm = getDistanceKm(near, { lat: lats[row], lng: lngs[row] });
-      score += MAX_NEARNESS_BONUS / (1 + distanceKm / HALF_BONUS_DISTANCE_KM);
+      score += MAX_NEARNESS_BONUS / (1 + (distanceKm / HALF_BONUS_DISTANCE_KM) ** 2);
     }
     if (score <= this.minScore) return;
 

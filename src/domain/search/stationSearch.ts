@@ -1,5 +1,5 @@
 import type { FilterState } from '../filter';
-import type { Coordinates } from '../geo';
+import { getCenteredBounds, getDistanceKm, type Bounds, type Coordinates } from '../geo';
 import type { IsoDate } from '../station';
 import type { StationIndex, StationSelection } from '../stationIndex/stationIndex';
 import { foldText } from '../text';
@@ -28,10 +28,12 @@ export interface SearchResult {
 const SUGGESTION_COUNT = 4;
 /** A station that matches a place's name, and is this close to it, lies in that place. */
 const PLACE_RADIUS_KM = 50;
+/** Covers the district that many stations give as their city. */
+const TOWN_RADIUS_DEGREES = 1;
 
 /**
- * The stations that match the text. When none does, or the text is a PIN code, the stations around
- * the place that it names. A state's name always lists that state alone.
+ * The stations that match the text. When none does, or the text is a PIN code or a neighbourhood,
+ * the stations around the place that it names. A state's name always lists that state alone.
  */
 export function searchStations(input: SearchInput): SearchResult {
   const { stations, places, filter, today, near } = input;
@@ -44,15 +46,19 @@ export function searchStations(input: SearchInput): SearchResult {
       quality === 'prefix' ||
       (quality === 'similar' && matches[0].place === place),
   );
-  const [best] = suggestions;
-  const namesPlace =
-    best &&
-    best.quality !== 'partial' &&
-    parseQuery(filter.query).state === null &&
-    (selection.count === 0 || best.place.kind === 'pincode');
-  return namesPlace
-    ? { ...selectTermStations(input), typedPlace: best.place, suggestions }
-    : { selection, stationQuery: filter.query, typedPlace: null, suggestions };
+  const textResult = { selection, stationQuery: filter.query, typedPlace: null, suggestions };
+  return isAboutPlace(textResult)
+    ? { ...selectTermStations(input), typedPlace: suggestions[0].place, suggestions }
+    : textResult;
+}
+
+function isAboutPlace(result: SearchResult): boolean {
+  const [best] = result.suggestions;
+  if (!best || best.quality === 'partial' || parseQuery(result.stationQuery).state) return false;
+  if (result.selection.count === 0 || best.place.kind === 'pincode') return true;
+  if (best.quality !== 'exact' || best.place.kind !== 'neighbourhood') return false;
+  const { isInPlace, isNamedByQuery } = describeNearestMatch(result, best.place);
+  return isInPlace && !isNamedByQuery;
 }
 
 /** The stations of the typed brand and product, for a query whose other words name a place. */
@@ -64,14 +70,46 @@ export function selectTermStations({ stations, filter, today }: SearchInput): Se
 
 /** The place that the Search key chooses. Null when the text is rather a station's name. */
 export function findSubmittedPlace(result: SearchResult): Place | null {
-  const { selection, stationQuery, suggestions } = result;
-  if (result.typedPlace || suggestions.length === 0) return result.typedPlace;
-  const [{ place, quality }] = suggestions;
-  const [nearest] = selection.listStations(place, 1);
-  if (!nearest) return place;
+  if (result.typedPlace || result.suggestions.length === 0) return result.typedPlace;
+  const [{ place, quality }] = result.suggestions;
+  if (result.selection.count === 0) return place;
   if (quality === 'prefix') return null;
-  if ((nearest.distanceKm ?? 0) <= PLACE_RADIUS_KM) return place;
-  const name = foldText(nearest.station.name);
-  const isStationName = parseQuery(stationQuery).words.every((word) => name.includes(word));
-  return quality === 'exact' && !isStationName ? place : null;
+  const { isInPlace, isNamedByQuery } = describeNearestMatch(result, place);
+  return isInPlace || (quality === 'exact' && !isNamedByQuery) ? place : null;
+}
+
+/**
+ * What the map shows of `result`: its stations, or the typed place and its nearest one. For a town's
+ * name it leaves out distant matches, such as a pump on Agra Road in Mumbai.
+ */
+export function getResultBounds({
+  selection,
+  typedPlace,
+  suggestions,
+}: SearchResult): Bounds | null {
+  if (typedPlace) {
+    const [nearest] = selection.listStations(typedPlace, 1);
+    return getCenteredBounds(typedPlace, nearest?.station ?? typedPlace);
+  }
+  const [best] = suggestions;
+  if (best?.quality !== 'exact' || best.place.kind !== 'town') return selection.getBounds();
+  const { lat, lng } = best.place;
+  const townBounds = getCenteredBounds(best.place, {
+    lat: lat + TOWN_RADIUS_DEGREES,
+    lng: lng + TOWN_RADIUS_DEGREES,
+  });
+  return selection.selectWithin(townBounds).getBounds() ?? selection.getBounds();
+}
+
+/** `selection` must not be empty. */
+function describeNearestMatch(
+  { selection, stationQuery }: SearchResult,
+  place: Place,
+): { isInPlace: boolean; isNamedByQuery: boolean } {
+  const [{ station }] = selection.listStations(place, 1);
+  const name = foldText(station.name);
+  return {
+    isInPlace: getDistanceKm(place, station) <= PLACE_RADIUS_KM,
+    isNamedByQuery: parseQuery(stationQuery).words.every((word) => name.includes(word)),
+  };
 }
