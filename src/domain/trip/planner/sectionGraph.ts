@@ -1,6 +1,6 @@
 import { getDistanceKm, type Coordinates } from '../../geo';
 import type { Steps } from '../../steps';
-import { findLocalWay, type Access, type Site } from '../roads/site';
+import { ACCESS_SLACK_KM, findLocalWay, type Access, type Site } from '../roads/site';
 import type { FuelPump } from './fuelPumps';
 import type { PlanContext } from './planContext';
 
@@ -70,7 +70,7 @@ export function* buildSectionGraph(
     lengthKm: findLocalWay(from, sites[node - endNode]).lengthKm,
   });
   addSite(router.getSite(end));
-  const startArcs = [...listHighwayArcs(startSite), getLocalArc(startSite, endNode)];
+  const directArcs = [getLocalArc(startSite, endNode)];
   for (let index = 0; index < allPumps.length; index++) {
     if (index % 64 === 0) yield;
     const { station } = allPumps[index];
@@ -81,8 +81,9 @@ export function* buildSectionGraph(
     const node = endNode + pumps.push(allPumps[index]);
     remainingKms[node] = remainingKm;
     addSite(router.getSite(station));
-    startArcs.push(getLocalArc(startSite, node));
+    if (startKm <= ACCESS_SLACK_KM) directArcs.push(getLocalArc(startSite, node));
   }
+  const startArcs = [...listHighwayArcs(startSite), ...directArcs];
 
   function getArcs(node: number): NodeArc[] {
     if (node < endNode) return junctionArcs[node];

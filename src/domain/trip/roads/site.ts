@@ -6,8 +6,8 @@ import type { LinePoint } from './polylineIndex';
 export const OFF_HIGHWAY_FACTOR = 1.3;
 /** The nearest highway may lead the wrong way, so those this much further away count too. */
 export const ACCESS_SLACK_KM = 8;
-/** Half of all pumps need only the first radius. Beyond the last, a position has no road. */
-const SEARCH_RADII_KM = [2, 20, 75];
+/** Most pumps need only the first radius. Beyond the last, a position has no road. */
+const SEARCH_RADII_KM = [5, 15, 35, 75];
 
 /** A way between a site and an edge. */
 export interface Access {
@@ -52,12 +52,13 @@ export function createSite(network: RoadNetwork, position: Coordinates): Site {
 /** Nearest first. */
 function findAccessPoints(network: RoadNetwork, position: Coordinates): LinePoint[] {
   for (const radiusKm of SEARCH_RADII_KM) {
-    const points = network.index
-      .findNearestPoints(position, radiusKm + ACCESS_SLACK_KM)
+    const points = network.index.findNearestPoints(position, radiusKm + ACCESS_SLACK_KM);
+    let nearestKm = Infinity;
+    for (const { offsetKm } of points) if (offsetKm < nearestKm) nearestKm = offsetKm;
+    if (nearestKm > radiusKm) continue;
+    return points
+      .filter(({ offsetKm }) => offsetKm <= nearestKm + ACCESS_SLACK_KM)
       .sort((a, b) => a.offsetKm - b.offsetKm);
-    if (points.length > 0 && points[0].offsetKm <= radiusKm) {
-      return points.filter(({ offsetKm }) => offsetKm <= points[0].offsetKm + ACCESS_SLACK_KM);
-    }
   }
   return [];
 }
