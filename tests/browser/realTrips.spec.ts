@@ -12,7 +12,8 @@ import { planTrip } from '../../src/domain/trip/planTrip';
 import type { RoutePlan } from '../../src/domain/trip/tripPlan';
 import { FeedServer } from './support/feedServer';
 
-const { OUTLET_DATASET_DIR, ROAD_DATA_FILE } = process.env;
+const OUTLET_DATASET_DIR = process.env.OUTLET_DATASET_DIR;
+const ROAD_DATA_FILE = process.env.ROAD_DATA_FILE;
 const SETUP_TIMEOUT_MS = 600_000;
 /** A city reaches this far from its centre. */
 const CITY_RADIUS_KM = 25;

@@ -33,7 +33,7 @@ export function rankByDistance(
 }
 
 /** The tie-breaker of every ordering, so that a longer page starts with the shorter one. */
-export function compareIds(a: RowReference, b: RowReference): number {
+function compareIds(a: RowReference, b: RowReference): number {
   return compareKeys(a.block.getId(a.row), b.block.getId(b.row));
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDistanceKm } from '../../../src/domain/geo';
 import { E85, XP100 } from '../support/fixtures';

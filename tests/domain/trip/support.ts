@@ -23,7 +23,7 @@ export function createPetrolPump(name: string, position) {
   return createPump(name, position, [PETROL]);
 }
 
-export function createNetwork(lines) {
+function createNetwork(lines) {
   return runSteps(parseRoads(JSON.stringify(encodeRoads(lines, 'v1'))));
 }
 
