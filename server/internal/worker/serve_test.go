@@ -26,7 +26,7 @@ import (
 func newServingDeployment(t *testing.T) *deployment {
 	outlets := append(sourcetest.NewOutlets(1, 1, 0, "XP100"), sourcetest.NewOutlet(2, 0, "Petrol"))
 	d := newDeployment(t, outlets)
-	maps.Copy(d.environment, map[string]string{"FEED_POLL_INTERVAL": "100ms", "RATE_LIMIT_BURST": "10000000"})
+	maps.Copy(d.environment, map[string]string{"FEED_POLL_INTERVAL": "100ms", "RATE_LIMIT_BURST": "10000000", "DAILY_SUBMISSION_LIMIT": "10000000"})
 	_, err := ingest.Apply(t.Context(), d.store, ingest.Run{Outlets: outlets}, time.Now())
 	require.NoError(t, err)
 	return d
