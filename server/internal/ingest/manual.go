@@ -82,11 +82,9 @@ type manualMerger struct {
 	openStations spatial.Index
 
 	// rowsByStation holds the rows applied so far, by station ID.
-	rowsByStation map[string][]*manual.Row
-	// originals holds each of those stations as it was stored. It lacks the new ones.
-	originals map[string]station.Station
-	applied   []appliedRow
-	errors    []manual.CellError
+	rowsByStation map[string]*stationRows
+	applied       []appliedRow
+	errors        []manual.CellError
 }
 
 type appliedRow struct {
@@ -101,8 +99,7 @@ func newManualMerger(input ManualImport, stored []station.Station, overlay corre
 		checker:       plausibility.NewChecker(stored),
 		stations:      slices.Grow(slices.Clone(stored), len(input.Rows)),
 		stationsByID:  make(map[string]*station.Station, len(stored)),
-		rowsByStation: map[string][]*manual.Row{},
-		originals:     map[string]station.Station{},
+		rowsByStation: map[string]*stationRows{},
 	}
 	for i := range m.stations {
 		m.indexStation(&m.stations[i])
@@ -134,7 +131,7 @@ func (m *manualMerger) applyRow(row *manual.Row) {
 		return
 	}
 	m.setProduct(row, target)
-	m.rowsByStation[target.ID] = append(m.rowsByStation[target.ID], row)
+	m.rowsByStation[target.ID].add(row)
 	m.applied = append(m.applied, appliedRow{row, target})
 }
 
@@ -144,11 +141,9 @@ func (m *manualMerger) checkProduct(row *manual.Row, target *station.Station) *m
 		return refuseCell(row, manual.ColumnProduct, "%s belongs to %s, and this station's brand is %s: correct the product or the station",
 			product.Name, owner.DisplayName(), target.Brand.DisplayName())
 	}
-	for _, earlier := range m.rowsByStation[target.ID] {
-		if earlier.Product.Name == product.Name && earlier.Product.VerifiedAt.Equal(product.VerifiedAt) && earlier.Product != product {
-			return refuseCell(row, manual.ColumnProduct,
-				"row %d gives %s at this station another price or source for the same date: delete one of the rows", earlier.Number, product.Name)
-		}
+	if earlier := m.rowsByStation[target.ID].byDate[getDatedProduct(row)]; earlier != nil && earlier.Product != product {
+		return refuseCell(row, manual.ColumnProduct,
+			"row %d gives %s at this station another price or source for the same date: delete one of the rows", earlier.Number, product.Name)
 	}
 	return nil
 }
@@ -163,7 +158,7 @@ func (m *manualMerger) setProduct(row *manual.Row, target *station.Station) {
 		station.SortProducts(target.Products)
 		return
 	}
-	isFromThisFile := slices.ContainsFunc(m.rowsByStation[target.ID], func(earlier *manual.Row) bool { return earlier.Product.Name == product.Name })
+	isFromThisFile := m.rowsByStation[target.ID].latest[product.Name] != nil
 	if stored.VerifiedAt.After(product.VerifiedAt) && (isFromThisFile || !m.input.ReplaceNewer) {
 		return
 	}

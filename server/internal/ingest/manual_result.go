@@ -54,8 +54,8 @@ func (m *manualMerger) describeRow(row appliedRow) RowResult {
 	result.Product = *shown
 
 	var shownBefore *station.Product
-	if original, wasStored := m.originals[row.target.ID]; wasStored {
-		before, _ := m.overlay.Apply(original)
+	if original := m.rowsByStation[row.target.ID].original; original != nil {
+		before, _ := m.overlay.Apply(*original)
 		shownBefore = findPublishedProduct(before, row.Product.Name)
 		result.Notes = describeDetailChanges(before.Details, after.Details)
 	}
@@ -95,10 +95,8 @@ func explainAbsence(row appliedRow, after correction.Corrected, expired []statio
 }
 
 func (m *manualMerger) explainOutdatedRow(row appliedRow) string {
-	for _, other := range m.rowsByStation[row.target.ID] {
-		if other.Product.Name == row.Product.Name && other.Product.VerifiedAt.After(row.Product.VerifiedAt) {
-			return fmt.Sprintf("row %d has a later date", other.Number)
-		}
+	if latest := m.rowsByStation[row.target.ID].latest[row.Product.Name]; latest.Product.VerifiedAt.After(row.Product.VerifiedAt) {
+		return fmt.Sprintf("row %d has a later date", latest.Number)
 	}
 	return "if the stored date is a mistake, repeat with --replace-newer"
 }

@@ -34,8 +34,8 @@ func (m *manualMerger) resolveStation(row *manual.Row) (*station.Station, *manua
 	if target.Retired {
 		return nil, refuseCell(row, manual.ColumnStationID, "%s is retired, so it is not published: leave the ID empty and describe it as a new station", target.ID)
 	}
-	if _, exists := m.originals[target.ID]; !exists && len(m.rowsByStation[target.ID]) == 0 {
-		m.originals[target.ID] = *target
+	if m.rowsByStation[target.ID] == nil {
+		m.rowsByStation[target.ID] = newStationRows(new(*target))
 	}
 	return target, nil
 }
@@ -65,20 +65,21 @@ func (m *manualMerger) addStation(row *manual.Row, id string) (*station.Station,
 	m.stations = append(m.stations, added)
 	target := &m.stations[len(m.stations)-1]
 	m.indexStation(target)
+	m.rowsByStation[id] = newStationRows(nil)
 	return target, nil
 }
 
 // updateDetails gives a manual station the details that row fills in, unless the row is older than they are.
 func (m *manualMerger) updateDetails(row *manual.Row, target *station.Station) *manual.CellError {
 	earlierRows := m.rowsByStation[target.ID]
-	for _, earlier := range earlierRows {
+	for _, earlier := range earlierRows.describing {
 		if fillDetails(earlier.Details, row.Details) != fillDetails(row.Details, earlier.Details) {
 			return refuseCell(row, manual.ColumnName, "row %d gives this station another name, position, address or phone: make the rows agree", earlier.Number)
 		}
 	}
 	verifiedAt := row.Product.VerifiedAt
-	isNewest := !verifiedAt.Before(target.DetailsCapturedAt) || m.input.ReplaceNewer && len(earlierRows) == 0
-	if !isNewest && !m.input.ReplaceNewer && verifiedAt.Before(m.originals[target.ID].DetailsCapturedAt) {
+	isNewest := !verifiedAt.Before(target.DetailsCapturedAt) || m.input.ReplaceNewer && len(earlierRows.latest) == 0
+	if original := earlierRows.original; original != nil && verifiedAt.Before(original.DetailsCapturedAt) && !m.input.ReplaceNewer {
 		return nil
 	}
 
@@ -131,9 +132,9 @@ func (m *manualMerger) checkNotDuplicate(row *manual.Row, s *station.Station) *m
 			continue
 		}
 		metres := nearby.DistanceKm * 1000
-		if _, wasStored := m.originals[nearby.ID]; !wasStored && len(m.rowsByStation[nearby.ID]) > 0 {
+		if rows := m.rowsByStation[nearby.ID]; rows != nil && rows.original == nil && len(rows.describing) > 0 {
 			return m.refuseUnlessConfirmed(row, manual.ColumnLatitude,
-				"the station of row %d is %.0f m away: give both rows the same position", m.rowsByStation[nearby.ID][0].Number, metres)
+				"the station of row %d is %.0f m away: give both rows the same position", rows.describing[0].Number, metres)
 		}
 		return m.refuseUnlessConfirmed(row, manual.ColumnStationID, "%s is stored %.0f m from this position: enter its ID, %s", nearby.Name, metres, nearby.ID)
 	}
