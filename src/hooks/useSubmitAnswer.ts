@@ -37,7 +37,7 @@ export function useSubmitAnswer(
     const { localId } = result;
     if (!localId) return showResult(result);
     showResult(result, {
-      action: { label: t('common.undo'), onPress: () => void undoAnswer(localId) },
+      action: { label: t('evidence.undo.action'), onPress: () => void undoAnswer(localId) },
       durationMs: UNDO_DURATION_MS,
     });
   };

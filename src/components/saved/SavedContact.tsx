@@ -18,16 +18,16 @@ export function SavedContact({ saved, action }: Props): ReactElement {
   const station = saved.contact && { ...saved, ...saved.contact };
   return (
     <View className="gap-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row items-center gap-3">
         <BrandTile brand={saved.brand} />
-        <View className="flex-1">
-          <Text variant="name">{saved.name}</Text>
-          <Text variant="secondary" color="muted">
-            {joinPhrases(saved.brand, station ? formatAddress(station) : formatLocality(saved))}
-          </Text>
-        </View>
+        <Text variant="name" className="flex-1">
+          {saved.name}
+        </Text>
         {action}
       </View>
+      <Text variant="secondary" color="muted">
+        {joinPhrases(saved.brand, station ? formatAddress(station) : formatLocality(saved))}
+      </Text>
       {station && <ContactButtons station={station} />}
     </View>
   );

@@ -12,7 +12,7 @@ export const SUBMISSION_SCENARIOS: Record<string, (context: ScenarioContext) => 
     await press(t('evidence.answer.unavailable'));
     await getButton(t('evidence.goThere')).scrollIntoViewIfNeeded();
     await capture('answer-out');
-    await expect(getButton(t('common.undo'))).toBeHidden();
+    await expect(getButton(t('evidence.undo.action'))).toBeHidden();
     await page.route('**/confirmations', (route) => route.fulfill({ status: 400, json: {} }));
     await press(t('evidence.answer.available'));
     await expectText(t('unsent.cause.rejected'));
