@@ -103,9 +103,14 @@ func (d *decision) saveCorrection() error {
 	if err := d.tx.SaveCorrection(d.ctx, &d.created); err != nil {
 		return err
 	}
+	// A rider may have meant a product that a maintainer has since removed. But what
+	// the feed shows as "It was out" follows from the products that remain.
+	products := d.target.Stored.Products
+	if d.created.Kind == correction.KindClearUnavailability {
+		products = d.target.Products
+	}
 	answered := slices.DeleteFunc(slices.Concat(d.target.ReportGroups, d.target.FindGroups), func(group storage.ReportGroup) bool {
-		// A rider may have meant a product that a maintainer has since removed.
-		return !d.created.Answers(group.Reason, group.Subject, d.target.Stored.Products)
+		return !d.created.Answers(group.Reason, group.Subject, products)
 	})
 	return d.tx.ResolveReports(d.ctx, &d.created, answered, storage.ReportRange{FirstID: d.form.FirstReportID, LastID: d.form.LastReportID})
 }

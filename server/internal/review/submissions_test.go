@@ -103,6 +103,17 @@ func TestMaintainerClearsAnUnavailabilityAtOnce(t *testing.T) {
 	}
 }
 
+func TestUnavailabilityOfAGradesLastProductCanBeCleared(t *testing.T) {
+	f := newFixture(t)
+	f.importOutlets(newOutlet(1, 1, "XP100", "Petrol", "XP95"))
+	f.clickButton(f.getPage(stationPath), "Remove XP95", "")
+	f.saveReport("iocl-1", report.ReasonGradeNotAvailable, station.GradeE20, "")
+
+	f.clickButton(f.getPage(stationPath), "Clear “It was out”", "")
+
+	assert.Nil(t, f.buildFeed().Products[1].RiderUnavailableAt)
+}
+
 func TestConfirmationThatArrivesAfterThePageIsNotCleared(t *testing.T) {
 	f := newFixture(t)
 	f.saveConfirmation(time.Now().Add(-time.Minute))
