@@ -83,6 +83,20 @@ for (const [answer, expectedText] of [
   });
 }
 
+test('a find reaches MySQL', async ({ page, feedServer }) => {
+  const { launch, openStation, press } = createAppDriver(page);
+  await launch();
+  await openStation(STATION_NAME);
+
+  await press('This pump also sells…');
+  await page.getByRole('radio', { name: /^E85/ }).click();
+  await press('Submit');
+
+  await expect
+    .poll(() => listStoredReports(feedServer))
+    .toEqual([{ station_id: 'iocl-900001', reason: 'also_sells', note: null }]);
+});
+
 test('a double click on Remove in Saved removes one station', async ({ page }) => {
   const { launch, press, expectText } = createAppDriver(page);
   await launch();
