@@ -9,11 +9,11 @@ export function useUndoableTripChange(): (change: () => void, message: string) =
   const { trip } = useStores();
   const showToast = useShowToast();
   return (change, message) => {
-    const { draft, replaceDraft } = trip.getState();
+    const { draft, userPosition, replaceDraft } = trip.getState();
     change();
     showToast({
       text: message,
-      action: { label: t('common.undo'), onPress: () => replaceDraft(draft) },
+      action: { label: t('common.undo'), onPress: () => replaceDraft(draft, userPosition) },
     });
   };
 }

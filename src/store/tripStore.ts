@@ -35,7 +35,7 @@ export interface TripState {
    */
   userPosition: Coordinates | null;
   load(): Promise<void>;
-  replaceDraft(draft: TripDraft): void;
+  replaceDraft(draft: TripDraft, userPosition?: Coordinates | null): void;
   /** Replaces the start or destination, or appends a via point. */
   setWaypoint(role: WaypointRole, waypoint: Waypoint): void;
   removeVia(viaIndex: number): void;
@@ -75,8 +75,8 @@ export function createTripStore(storage: KeyValueStorage): StoreApi<TripState> {
         await attemptStorage(stored.read().then((draft) => set({ draft })));
       },
 
-      replaceDraft(draft) {
-        set({ userPosition: null });
+      replaceDraft(draft, userPosition = null) {
+        set({ userPosition });
         changeDraft(draft);
       },
 

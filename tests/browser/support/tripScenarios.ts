@@ -25,7 +25,6 @@ async function clearTrip({ t, press }: ScenarioContext) {
   await press(t('trip.form.clear'));
 }
 
-/** A virtualised list renders its footer's neighbours only when they are near. */
 async function scrollToEnd({ page, t }: ScenarioContext) {
   await page.getByText(t('trip.roads.credit')).scrollIntoViewIfNeeded();
 }
@@ -86,14 +85,12 @@ export const TRIP_SCENARIOS: Record<string, (context: ScenarioContext) => Promis
   async 'trip with a dry stretch'(context) {
     const { t, press, expectText, capture } = context;
     await openTripTab(context);
-    await planTrip(context, 'Bengaluru', 'Kalaburagi');
+    await setRange(context, 150);
+    await planTrip(context, 'Bengaluru', 'Hyderabad');
     await expectText(t('trip.verdict.e20Offer'));
     await capture('trip-e20-offer');
     await press(/MB/);
     await expectText(t('e20.outcome.updated'));
-    await clearTrip(context);
-    await setRange(context, 150);
-    await planTrip(context, 'Bengaluru', 'Hyderabad');
     await expectText(/E20.*E\d/);
     await capture('trip-top-up');
     await scrollToEnd(context);
