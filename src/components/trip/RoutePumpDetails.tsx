@@ -29,7 +29,7 @@ export function RoutePumpDetails({
       <View className="flex-1 gap-1.5">
         <View>
           <View className="flex-row flex-wrap items-baseline gap-x-3">
-            <Text variant="name" className="min-w-[60%] flex-1">
+            <Text variant="name" className="min-w-[70%] flex-1">
               {station.name}
             </Text>
             <Text variant="button">{getRouteKmLabel(pump, t)}</Text>
