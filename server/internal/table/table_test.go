@@ -90,6 +90,13 @@ func TestWorkbookNumberIsNotRoundedByItsFormat(t *testing.T) {
 	assert.Equal(t, []string{"12.9691"}, readRows(t, saveWorkbook(t, workbook))[0].Cells)
 }
 
+func TestWorkbookNumberLosesItsExponentButTextDoesNot(t *testing.T) {
+	workbook := newWorkbook(t, nil, "9.19E+11")
+	require.NoError(t, workbook.SetCellDefault("Sheet1", "A4", "8.41E+01"))
+
+	assert.Equal(t, []string{"84.1", "9.19E+11"}, readRows(t, saveWorkbook(t, workbook))[0].Cells)
+}
+
 func TestWorkbookDateIsReadInEitherEpoch(t *testing.T) {
 	for _, usesEpoch1904 := range []bool{false, true} {
 		workbook := newWorkbook(t)

@@ -9,6 +9,7 @@ import (
 	"math"
 	"regexp"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/xuri/excelize/v2"
@@ -69,9 +70,25 @@ func openSheet(workbook *excelize.File, sheet string, isHeader func(cells []stri
 		}
 		rowNumber++
 		cells, err := rows.Columns(excelize.Options{RawCellValue: true})
+		for index, cell := range cells {
+			cells[index] = formatStoredNumber(workbook, sheet, index, rowNumber, cell)
+		}
 		return Row{rowNumber, cells}, err
 	}}
 	return opened, opened.findHeader(isHeader)
+}
+
+// formatStoredNumber returns cell without an exponent if the workbook stores it as a number, which is exact in any notation.
+func formatStoredNumber(workbook *excelize.File, sheet string, columnIndex, rowNumber int, cell string) string {
+	number, err := strconv.ParseFloat(cell, 64)
+	if err != nil || !strings.ContainsAny(cell, "Ee") {
+		return cell
+	}
+	cellType, err := workbook.GetCellType(sheet, FormatColumn(columnIndex)+strconv.Itoa(rowNumber))
+	if err != nil || cellType != excelize.CellTypeUnset && cellType != excelize.CellTypeNumber {
+		return cell
+	}
+	return strconv.FormatFloat(number, 'f', -1, 64)
 }
 
 // ParseDateSerial reads the day number as which a spreadsheet stores a date. The result is in UTC.
