@@ -1,6 +1,7 @@
 package place
 
 import (
+	"math"
 	"regexp"
 	"slices"
 	"strings"
@@ -56,7 +57,8 @@ func indexMentions(outlets []*station.Station, offices []PostOffice, addressName
 // findNear returns a sample for each outlet within radiusKm of centre that mentions name.
 func (index mentionIndex) findNear(name string, centre station.Position, radiusKm float64) (samples []sample) {
 	for _, outlet := range index[station.FoldKey(name)] {
-		if outlet.Position.DistanceKm(centre) <= radiusKm {
+		// The latitude rules out most outlets without the cost of a distance.
+		if math.Abs(outlet.Position.Lat-centre.Lat)*kmPerLatitudeDegree <= radiusKm && outlet.Position.DistanceKm(centre) <= radiusKm {
 			samples = append(samples, sample{outlet.Position, 1})
 		}
 	}
