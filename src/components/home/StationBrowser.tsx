@@ -26,7 +26,7 @@ import { StationNotices } from './StationNotices';
 
 const ESTIMATED_CONTROLS_HEIGHT = 112;
 /** The map keeps this much of its height, however much the controls cover. */
-const MIN_MAP_HEIGHT = 96;
+const MIN_MAP_HEIGHT = 64;
 const SHORT_SCREEN_HEIGHT = 720;
 
 /** The map and the list, under one search bar and filter. */
@@ -48,7 +48,7 @@ export function StationBrowser(): ReactElement {
   const bottomInset = clearance + (card ? cardHeight + FLOATING_GAP : 0);
   const { height } = useWindowDimensions();
   const isShortScreen = height < SHORT_SCREEN_HEIGHT;
-  const mapBottomInset = bottomInset + NEAR_ME_BUTTON_HEIGHT;
+  const mapPadding = getMapPadding(height, controlsBottom, bottomInset);
 
   useSearchCamera(search, isMapVisible, finder.setCameraBounds);
   useBackButton(useIsFocused() && search.isOpen, search.close);
@@ -79,8 +79,8 @@ export function StationBrowser(): ReactElement {
       <HomeMap
         selection={isMapVisible ? search.selection : null}
         finder={finder}
-        topInset={Math.max(0, Math.min(controlsBottom, height - mapBottomInset - MIN_MAP_HEIGHT))}
-        bottomInset={mapBottomInset}
+        topInset={mapPadding.top}
+        bottomInset={mapPadding.bottom}
         onRegionChange={pan.reportRegion}
         onBackgroundPress={search.close}
       />
@@ -132,4 +132,17 @@ export function StationBrowser(): ReactElement {
       )}
     </View>
   );
+}
+
+/** Keeps fitted results clear of the controls and the card and, where there is room, of Near Me. */
+function getMapPadding(
+  screenHeight: number,
+  controlsBottom: number,
+  bottomInset: number,
+): { top: number; bottom: number } {
+  const spareHeight = screenHeight - controlsBottom - bottomInset - MIN_MAP_HEIGHT;
+  return {
+    top: Math.max(0, controlsBottom + Math.min(0, spareHeight)),
+    bottom: bottomInset + Math.max(0, Math.min(NEAR_ME_BUTTON_HEIGHT, spareHeight)),
+  };
 }
