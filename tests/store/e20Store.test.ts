@@ -188,6 +188,15 @@ describe('updates', () => {
     expect(countDownloads(app)).toBe(1);
   });
 
+  test('week-old blocks that a trip reads with E20 off are downloaded again', async () => {
+    const app = await relaunchWithE20Off(await launchWithE20());
+    app.server.publish(STATIONS.slice(0, 16));
+    await resumeAfter(app, 7 * DAY_DURATION_MS);
+    await awaitWithTimers(app.e20.getState().load());
+    await advanceTime();
+    expect(app.e20.getState().stored.stationCount).toBe(3);
+  });
+
   async function launchWithFailedWeeklyUpdate() {
     const app = await launchWithE20();
     app.server.publish(STATIONS);

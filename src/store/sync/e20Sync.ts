@@ -11,14 +11,14 @@ interface E20SyncStores {
 }
 
 /**
- * While E20 is selected, reads its blocks after the main feed's first stations are shown, and
- * revalidates them after each successful refresh of the main feed.
+ * While E20 is selected, reads its blocks after the main feed's first stations are shown. Blocks that
+ * are in use, for the filter or for a trip, are revalidated while the main feed can be refreshed.
  */
 export function startE20Sync({ feed, e20, filter }: E20SyncStores): Unsubscribe {
   async function prepareE20(): Promise<void> {
-    if (!filter.getState().grades.includes('E20') || feed.getState().status === 'loading') return;
+    if (feed.getState().status === 'loading') return;
     const { load, refreshIfDue } = e20.getState();
-    await load();
+    if (filter.getState().grades.includes('E20')) await load();
     const { isRefreshing, failure } = feed.getState();
     if (!isRefreshing && !failure) await refreshIfDue();
   }
@@ -26,6 +26,9 @@ export function startE20Sync({ feed, e20, filter }: E20SyncStores): Unsubscribe 
   const subscriptions = [
     feed.subscribe((state, previous) => {
       if (isRefreshSuccess(state, previous) || state.status !== previous.status) void prepareE20();
+    }),
+    e20.subscribe((state, previous) => {
+      if (state.status === 'ready' && previous.status !== 'ready') void prepareE20();
     }),
     filter.subscribe((_, previous) => {
       if (!previous.grades.includes('E20')) void prepareE20();
