@@ -19,10 +19,11 @@ export function useSearchCamera(
     if (bounds) setCameraBounds(bounds);
   });
   const isEmpty = selection.count === 0;
+  const placeId = suggestions[0]?.place.id;
   useEffect(() => {
     // The card of the nearest station moves the camera to a chosen place.
     if (!isMapVisible || hasChosenOrigin || isEmptyQuery(parseQuery(query))) return;
     const timer = setTimeout(fitResults, CAMERA_FIT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [query, suggestions[0]?.place.id, isEmpty, hasChosenOrigin, isMapVisible]);
+  }, [query, placeId, isEmpty, hasChosenOrigin, isMapVisible]);
 }

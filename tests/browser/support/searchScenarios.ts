@@ -25,10 +25,11 @@ export const SEARCH_SCENARIOS: Record<string, (context: ScenarioContext) => Prom
     await press(/^Bengaluru, /);
     await press(t('search.clear'));
     await press(t('search.clearRecentLabel'));
+    await expectText(t('search.cleared'));
     const { width, height } = page.viewportSize();
-    await page.mouse.move(width * 0.1, height / 2);
+    await page.mouse.move(width * 0.1, height * 0.3);
     await page.mouse.down();
-    await page.mouse.move(width * 0.4, height / 2, { steps: 4 });
+    await page.mouse.move(width * 0.4, height * 0.3, { steps: 4 });
     await page.mouse.up();
     await expectText(t('search.listArea'));
     await capture('map-panned');
