@@ -1,6 +1,6 @@
 import type { Point } from '../mercator';
 import type { MapMarker } from './mapMarker';
-import { getMarkerSize, MAX_CLUSTER_DIAMETER } from './markerSize';
+import { DOT_DIAMETER, getMarkerSize, MAX_CLUSTER_DIAMETER } from './markerSize';
 
 /** The empty space around a marker. A dot has more, so that a finger can tell two dots apart. */
 const FULL_MARGIN = 1;
@@ -15,10 +15,21 @@ export interface Footprint extends Point {
   halfLength: number;
 }
 
-export function createFootprint(marker: MapMarker, { x, y }: Point): Footprint {
+export function createFootprint(marker: MapMarker, point: Point): Footprint {
+  if (marker.isDot) return createDotFootprint(marker, point);
   const { width, height } = getMarkerSize(marker);
-  const radius = height / 2 + (marker.isDot ? DOT_MARGIN : FULL_MARGIN);
-  return { marker, x, y, radius, halfLength: (width - height) / 2 };
+  return {
+    marker,
+    x: point.x,
+    y: point.y,
+    radius: height / 2 + FULL_MARGIN,
+    halfLength: (width - height) / 2,
+  };
+}
+
+/** The footprint that `marker` would have as a dot. */
+export function createDotFootprint(marker: MapMarker, { x, y }: Point): Footprint {
+  return { marker, x, y, radius: DOT_DIAMETER / 2 + DOT_MARGIN, halfLength: 0 };
 }
 
 /** Footprints in horizontal bands, so that a search for overlaps reads only three bands. */
@@ -33,21 +44,20 @@ export class FootprintIndex {
   }
 
   /** Another marker whose footprint overlaps `footprint`. */
-  findOverlap(footprint: Footprint): MapMarker | undefined {
-    const band = Math.floor(footprint.y / BAND_HEIGHT);
+  findOverlap({ marker, x, y, radius, halfLength }: Footprint): MapMarker | undefined {
+    const band = Math.floor(y / BAND_HEIGHT);
     for (let offset = -1; offset <= 1; offset++) {
-      const overlap = this.footprintsByBand
-        .get(band + offset)
-        ?.find((other) => isOverlapping(footprint, other));
-      if (overlap) return overlap.marker;
+      const others = this.footprintsByBand.get(band + offset) ?? [];
+      // A callback for each pair is slow on Hermes.
+      for (let index = 0; index < others.length; index++) {
+        const other = others[index];
+        const minDistance = radius + other.radius;
+        const gapX = (x < other.x ? other.x - x : x - other.x) - halfLength - other.halfLength;
+        if (gapX >= minDistance || other.marker.key === marker.key) continue;
+        const squaredDistance = (gapX > 0 ? gapX * gapX : 0) + (y - other.y) * (y - other.y);
+        if (squaredDistance < minDistance * minDistance) return other.marker;
+      }
     }
     return undefined;
   }
-}
-
-function isOverlapping(a: Footprint, b: Footprint): boolean {
-  const minDistance = a.radius + b.radius;
-  const gapX = (a.x < b.x ? b.x - a.x : a.x - b.x) - a.halfLength - b.halfLength;
-  if (gapX >= minDistance || a.marker.key === b.marker.key) return false;
-  return Math.hypot(Math.max(0, gapX), a.y - b.y) < minDistance;
 }

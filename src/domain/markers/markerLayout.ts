@@ -1,5 +1,5 @@
 import { type Point, projectCoordinates, unprojectPoint } from '../mercator';
-import { createFootprint, type Footprint, FootprintIndex } from './footprint';
+import { createDotFootprint, createFootprint, type Footprint, FootprintIndex } from './footprint';
 import { compareMarkerKeys, type MapMarker, MIN_UNCLUSTERED_ZOOM } from './mapMarker';
 import { addSavedMarkers, addSelectedMarker, type PinnedStations } from './pinnedStations';
 
@@ -38,7 +38,7 @@ export function layOutMarkers(
   };
   for (const { marker, point } of candidates) {
     if (marker.kind === 'cluster') continue;
-    dotsByCategory[marker.category].addFootprint(createFootprint(toDot(marker), point));
+    dotsByCategory[marker.category].addFootprint(createDotFootprint(marker, point));
   }
 
   const placed = new FootprintIndex();

@@ -38,6 +38,21 @@ export class Grid {
     return [below - 1, below, below + 1, cellId - 1, cellId + 1, above - 1, above, above + 1];
   }
 
+  /** Lists each of `positions` under the four cells that lie within half a cell of it. */
+  indexByNearbyCells(positions: Coordinates[]): Map<number, Coordinates[]> {
+    const positionsByCell = new Map<number, Coordinates[]>();
+    for (const position of positions) {
+      const below = this.getCellId(
+        position.lat - this.cellSize / 2,
+        position.lng - this.cellSize / 2,
+      );
+      const above = below + this.columnCount;
+      for (const cellId of [below, below + 1, above, above + 1])
+        appendValue(positionsByCell, cellId, position);
+    }
+    return positionsByCell;
+  }
+
   /** The area of all the cells that can have a row inside `bounds`. */
   getCoveringBounds(bounds: Bounds): Bounds {
     const { south, west, north, east } = this.expandBounds(bounds, MAX_OVERHANG_CELLS);

@@ -1,4 +1,4 @@
-import { containsPoint, intersectsBounds, type Bounds, type Coordinates } from '../../geo';
+import { intersectsBounds, type Bounds, type Coordinates } from '../../geo';
 import { countRows, getCentroid, getGroupBounds, type RowGroup } from '../rowGroup';
 import { SPACING_POINTS, type Cluster } from './cluster';
 import { Grid } from './grid';
@@ -22,6 +22,7 @@ export function clusterRegularStations(
   const nearbyGroups = regular.filter((group) => intersectsBounds(group.bounds, cellBounds));
   if (nearbyGroups.length === 0) return [];
   const obstacles = findObstacles(grid.expandBounds(cellBounds, 0.5));
+  const obstaclesByCell = grid.indexByNearbyCells(obstacles);
 
   const clusters: Cluster[] = [];
   grid.partitionGroups(nearbyGroups).forEach((groups, cellId) => {
@@ -29,7 +30,7 @@ export function clusterRegularStations(
     if (!intersectsBounds(clusterBounds, bounds)) return;
     clusters.push({
       key: `regular:${zoom}:${cellId}`,
-      coordinates: choosePosition(grid, cellId, groups, obstacles),
+      coordinates: choosePosition(grid, cellId, groups, obstaclesByCell.get(cellId) ?? []),
       bounds: clusterBounds,
       groups: { ethanolFree: [], flex: [], regular: groups },
     });
@@ -48,13 +49,11 @@ function choosePosition(
   obstacles: Coordinates[],
 ): Coordinates {
   const cell = grid.getCellBounds(cellId);
-  const searchBounds = grid.expandBounds(cell, 0.5);
-  const nearbyObstacles = obstacles.filter(({ lat, lng }) => containsPoint(searchBounds, lat, lng));
 
   /** Exact only above `minClearance`. */
   function getClearance(position: Coordinates, minClearance: number): number {
     let clearance = Math.min(SPACING_POINTS, 2 * grid.getEdgeDistancePoints(position, cell));
-    for (const obstacle of nearbyObstacles) {
+    for (const obstacle of obstacles) {
       if (clearance <= minClearance) break;
       clearance = Math.min(clearance, grid.getDistancePoints(position, obstacle));
     }
