@@ -10,9 +10,9 @@ import {
   resumeAfterDays,
   setConnected,
 } from '../support/renderApp';
+import { createTripServices, planTrip, TRIP_STATIONS } from '../support/tripFixture';
 import {
   chooseOption,
-  chooseWaypoint,
   closeSheet,
   expectNoText,
   expectText,
@@ -185,14 +185,13 @@ describe('navigation', () => {
 
   test('the error screen leads back from a pushed screen that keeps throwing', async () => {
     function StationMap(props) {
-      if (props.waypoints.length > 1) throw new Error('Simulated render failure');
+      if (props.route) throw new Error('Simulated render failure');
       return <MarkerListMap {...props} />;
     }
-    await launchApp(createServices({ StationMap }), '/trip');
-    await chooseWaypoint(/Choose a start/, 'Pune');
-    await chooseWaypoint(/Choose a destination/, 'Mumbai');
+    const services = createTripServices(TRIP_STATIONS, { StationMap });
+    await planTrip('Bengaluru', 'Hyderabad', { services });
     jest.mocked(console.error).mockImplementation(() => undefined);
-    await press('Show on map');
+    await press('Map');
     expectText('Something went wrong');
 
     await press('Back to stations');
