@@ -59,7 +59,7 @@ paths:
   /places:
     get:
       operationId: getPlaces
-      summary: Town and PIN code centres, each the median position of its outlets.
+      summary: The centres of towns, neighbourhoods and PIN codes.
       parameters:
         - $ref: '#/components/parameters/IfNoneMatch'
       responses:
