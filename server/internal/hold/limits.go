@@ -53,12 +53,12 @@ func (c *PriceComparison) Add(oldPrice, newPrice station.Paise) {
 	}
 }
 
-// IsTooLarge judges the recorded listings. Once a run has proved faulty, no minimum count applies.
-func (c *PriceComparison) IsTooLarge(isRunFaulty bool) bool {
+// IsTooLarge judges the recorded listings. Once the source has proved faulty, no minimum count applies.
+func (c *PriceComparison) IsTooLarge(isSourceFaulty bool) bool {
 	comparedCount := len(c.oldPrices)
-	if (isRunFaulty || c.erasedCount >= minErasedCount) && c.erasedCount*100 > (c.erasedCount+comparedCount)*maxErasedPercent {
+	if (isSourceFaulty || c.erasedCount >= minErasedCount) && c.erasedCount*100 > (c.erasedCount+comparedCount)*maxErasedPercent {
 		return true
 	}
-	return (isRunFaulty && comparedCount > 0 || comparedCount >= minMedianCount) &&
+	return (isSourceFaulty && comparedCount > 0 || comparedCount >= minMedianCount) &&
 		station.FindMedian(c.newPrices).DiffersFrom(station.FindMedian(c.oldPrices), maxMedianMovePercent)
 }

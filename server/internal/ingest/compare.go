@@ -20,7 +20,8 @@ type difference struct {
 	prices        hold.PriceComparison
 }
 
-// isTooLarge judges d. pendingCount other stations already wait for the same change.
+// isTooLarge judges d. pendingCount other stations already wait for the same change, and
+// count towards the limits, so that a small run cannot apply a part of that change.
 func (d *difference) isTooLarge(pendingCount int) bool {
 	switch d.key.Kind {
 	case hold.KindListingsLost:
@@ -28,9 +29,9 @@ func (d *difference) isTooLarge(pendingCount int) bool {
 	case hold.KindListingsGained:
 		return hold.IsGainTooLarge(len(d.indexes)+pendingCount, d.baseCount)
 	case hold.KindPrices:
-		return d.prices.IsTooLarge(d.hasFaultyPeer)
+		return d.prices.IsTooLarge(d.hasFaultyPeer || pendingCount > 0)
 	case hold.KindPositions:
-		return hold.AreTooManyPinsMoved(len(d.indexes), d.baseCount)
+		return hold.AreTooManyPinsMoved(len(d.indexes)+pendingCount, d.baseCount+pendingCount)
 	}
 	return false
 }

@@ -255,3 +255,21 @@ func TestDryRunPrintsAChangeAndDoesNotStoreIt(t *testing.T) {
 	require.Contains(t, summary.String(), "Held for a maintainer: IndianOil: XP100 would lose 20 of its 20 listings\n  iocl-1: XP100 is no longer listed\n")
 	require.Empty(t, f.listPendingChanges())
 }
+
+func TestSmallRunCannotApplyPendingPrices(t *testing.T) {
+	f := newFixture(t)
+	f.holdChange(setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 221))
+
+	f.applyPartial(setPrices(newOutlets(1, 2, 2, "XP100", "Petrol"), 221)...)
+
+	require.Equal(t, station.Paise(11050), f.getStation("iocl-1").FindLocatorProduct("XP100").Price)
+}
+
+func TestSmallRunCannotApplyPendingMoves(t *testing.T) {
+	f := newFixture(t)
+	f.holdChange(moveNorth(newMarket(20, 1), 4))
+
+	f.applyPartial(moveNorth(newOutlets(1, 3, 2, "XP100", "Petrol"), 4)...)
+
+	require.Zero(t, f.getOffsetKm())
+}
