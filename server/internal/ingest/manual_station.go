@@ -92,6 +92,7 @@ func (m *manualMerger) updateDetails(row *manual.Row, target *station.Station) *
 		if err := m.checkLocation(row, &updated); err != nil {
 			return err
 		}
+		updated.PincodeDistanceKm = 0
 	}
 	if updated.Position != target.Position {
 		if err := m.checkNotDuplicate(row, &updated); err != nil {

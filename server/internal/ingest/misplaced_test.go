@@ -4,6 +4,10 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
+
+	"sahifuel/server/internal/ingest"
+	"sahifuel/server/internal/source/manual"
+	"sahifuel/server/internal/station"
 )
 
 func TestDistanceFromPincodeIsStoredWhenImplausible(t *testing.T) {
@@ -42,4 +46,21 @@ func TestStationIsNoLongerMisplacedOnceItsPincodeIsFixed(t *testing.T) {
 	f.applyPartial(fixed...)
 
 	require.Zero(t, f.getStation("iocl-1").PincodeDistanceKm)
+}
+
+func TestManualStationIsNoLongerMisplacedOnceARowFixesItsPincode(t *testing.T) {
+	f := newFixture(t)
+	f.saveStation(&station.Station{
+		ID: "iocl-manual-1", Brand: station.BrandIOCL, SourceKind: station.SourceManual, DetailsCapturedAt: now,
+		Details: station.Details{Position: station.Position{Lat: 14, Lng: 76}, Pincode: "573201"},
+	})
+	f.applyComplete(newOutlets(1, 3, 0)...)
+	require.Equal(t, 111, f.getStation("iocl-manual-1").PincodeDistanceKm)
+	row := manual.Row{StationID: "iocl-manual-1", Details: station.Details{Pincode: "577001"},
+		Product: station.Product{Name: "E85", Grade: station.GradeE85, SourceKind: station.SourceManual, VerifiedAt: now}}
+
+	_, err := ingest.ApplyManual(t.Context(), f.store, ingest.ManualImport{Rows: []manual.Row{row}, Today: station.DayOf(now)})
+
+	require.NoError(t, err)
+	require.Zero(t, f.getStation("iocl-manual-1").PincodeDistanceKm)
 }
