@@ -5,6 +5,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/source/sourcetest"
 )
 
@@ -49,4 +50,13 @@ func TestCorrectedPinLeavesTheMisplacedQueue(t *testing.T) {
 	f.clickButton(asked, "Move it 111 km", "")
 
 	require.Equal(t, 1, f.countQueue(misplacedPath))
+}
+
+func TestMisplacedStationShowsTheReportsThatAcceptingItsMoveResolves(t *testing.T) {
+	f := newFixture(t)
+	f.importMisplaced()
+	f.importOutlets(newOutlet(6, 1, "XP100"))
+	f.saveReport("iocl-6", report.ReasonWrongLocation, "", "Beside the bus stand")
+
+	require.Equal(t, []string{"Beside the bus stand"}, f.getPage(misplacedPath).listTexts("blockquote"))
 }
