@@ -83,9 +83,22 @@ func (i Item) getMoveKm() float64 {
 	return cmp.Or(i.Before.Pin.Accepted, &i.Before.Pin.Position).DistanceKm(i.After.Pin.getSourcePosition())
 }
 
-// GetAcceptedState returns the state once a maintainer has accepted i. A pin then moves any
+// ApplyItem gives s the run's values if c is accepted, and otherwise its earlier ones.
+func (c *Change) ApplyItem(s *station.Station, item Item) {
+	state := item.Before
+	if c.Status == StatusAccepted {
+		state = item.getAcceptedState()
+	}
+	if !item.After.Retired {
+		// A later run or another change may have retired s.
+		state.Retired = s.Retired
+	}
+	c.WriteState(s, state)
+}
+
+// getAcceptedState returns the state once a maintainer has accepted i. A pin then moves any
 // distance, and later moves are measured from there.
-func (i Item) GetAcceptedState() State {
+func (i Item) getAcceptedState() State {
 	if pin := i.After.Pin; pin != nil {
 		return State{Pin: &Pin{Position: pin.getSourcePosition()}}
 	}

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"sahifuel/server/internal/hold"
-	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
 
@@ -43,18 +42,14 @@ func DecideChange(ctx context.Context, tx *storage.Store, decision Decision, now
 	return change, true, applyHeldItems(ctx, tx, change, now)
 }
 
-// applyHeldItems gives the stations the run's values if change is accepted, and otherwise their earlier ones.
 func applyHeldItems(ctx context.Context, tx *storage.Store, change *hold.Change, now time.Time) error {
 	items, err := tx.GetHeldItems(ctx, change.ID)
 	if err != nil {
 		return err
 	}
-	statesByID := make(map[string]hold.State, len(items))
-	for _, item := range items {
-		statesByID[item.StationID] = item.Before
-		if change.Status == hold.StatusAccepted {
-			statesByID[item.StationID] = item.GetAcceptedState()
-		}
+	itemsByID := make(map[string]*hold.Item, len(items))
+	for i := range items {
+		itemsByID[items[i].StationID] = &items[i]
 	}
 	stored, err := tx.ListStations(ctx)
 	if err != nil {
@@ -62,8 +57,8 @@ func applyHeldItems(ctx context.Context, tx *storage.Store, change *hold.Change,
 	}
 	stations := slices.Clone(stored)
 	for i := range stations {
-		if state, isHeld := statesByID[stations[i].ID]; isHeld {
-			change.WriteState(&stations[i], state)
+		if item := itemsByID[stations[i].ID]; item != nil {
+			change.ApplyItem(&stations[i], *item)
 		}
 	}
 	inferLocalities(stations)
@@ -71,17 +66,4 @@ func applyHeldItems(ctx context.Context, tx *storage.Store, change *hold.Change,
 		return err
 	}
 	return tx.SaveStations(ctx, listModified(stored, stations), func(int, int) {})
-}
-
-// markStations sets the fields of stations that follow from the other stations, or from stored.
-func markStations(ctx context.Context, tx *storage.Store, stored, stations []station.Station, now time.Time) error {
-	corrections, err := tx.GetFeedCorrections(ctx)
-	if err != nil {
-		return err
-	}
-	markSharedPhones(stations)
-	markPriceOutliers(stations)
-	markMisplacedStations(stations)
-	markDelistedStations(stored, stations, corrections, now)
-	return nil
 }

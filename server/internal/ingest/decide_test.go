@@ -137,3 +137,13 @@ func TestUndoAfterALaterRunIsRefused(t *testing.T) {
 
 	require.ErrorIs(t, f.decide(change, 1, hold.StatusPending), ingest.ErrChangeOutdated)
 }
+
+func TestAcceptedChangeLeavesAStationRetiredThatALaterRunRetired(t *testing.T) {
+	f := newFixture(t)
+	f.holdChange(setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 221))
+	f.applyComplete(newMarket(20, 100)[3:]...)
+
+	require.NoError(t, f.decide(f.listPendingChanges()[0], 0, hold.StatusAccepted))
+
+	require.True(t, f.getStation("iocl-1").Retired)
+}

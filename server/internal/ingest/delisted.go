@@ -5,19 +5,14 @@ import (
 
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 // markDelistedStations dates each stored station that is retired or restored, or leaves the main
 // feed, so that the main feed can tell the phones whose E20 download is older.
-func markDelistedStations(stored, stations []station.Station, corrections storage.CorrectionsByStation, now time.Time) {
+func markDelistedStations(stored, stations []station.Station, overlay correction.Overlay, now time.Time) {
 	isInMainFeed := func(s *station.Station) bool {
-		// A correction can release a withheld product, or remove one.
-		if stationCorrections := corrections[s.ID]; len(stationCorrections) > 0 {
-			corrected := correction.Apply(*s, stationCorrections)
-			return corrected.HasSpecialty()
-		}
-		return s.HasSpecialty()
+		corrected, _ := overlay.Apply(*s)
+		return corrected.HasSpecialty()
 	}
 	for i := range stored {
 		before, after := &stored[i], &stations[i]

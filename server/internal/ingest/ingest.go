@@ -105,17 +105,32 @@ func applyRunRules(ctx context.Context, tx *storage.Store, stored []station.Stat
 	return guard, markStations(ctx, tx, stored, merged.stations, now)
 }
 
-func saveRun(ctx context.Context, tx *storage.Store, modified []*station.Station, guard *runGuard, brandRuns []collection.IngestRun, run Run) error {
-	if err := guard.saveChanges(ctx, tx); err != nil {
+// markStations sets the fields of stations that follow from the other stations, or from stored.
+func markStations(ctx context.Context, tx *storage.Store, stored, stations []station.Station, now time.Time) error {
+	overlay, err := tx.GetOverlay(ctx, station.DayOf(now))
+	if err != nil {
 		return err
 	}
-	if err := tx.SaveStations(ctx, modified, run.OnProgress); err != nil {
+	markSharedPhones(stations)
+	markPriceOutliers(stations)
+	markMisplacedStations(stations)
+	markDelistedStations(stored, stations, overlay, now)
+	return nil
+}
+
+func saveRun(ctx context.Context, tx *storage.Store, modified []*station.Station, guard *runGuard, brandRuns []collection.IngestRun, run Run) error {
+	if err := guard.saveChanges(ctx, tx); err != nil {
 		return err
 	}
 	if run.Force {
 		if err := tx.MarkLaterRunsIncomplete(ctx, brandRuns); err != nil {
 			return err
 		}
+	} else if err := tx.MarkLapsedPrices(ctx, modified); err != nil {
+		return err
+	}
+	if err := tx.SaveStations(ctx, modified, run.OnProgress); err != nil {
+		return err
 	}
 	return tx.SaveIngestRuns(ctx, brandRuns)
 }

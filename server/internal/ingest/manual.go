@@ -62,6 +62,9 @@ func ApplyManual(ctx context.Context, store *storage.Store, input ManualImport) 
 		if input.DryRun {
 			return false, nil
 		}
+		if err := tx.MarkLapsedPrices(ctx, modified); err != nil {
+			return false, err
+		}
 		return len(modified) > 0, tx.SaveStations(ctx, modified, func(int, int) {})
 	})
 	if err != nil {

@@ -88,3 +88,22 @@ func TestStationPageMarksAnExpiredListing(t *testing.T) {
 
 	assert.Contains(t, f.getPage(stationPath).listTexts(".badge"), "Expired")
 }
+
+func TestStationLeftWithAnExpiredListingAndPetrolIsAnE20Change(t *testing.T) {
+	f := newManualListingFixture(t, 500)
+
+	f.importOutlets(newOutlet(1, 1, "Petrol"))
+
+	changes := f.buildFeed().E20Changes
+	require.NotNil(t, changes)
+	assert.Equal(t, "iocl-1", changes.Stations[0].ID)
+}
+
+func TestPriceOfAnExpiredListingIsSavedWithAWarning(t *testing.T) {
+	f := newManualListingFixture(t, 400)
+	f.clickButton(f.getPage(stationPath), "Remove XP100", "")
+
+	shown := f.clickButton(f.getPage(stationPath), "Save price", "85")
+
+	assert.Contains(t, shown.listTexts("[role=status]")[0], "Riders do not see E85 until you renew it.")
+}

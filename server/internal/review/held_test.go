@@ -99,3 +99,36 @@ func TestFormCannotSupersedeAHeldChange(t *testing.T) {
 
 	require.Equal(t, http.StatusBadRequest, f.sendRequest(http.MethodPost, action, values.Encode()).Code)
 }
+
+// importCorrectedPrices imports 3 outlets with XP100, corrects the price of iocl-1, and imports a later run at priceINR.
+func (f *fixture) importCorrectedPrices(priceINR float64) {
+	f.importOutlets(sourcetest.NewOutlets(1, 3, 1, "XP100")...)
+	f.clickButton(f.getPage(stationPath), "Save price", "171.20")
+	outlets := sourcetest.NewOutlets(1, 3, 1, "XP100")
+	for i := range outlets {
+		outlets[i].CapturedAt, outlets[i].Products[0].PriceINR = time.Now().Add(time.Minute), priceINR
+	}
+	f.importOutlets(outlets...)
+}
+
+func TestUndoneAcceptanceRestoresACorrectedPrice(t *testing.T) {
+	f := newFixture(t)
+	f.importCorrectedPrices(221)
+	accepted := f.clickButton(f.getPage(heldPath), "Accept", "")
+	require.Equal(t, "iocl-1 XP100 221", f.describeFeed()[0])
+
+	f.clickButton(accepted, "Undo", "")
+
+	require.Equal(t, "iocl-1 XP100 171.2", f.describeFeed()[0])
+}
+
+func TestForcedImportRestoresACorrectedPriceThatTheLastRunEnded(t *testing.T) {
+	f := newFixture(t)
+	f.importCorrectedPrices(120)
+	require.Equal(t, "iocl-1 XP100 120", f.describeFeed()[0])
+
+	_, err := ingest.Apply(t.Context(), f.store, ingest.Run{Outlets: sourcetest.NewOutlets(1, 3, 1, "XP100"), Force: true}, time.Now())
+
+	require.NoError(t, err)
+	require.Equal(t, "iocl-1 XP100 171.2", f.describeFeed()[0])
+}

@@ -54,10 +54,16 @@ func (e historyEntry) ExplainInvisibility() string {
 	if e.Station.Closed || e.Station.Retired {
 		return "Riders do not see this station."
 	}
-	if product := e.Station.FindProduct(e.ProductName); e.Kind == correction.KindSetPrice && product != nil && product.Withheld {
+	switch product := e.Station.FindProduct(e.ProductName); {
+	case e.Kind != correction.KindSetPrice || product == nil:
+		return ""
+	case product.Withheld:
 		return "Riders do not see " + product.Name + " until you release it."
+	case e.Station.IsExpired(product.Name):
+		return "Riders do not see " + product.Name + " until you renew it."
+	default:
+		return ""
 	}
-	return ""
 }
 
 func (h *handlers) showHistory(c *gin.Context) error {

@@ -64,16 +64,27 @@ func (s *Store) ListCorrections(ctx context.Context, pageNumber int) (Page[corre
 	return findPage[correction.Correction](s.db.WithContext(ctx).Model(&correction.Correction{}), "id DESC", pageNumber)
 }
 
-// markLapsedPrices records each price correction that the new prices of stations end.
-func (s *Store) markLapsedPrices(ctx context.Context, stations []*station.Station) error {
+// MarkLapsedPrices makes final each lapse of a price correction that a stored price has caused. Call it
+// before SaveStations replaces those prices with newer ones: until then, a rollback restores the correction.
+func (s *Store) MarkLapsedPrices(ctx context.Context, replacements []*station.Station) error {
 	corrections, err := groupCorrections(s.db.WithContext(ctx).Where("price_paise <> 0 AND NOT price_lapsed"))
 	if err != nil {
 		return err
 	}
+	var correctedIDs []string
+	for _, replacement := range replacements {
+		if len(corrections[replacement.ID]) > 0 {
+			correctedIDs = append(correctedIDs, replacement.ID)
+		}
+	}
+	stations, err := s.GetStations(ctx, correctedIDs)
+	if err != nil {
+		return err
+	}
 	var lapsedIDs []int64
-	for _, saved := range stations {
-		for _, c := range corrections[saved.ID] {
-			if c.HasPriceLapsed(*saved) {
+	for _, stored := range stations {
+		for _, c := range corrections[stored.ID] {
+			if c.HasPriceLapsed(stored) {
 				lapsedIDs = append(lapsedIDs, c.ID)
 			}
 		}

@@ -64,7 +64,7 @@ func (s *Store) SaveStations(ctx context.Context, stations []*station.Station, o
 		savedCount += len(batch)
 		onProgress(savedCount, len(stations))
 	}
-	return s.markLapsedPrices(ctx, stations)
+	return nil
 }
 
 func (s *Store) saveStationBatch(ctx context.Context, stations []*station.Station) error {
