@@ -46,7 +46,7 @@ func RegisterRoutes(router gin.IRouter, settings config.Privacy, logger *slog.Lo
 		return err
 	}
 
-	router.Match([]string{http.MethodGet, http.MethodHead}, "/privacy", func(c *gin.Context) {
+	router.GET("/privacy", func(c *gin.Context) {
 		body := english
 		if c.Query("lang") == "hi" {
 			body = hindi

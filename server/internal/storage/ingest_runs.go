@@ -20,6 +20,16 @@ func (s *Store) SaveIngestRuns(ctx context.Context, runs []collection.IngestRun)
 	return nil
 }
 
+// ListLatestIngestRuns returns each brand's latest applied run, in brand order.
+func (s *Store) ListLatestIngestRuns(ctx context.Context) ([]collection.IngestRun, error) {
+	var runs []collection.IngestRun
+	latestIDs := s.db.Model(&collection.IngestRun{}).Select("MAX(id)").Group("brand")
+	if err := s.db.WithContext(ctx).Where("id IN (?)", latestIDs).Order("brand").Find(&runs).Error; err != nil {
+		return nil, fmt.Errorf("list latest ingest runs: %w", err)
+	}
+	return runs, nil
+}
+
 // GetLatestCompleteCaptures returns, by brand, the newest capture time of any complete run.
 func (s *Store) GetLatestCompleteCaptures(ctx context.Context) (map[station.Brand]time.Time, error) {
 	var runs []collection.IngestRun

@@ -6,7 +6,6 @@ import (
 	"gorm.io/gorm"
 
 	"sahifuel/server/internal/correction"
-	"sahifuel/server/internal/station"
 )
 
 // keptPositionDegrees, about a kilometre, is how far a source may move a kept position before it needs a new decision.
@@ -19,8 +18,7 @@ func (s *Store) CountMisplacedStations(ctx context.Context) (int, error) {
 
 // ListMisplacedStationIDs returns one page of those stations: the ones with E0 or flex fuel, then the farthest.
 func (s *Store) ListMisplacedStationIDs(ctx context.Context, pageNumber int) (Page[string], error) {
-	const hasSpecialty = "EXISTS (SELECT 1 FROM station_products p WHERE p.station_id = s.id AND NOT p.withheld AND p.grade <> '" + string(station.GradeE20) + "')"
-	return findPage[string](s.queryMisplacedStations(ctx), hasSpecialty+" DESC, s.pincode_distance_km DESC, s.id", pageNumber)
+	return findPage[string](s.queryMisplacedStations(ctx), specialtyFirstOrder+", s.pincode_distance_km DESC, s.id", pageNumber)
 }
 
 func (s *Store) queryMisplacedStations(ctx context.Context) *gorm.DB {

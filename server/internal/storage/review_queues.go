@@ -8,10 +8,13 @@ import (
 
 	"gorm.io/gorm"
 
-	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/station"
 )
+
+// specialtyFirstOrder puts the stations "s" that have a specialty product, which is not withheld, first.
+const specialtyFirstOrder = "EXISTS (SELECT 1 FROM station_products p WHERE p.station_id = s.id AND NOT p.withheld AND p.grade <> '" +
+	string(station.GradeE20) + "') DESC"
 
 // WithheldGroup is the withheld listings of one product in one state.
 type WithheldGroup struct {
@@ -91,30 +94,6 @@ func (s *Store) listUnionIDs(ctx context.Context, queries ...any) ([]string, err
 	}
 	slices.Sort(ids)
 	return slices.Compact(ids), nil
-}
-
-// GetStations returns the stored ones of the stations with ids, as ListStations does.
-func (s *Store) GetStations(ctx context.Context, ids []string) ([]station.Station, error) {
-	db := s.db.WithContext(ctx)
-	var rows []stationRow
-	if err := db.Where("id IN ?", ids).Order("id").Find(&rows).Error; err != nil {
-		return nil, fmt.Errorf("read stations: %w", err)
-	}
-	stations, err := attachProducts(rows, db.Where("station_id IN ?", ids))
-	if err != nil {
-		return nil, fmt.Errorf("read products: %w", err)
-	}
-	return stations, nil
-}
-
-// ListLatestIngestRuns returns each brand's latest applied run, in brand order.
-func (s *Store) ListLatestIngestRuns(ctx context.Context) ([]collection.IngestRun, error) {
-	var runs []collection.IngestRun
-	latestIDs := s.db.Model(&collection.IngestRun{}).Select("MAX(id)").Group("brand")
-	if err := s.db.WithContext(ctx).Where("id IN (?)", latestIDs).Order("brand").Find(&runs).Error; err != nil {
-		return nil, fmt.Errorf("list latest ingest runs: %w", err)
-	}
-	return runs, nil
 }
 
 // queryOpenStations selects, as "s", the stations that are neither retired nor closed.

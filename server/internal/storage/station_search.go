@@ -5,7 +5,6 @@ import (
 	"strings"
 
 	"sahifuel/server/internal/correction"
-	"sahifuel/server/internal/station"
 )
 
 var likeEscaper = strings.NewReplacer("!", "!!", "%", "!%", "_", "!_")
@@ -13,11 +12,7 @@ var likeEscaper = strings.NewReplacer("!", "!!", "%", "!%", "_", "!_")
 // SearchStationIDs returns one page of the stations that match normalize.Search's state and terms, those with
 // E0 or flex fuel first. A term is looked for in the ID, name, corrected name, address, city, state and PIN code.
 func (s *Store) SearchStationIDs(ctx context.Context, state string, terms [][]string, pageNumber int) (Page[string], error) {
-	const (
-		storedText = "REPLACE(LOWER(CONCAT_WS(' ', s.id, s.name, s.address, s.city, s.state, s.pincode)), '.', '') LIKE ? ESCAPE '!'"
-		order      = "EXISTS (SELECT 1 FROM station_products p WHERE p.station_id = s.id AND NOT p.withheld AND p.grade <> '" +
-			string(station.GradeE20) + "') DESC, s.id"
-	)
+	const storedText = "REPLACE(LOWER(CONCAT_WS(' ', s.id, s.name, s.address, s.city, s.state, s.pincode)), '.', '') LIKE ? ESCAPE '!'"
 	query := s.db.WithContext(ctx).Table("stations s").Select("s.id")
 	if state != "" {
 		query = query.Where("s.state = ?", state)
@@ -32,5 +27,5 @@ func (s *Store) SearchStationIDs(ctx context.Context, state string, terms [][]st
 		}
 		query = query.Where(matches)
 	}
-	return findPage[string](query, order, pageNumber)
+	return findPage[string](query, specialtyFirstOrder+", s.id", pageNumber)
 }

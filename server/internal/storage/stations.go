@@ -33,6 +33,20 @@ func (s *Store) ListStations(ctx context.Context) ([]station.Station, error) {
 	return stations, nil
 }
 
+// GetStations returns the stored ones of the stations with ids, as ListStations does.
+func (s *Store) GetStations(ctx context.Context, ids []string) ([]station.Station, error) {
+	db := s.db.WithContext(ctx)
+	var rows []stationRow
+	if err := db.Where("id IN ?", ids).Order("id").Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("read stations: %w", err)
+	}
+	stations, err := attachProducts(rows, db.Where("station_id IN ?", ids))
+	if err != nil {
+		return nil, fmt.Errorf("read products: %w", err)
+	}
+	return stations, nil
+}
+
 // attachProducts converts rows, with the products that productQuery selects.
 func attachProducts(rows []stationRow, productQuery *gorm.DB) ([]station.Station, error) {
 	var productRows []productRow
