@@ -1,10 +1,6 @@
 package feed
 
-import (
-	"slices"
-
-	"sahifuel/server/internal/station"
-)
+import "sahifuel/server/internal/station"
 
 const (
 	minAreaWideListingCount = 10
@@ -27,7 +23,7 @@ func markAreaWideListings(stored []station.Station) {
 	outletCounts, listings := map[brandCity]int{}, map[cityProduct][]*station.Station{}
 	for i := range stored {
 		s := &stored[i]
-		if s.SourceKind != station.SourceLocator || s.Retired || s.City == "" {
+		if !s.IsActiveOutlet() || s.City == "" {
 			continue
 		}
 		city := brandCity{s.Brand, s.State, s.City}
@@ -44,11 +40,8 @@ func markAreaWideListings(stored []station.Station) {
 			continue
 		}
 		for _, s := range outlets {
-			isEntered := slices.ContainsFunc(s.Products, func(product station.Product) bool {
-				return product.Name == key.productName && product.SourceKind == station.SourceManual
-			})
 			product := s.FindLocatorProduct(key.productName)
-			product.AreaWide = !product.Withheld && !isEntered
+			product.AreaWide = !product.Withheld && s.FindManualProduct(key.productName) == nil
 		}
 	}
 }

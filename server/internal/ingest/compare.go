@@ -60,7 +60,7 @@ func comparePositions(stored []station.Station, merged *mergeResult) []*differen
 	for i := range stored {
 		before, after := &stored[i], &merged.stations[i]
 		awaitsOwnDecision := before.MovedPosition != nil && after.MovedPosition != nil
-		if !isActiveOutlet(before) || !merged.replacedDetailIndexes[i] || awaitsOwnDecision {
+		if !before.IsActiveOutlet() || !merged.replacedDetailIndexes[i] || awaitsOwnDecision {
 			continue
 		}
 		d := differences.get(before.Brand, hold.KindPositions, "")
@@ -77,7 +77,7 @@ func comparePositions(stored []station.Station, merged *mergeResult) []*differen
 func compareListings(stored []station.Station, merged *mergeResult) []*difference {
 	differences := differencesByKey{}
 	for i := range stored {
-		if before := &stored[i]; isActiveOutlet(before) {
+		if before := &stored[i]; before.IsActiveOutlet() {
 			differences.addSpecialtyListings(i, before, &merged.stations[i])
 			if merged.replacedListIndexes[i] {
 				differences.addPrices(i, before, &merged.stations[i])

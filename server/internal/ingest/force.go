@@ -35,7 +35,7 @@ func retireForForcedRun(merged *mergeResult, completeCaptures map[station.Brand]
 	retireAbsentStations(merged, completeCaptures, runs, nil)
 	for i := range merged.stations {
 		s := &merged.stations[i]
-		if _, isInRun := merged.captureTimes[i]; isInRun || !isActiveOutlet(s) || len(listManualProducts(s)) > 0 {
+		if _, isInRun := merged.captureTimes[i]; isInRun || !s.IsActiveOutlet() || len(listManualProducts(s)) > 0 {
 			continue
 		}
 		s.Retired = slices.ContainsFunc(runs, func(run collection.IngestRun) bool {

@@ -155,7 +155,7 @@ func (m *manualMerger) checkProduct(row *manual.Row, target *station.Station) *m
 func (m *manualMerger) setProduct(row *manual.Row, target *station.Station) {
 	product := row.Product
 	target.Products = slices.Clone(target.Products)
-	stored := findManualProduct(target, product.Name)
+	stored := target.FindManualProduct(product.Name)
 	if stored == nil {
 		target.Products = append(target.Products, product)
 		station.SortProducts(target.Products)
@@ -170,14 +170,6 @@ func (m *manualMerger) setProduct(row *manual.Row, target *station.Station) {
 		product.Price, product.PriceUpdatedAt = stored.Price, stored.PriceUpdatedAt
 	}
 	*stored = product
-}
-
-func findManualProduct(s *station.Station, name string) *station.Product {
-	index := slices.IndexFunc(s.Products, func(p station.Product) bool { return p.Name == name && p.SourceKind == station.SourceManual })
-	if index < 0 {
-		return nil
-	}
-	return &s.Products[index]
 }
 
 func refuseCell(row *manual.Row, column manual.Column, format string, arguments ...any) *manual.CellError {

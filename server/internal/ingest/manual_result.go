@@ -61,7 +61,7 @@ func (m *manualMerger) describeRow(row appliedRow) RowResult {
 	}
 	overrides := slices.Concat(explainProductOverride(row, shown), explainDetailOverrides(row, after))
 	switch {
-	case findManualProduct(row.target, row.Product.Name).VerifiedAt.After(row.Product.VerifiedAt):
+	case row.target.FindManualProduct(row.Product.Name).VerifiedAt.After(row.Product.VerifiedAt):
 		result.Effect, overrides = EffectOutdated, []string{m.explainOutdatedRow(row)}
 	case len(overrides) > 0:
 		result.Effect = EffectOverridden

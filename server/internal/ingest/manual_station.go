@@ -12,8 +12,6 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const duplicateCandidateCount = 50
-
 // resolveStation returns the station of row, which it adds when it is new. The rows
 // of a manual station that a maintainer has merged go to the station that replaced it.
 func (m *manualMerger) resolveStation(row *manual.Row) (*station.Station, *manual.CellError) {
@@ -128,7 +126,7 @@ func (m *manualMerger) checkLocation(row *manual.Row, s *station.Station) *manua
 }
 
 func (m *manualMerger) checkNotDuplicate(row *manual.Row, s *station.Station) *manual.CellError {
-	for _, nearby := range m.openStations.FindNearest(s.Position, duplicateCandidateCount, plausibility.DuplicateRadiusKm) {
+	for _, nearby := range m.openStations.FindNearest(s.Position, plausibility.DuplicateCandidateCount, plausibility.DuplicateRadiusKm) {
 		if nearby.ID == s.ID || !plausibility.IsLikelyDuplicate(s, nearby.Station) {
 			continue
 		}

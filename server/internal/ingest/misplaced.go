@@ -34,15 +34,7 @@ func markMisplacedStations(stations []station.Station) {
 }
 
 func markMisplacedInPincode(group []*station.Station) {
-	positions, distancesKm := make([]station.Position, len(group)), make([]float64, len(group))
-	for i, s := range group {
-		positions[i] = s.Position
-	}
-	centre := station.FindMedianPosition(positions)
-	for i, s := range group {
-		distancesKm[i] = centre.DistanceKm(s.Position)
-	}
-	spreadKm := station.FindMedian(distancesKm)
+	centre, spreadKm := station.MeasureSpread(group)
 	for _, s := range group {
 		limitKm := float64(maxPincodeDistanceKm)
 		if s.HasSpecialty() {

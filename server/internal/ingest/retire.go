@@ -14,17 +14,12 @@ const (
 	retirementAge      = 90 * 24 * time.Hour
 )
 
-// isActiveOutlet reports whether s counts as one of its locator's current outlets.
-func isActiveOutlet(s *station.Station) bool {
-	return s.SourceKind == station.SourceLocator && !s.Retired
-}
-
 // summarizeBrandRuns describes each brand's share of the run, in brand order. A share is complete
 // when the run claims so and covers minCompletePercent of the brand's known outlets.
 func summarizeBrandRuns(stored []station.Station, merged *mergeResult, claimsComplete bool, now time.Time) []collection.IngestRun {
 	knownCounts, coveredCounts := map[station.Brand]int{}, map[station.Brand]int{}
 	for i := range stored {
-		if !isActiveOutlet(&stored[i]) {
+		if !stored[i].IsActiveOutlet() {
 			continue
 		}
 		knownCounts[stored[i].Brand]++

@@ -37,7 +37,7 @@ func countListings(stations []station.Station) (outletCounts map[brandState]int,
 	outletCounts, listingCounts = map[brandState]int{}, map[stateProduct]int{}
 	for i := range stations {
 		s := &stations[i]
-		if !isActiveOutlet(s) {
+		if !s.IsActiveOutlet() {
 			continue
 		}
 		stationState := brandState{s.Brand, s.State}

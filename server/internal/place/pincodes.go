@@ -68,16 +68,12 @@ func getRegionPrefix(code int) int {
 
 // buildRegion ignores the outlets far outside the region, whose PIN code is mistyped.
 func buildRegion(outlets []*station.Station, towns townIndex) region {
-	r := region{centre: findMedianPosition(createSamples(outlets))}
-	distancesKm := make([]float64, len(outlets))
-	for i, outlet := range outlets {
-		distancesKm[i] = outlet.Position.DistanceKm(r.centre)
-	}
-	r.radiusKm = max(minRegionRadiusKm, regionRadiusFactor*station.FindMedian(distancesKm))
+	centre, spreadKm := station.MeasureSpread(outlets)
+	r := region{centre: centre, radiusKm: max(minRegionRadiusKm, regionRadiusFactor*spreadKm)}
 
 	outletsByCode := groupBy(slices.DeleteFunc(outlets, func(s *station.Station) bool { return !r.contains(s.Position) }), getCode)
 	for _, code := range slices.Sorted(maps.Keys(outletsByCode)) {
-		if town := electTown(outletsByCode[code], towns); town != nil {
+		if town := findCommonTown(outletsByCode[code], towns); town != nil {
 			r.located = append(r.located, &Pincode{code, findDensestCentre(createSamples(outletsByCode[code]), pincodeRadiusKm), town})
 		}
 	}
@@ -88,18 +84,18 @@ func (r region) contains(position station.Position) bool {
 	return position.DistanceKm(r.centre) <= r.radiusKm
 }
 
-// electTown gives the votes of a larger town more weight. It returns nil when no outlet has a town.
-func electTown(outlets []*station.Station, towns townIndex) (winner *Town) {
-	votes := map[*Town]float64{}
+// findCommonTown returns the town that most outlets name, with more weight for a larger town. It returns nil when no outlet has a town.
+func findCommonTown(outlets []*station.Station, towns townIndex) (best *Town) {
+	scores := map[*Town]float64{}
 	for _, outlet := range outlets {
 		if town := towns[townKey{outlet.State, outlet.City}]; town != nil {
-			votes[&town.Town] += math.Log1p(float64(len(town.samples)))
-			if votes[&town.Town] > votes[winner] {
-				winner = &town.Town
+			scores[&town.Town] += math.Log1p(float64(len(town.samples)))
+			if scores[&town.Town] > scores[best] {
+				best = &town.Town
 			}
 		}
 	}
-	return winner
+	return best
 }
 
 // estimatePincode places a PIN code without outlets by its offices' coordinates, else

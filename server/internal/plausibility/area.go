@@ -63,15 +63,8 @@ func (a *area) isFarFrom(position station.Position, stationID string) bool {
 }
 
 func (a *area) locateCentre() {
-	positions := make([]station.Position, len(a.outlets))
-	for i, s := range a.outlets {
-		positions[i] = s.Position
-	}
-	a.centre = new(station.FindMedianPosition(positions))
-	distances := make([]float64, len(a.outlets))
-	for i, s := range a.outlets {
-		distances[i] = a.centre.DistanceKm(s.Position)
-	}
-	radiusKm := spreadFactor*station.FindMedian(distances) + maxAreaDistanceKm
+	centre, spreadKm := station.MeasureSpread(a.outlets)
+	a.centre = &centre
+	radiusKm := spreadFactor*spreadKm + maxAreaDistanceKm
 	a.outlets = slices.DeleteFunc(a.outlets, func(s *station.Station) bool { return a.centre.DistanceKm(s.Position) > radiusKm })
 }

@@ -11,6 +11,8 @@ import (
 const (
 	// DuplicateRadiusKm is the largest distance at which IsLikelyDuplicate can be true.
 	DuplicateRadiusKm = 2
+	// DuplicateCandidateCount is the number of nearest stations to test with IsLikelyDuplicate.
+	DuplicateCandidateCount = 50
 	// sameForecourtKm covers two pins on one forecourt, whatever their names.
 	sameForecourtKm = 0.15
 )

@@ -38,7 +38,7 @@ func NewChecker(stations []station.Station) *Checker {
 	c := &Checker{areas: map[areaKey]*area{}}
 	for i := range stations {
 		s := &stations[i]
-		if s.SourceKind != station.SourceLocator || s.Retired {
+		if !s.IsActiveOutlet() {
 			continue
 		}
 		c.outlets.Add(s)

@@ -13,8 +13,6 @@ import (
 	"sahifuel/server/internal/storage"
 )
 
-const duplicateCandidateCount = 50
-
 // duplicate is a manual station and a locator's station that seem to be one pump.
 type duplicate struct {
 	Manual  *stationView
@@ -102,7 +100,7 @@ func pairDuplicates(manualViews, nearbyViews []*stationView) []duplicate {
 	}
 	var pairs []duplicate
 	for _, manual := range manualViews {
-		for _, neighbour := range index.FindNearest(manual.Position, duplicateCandidateCount, plausibility.DuplicateRadiusKm) {
+		for _, neighbour := range index.FindNearest(manual.Position, plausibility.DuplicateCandidateCount, plausibility.DuplicateRadiusKm) {
 			if pair := (duplicate{manual, viewsByID[neighbour.ID]}); pair.isUndecided() {
 				pairs = append(pairs, pair)
 			}

@@ -16,3 +16,16 @@ func FindMedianPosition(positions []Position) Position {
 	}
 	return Position{FindMedian(lats), FindMedian(lngs)}
 }
+
+// MeasureSpread returns the median position of stations, which must not be empty, and their median distance from it.
+func MeasureSpread(stations []*Station) (centre Position, spreadKm float64) {
+	positions, distancesKm := make([]Position, len(stations)), make([]float64, len(stations))
+	for i, s := range stations {
+		positions[i] = s.Position
+	}
+	centre = FindMedianPosition(positions)
+	for i, position := range positions {
+		distancesKm[i] = centre.DistanceKm(position)
+	}
+	return centre, FindMedian(distancesKm)
+}

@@ -88,6 +88,11 @@ func (s *Station) GetAcceptedPosition() Position {
 	return *cmp.Or(s.AcceptedPosition, &s.Position)
 }
 
+// IsActiveOutlet reports whether s counts as one of its locator's current outlets.
+func (s *Station) IsActiveOutlet() bool {
+	return s.SourceKind == SourceLocator && !s.Retired
+}
+
 // HasSpecialty reports whether s has an E0, E85 or E100 product that is not withheld.
 func (s *Station) HasSpecialty() bool {
 	return slices.ContainsFunc(s.Products, func(product Product) bool { return product.Grade.IsSpecialty() && !product.Withheld })
@@ -95,8 +100,17 @@ func (s *Station) HasSpecialty() bool {
 
 // FindLocatorProduct returns the locator's product with name, or nil.
 func (s *Station) FindLocatorProduct(name string) *Product {
+	return s.findProduct(name, SourceLocator)
+}
+
+// FindManualProduct returns the manual product with name, or nil.
+func (s *Station) FindManualProduct(name string) *Product {
+	return s.findProduct(name, SourceManual)
+}
+
+func (s *Station) findProduct(name string, sourceKind SourceKind) *Product {
 	for i := range s.Products {
-		if product := &s.Products[i]; product.Name == name && product.SourceKind == SourceLocator {
+		if product := &s.Products[i]; product.Name == name && product.SourceKind == sourceKind {
 			return product
 		}
 	}
