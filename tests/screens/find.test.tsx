@@ -110,6 +110,39 @@ test('an empty result leads to the picker, which offers the E20 download', async
   expectText('Hemavathi Fuels');
 });
 
+test('the picker lists the pumps that lack the product of the empty search', async () => {
+  await launchApp();
+  await press('Show list');
+  await search('Lalbagh E85');
+
+  await press(ENTRY);
+
+  expectText('Which pump was it?');
+  expect(getButton(/Lalbagh Service Station/)).toBeOnTheScreen();
+});
+
+test('the picker lists the pumps around the place of the empty search', async () => {
+  await launchApp();
+  await press('Show list');
+  await search('HP E85 HSR Layout');
+
+  await press(ENTRY);
+
+  expect(getButton(/Lalbagh Service Station/)).toHaveTextContent(/7\.3 km/);
+});
+
+test('the position replaces a place that was chosen in the search', async () => {
+  await launchApp();
+  await search('Andheri');
+  await press(/^Andheri/);
+  await openTab('Settings');
+  await press(ENTRY);
+
+  await press('Show the pumps near me');
+
+  expect(getButton(/Kaveri Fuels/)).toHaveTextContent(/1\.5 km/);
+});
+
 test('the picker without any data asks for a connection, and does not claim that nothing matches', async () => {
   const services = createServices();
   services.network.set(false);

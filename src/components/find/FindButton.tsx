@@ -3,13 +3,14 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStoreValue } from '../../hooks/useAppContext';
+import { parseQuery } from '../../domain/search/searchQuery';
 import { Button } from '../ui/Button';
 
-/** The way to a find from an empty result. Its query carries over to the picker. */
-export function FindButton(): ReactElement {
+/** Opens the picker on `stationQuery` without its product, which a find's station does not list. */
+export function FindButton({ stationQuery }: { stationQuery: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useStoreValue('filter', (state) => state.query);
+  const { brand, words } = parseQuery(stationQuery);
+  const query = (brand ? [brand, ...words] : words).join(' ');
   return (
     <Button
       variant="plain"

@@ -10,14 +10,18 @@ import { Section } from '../ui/Section';
 /** Makes the user's position the origin, so that the pump they stand at comes first. */
 export function NearbyOption(): ReactElement {
   const { t } = useTranslation();
-  const { origin } = useStores();
+  const { filter, origin } = useStores();
   const { locate, isLocating } = useStoreValue('location', (state) => state);
   const showToast = useShowToast();
 
   async function sortByPosition(): Promise<void> {
     const { status } = await locate();
-    if (status === 'found') origin.setState({ place: null });
-    else showToast({ text: t(status === 'timeout' ? 'nearMe.timeout' : 'nearMe.locationOff') });
+    if (status !== 'found') {
+      return showToast({ text: t(status === 'timeout' ? 'nearMe.timeout' : 'nearMe.locationOff') });
+    }
+    // A place that the Stations tab's query names would become the origin again.
+    filter.getState().setQuery('');
+    origin.setState({ place: null });
   }
 
   return (

@@ -41,7 +41,7 @@ export function EmptyResult({ search, isCompact }: Props): ReactElement | null {
     return (
       <StatusMessage icon={SearchX} title={title} detail={detail}>
         {buttons}
-        <FindButton />
+        <FindButton stationQuery={search.stationQuery} />
       </StatusMessage>
     );
   }
@@ -54,7 +54,7 @@ export function EmptyResult({ search, isCompact }: Props): ReactElement | null {
         </Text>
       )}
       {buttons}
-      <FindButton />
+      <FindButton stationQuery={search.stationQuery} />
     </View>
   );
 }
