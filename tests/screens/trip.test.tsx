@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as planner from '../../src/domain/trip/planTrip';
 import { advanceTime, relaunchApp, setConnected } from '../support/renderApp';
@@ -164,9 +164,35 @@ describe('a stop', () => {
 
     expect(listStationNames()).toEqual(['Kaveri Fuels']);
   });
+
+  test('is restored by Undo after a double tap on its replacement', async () => {
+    await planTrip('Mysuru', 'Anantapur');
+    const plannedNames = listStationNames();
+    await openSheet(/others? nearby/);
+    const replacement = getButton(/Kaveri Fuels/);
+    await closeSheet(async () => {
+      await fireEvent.press(replacement);
+      await fireEvent.press(replacement);
+    });
+
+    await press('Undo');
+
+    expect(listStationNames()).toEqual(plannedNames);
+  });
 });
 
 describe('a stretch without the fuel', () => {
+  test('reports no failed download offline before one is requested', async () => {
+    const services = await planTrip('Bengaluru', 'Hyderabad');
+    await setConnected(services, false);
+
+    await relaunchApp(services, '/trip');
+    await advanceTime();
+
+    expectText('This download needs a connection. You’ll see its size first.');
+    expectNoText(/^Couldn’t download/);
+  });
+
   test('is named, with the offer of the E20 download', async () => {
     await planTrip('Bengaluru', 'Hyderabad');
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -23,8 +23,12 @@ export function SwapSheet({ stop, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const swapStop = useStoreValue('trip', (state) => state.swapStop);
   const applyChange = useUndoableTripChange();
+  const hasSwapped = useRef(false);
 
   function replaceStop({ id, name }: Station): void {
+    // A second tap can land while the sheet slides away, and Undo would reverse only that one.
+    if (hasSwapped.current) return;
+    hasSwapped.current = true;
     applyChange(
       () => swapStop({ stationId: stop.station.id, replacementId: id }),
       t('trip.stop.swapped', { name }),

@@ -6,7 +6,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -109,11 +109,6 @@ function FirstStopButton({ station }: { station: Station }): ReactElement {
 function TopUpOffer(): ReactElement {
   const { t } = useTranslation();
   const isAbsent = useStoreValue('e20', (state) => state.status === 'absent');
-  const fetchDownloadInfo = useStoreValue('e20', (state) => state.fetchDownloadInfo);
-  useEffect(() => {
-    if (isAbsent) void fetchDownloadInfo();
-  }, [isAbsent, fetchDownloadInfo]);
-
   if (!isAbsent)
     return <Banner tone="accent" icon={Fuel} message={t('trip.verdict.findingTopUps')} />;
   return (
