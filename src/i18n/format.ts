@@ -10,9 +10,9 @@ export function formatPrice(pricePerLitre: number): string {
   return `₹${pricePerLitre.toFixed(2)}`;
 }
 
-/** In whole rupees. */
+/** In whole rupees: "₹1,23,456". On Hermes, `en-IN` digit groups depend on the phone's locale data. */
 export function formatRupees(amount: number): string {
-  return `₹${Math.round(amount).toLocaleString('en-IN')}`;
+  return `₹${String(Math.round(amount)).replace(/\B(?=(\d\d)*\d{3}$)/g, ',')}`;
 }
 
 /** Formats in UTC, because the `Asia/Kolkata` time zone can throw on Hermes for iOS. */

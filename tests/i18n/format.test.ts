@@ -7,6 +7,7 @@ import {
   formatDistance,
   formatLocality,
   formatPrice,
+  formatRupees,
   formatSize,
   formatTimestamp,
 } from '../../src/i18n/format';
@@ -15,6 +16,15 @@ const { t } = createI18n('en');
 
 test('a price has two decimals', () => {
   expect([168, 84.5, 167.35].map(formatPrice)).toEqual(['₹168.00', '₹84.50', '₹167.35']);
+});
+
+test('an amount has whole rupees, in Indian digit groups', () => {
+  expect([999.4, 999.5, 48_000, 123_456].map(formatRupees)).toEqual([
+    '₹999',
+    '₹1,000',
+    '₹48,000',
+    '₹1,23,456',
+  ]);
 });
 
 test.each([

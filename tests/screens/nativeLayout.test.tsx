@@ -18,3 +18,18 @@ test('on iOS a page scrolls its focused field clear of the keyboard', async () =
 
   expect(scrollView).toHaveProp('automaticallyAdjustKeyboardInsets', true);
 });
+
+test('the view that guards a list is never flattened, which would re-attach the list', async () => {
+  await launchApp(undefined, '/my-reports');
+
+  expect(screen.getByTestId('removal-guard')).toHaveProp('collapsable', false);
+});
+
+test('the slider has the accessibility props that its native view reads', async () => {
+  await launchApp(undefined, '/vehicle');
+
+  expect(screen.getByLabelText(/^Share of/).props).toMatchObject({
+    accessibilityLabel: expect.stringMatching(/^Share of/),
+    accessibilityValue: { text: expect.stringMatching(/^5 L /) },
+  });
+});

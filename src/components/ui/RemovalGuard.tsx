@@ -22,7 +22,13 @@ export function RemovalGuard({ itemCount, children }: Props): ReactElement {
   }, [isGuarding, itemCount]);
 
   return (
-    <View className="flex-1" pointerEvents={isGuarding ? 'none' : 'auto'}>
+    // Fabric would flatten this view, and re-attach the list whenever `pointerEvents` changes.
+    <View
+      testID="removal-guard"
+      collapsable={false}
+      className="flex-1"
+      pointerEvents={isGuarding ? 'none' : 'auto'}
+    >
       {children}
     </View>
   );

@@ -53,9 +53,10 @@ export function MixSection({ mix, onShareChange }: Props): ReactElement {
           </View>
         </View>
         <Slider
-          aria-label={t('vehicle.mix.share', { fuel: fuelName })}
+          // The native slider is not a `View`, which is what translates the `aria-*` props.
+          accessibilityLabel={t('vehicle.mix.share', { fuel: fuelName })}
+          accessibilityValue={{ text: fuelAmount }}
           aria-valuenow={Math.round(share * 100)}
-          aria-valuetext={fuelAmount}
           tapToSeek
           step={1}
           maximumValue={STEP_COUNT}

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Polyline } from 'react-native-maps';
 
-import type { MapRoute } from '../../mapRoute';
+import type { MapRoute, RouteLine } from '../../mapRoute';
 import { toLatLng } from './region';
 import { Z_INDEX } from './stackingOrder';
 import { StaticMarker } from './StaticMarker';
@@ -16,17 +16,8 @@ export function RouteOverlay({ route, dashPattern }: Props): ReactElement {
   const pins = [...route.pins].sort((a, b) => (a.key < b.key ? -1 : 1));
   return (
     <>
-      {route.lines.map(({ key, path, color, width, isDashed }, index) => (
-        <Polyline
-          key={key}
-          coordinates={path.map(toLatLng)}
-          strokeColor={color}
-          strokeWidth={width}
-          zIndex={index}
-          // With a round cap, Android draws dots in place of dashes.
-          lineCap={isDashed ? 'butt' : 'round'}
-          lineDashPattern={isDashed ? dashPattern : undefined}
-        />
+      {route.lines.map((line, index) => (
+        <RoutePolyline key={line.key} line={line} zIndex={index} dashPattern={dashPattern} />
       ))}
       {pins.map(({ key, coordinates, symbol, zIndex, label, onPress }) => (
         <StaticMarker
@@ -40,5 +31,27 @@ export function RouteOverlay({ route, dashPattern }: Props): ReactElement {
         </StaticMarker>
       ))}
     </>
+  );
+}
+
+interface PolylineProps extends Pick<Props, 'dashPattern'> {
+  line: RouteLine;
+  zIndex: number;
+}
+
+function RoutePolyline({ line, zIndex, dashPattern }: PolylineProps): ReactElement {
+  const { path, color, width, isDashed } = line;
+  // Every pan renders the overlay, and a new array of thousands of points is compared in depth.
+  const coordinates = useMemo(() => path.map(toLatLng), [path]);
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={zIndex}
+      // With a round cap, Android draws dots in place of dashes.
+      lineCap={isDashed ? 'butt' : 'round'}
+      lineDashPattern={isDashed ? dashPattern : undefined}
+    />
   );
 }
