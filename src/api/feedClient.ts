@@ -63,7 +63,11 @@ const announcementSchema = v.object({ version: v.string() });
 function postSubmission(
   client: Client<paths>,
   submission: Submission,
-): Promise<{ data?: components['schemas']['Receipt']; error?: components['schemas']['Error']; response: Response }> {
+): Promise<{
+  data?: components['schemas']['Receipt'];
+  error?: components['schemas']['Error'];
+  response: Response;
+}> {
   const { localId, stationId, createdAt } = submission;
   switch (submission.kind) {
     case 'report': {
@@ -86,7 +90,10 @@ function postSubmission(
 
 /** `onDownload` is called after each successful download, which shows that the server works. */
 export function createFeedClient(transport: FeedTransport, onDownload?: () => void): FeedClient {
-  async function runDownload<Result>(send: (client: Client<paths>) => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+  async function runDownload<Result>(
+    send: (client: Client<paths>) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
     const result = await runRequest(transport, send, signal);
     onDownload?.();
     return result;
@@ -108,32 +115,26 @@ export function createFeedClient(transport: FeedTransport, onDownload?: () => vo
       }),
 
     getE20Meta: (signal) =>
-      runDownload(
-        async (client) => {
-          const { data } = await withTimeout(client.GET('/stations/e20/meta'));
-          return v.parse(e20MetaSchema, data);
-        },
-        signal,
-      ),
+      runDownload(async (client) => {
+        const { data } = await withTimeout(client.GET('/stations/e20/meta'));
+        return v.parse(e20MetaSchema, data);
+      }, signal),
 
     streamE20Lines: ({ onLine, onProgress }, signal) =>
-      runDownload(
-        async (client) => {
-          const { data, response } = await withTimeout(
-            client.GET('/stations/e20', { parseAs: 'stream' }),
-          );
-          if (!data) throw new Error(`GET /stations/e20 returned status ${response.status}`);
-          let partialLine = '';
-          await readBody(data, async (text, receivedBytes) => {
-            const lines = text.split('\n');
-            lines[0] = partialLine + lines[0];
-            partialLine = lines.pop() ?? '';
-            for (const line of lines) await onLine(line);
-            onProgress(receivedBytes);
-          });
-        },
-        signal,
-      ),
+      runDownload(async (client) => {
+        const { data, response } = await withTimeout(
+          client.GET('/stations/e20', { parseAs: 'stream' }),
+        );
+        if (!data) throw new ResponseError('/stations/e20', response.status);
+        let partialLine = '';
+        await readBody(data, async (text, receivedBytes) => {
+          const lines = text.split('\n');
+          lines[0] = partialLine + lines[0];
+          partialLine = lines.pop() ?? '';
+          for (const line of lines) await onLine(line);
+          onProgress(receivedBytes);
+        });
+      }, signal),
 
     sendSubmission: (submission) =>
       runRequest<SendResult>(transport, async (client) => {

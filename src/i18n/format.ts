@@ -56,6 +56,10 @@ export function formatAge(ageDays: number, t: TFunction): string {
   return t('age.days', { count: ageDays });
 }
 
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Joins the non-empty `parts` with middle dots. */
 export function joinPhrases(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -11,7 +11,7 @@ import { Pressable, View } from 'react-native';
 import type { OpeningHours, Station } from '../../domain/station';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useHoursNote } from '../../hooks/useHoursNote';
-import { formatAddress, formatPhone } from '../../i18n/format';
+import { capitalize, formatAddress, formatPhone } from '../../i18n/format';
 import { formatOpeningHours } from '../../i18n/formatHours';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -81,7 +81,7 @@ function HoursRow({ openingHours }: { openingHours: OpeningHours }): ReactElemen
         </Text>
         {note?.isWarning && (
           <Text variant="emphasis" color="warning">
-            {note.text.charAt(0).toUpperCase() + note.text.slice(1)}
+            {capitalize(note.text)}
           </Text>
         )}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -40,7 +40,7 @@ export function FlexFuelWarning({ listing, onPetrolAnswer, children }: Props): R
   const isAnswered = useStoreValue('preferences', ({ vehicle }) => vehicle.fuelType !== null);
   const setFuelType = useSetFuelType();
   const selection = useStationSelection({ grades: ETHANOL_FREE_GRADES, query: '' });
-  const nearest = selection.listStations(origin, 1).at(0);
+  const nearest = useMemo(() => selection.listStations(origin, 1).at(0), [selection, origin]);
 
   function answerPetrol(): void {
     setFuelType('petrol');

@@ -12,7 +12,7 @@ import { listAnswers } from '../../domain/submission/answers';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { useRiderEvidence } from '../../hooks/useRiderEvidence';
 import { useSubmitAnswer } from '../../hooks/useSubmitAnswer';
-import { joinPhrases } from '../../i18n/format';
+import { capitalize, joinPhrases } from '../../i18n/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -73,8 +73,4 @@ export function RiderEvidence({ station, product }: Props): ReactElement {
       {selectedKind === 'unavailable' && <NextNearestStation station={station} product={product} />}
     </View>
   );
-}
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,4 +1,5 @@
 import type { Point } from '../mercator';
+import { appendValue } from '../multimap';
 import type { MapMarker } from './mapMarker';
 import { DOT_DIAMETER, getMarkerSize, MAX_CLUSTER_DIAMETER } from './markerSize';
 
@@ -37,10 +38,7 @@ export class FootprintIndex {
   private readonly footprintsByBand = new Map<number, Footprint[]>();
 
   addFootprint(footprint: Footprint): void {
-    const band = Math.floor(footprint.y / BAND_HEIGHT);
-    const footprints = this.footprintsByBand.get(band);
-    if (footprints) footprints.push(footprint);
-    else this.footprintsByBand.set(band, [footprint]);
+    appendValue(this.footprintsByBand, Math.floor(footprint.y / BAND_HEIGHT), footprint);
   }
 
   /** Another marker whose footprint overlaps `footprint`. */

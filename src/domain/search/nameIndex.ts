@@ -1,3 +1,4 @@
+import { appendValue } from '../multimap';
 import { countTypos, getLetterMask, toSpellingKey } from './spelling';
 
 /** How a name fits the words typed, best first. */
@@ -44,8 +45,8 @@ export class NameIndex {
       const entry = names.push(name) - 1;
       keys.push(key);
       letterMasks.push(getLetterMask(key));
-      appendTo(this.entriesByInitial, key[0], entry);
-      appendTo(this.entriesByKeyLength, key.length, entry);
+      appendValue(this.entriesByInitial, key[0], entry);
+      appendValue(this.entriesByKeyLength, key.length, entry);
       if (name.includes(' ')) this.multiWordEntries.push(entry);
     });
   }
@@ -161,10 +162,4 @@ function classifyTypos(text: string, key: string, name: string, nameKey: string)
   if (keyTypoCount === 1) return 'variantTypo';
   // Two typos that include the first letter make another name.
   return key[0] === nameKey[0] ? 'twoTypos' : null;
-}
-
-function appendTo<Key>(entriesByKey: Map<Key, number[]>, key: Key, entry: number): void {
-  const entries = entriesByKey.get(key);
-  if (entries) entries.push(entry);
-  else entriesByKey.set(key, [entry]);
 }

@@ -1,3 +1,4 @@
+import { MINUTE_DURATION_MS } from '../calendar';
 import type { SendFailure, Submission } from './submission';
 
 export type SendResult = 'accepted' | SendFailure;
@@ -5,13 +6,14 @@ export type SendResult = 'accepted' | SendFailure;
 /** How long "I got it" and "It was out" wait before they are sent. */
 export const UNDO_DURATION_MS = 6_000;
 
-const MINUTE_MS = 60_000;
-
 /** The delay after each counted attempt. The attempt after the last delay is the final one. */
-export const RETRY_DELAYS_MS = [1, 5, 30, 30].map((minutes) => minutes * MINUTE_MS);
+export const RETRY_DELAYS_MS = [1, 5, 30, 30].map((minutes) => minutes * MINUTE_DURATION_MS);
 
 /** The delays after the failures that use no attempt. */
-const UNCOUNTED_DELAYS_MS = { unreachable: MINUTE_MS, limitReached: 10 * MINUTE_MS };
+const UNCOUNTED_DELAYS_MS = {
+  unreachable: MINUTE_DURATION_MS,
+  limitReached: 10 * MINUTE_DURATION_MS,
+};
 
 /** The time until `submission` is due: 0 when it is due now, Infinity when it is not queued. */
 export function getTimeUntilDueMs({ status, delay }: Submission, nowMs: number): number {
@@ -24,17 +26,31 @@ export function getTimeUntilDueMs({ status, delay }: Submission, nowMs: number):
 /** Whether `submission` is still waiting for an Undo, before its first attempt. */
 export function isUndoPending(submission: Submission, nowMs: number): boolean {
   const { status, mayBeStored, lastFailure } = submission;
-  return status === 'queued' && !mayBeStored && !lastFailure && getTimeUntilDueMs(submission, nowMs) > 0;
+  return (
+    status === 'queued' && !mayBeStored && !lastFailure && getTimeUntilDueMs(submission, nowMs) > 0
+  );
 }
 
 /** The state after an attempt to send `submission`, which is as it was before the request. */
-export function recordAttempt(submission: Submission, result: SendResult, nowMs: number): Submission {
+export function recordAttempt(
+  submission: Submission,
+  result: SendResult,
+  nowMs: number,
+): Submission {
   const attempts = submission.attempts + 1;
   if (result === 'accepted') {
-    return { ...submission, status: 'sent', attempts, delay: null, lastFailure: null, mayBeStored: true };
+    return {
+      ...submission,
+      status: 'sent',
+      attempts,
+      delay: null,
+      lastFailure: null,
+      mayBeStored: true,
+    };
   }
   // A lost response and a gateway's 5xx can both follow the server's commit.
-  const mayBeStored = submission.mayBeStored || result === 'unreachable' || result === 'unavailable';
+  const mayBeStored =
+    submission.mayBeStored || result === 'unreachable' || result === 'unavailable';
   const unsent = { ...submission, lastFailure: result, mayBeStored };
   const failed: Submission = { ...unsent, status: 'failed', attempts, delay: null };
   switch (result) {
@@ -47,7 +63,11 @@ export function recordAttempt(submission: Submission, result: SendResult, nowMs:
       // An attempt ahead of the schedule is an extra one, so that it cannot use up the others.
       if (submission.attempts > 0 && getTimeUntilDueMs(submission, nowMs) > 0) return unsent;
       if (attempts > RETRY_DELAYS_MS.length) return failed;
-      return { ...unsent, attempts, delay: { startMs: nowMs, durationMs: RETRY_DELAYS_MS[attempts - 1] } };
+      return {
+        ...unsent,
+        attempts,
+        delay: { startMs: nowMs, durationMs: RETRY_DELAYS_MS[attempts - 1] },
+      };
   }
 }
 

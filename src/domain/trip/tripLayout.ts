@@ -1,4 +1,5 @@
 import { containsPoint, type Coordinates, type VisibleRegion } from '../geo';
+import { TILE_SIZE } from '../mercator';
 import type { RoutePump } from './tripPlan';
 
 /** In points on the screen. */
@@ -29,7 +30,7 @@ export function thinPumps(
   occupiedPoints: Coordinates[],
   { viewport, bounds }: VisibleRegion,
 ): RoutePump[] {
-  const cellDegrees = (DOT_SPACING * 360) / (256 * 2 ** Math.floor(viewport.zoom));
+  const cellDegrees = (DOT_SPACING * 360) / (TILE_SIZE * 2 ** Math.floor(viewport.zoom));
   const pumpsByCell = new Map<string, RoutePump>();
   for (const pump of pumps) {
     const { lat, lng } = pump.station;

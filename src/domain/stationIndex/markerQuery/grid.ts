@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE, type Bounds, type Coordinates } from '../../geo';
 import { TILE_SIZE } from '../../mercator';
+import { appendValue } from '../../multimap';
 import { createRowGroup, type RowGroup } from '../rowGroup';
 
 const MAX_OVERHANG_CELLS = 0.5;
@@ -121,10 +122,4 @@ export class Grid {
       appendValue(groupsByCell, cellId, createRowGroup(block, rows.slice(start, end)));
     }
   }
-}
-
-function appendValue<T>(valuesByKey: Map<number, T[]>, key: number, value: T): void {
-  const values = valuesByKey.get(key);
-  if (values) values.push(value);
-  else valuesByKey.set(key, [value]);
 }

@@ -1,4 +1,5 @@
 import { getDistanceKm, type Coordinates } from '../../geo';
+import { appendValue } from '../../multimap';
 import type { Steps } from '../../steps';
 import { ACCESS_SLACK_KM, findLocalWay, type Access, type Site } from '../roads/site';
 import type { FuelPump } from './fuelPumps';
@@ -47,9 +48,7 @@ export function* buildSectionGraph(
       junctionArcs[junction].push({ target: node, lengthKm });
     }
     for (const access of site.accesses) {
-      const accesses = accessesByEdge.get(access.edge);
-      if (accesses) accesses.push({ node, access });
-      else accessesByEdge.set(access.edge, [{ node, access }]);
+      appendValue(accessesByEdge, access.edge, { node, access });
     }
   }
 
