@@ -8,20 +8,23 @@ import { type Town, TOWNS } from './towns';
 /** Returns the next number of a sequence, in [0, 1). */
 type Random = () => number;
 
-interface Listing {
+interface OutletTemplate {
   brand: DatasetBrand;
   /** Listed in addition to regular petrol. */
   products: SampleProduct[];
 }
 
-const XP100: Listing = { brand: 'IOCL', products: [{ name: 'XP100', priceInr: 167.35 }] };
-const POWER_100: Listing = { brand: 'HPCL', products: [{ name: 'Power 100', priceInr: 168 }] };
-const SPEED_100: Listing = {
+const XP100: OutletTemplate = { brand: 'IOCL', products: [{ name: 'XP100', priceInr: 167.35 }] };
+const POWER_100: OutletTemplate = {
+  brand: 'HPCL',
+  products: [{ name: 'Power 100', priceInr: 168 }],
+};
+const SPEED_100: OutletTemplate = {
   brand: 'BPCL',
   products: [{ name: 'SPEED 100 BS IV', priceInr: 169 }],
 };
 
-const SPECIALTY_LISTINGS: Listing[] = [
+const SPECIALTY_TEMPLATES: OutletTemplate[] = [
   ...Array.from({ length: 6 }, () => [XP100, POWER_100, SPEED_100]).flat(),
   { brand: 'IOCL', products: [{ name: 'XP100', priceInr: null }] },
   { brand: 'IOCL', products: [{ name: 'ETHANOL 100', priceInr: 79.5 }] },
@@ -29,7 +32,7 @@ const SPECIALTY_LISTINGS: Listing[] = [
   { brand: 'BPCL', products: [...SPEED_100.products, { name: 'E85', priceInr: 88.1 }] },
 ];
 
-const E20_LISTINGS: Listing[] = [
+const E20_TEMPLATES: OutletTemplate[] = [
   { brand: 'IOCL', products: [] },
   { brand: 'IOCL', products: [] },
   { brand: 'IOCL', products: [{ name: 'XP95', priceInr: 116.2 }] },
@@ -89,19 +92,23 @@ export function generateOutlets(): SampleOutlet[] {
 
 function generateTownOutlets(town: Town, townIndex: number): SampleOutlet[] {
   // E20-only outlets are the large majority, or the importer would withhold area-wide listings.
-  const e20OutletCount = 6 * town.radiusKm + 4 * town.specialOutletCount;
-  return Array.from({ length: town.specialOutletCount + e20OutletCount }, (_, outletIndex) =>
+  const e20OutletCount = 6 * town.radiusKm + 4 * town.specialtyOutletCount;
+  return Array.from({ length: town.specialtyOutletCount + e20OutletCount }, (_, outletIndex) =>
     generateOutlet(
       town,
       100_000 + 1000 * townIndex + outletIndex,
-      outletIndex < town.specialOutletCount ? SPECIALTY_LISTINGS : E20_LISTINGS,
+      outletIndex < town.specialtyOutletCount ? SPECIALTY_TEMPLATES : E20_TEMPLATES,
     ),
   );
 }
 
-function generateOutlet(town: Town, serialNumber: number, listings: Listing[]): SampleOutlet {
+function generateOutlet(
+  town: Town,
+  serialNumber: number,
+  templates: OutletTemplate[],
+): SampleOutlet {
   const random = createRandom(serialNumber);
-  const { brand, products } = pickItem(listings, random);
+  const { brand, products } = pickItem(templates, random);
   const coordinates = generateCoordinates(town, random);
   return {
     brand,

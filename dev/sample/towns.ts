@@ -5,7 +5,7 @@ export interface Town extends Coordinates {
   state: string;
   firstPincode: number;
   /** How many outlets list an E0, E85 or E100 product. */
-  specialOutletCount: number;
+  specialtyOutletCount: number;
   radiusKm: number;
 }
 
@@ -15,7 +15,7 @@ type TownRow = [
   lat: number,
   lng: number,
   firstPincode: number,
-  specialOutletCount: number,
+  specialtyOutletCount: number,
   radiusKm: number,
 ];
 
@@ -124,13 +124,13 @@ const TOWN_ROWS: TownRow[] = [
 ];
 
 export const TOWNS: Town[] = TOWN_ROWS.map(
-  ([name, state, lat, lng, firstPincode, specialOutletCount, radiusKm]) => ({
+  ([name, state, lat, lng, firstPincode, specialtyOutletCount, radiusKm]) => ({
     name,
     state,
     lat,
     lng,
     firstPincode,
-    specialOutletCount,
+    specialtyOutletCount,
     radiusKm,
   }),
 );

@@ -15,7 +15,9 @@ export const FILTER_GRADES = [
 
 export type FilterGrade = (typeof FILTER_GRADES)[number];
 
-export const DEFAULT_GRADES: FilterGrade[] = FILTER_GRADES.filter((grade) => grade !== 'E20');
+export const DEFAULT_GRADES: FilterGrade[] = FILTER_GRADES.filter(
+  (grade) => getFilterGradeCategory(grade) !== 'regular',
+);
 
 export interface FilterState {
   grades: FilterGrade[];
@@ -26,7 +28,10 @@ export interface FilterState {
 export type ProductFilter = Pick<FilterState, 'grades' | 'hideLow'>;
 
 /** The fields of a product that the filter reads. */
-export type Listing = Pick<Product, 'grade' | 'productName' | 'ethanolFree' | 'lastVerifiedAt'>;
+export type FilterableProduct = Pick<
+  Product,
+  'grade' | 'productName' | 'ethanolFree' | 'lastVerifiedAt'
+>;
 
 export function isDefaultGrades(grades: readonly FilterGrade[]): boolean {
   return FILTER_GRADES.every((grade) => grades.includes(grade) === DEFAULT_GRADES.includes(grade));
@@ -57,7 +62,7 @@ export function getFilterGradeCategory(filterGrade: FilterGrade): FuelCategory {
 }
 
 /** The best product of `station` that has a selected grade and passes `hideLow`. */
-export function findMatchingProduct<T extends Listing>(
+export function findMatchingProduct<T extends FilterableProduct>(
   station: { products: T[] },
   filter: ProductFilter,
   today: IsoDate,
@@ -69,7 +74,7 @@ export function findMatchingProduct<T extends Listing>(
   );
 }
 
-function matchesGrade(product: Listing, filterGrade: FilterGrade): boolean {
+function matchesGrade(product: FilterableProduct, filterGrade: FilterGrade): boolean {
   if (filterGrade === 'E0') return product.ethanolFree;
   return filterGrade === (isProductName(filterGrade) ? product.productName : product.grade);
 }

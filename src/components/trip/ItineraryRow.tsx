@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ItineraryItem, TripLeg, WaypointVisit } from '../../domain/trip/tripPlan';
+import type { ItineraryItem, TripLeg, ItineraryWaypoint } from '../../domain/trip/tripPlan';
 import type { RouteTrip } from '../../hooks/useTrip';
 import { formatDistance, joinPhrases } from '../../i18n/format';
 import { getLegWarning, getWaypointName } from '../../i18n/tripLabels';
@@ -51,7 +51,7 @@ export function ItineraryRow({ item, trip }: Props): ReactElement {
 function WaypointName({
   item: { waypointIndex },
   trip: { waypoints },
-}: Props<WaypointVisit>): ReactElement {
+}: Props<ItineraryWaypoint>): ReactElement {
   const { t } = useTranslation();
   const laterRole = waypointIndex === waypoints.length - 1 ? 'destination' : 'stop';
   return (

@@ -46,7 +46,11 @@ export function layOutMarkers(
   const joinedIdsByKey = new Map<string, string[]>();
 
   /** The free footprint nearest to `point`, if there is one within `maxOffset` points. */
-  function findRoom(marker: MapMarker, point: Point, maxOffset: number): Footprint | undefined {
+  function findFreeFootprint(
+    marker: MapMarker,
+    point: Point,
+    maxOffset: number,
+  ): Footprint | undefined {
     const footprint = createFootprint(marker, point);
     if (!placed.findOverlap(footprint)) return footprint;
     for (let offset = RING_SPACING; offset <= maxOffset; offset += RING_SPACING) {
@@ -62,23 +66,24 @@ export function layOutMarkers(
     return undefined;
   }
 
-  function findFullRoom({ marker, point, rank }: Candidate): Footprint | undefined {
-    if (marker.kind === 'cluster') return findRoom(marker, point, MAX_FULL_CLUSTER_OFFSET);
-    const footprint = findRoom(marker, point, 0);
+  function findFullFootprint({ marker, point, rank }: Candidate): Footprint | undefined {
+    if (marker.kind === 'cluster') return findFreeFootprint(marker, point, MAX_FULL_CLUSTER_OFFSET);
+    const footprint = findFreeFootprint(marker, point, 0);
     if (!footprint || rank <= RANKS.flex) return footprint;
     return dotsByCategory[marker.category].findOverlap(footprint) ? undefined : footprint;
   }
 
   for (const candidate of candidates) {
     const { marker, point } = candidate;
-    const footprint = findFullRoom(candidate) ?? createFootprint(toDot(marker), point);
+    const footprint = findFullFootprint(candidate) ?? createFootprint(toDot(marker), point);
     const cover = footprint.marker.isDot ? placed.findOverlap(footprint) : undefined;
     if (cover?.kind === 'station' && marker.kind === 'station') {
       const joinedIds = joinedIdsByKey.get(cover.key) ?? cover.stationIds;
       joinedIdsByKey.set(cover.key, [...joinedIds, ...marker.stationIds]);
       continue;
     }
-    const freeFootprint = (cover && findRoom(footprint.marker, point, Infinity)) ?? footprint;
+    const freeFootprint =
+      (cover && findFreeFootprint(footprint.marker, point, Infinity)) ?? footprint;
     placed.addFootprint(freeFootprint);
     placedMarkers.push(freeFootprint.marker);
   }

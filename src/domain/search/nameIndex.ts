@@ -113,11 +113,11 @@ export class NameIndex {
     // Two typos that include the first letter make another name.
     const otherEntries = [-1, 0, 1]
       .flatMap((offset) =>
-        this.screenEntries(this.entriesByKeyLength.get(key.length + offset) ?? [], key, 1),
+        this.prefilterEntries(this.entriesByKeyLength.get(key.length + offset) ?? [], key, 1),
       )
       .filter((entry) => keys[entry][0] !== key[0] && keys[entry].endsWith(key.slice(2)));
     for (const entry of [
-      ...this.screenEntries(sameInitialEntries, key, maxTypoCount),
+      ...this.prefilterEntries(sameInitialEntries, key, maxTypoCount),
       ...otherEntries,
     ]) {
       const fit = classifyTypos(text, key, names[entry], keys[entry]);
@@ -126,11 +126,11 @@ export class NameIndex {
   }
 
   /** Rules out, by their length and letters, most entries that are over `maxEditCount` edits from `key`. */
-  private screenEntries(entries: number[], key: string, maxEditCount: number): number[] {
+  private prefilterEntries(entries: number[], key: string, maxEditCount: number): number[] {
     const { keys, letterMasks } = this;
     const mask = getLetterMask(key);
     const keyLength = key.length;
-    const screened: number[] = [];
+    const candidates: number[] = [];
     for (let index = 0, count = entries.length; index < count; index++) {
       const entry = entries[index];
       // Each letter that only the key has takes an edit, and so does each one by which it is shorter.
@@ -144,9 +144,9 @@ export class NameIndex {
       editCount = keyLength - keys[entry].length;
       if (editCount < 0) editCount = 0;
       for (; surplus !== 0; surplus &= surplus - 1) editCount++;
-      if (editCount <= maxEditCount) screened.push(entry);
+      if (editCount <= maxEditCount) candidates.push(entry);
     }
-    return screened;
+    return candidates;
   }
 }
 

@@ -88,7 +88,8 @@ export class PlaceRanking {
       const place = tables[entry].getPlace(rows[entry]);
       const key = index.getKey(entry);
       const isRepeated = listed.some(
-        (other) => other.place.id === place.id || (other.key === key && isSame(other.place, place)),
+        (other) =>
+          other.place.id === place.id || (other.key === key && isSamePlace(other.place, place)),
       );
       if (!isRepeated) listed.push({ place, quality, key });
     }
@@ -97,6 +98,6 @@ export class PlaceRanking {
 }
 
 /** For two places of one name. Those with one city and state would look alike in a list. */
-function isSame(a: Place, b: Place): boolean {
+function isSamePlace(a: Place, b: Place): boolean {
   return (a.city === b.city && a.state === b.state) || getDistanceKm(a, b) <= SAME_PLACE_RADIUS_KM;
 }

@@ -13,7 +13,7 @@ interface SearchableNames {
 }
 
 /** One way to read a query: the words of a name, and the towns or states that its other words mean. */
-interface Reading {
+interface Interpretation {
   words: string[];
   /** Empty when every word belongs to the name. */
   regions: Place[];
@@ -38,10 +38,13 @@ export function findNamedPlaces(
   near: Coordinates | null,
 ): PlaceMatch[] {
   const ranking = new PlaceRanking(names.all, limit, near);
-  const readings = [{ words, regions: [] }, ...listQualifiedReadings(names.regions, words)];
+  const interpretations = [
+    { words, regions: [] },
+    ...listQualifiedInterpretations(names.regions, words),
+  ];
   const { index } = names.all;
-  for (const reading of readings) {
-    index.findByStart(reading.words, createListener(names.all, ranking, reading));
+  for (const interpretation of interpretations) {
+    index.findByStart(interpretation.words, createListener(names.all, ranking, interpretation));
   }
   index.findByLaterWords(words, (entry, fit) => ranking.addCandidate(entry, fit));
 
@@ -52,20 +55,20 @@ export function findNamedPlaces(
   }
 
   if (!ranking.hasFit('whole')) {
-    for (const reading of readings.slice(0, 2)) {
-      index.findByTypos(reading.words, createListener(names.all, ranking, reading));
-      addPartialMatches(names.all, ranking, reading);
+    for (const interpretation of interpretations.slice(0, 2)) {
+      index.findByTypos(interpretation.words, createListener(names.all, ranking, interpretation));
+      addPartialMatches(names.all, ranking, interpretation);
     }
   }
   const matches = ranking.listMatches();
-  const [region] = readings[1]?.regions ?? [];
+  const [region] = interpretations[1]?.regions ?? [];
   return matches.length === 0 && region ? [{ place: region, quality: 'partial' }] : matches;
 }
 
 function createListener(
   names: PlaceNames,
   ranking: PlaceRanking,
-  { words, regions }: Reading,
+  { words, regions }: Interpretation,
 ): (entry: number, fit: NameFit) => void {
   const isShort = words.join('').length < MIN_TWO_TYPO_LENGTH;
   return (entry, fit) => {
@@ -91,13 +94,14 @@ function containsEntry(region: Place, { tables, rows }: PlaceNames, entry: numbe
 }
 
 /** "Kothrud Pune", "Kothrud Pune Maharashtra" and "Pune Kothrud", in this order. */
-function listQualifiedReadings(regionNames: PlaceNames, words: string[]): Reading[] {
+function listQualifiedInterpretations(regionNames: PlaceNames, words: string[]): Interpretation[] {
   const trailing = splitRegion(regionNames, words, 'end');
   const beforeState =
     trailing?.regions[0].kind === 'state' ? splitRegion(regionNames, trailing.words, 'end') : null;
   const leading = splitRegion(regionNames, words, 'start');
   return [beforeState, trailing, leading].filter(
-    (reading): reading is Reading => reading !== null && isSpecific(reading.words),
+    (interpretation): interpretation is Interpretation =>
+      interpretation !== null && isSpecific(interpretation.words),
   );
 }
 
@@ -111,7 +115,7 @@ function splitRegion(
   regionNames: PlaceNames,
   words: string[],
   side: 'start' | 'end',
-): Reading | null {
+): Interpretation | null {
   for (let count = Math.min(MAX_NAME_WORD_COUNT, words.length - 1); count > 0; count--) {
     const [regionWords, nameWords] =
       side === 'end'
@@ -136,10 +140,14 @@ function splitRegion(
 }
 
 /** For words that no name has, as in "Kothrud depot" and "Lower Parel": the places of the first or last ones. */
-function addPartialMatches(names: PlaceNames, ranking: PlaceRanking, reading: Reading): void {
-  const { words } = reading;
+function addPartialMatches(
+  names: PlaceNames,
+  ranking: PlaceRanking,
+  interpretation: Interpretation,
+): void {
+  const { words } = interpretation;
   if (words.length < 2) return;
-  const listener = createListener(names, ranking, reading);
+  const listener = createListener(names, ranking, interpretation);
   const parts = [words.slice(0, Math.min(2, words.length - 1)), words.slice(0, 1), words.slice(1)];
   for (const part of parts.filter(isSpecific)) {
     if (ranking.hasFit('partial')) return;

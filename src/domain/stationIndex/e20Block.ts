@@ -1,5 +1,5 @@
 import { fromEpochDay } from '../calendar';
-import type { Listing } from '../filter';
+import type { FilterableProduct } from '../filter';
 import type { E20BlockRecord, E20Header } from '../payloads/e20Format';
 import { createDictionaryColumn } from './columns';
 import { E20Columns } from './e20Columns';
@@ -22,7 +22,7 @@ export function createE20Block(record: E20BlockRecord, header: E20Header): Group
     outletIds: columns.outletIds,
     lats: columns.lats,
     lngs: columns.lngs,
-    listings: createDictionaryColumn(columns.getLatestVerifiedDays(), createListing),
+    productSets: createDictionaryColumn(columns.getLatestVerifiedDays(), createProductSet),
     getId: (row) => columns.getId(row),
     getStation: (row) => columns.getStation(row),
     getSearchColumns: () => searchColumns,
@@ -30,7 +30,7 @@ export function createE20Block(record: E20BlockRecord, header: E20Header): Group
 }
 
 /** No filter reads an E20 product's name, so a station's latest product stands for all of them. */
-function createListing(verifiedDay: number): { products: Listing[] } {
+function createProductSet(verifiedDay: number): { products: FilterableProduct[] } {
   const lastVerifiedAt = fromEpochDay(verifiedDay);
   return { products: [{ grade: 'E20', productName: '', ethanolFree: false, lastVerifiedAt }] };
 }

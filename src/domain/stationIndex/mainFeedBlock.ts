@@ -25,7 +25,7 @@ export function createMainFeedBlock(feedStations: Station[]): StationBlock {
       Float64Array,
       stations.map(({ lng }) => lng),
     ),
-    listings: createDictionaryColumn(stations.map(getListingKey), (_, row) => stations[row]),
+    productSets: createDictionaryColumn(stations.map(getProductSetKey), (_, row) => stations[row]),
     getId: (row) => stations[row].id,
     getStation: (row) => stations[row],
     getSearchColumns: () => (searchColumns ??= createFeedSearchColumns(stations)),
@@ -57,7 +57,7 @@ function getDetailText({ address, pincode, products }: Station): string {
   return `${address}, ${pincode ?? ''}, ${products.map(({ productName }) => productName).join(', ')}`;
 }
 
-function getListingKey({ products }: Station): string {
+function getProductSetKey({ products }: Station): string {
   return products
     .map(
       (product) =>

@@ -1,4 +1,4 @@
-import type { Listing } from '../filter';
+import type { FilterableProduct } from '../filter';
 import { mergeBounds, type Bounds, type Coordinates } from '../geo';
 import { GROUP_SIZE, type RowPredicate } from './columns';
 import type { StationBlock } from './stationBlock';
@@ -94,12 +94,12 @@ function filterRows(rows: number[], predicate: RowPredicate): number[] {
   return keptRows;
 }
 
-/** Keeps the rows whose products pass `predicate`, which runs once for each distinct listing. */
-export function filterByListing(
+/** Keeps the rows whose products pass `predicate`, which runs once for each distinct product set. */
+export function filterByProducts(
   groups: RowGroup[],
-  predicate: (listing: { products: Listing[] }) => boolean,
+  predicate: (productSet: { products: FilterableProduct[] }) => boolean,
 ): RowGroup[] {
-  return filterGroups(groups, ({ listings: { values, indexes } }) => {
+  return filterGroups(groups, ({ productSets: { values, indexes } }) => {
     const matches = values.map(predicate);
     if (!matches.includes(true)) return null;
     return matches.includes(false) ? (row) => matches[indexes[row]] : 'all';

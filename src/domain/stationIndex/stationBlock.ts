@@ -1,4 +1,4 @@
-import type { Listing } from '../filter';
+import type { FilterableProduct } from '../filter';
 import type { Station } from '../station';
 import type { DictionaryColumn, TextColumn } from './columns';
 import type { SearchColumns } from './searchColumns';
@@ -11,7 +11,7 @@ export interface StationBlock {
   lats: Float64Array;
   lngs: Float64Array;
   /** Rows that every filter treats alike share one value. */
-  listings: DictionaryColumn<{ products: Listing[] }>;
+  productSets: DictionaryColumn<{ products: FilterableProduct[] }>;
   getId(row: number): string;
   /** Returns the same object on every call for a row. */
   getStation(row: number): Station;

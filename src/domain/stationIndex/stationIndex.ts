@@ -1,7 +1,7 @@
 import { findMatchingProduct, type FilterState } from '../filter';
 import { createMainFeedBlock } from './mainFeedBlock';
 import {
-  filterByListing,
+  filterByProducts,
   filterGroups,
   groupRows,
   type GroupedBlock,
@@ -62,9 +62,9 @@ export function createStationIndex(
     select({ grades, hideLow, query: text }, today) {
       const query = parseQuery(text);
       const filter = { grades: narrowGrades(grades, query.grade), hideLow };
-      const matchingGroups = filterByListing(
+      const matchingGroups = filterByProducts(
         groups,
-        (listing) => findMatchingProduct(listing, filter, today) !== undefined,
+        (productSet) => findMatchingProduct(productSet, filter, today) !== undefined,
       );
       return createStationSelection(searchGroups(matchingGroups, query), filter, today);
     },

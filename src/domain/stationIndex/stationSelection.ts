@@ -15,7 +15,7 @@ import { MarkerSource } from './markerQuery/markerSource';
 import { rankByDistance, rankByName } from './ranking';
 import {
   countRows,
-  filterByListing,
+  filterByProducts,
   filterGroups,
   getGroupBounds,
   type RowGroup,
@@ -71,8 +71,8 @@ export function createStationSelection(
   }
 
   function filterByCategory(category: FuelCategory): RowGroup[] {
-    return filterByListing(groups, (listing) => {
-      const product = findMatchingProduct(listing, filter, today);
+    return filterByProducts(groups, (productSet) => {
+      const product = findMatchingProduct(productSet, filter, today);
       return product !== undefined && getFuelCategory(product.grade) === category;
     });
   }
@@ -98,7 +98,7 @@ export function createStationSelection(
       return rows.map((reference) => getMatch(reference, origin));
     },
     listNearestSpecialty(origin, limit) {
-      const candidates = filterByListing(groups, ({ products }) =>
+      const candidates = filterByProducts(groups, ({ products }) =>
         products.some(({ grade }) => isSpecialty(grade)),
       );
       return rankByDistance(candidates, origin, limit).map((reference) =>

@@ -7,11 +7,11 @@ import { listFillUpAlternatives } from './planner/fillUps';
 import { type EvidenceLookup, listFuelPumps, selectFuel } from './planner/fuelPumps';
 import {
   createPlanContext,
-  createWaypointVisit,
+  createWaypointEndpoint,
   type PlanContext,
-  type Visit,
+  type LegEndpoint,
 } from './planner/planContext';
-import { chooseRoadsideStops, listRoadsideVisits } from './planner/roadsideStops';
+import { chooseRoadsideStops, listRoadsideEndpoints } from './planner/roadsideStops';
 import { findPumpPasses } from './planner/routePumps';
 import { getStraightKm, rankByExtraKm } from './planner/shortTrip';
 import { findLongSpans } from './planner/spans';
@@ -81,14 +81,16 @@ function* planRoute(
   { stations, hasE20Data, today }: TripSources,
 ): Steps<RoutePlan> {
   const { request } = context;
-  const shortestRoad = yield* traceRoute(context, request.waypoints.map(createWaypointVisit));
-  const { visits, avoidedGaps } = yield* chooseVisits(context, shortestRoad);
-  applySwaps(visits, request.swaps, (index) => listFillUpAlternatives(context, visits, index));
+  const shortestRoad = yield* traceRoute(context, request.waypoints.map(createWaypointEndpoint));
+  const { endpoints, avoidedGaps } = yield* chooseEndpoints(context, shortestRoad);
+  applySwaps(endpoints, request.swaps, (index) =>
+    listFillUpAlternatives(context, endpoints, index),
+  );
 
-  const route = yield* traceRoute(context, visits);
+  const route = yield* traceRoute(context, endpoints);
   const passes = yield* findPumpPasses(route, context.pumps);
   const petrolPumps = hasE20Data ? selectFuel(stations, 'regular', today) : null;
-  const course = yield* planCourse(context, visits, { route, passes }, petrolPumps);
+  const course = yield* planCourse(context, endpoints, { route, passes }, petrolPumps);
   const totalKm = course.itinerary[course.itinerary.length - 1].routeKm;
   return {
     ...course,
@@ -108,29 +110,30 @@ function* planRoute(
   };
 }
 
-/** `avoidedGaps` are the dry stretches of the shortest road, when the visits leave none. */
-function* chooseVisits(
+/** `avoidedGaps` are the dry stretches of the shortest road, when the endpoints leave none. */
+function* chooseEndpoints(
   context: PlanContext,
   shortestRoad: IndexedRoute,
-): Steps<{ visits: Visit[]; avoidedGaps: Stretch[] }> {
+): Steps<{ endpoints: LegEndpoint[]; avoidedGaps: Stretch[] }> {
   const { points, legStartKms } = shortestRoad;
   const shortestKm = getRouteLengthKm(points);
   if (context.startUsedKm + shortestKm <= context.maxLegKm) {
-    return { visits: context.request.waypoints.map(createWaypointVisit), avoidedGaps: [] };
+    return { endpoints: context.request.waypoints.map(createWaypointEndpoint), avoidedGaps: [] };
   }
   const sectionKms = legStartKms.slice(1).map((km, index) => km - legStartKms[index]);
-  const visits = yield* searchStops(context, sectionKms, MAX_DETOUR_SHARE * shortestKm);
+  const endpoints = yield* searchStops(context, sectionKms, MAX_DETOUR_SHARE * shortestKm);
   const passes = yield* findPumpPasses(shortestRoad, context.pumps);
   const roadsideStops = yield* chooseRoadsideStops(context, shortestRoad, passes);
-  if (!visits) return { visits: listRoadsideVisits(context, roadsideStops), avoidedGaps: [] };
+  if (!endpoints)
+    return { endpoints: listRoadsideEndpoints(context, roadsideStops), avoidedGaps: [] };
   const drySpans = findLongSpans(context, roadsideStops);
-  return { visits, avoidedGaps: drySpans.map((span) => findPumpGap(points, span, passes)) };
+  return { endpoints, avoidedGaps: drySpans.map((span) => findPumpGap(points, span, passes)) };
 }
 
-function* traceRoute({ router }: PlanContext, visits: Visit[]): Steps<IndexedRoute> {
+function* traceRoute({ router }: PlanContext, endpoints: LegEndpoint[]): Steps<IndexedRoute> {
   const legs: Route[] = [];
-  for (let index = 1; index < visits.length; index++) {
-    legs.push(router.getRoute(visits[index - 1].position, visits[index].position));
+  for (let index = 1; index < endpoints.length; index++) {
+    legs.push(router.getRoute(endpoints[index - 1].position, endpoints[index].position));
     yield;
   }
   return indexRoute(legs);

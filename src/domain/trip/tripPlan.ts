@@ -65,7 +65,7 @@ interface ItineraryPoint {
   leg: TripLeg | null;
 }
 
-export interface WaypointVisit extends ItineraryPoint {
+export interface ItineraryWaypoint extends ItineraryPoint {
   kind: 'waypoint';
   /** Into `TripRequest.waypoints`. */
   waypointIndex: number;
@@ -99,7 +99,7 @@ export interface TopUpStop extends Stop {
 
 export type TripStop = FillUpStop | TopUpStop;
 
-export type ItineraryItem = WaypointVisit | TripStop;
+export type ItineraryItem = ItineraryWaypoint | TripStop;
 
 /** A part of a route that is longer than a leg may be. */
 export interface Stretch {

@@ -3,8 +3,8 @@ import type { Steps } from '../../steps';
 import type { IndexedRoute } from '../roads/route';
 import type { RoutePlan } from '../tripPlan';
 import { buildItinerary } from './itinerary';
-import type { PlanContext, Visit } from './planContext';
-import { placeVisits } from './plannedPoints';
+import type { PlanContext, LegEndpoint } from './planContext';
+import { createPlannedPoints } from './plannedPoints';
 import type { PumpPass } from './routePumps';
 import { findLongSpans } from './spans';
 import { createStretch, findPumpGap } from './stretches';
@@ -12,14 +12,14 @@ import { TopUpPlanner } from './topUps';
 
 type Course = Pick<RoutePlan, 'verdict' | 'itinerary' | 'dryStretches' | 'pumplessStretches'>;
 
-/** Follows `route` through `visits`, with top-ups where they are needed unless `petrolPumps` is null. */
+/** Follows `route` through `endpoints`, with top-ups where they are needed unless `petrolPumps` is null. */
 export function* planCourse(
   context: PlanContext,
-  visits: Visit[],
+  endpoints: LegEndpoint[],
   { route, passes }: { route: IndexedRoute; passes: PumpPass[] },
   petrolPumps: StationSelection | null,
 ): Steps<Course> {
-  const points = yield* placeVisits(context, visits, route);
+  const points = yield* createPlannedPoints(context, endpoints, route);
   const drySpans = findLongSpans(context, points);
   const gapsByStart = new Map(
     drySpans.map((span) => [span.from, findPumpGap(route.points, span, passes)]),

@@ -1,5 +1,5 @@
 import { listPumpsAround, NEARBY_KM, type FuelPump } from './fuelPumps';
-import { createPumpVisit, type PlanContext, type Visit } from './planContext';
+import { createPumpEndpoint, type PlanContext, type LegEndpoint } from './planContext';
 import type { Alternative } from './swaps';
 
 /** A pump that adds more is nearby only in a straight line. */
@@ -8,16 +8,16 @@ const MAX_EXTRA_KM = 3 * NEARBY_KM;
 /** The pumps that can replace the fill-up at `index`, best first. None makes a leg that fits too long. */
 export function listFillUpAlternatives(
   context: PlanContext,
-  visits: Visit[],
+  endpoints: LegEndpoint[],
   index: number,
-): Alternative<Visit>[] {
+): Alternative<LegEndpoint>[] {
   const { router, pumps, maxLegKm } = context;
-  const [previous, { position, pump }, next] = visits.slice(index - 1);
+  const [previous, { position, pump }, next] = endpoints.slice(index - 1);
   const inboundKm = router.getKm(previous.position, position);
   const outboundKm = router.getKm(next.position, position);
   const getSpareKm = (usedKm: number): number => (usedKm > maxLegKm ? Infinity : maxLegKm - usedKm);
-  const maxInboundKm = inboundKm + getSpareKm(getTankKm(context, visits, index, -1));
-  const maxOutboundKm = outboundKm + getSpareKm(getTankKm(context, visits, index, 1));
+  const maxInboundKm = inboundKm + getSpareKm(getTankKm(context, endpoints, index, -1));
+  const maxOutboundKm = outboundKm + getSpareKm(getTankKm(context, endpoints, index, 1));
 
   return listPumpsAround(pumps, pump!, NEARBY_KM)
     .flatMap((other) => {
@@ -28,7 +28,7 @@ export function listFillUpAlternatives(
         otherInboundKm <= maxInboundKm &&
         otherOutboundKm <= maxOutboundKm &&
         extraKm <= MAX_EXTRA_KM;
-      return fits ? { ...other, extraKm, stop: createPumpVisit(other) } : [];
+      return fits ? { ...other, extraKm, stop: createPumpEndpoint(other) } : [];
     })
     .sort((a, b) => a.extraKm + a.stopCostKm - (b.extraKm + b.stopCostKm));
 }
@@ -49,14 +49,14 @@ export function hasPumpInRange(
 /** What the tank before (`step` -1) or after (`step` 1) the fill-up at `index` must cover, through via points. */
 function getTankKm(
   { router, startUsedKm }: PlanContext,
-  visits: Visit[],
+  endpoints: LegEndpoint[],
   index: number,
   step: 1 | -1,
 ): number {
   let km = 0;
-  for (let other = index + step; other >= 0 && other < visits.length; other += step) {
-    km += router.getKm(visits[other].position, visits[other - step].position);
-    if (visits[other].pump) return km;
+  for (let other = index + step; other >= 0 && other < endpoints.length; other += step) {
+    km += router.getKm(endpoints[other].position, endpoints[other - step].position);
+    if (endpoints[other].pump) return km;
   }
   return step === -1 ? km + startUsedKm : km;
 }

@@ -28,16 +28,16 @@ export function createPlanContext(
   return { request, router, pumps, maxLegKm, startUsedKm: maxLegKm * (1 - request.startTankShare) };
 }
 
-/** A waypoint, or a fill-up at `pump`. */
-export interface Visit {
+/** Where a leg starts or ends: a waypoint, or a fill-up at `pump`. */
+export interface LegEndpoint {
   position: Coordinates;
   pump: FuelPump | null;
 }
 
-export function createWaypointVisit(position: Coordinates): Visit {
+export function createWaypointEndpoint(position: Coordinates): LegEndpoint {
   return { position, pump: null };
 }
 
-export function createPumpVisit(pump: FuelPump): Visit {
+export function createPumpEndpoint(pump: FuelPump): LegEndpoint {
   return { position: pump.station, pump };
 }

@@ -2,7 +2,7 @@ import type { Steps } from '../../steps';
 import type { IndexedRoute } from '../roads/route';
 import type { DetourPump, Pump } from '../tripPlan';
 import { hasPumpInRange, listFillUpAlternatives } from './fillUps';
-import type { PlanContext, Visit } from './planContext';
+import type { PlanContext, LegEndpoint } from './planContext';
 import type { RoutePosition } from './spans';
 import { toDetourPump } from './swaps';
 
@@ -18,15 +18,15 @@ export interface PlannedStop extends RoutePosition {
 /** A point of the itinerary, before the fuel is counted. */
 export type PlannedPoint = PlannedStop | (RoutePosition & { kind: 'waypoint'; pump: null });
 
-/** `route` has one leg from each visit to the next. */
-export function* placeVisits(
+/** `route` has one leg from each endpoint to the next. */
+export function* createPlannedPoints(
   context: PlanContext,
-  visits: Visit[],
+  endpoints: LegEndpoint[],
   route: IndexedRoute,
 ): Steps<PlannedPoint[]> {
   const { router } = context;
   const points: PlannedPoint[] = [];
-  for (const [index, { pump }] of visits.entries()) {
+  for (const [index, { pump }] of endpoints.entries()) {
     const position = { routeKm: route.legStartKms[index], spurKm: 0 };
     if (!pump) {
       points.push({ ...position, kind: 'waypoint', pump });
@@ -40,7 +40,7 @@ export function* placeVisits(
       pump,
       offsetKm: nearestPoint?.offsetKm ?? 0,
       roadName: nearestPoint && router.network.getRoadName(nearestPoint.vertex),
-      alternatives: listFillUpAlternatives(context, visits, index).map(toDetourPump),
+      alternatives: listFillUpAlternatives(context, endpoints, index).map(toDetourPump),
       hasOtherPumpWithin: (rangeKm) => hasPumpInRange(context, pump, rangeKm),
     });
   }

@@ -2,7 +2,12 @@ import type { Steps } from '../../steps';
 import type { IndexedRoute } from '../roads/route';
 import { OFF_HIGHWAY_FACTOR } from '../roads/site';
 import type { FuelPump } from './fuelPumps';
-import { createPumpVisit, createWaypointVisit, type PlanContext, type Visit } from './planContext';
+import {
+  createPumpEndpoint,
+  createWaypointEndpoint,
+  type PlanContext,
+  type LegEndpoint,
+} from './planContext';
 import type { PumpPass } from './routePumps';
 import type { RoutePosition } from './spans';
 
@@ -58,11 +63,14 @@ export function* chooseRoadsideStops(
 }
 
 /** The waypoints, with the fill-ups of `points` between them. */
-export function listRoadsideVisits({ request }: PlanContext, points: RoadsidePoint[]): Visit[] {
+export function listRoadsideEndpoints(
+  { request }: PlanContext,
+  points: RoadsidePoint[],
+): LegEndpoint[] {
   return request.waypoints.flatMap((waypoint, index) => [
-    createWaypointVisit(waypoint),
+    createWaypointEndpoint(waypoint),
     ...points.flatMap(({ pump, section }) =>
-      pump && section === index ? createPumpVisit(pump) : [],
+      pump && section === index ? createPumpEndpoint(pump) : [],
     ),
   ]);
 }

@@ -1,13 +1,18 @@
 import FlatQueue from 'flatqueue';
 
 import type { Steps } from '../../steps';
-import { createPumpVisit, createWaypointVisit, type PlanContext, type Visit } from './planContext';
+import {
+  createPumpEndpoint,
+  createWaypointEndpoint,
+  type PlanContext,
+  type LegEndpoint,
+} from './planContext';
 import { buildSectionGraph, type NodeArc, type SectionGraph } from './sectionGraph';
 
 /** A linked list, latest first. */
-interface VisitHistory {
-  visit: Visit;
-  previous: VisitHistory | null;
+interface EndpointHistory {
+  endpoint: LegEndpoint;
+  previous: EndpointHistory | null;
 }
 
 /** One way to reach a node. */
@@ -18,11 +23,11 @@ interface Label {
   costKm: number;
   /** Since the last full tank. */
   usedKm: number;
-  history: VisitHistory;
+  history: EndpointHistory;
 }
 
 /**
- * The visits of the cheapest route on which every leg fits, or null when every such route is more
+ * The endpoints of the cheapest route on which every leg fits, or null when every such route is more
  * than `slackKm` longer than the shortest road. `sectionKms` holds the shortest road from each
  * waypoint to the next.
  */
@@ -30,9 +35,9 @@ export function* searchStops(
   context: PlanContext,
   sectionKms: number[],
   slackKm: number,
-): Steps<Visit[] | null> {
+): Steps<LegEndpoint[] | null> {
   const { waypoints } = context.request;
-  const history = { visit: createWaypointVisit(waypoints[0]), previous: null };
+  const history = { endpoint: createWaypointEndpoint(waypoints[0]), previous: null };
   let labels: Label[] = [{ node: 0, lengthKm: 0, costKm: 0, usedKm: context.startUsedKm, history }];
   let maxKm = slackKm;
   for (const [section, sectionKm] of sectionKms.entries()) {
@@ -46,15 +51,18 @@ export function* searchStops(
       isLast,
     });
     if (arrivals.length === 0) return null;
-    const visit = createWaypointVisit(end);
-    labels = arrivals.map((label) => ({ ...label, history: { visit, previous: label.history } }));
+    const endpoint = createWaypointEndpoint(end);
+    labels = arrivals.map((label) => ({
+      ...label,
+      history: { endpoint, previous: label.history },
+    }));
   }
 
-  const visits: Visit[] = [];
-  for (let link: VisitHistory | null = labels[0].history; link; link = link.previous) {
-    visits.unshift(link.visit);
+  const endpoints: LegEndpoint[] = [];
+  for (let link: EndpointHistory | null = labels[0].history; link; link = link.previous) {
+    endpoints.unshift(link.endpoint);
   }
-  return visits;
+  return endpoints;
 }
 
 /**
@@ -74,7 +82,7 @@ function* searchSection(
   const queuedUsedKms = new Float64Array(nodeCount);
   const queue = new FlatQueue<Label>();
 
-  function followArcs(from: Label, arcs: NodeArc[], history: VisitHistory): void {
+  function followArcs(from: Label, arcs: NodeArc[], history: EndpointHistory): void {
     const { lengthKm: fromKm, costKm: fromCostKm, usedKm: fromUsedKm } = from;
     for (let index = 0; index < arcs.length; index++) {
       const { target: node, lengthKm: arcKm } = arcs[index];
@@ -106,8 +114,8 @@ function* searchSection(
     if (node < endNode) {
       followArcs(label, getArcs(node), history);
     } else if (node > endNode) {
-      const visit = createPumpVisit(pumps[node - endNode - 1]);
-      followArcs(label, getArcs(node), { visit, previous: history });
+      const endpoint = createPumpEndpoint(pumps[node - endNode - 1]);
+      followArcs(label, getArcs(node), { endpoint, previous: history });
     } else {
       arrivals.push(label);
       if (isLast) break;
