@@ -28,7 +28,13 @@ export function useSendAlerts(): void {
           action: { label: t('myReports.title'), onPress: () => router.navigate('/my-reports') },
         });
       } else if (status === 'queued' && lastFailure && !previous.lastFailure && isRecent(entry)) {
-        showToast({ text: t(lastFailure === 'unreachable' ? 'report.outcome.queuedOffline' : 'report.outcome.delayed') });
+        showToast({
+          text: t(
+            lastFailure === 'unreachable'
+              ? 'report.outcome.queuedOffline'
+              : 'report.outcome.delayed',
+          ),
+        });
       }
     }
 

@@ -32,7 +32,8 @@ export function useSubmissionActions({ localId, stationName }: Submission): Subm
 
   async function retrySubmission(): Promise<void> {
     if (!(await outbox.getState().retrySubmission(localId))) showStorageFailure();
-    else if (!network.getState().isConnected) showToast({ text: t('report.outcome.queuedOffline') });
+    else if (!network.getState().isConnected)
+      showToast({ text: t('report.outcome.queuedOffline') });
   }
 
   return { deleteSubmission, retrySubmission };

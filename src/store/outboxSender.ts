@@ -28,11 +28,13 @@ export function createOutboxSender(
 
   async function expedite(isSelected: (submission: Submission) => boolean): Promise<void> {
     for (const submission of await stored.read()) {
-      if (submission.status === 'queued' && isSelected(submission)) expeditedIds.add(submission.localId);
+      if (submission.status === 'queued' && isSelected(submission))
+        expeditedIds.add(submission.localId);
     }
   }
 
-  const expediteRetries = (): Promise<void> => expedite((entry) => !isUndoPending(entry, Date.now()));
+  const expediteRetries = (): Promise<void> =>
+    expedite((entry) => !isUndoPending(entry, Date.now()));
 
   function isDue(submission: Submission): boolean {
     if (submission.status === 'queued' && expeditedIds.has(submission.localId)) return true;

@@ -4,7 +4,12 @@ import type { SpecialtyGrade } from '../domain/grade';
 import type { Availability } from '../domain/riderEvidence';
 import type { Station } from '../domain/station';
 import type { ProductReference } from '../domain/submission/answers';
-import { addAnswer, addFormEntry, removeSubmission, restoreSubmission } from '../domain/submission/queue';
+import {
+  addAnswer,
+  addFormEntry,
+  removeSubmission,
+  restoreSubmission,
+} from '../domain/submission/queue';
 import { requeueSubmission, UNDO_DURATION_MS } from '../domain/submission/retry';
 import {
   type BaseSubmission,
@@ -112,7 +117,10 @@ export function createOutboxStore(
       const [newest] = change.value;
       if (change.previous.includes(newest)) return { outcome: 'limited' };
       void sender.sendDue();
-      return { outcome: network.getState().isConnected ? 'sending' : 'queuedOffline', localId: newest.localId };
+      return {
+        outcome: network.getState().isConnected ? 'sending' : 'queuedOffline',
+        localId: newest.localId,
+      };
     }
 
     async function updateAndSend(update: Promise<unknown>): Promise<boolean> {
@@ -129,29 +137,41 @@ export function createOutboxStore(
         await attemptStorage(stored.read());
       },
 
-      submitReport: (input) => submit((submissions) => addFormEntry(submissions, createReport(input))),
+      submitReport: (input) =>
+        submit((submissions) => addFormEntry(submissions, createReport(input))),
 
       submitFind: ({ station, productName, note }) =>
         submit((submissions) =>
-          addFormEntry(submissions, { ...createBase(station), kind: 'find', productName, note: normalizeNote(note) }),
+          addFormEntry(submissions, {
+            ...createBase(station),
+            kind: 'find',
+            productName,
+            note: normalizeNote(note),
+          }),
         ),
 
       submitAnswer: (input) =>
-        submit((submissions) => addAnswer(submissions, createAnswer(input), input.product, input.kind)),
+        submit((submissions) =>
+          addAnswer(submissions, createAnswer(input), input.product, input.kind),
+        ),
 
       async deleteSubmission(localId) {
-        const change = await stored.update((submissions) => removeSubmission(submissions, localId)).catch(() => null);
+        const change = await stored
+          .update((submissions) => removeSubmission(submissions, localId))
+          .catch(() => null);
         if (!change) return { outcome: 'storageFailed' };
         const target = change.previous.find((entry) => entry.localId === localId);
         if (!target || target.status === 'deleted') return { outcome: 'absent' };
         if (target.status === 'sent') return { outcome: 'alreadySent' };
         return {
           outcome: target.mayBeStored ? 'mayHaveBeenSent' : 'deleted',
-          undo: () => updateAndSend(stored.update((submissions) => restoreSubmission(submissions, target))),
+          undo: () =>
+            updateAndSend(stored.update((submissions) => restoreSubmission(submissions, target))),
         };
       },
 
-      retrySubmission: (localId) => updateAndSend(updateSubmission(stored, localId, requeueSubmission)),
+      retrySubmission: (localId) =>
+        updateAndSend(updateSubmission(stored, localId, requeueSubmission)),
     };
   });
 }

@@ -33,7 +33,9 @@ export function FindForm({ station }: { station: Station }): ReactElement {
           isSilent
           tone="accent"
           icon={CircleCheck}
-          message={t('find.alreadyListed', { products: listedProducts.map((product) => product.productName).join(', ') })}
+          message={t('find.alreadyListed', {
+            products: listedProducts.map((product) => product.productName).join(', '),
+          })}
         />
       )}
       <LimitedChoices

@@ -17,29 +17,33 @@ import { type ListedSubmission, SubmissionCard } from './SubmissionCard';
 export function MyReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const submissions = useStoreValue('outbox', (state) => state.submissions).filter((entry): entry is ListedSubmission => entry.status !== 'deleted');
+  const submissions = useStoreValue('outbox', (state) => state.submissions).filter(
+    (entry): entry is ListedSubmission => entry.status !== 'deleted',
+  );
   return (
     <PageFrame>
-      <RemovalGuard itemCount={submissions.length}><List
-        data={submissions}
-        keyExtractor={({ localId }) => localId}
-        renderItem={({ item }) => <SubmissionCard submission={item} />}
-        bottomInset={insets.bottom + SCREEN_MARGIN}
-        ListHeaderComponent={
-          <View className="pb-4 pt-1">
-            <PageTitle title={t('myReports.title')} subtitle={t('myReports.intro')} />
-          </View>
-        }
-        ListEmptyComponent={
-          <StatusMessage
-            icon={Flag}
-            title={t('myReports.empty')}
-            detail={t('myReports.emptyDetail')}
-          >
-            <Button label={t('common.findStations')} onPress={() => router.dismissTo('/')} />
-          </StatusMessage>
-        }
-      /></RemovalGuard>
+      <RemovalGuard itemCount={submissions.length}>
+        <List
+          data={submissions}
+          keyExtractor={({ localId }) => localId}
+          renderItem={({ item }) => <SubmissionCard submission={item} />}
+          bottomInset={insets.bottom + SCREEN_MARGIN}
+          ListHeaderComponent={
+            <View className="pb-4 pt-1">
+              <PageTitle title={t('myReports.title')} subtitle={t('myReports.intro')} />
+            </View>
+          }
+          ListEmptyComponent={
+            <StatusMessage
+              icon={Flag}
+              title={t('myReports.empty')}
+              detail={t('myReports.emptyDetail')}
+            >
+              <Button label={t('common.findStations')} onPress={() => router.dismissTo('/')} />
+            </StatusMessage>
+          }
+        />
+      </RemovalGuard>
     </PageFrame>
   );
 }

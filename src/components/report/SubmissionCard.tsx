@@ -56,7 +56,12 @@ export function SubmissionCard({ submission }: { submission: ListedSubmission })
       </View>
       {status !== 'sent' && (
         <View className="flex-row flex-wrap justify-end gap-x-1">
-          <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={() => void deleteSubmission()} />
+          <Button
+            variant="destructive"
+            icon={Trash}
+            label={t('common.delete')}
+            onPress={() => void deleteSubmission()}
+          />
           <Button
             variant="tonal"
             icon={isFailed ? RotateCw : Send}

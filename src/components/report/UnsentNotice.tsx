@@ -20,9 +20,14 @@ export function UnsentNotice({ submission }: { submission: Submission }): ReactE
     <Banner
       isSilent
       icon={CircleAlert}
-      message={t(isDeleted ? 'unsent.deletedTitle' : 'unsent.title', { subject: getSubject(submission, t) })}
+      message={t(isDeleted ? 'unsent.deletedTitle' : 'unsent.title', {
+        subject: getSubject(submission, t),
+      })}
       detail={isDeleted ? t('unsent.deletedDetail') : getFailureText(submission, t)}
-      action={{ label: t(isDeleted ? 'unsent.sendAgain' : 'common.retry'), onPress: () => void retrySubmission() }}
+      action={{
+        label: t(isDeleted ? 'unsent.sendAgain' : 'common.retry'),
+        onPress: () => void retrySubmission(),
+      }}
     />
   );
 }
@@ -35,6 +40,9 @@ export function StationUnsentNotices({ station }: { station: Station }): ReactEl
     .flatMap((product) => listAnswers(submissions, station.id, product))
     .map(({ submission }) => submission);
   return submissions
-    .filter((entry) => entry.stationId === station.id && entry.status === 'failed' && !answers.includes(entry))
+    .filter(
+      (entry) =>
+        entry.stationId === station.id && entry.status === 'failed' && !answers.includes(entry),
+    )
     .map((entry) => <UnsentNotice key={entry.localId} submission={entry} />);
 }

@@ -7,9 +7,15 @@ import { joinPhrases } from '../../i18n/format';
 export function getSubject(submission: Submission, t: TFunction): string {
   switch (submission.kind) {
     case 'report':
-      return joinPhrases(t(`report.reason.${submission.reason}`), submission.productName ?? submission.grade);
+      return joinPhrases(
+        t(`report.reason.${submission.reason}`),
+        submission.productName ?? submission.grade,
+      );
     case 'confirmation':
-      return joinPhrases(t('evidence.answer.available'), submission.productName ?? submission.grade);
+      return joinPhrases(
+        t('evidence.answer.available'),
+        submission.productName ?? submission.grade,
+      );
     case 'find':
       return t('find.subject', { product: submission.productName });
   }

@@ -37,7 +37,8 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const durationMs = toast.durationMs ?? (toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    const durationMs =
+      toast.durationMs ?? (toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     const timer = setTimeout(() => overlay.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
   }, [toast, overlay]);

@@ -16,7 +16,14 @@ interface Props {
 }
 
 /** Asks before an action that cannot be undone. Cancelling is the prominent choice. */
-export function ConfirmationSheet({ title, detail, cancelLabel, confirmLabel, onConfirm, onClose }: Props): ReactElement {
+export function ConfirmationSheet({
+  title,
+  detail,
+  cancelLabel,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
   return (
     <Sheet
       title={title}

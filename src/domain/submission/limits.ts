@@ -8,7 +8,11 @@ export function isWithinLimitPeriod(submission: Submission, nowMs: number): bool
   return Math.abs(nowMs - Date.parse(submission.createdAt)) < DAY_DURATION_MS;
 }
 
-function listRecent(submissions: readonly Submission[], stationId: string, nowMs: number): Submission[] {
+function listRecent(
+  submissions: readonly Submission[],
+  stationId: string,
+  nowMs: number,
+): Submission[] {
   return submissions.filter(
     (entry) => entry.stationId === stationId && isWithinLimitPeriod(entry, nowMs),
   );

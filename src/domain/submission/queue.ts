@@ -5,7 +5,11 @@ import { getRecentFind, getRecentReport, pruneSubmissions } from './limits';
 import { isUndoPending } from './retry';
 import { type Find, markDeleted, type Report, type Submission } from './submission';
 
-function getRepeated(submissions: Submission[], entry: Report | Find, nowMs: number): Submission | undefined {
+function getRepeated(
+  submissions: Submission[],
+  entry: Report | Find,
+  nowMs: number,
+): Submission | undefined {
   switch (entry.kind) {
     case 'report':
       return getRecentReport(submissions, entry.stationId, entry.reason, nowMs);
@@ -43,7 +47,10 @@ export function addAnswer(
   }
   const { submission: repeated } = latest;
   if (repeated.status === 'queued' || repeated.status === 'sent') return submissions;
-  return [{ ...repeated, status: 'queued', attempts: 0, delay: entry.delay, lastFailure: null }, ...others];
+  return [
+    { ...repeated, status: 'queued', attempts: 0, delay: entry.delay, lastFailure: null },
+    ...others,
+  ];
 }
 
 /** Removes an unsent submission. One that the server may hold stays as a `deleted` entry. */

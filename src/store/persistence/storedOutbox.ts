@@ -2,7 +2,12 @@ import * as v from 'valibot';
 import { GRADES, isSpecialty } from '../../domain/grade';
 import { countSchema, createListSchema, timestampSchema } from '../../domain/schemas';
 import { RETRY_DELAYS_MS } from '../../domain/submission/retry';
-import { FIND_PRODUCTS, REPORT_REASONS, SEND_FAILURES, type Submission } from '../../domain/submission/submission';
+import {
+  FIND_PRODUCTS,
+  REPORT_REASONS,
+  SEND_FAILURES,
+  type Submission,
+} from '../../domain/submission/submission';
 import type { KeyValueStorage } from '../../services/services';
 import { createStoredValue, type StoredValue } from './storedValue';
 
@@ -49,7 +54,8 @@ const migrateFormat1 = createListSchema(
     v.looseObject({ attempts: countSchema, backoffStartMs: v.nullable(v.number()) }),
     v.transform(({ backoffStartMs: startMs, ...entry }) => ({
       ...entry,
-      delay: startMs === null ? null : { startMs, durationMs: RETRY_DELAYS_MS[entry.attempts - 1] ?? 0 },
+      delay:
+        startMs === null ? null : { startMs, durationMs: RETRY_DELAYS_MS[entry.attempts - 1] ?? 0 },
       lastFailure: null,
       mayBeStored: entry.attempts > 0,
       productName: null,
@@ -78,7 +84,9 @@ export async function updateSubmission(
   transform: (submission: Submission) => Submission,
 ): Promise<Submission | undefined> {
   const { value } = await stored.update((submissions) => {
-    const updated = submissions.map((entry) => (entry.localId === localId ? transform(entry) : entry));
+    const updated = submissions.map((entry) =>
+      entry.localId === localId ? transform(entry) : entry,
+    );
     return updated.some((entry, index) => entry !== submissions[index]) ? updated : submissions;
   });
   return value.find((entry) => entry.localId === localId);
