@@ -69,16 +69,22 @@ export function findMatchingProduct<T extends FilterableProduct>(
 ): T | undefined {
   return station.products.find(
     (product) =>
-      filter.grades.some((filterGrade) => matchesGrade(product, filterGrade)) &&
+      hasSelectedGrade(product, filter.grades) &&
       !(filter.hideLow && getConfidence(product.lastVerifiedAt, today) === 'low'),
   );
 }
 
-function matchesGrade(product: FilterableProduct, filterGrade: FilterGrade): boolean {
-  if (filterGrade === 'E0') return product.ethanolFree;
-  return filterGrade === (isProductName(filterGrade) ? product.productName : product.grade);
+function hasSelectedGrade(
+  { grade, productName, ethanolFree }: FilterableProduct,
+  grades: FilterGrade[],
+): boolean {
+  return (
+    (grade !== 'E0' && grades.includes(grade)) ||
+    (ethanolFree && grades.includes('E0')) ||
+    (isProductName(productName) && grades.includes(productName))
+  );
 }
 
-function isProductName(grade: FilterGrade): grade is 'XP100' | 'Power 100' | 'Speed 100' {
-  return grade === 'XP100' || grade === 'Power 100' || grade === 'Speed 100';
+function isProductName(name: string): name is 'XP100' | 'Power 100' | 'Speed 100' {
+  return name === 'XP100' || name === 'Power 100' || name === 'Speed 100';
 }

@@ -70,10 +70,21 @@ export function createStationSelection(
     return { station, product: getProduct(station), distanceKm };
   }
 
-  function filterByCategory(category: FuelCategory): RowGroup[] {
-    return filterByProducts(groups, (productSet) => {
-      const product = findMatchingProduct(productSet, filter, today);
-      return product !== undefined && getFuelCategory(product.grade) === category;
+  /** Matches each distinct set of products once, not once for each category. */
+  function createMarkerSource(): MarkerSource {
+    const categories = new Map<object, FuelCategory | undefined>();
+    const filterByCategory = (category: FuelCategory): RowGroup[] =>
+      filterByProducts(groups, (productSet) => {
+        if (!categories.has(productSet)) {
+          const product = findMatchingProduct(productSet, filter, today);
+          categories.set(productSet, product && getFuelCategory(product.grade));
+        }
+        return categories.get(productSet) === category;
+      });
+    return new MarkerSource({
+      ethanolFree: filterByCategory('ethanolFree'),
+      flex: filterByCategory('flex'),
+      regular: filterByCategory('regular'),
     });
   }
 
@@ -106,11 +117,7 @@ export function createStationSelection(
       );
     },
     getMarkers(region, pinned = NO_PINNED_STATIONS) {
-      markerSource ??= new MarkerSource({
-        ethanolFree: filterByCategory('ethanolFree'),
-        flex: filterByCategory('flex'),
-        regular: filterByCategory('regular'),
-      });
+      markerSource ??= createMarkerSource();
       return markerSource.getMarkers(region, pinned);
     },
   };
