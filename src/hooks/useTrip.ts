@@ -1,10 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { createTripRequest, listWaypoints } from '../domain/trip/tripDraft';
 import type { RoutePlan, TripPlan, TripRequest } from '../domain/trip/tripPlan';
 import type { Waypoint } from '../domain/trip/waypoint';
 import { useStores, useStoreValue } from './useAppContext';
-import { useRiderEvidenceLookup } from './useRiderEvidence';
 
 export interface PlannedTrip<Plan extends TripPlan = TripPlan> {
   status: 'planned';
@@ -64,13 +64,14 @@ function useTripRequest(): TripRequest | null {
   return useMemo(() => createTripRequest(draft, vehicle, origin), [draft, vehicle, origin]);
 }
 
+/** Plans only while the screen is focused: the Trip tab stays mounted behind the other screens. */
 function usePlanning(request: TripRequest | null): void {
   const updatePlan = useStoreValue('tripPlan', (state) => state.updatePlan);
   const hasFeed = useStoreValue('feed', (state) => state.status === 'ready');
   const stations = useStoreValue('stationIndex', (state) => state.index);
   const hasE20Data = useStoreValue('e20', (state) => state.status === 'ready');
   const today = useStoreValue('clock', (state) => state.today);
-  const getEvidence = useRiderEvidenceLookup();
+  const submissions = useStoreValue('outbox', (state) => state.submissions);
   const roads = useStoreValue('roads', (state) => state.value);
   const loadRoads = useStoreValue('roads', (state) => state.load);
 
@@ -79,8 +80,10 @@ function usePlanning(request: TripRequest | null): void {
     if (hasFeed && hasRequest) void loadRoads();
   }, [hasFeed, hasRequest, loadRoads]);
 
-  useEffect(() => {
-    if (hasFeed && request)
-      void updatePlan(request, { roads, stations, hasE20Data, today, getEvidence });
-  }, [hasFeed, request, roads, stations, hasE20Data, today, getEvidence, updatePlan]);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasFeed && request)
+        void updatePlan(request, { roads, stations, hasE20Data, today, submissions });
+    }, [hasFeed, request, roads, stations, hasE20Data, today, submissions, updatePlan]),
+  );
 }

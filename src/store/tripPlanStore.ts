@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { createEvidenceLookup } from '../domain/submission/answers';
+import type { Submission } from '../domain/submission/submission';
 import { planTrip, type TripSources } from '../domain/trip/planTrip';
 import type { TripPlan, TripRequest } from '../domain/trip/tripPlan';
 import { runStepsInSlices } from './stepRunner';
@@ -11,12 +13,17 @@ interface PlanResult {
   plan: TripPlan | null;
 }
 
+/** Only values from the stores, so that every screen of the trip passes the same ones. */
+interface PlanSources extends Omit<TripSources, 'getEvidence'> {
+  submissions: readonly Submission[];
+}
+
 /** The one plan that the Trip tab, its map and its list of pumps share. */
 export interface TripPlanState {
   /** Of the last request that was planned to the end. */
   result: PlanResult | null;
   /** Plans between frames, and abandons an earlier run. Does nothing for unchanged arguments. */
-  updatePlan(request: TripRequest, sources: TripSources): Promise<void>;
+  updatePlan(request: TripRequest, sources: PlanSources): Promise<void>;
 }
 
 export function createTripPlanStore(): StoreApi<TripPlanState> {
@@ -31,7 +38,9 @@ export function createTripPlanStore(): StoreApi<TripPlanState> {
       latestInput = input;
       try {
         const isCancelled = (): boolean => latestInput !== input;
-        const plan = await runStepsInSlices(planTrip(request, sources), isCancelled);
+        const getEvidence = createEvidenceLookup(sources.submissions, sources.today);
+        const steps = planTrip(request, { ...sources, getEvidence });
+        const plan = await runStepsInSlices(steps, isCancelled);
         if (plan && !isCancelled()) set({ result: { request, plan } });
       } catch (error) {
         console.error('planTrip threw', error);

@@ -1,6 +1,6 @@
 import { toIndianDate } from '../calendar';
-import type { Availability } from '../riderEvidence';
-import type { IsoDate, Product } from '../station';
+import { type Availability, getRiderEvidence, type RiderEvidence } from '../riderEvidence';
+import type { IsoDate, Product, Station } from '../station';
 import { isWithinLimitPeriod } from './limits';
 import type { Submission } from './submission';
 
@@ -44,6 +44,24 @@ export function listAnswers(
 export function getCurrentAnswer(answers: readonly Answer[]): Answer | null {
   const latest = answers.find(({ submission }) => submission.status !== 'deleted');
   return latest && latest.submission.status !== 'failed' ? latest : null;
+}
+
+export type EvidenceLookup = (
+  station: Pick<Station, 'id'>,
+  product: Product,
+) => RiderEvidence | null;
+
+/** Returns a function that merges the feed's evidence on a product with the answers in `submissions`. */
+export function createEvidenceLookup(
+  submissions: readonly Submission[],
+  today: IsoDate,
+): EvidenceLookup {
+  return (station, product) =>
+    getRiderEvidence(
+      product,
+      today,
+      getCurrentAnswer(listAnswers(submissions, station.id, product)),
+    );
 }
 
 /**
