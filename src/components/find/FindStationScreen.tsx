@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -76,7 +76,7 @@ export function FindStationScreen(): ReactElement {
   );
 }
 
-function StationOption({ station }: { station: Station }): ReactElement {
+const StationOption = memo(function StationOption({ station }: { station: Station }): ReactElement {
   return (
     <Pressable
       role="button"
@@ -89,4 +89,4 @@ function StationOption({ station }: { station: Station }): ReactElement {
       </View>
     </Pressable>
   );
-}
+});

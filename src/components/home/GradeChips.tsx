@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -20,7 +20,11 @@ const ALL_KEY = 'all';
 /** The fuels come before the brands' products, so that all three fit on the narrowest phone. */
 const CHIP_GRADES: FilterGrade[] = ['E0', 'E85', 'E100', 'XP100', 'Power 100', 'Speed 100', 'E20'];
 
-export function GradeChips({ isFloating }: { isFloating?: boolean }): ReactElement {
+export const GradeChips = memo(function GradeChips({
+  isFloating,
+}: {
+  isFloating?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const grades = useStoreValue('filter', (state) => state.grades);
   const setGrades = useStoreValue('filter', (state) => state.setGrades);
@@ -64,4 +68,4 @@ export function GradeChips({ isFloating }: { isFloating?: boolean }): ReactEleme
       })}
     </ScrollView>
   );
-}
+});

@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import type { StationListing } from '../../domain/markers/pinnedStations';
 import type { StationMatch, StationSelection } from '../../domain/stationIndex/stationIndex';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useOrigin } from '../../hooks/useOrigin';
@@ -46,7 +47,12 @@ export function StationList({
       data={matches}
       keyExtractor={({ station }) => station.id}
       renderItem={({ item, index }) => (
-        <StationRow match={item} isFirst={index === 0} isLast={index === selection.count - 1} />
+        <StationRow
+          station={item.station}
+          product={item.product}
+          isFirst={index === 0}
+          isLast={index === selection.count - 1}
+        />
       )}
       bottomInset={bottomInset + NEAR_ME_BUTTON_HEIGHT + FLOATING_GAP}
       onEndReached={() => {
@@ -59,14 +65,18 @@ export function StationList({
   );
 }
 
-interface RowProps {
-  match: StationMatch;
+interface RowProps extends StationListing {
   isFirst: boolean;
   isLast: boolean;
 }
 
-/** The rows together form one card. */
-function StationRow({ match: { station, product }, isFirst, isLast }: RowProps): ReactElement {
+/** The rows together form one card. Memoised: FlashList renders every row whenever its parent renders. */
+const StationRow = memo(function StationRow({
+  station,
+  product,
+  isFirst,
+  isLast,
+}: RowProps): ReactElement {
   const distanceLabel = useDistanceLabel(station);
   return (
     <View
@@ -78,4 +88,4 @@ function StationRow({ match: { station, product }, isFirst, isLast }: RowProps):
       {!isLast && <View className="ml-[70px] mr-3.5 h-px bg-border" />}
     </View>
   );
-}
+});

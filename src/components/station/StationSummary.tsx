@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { listOtherSpecialties } from '../../domain/grade';
@@ -17,7 +17,11 @@ interface Props {
 }
 
 /** A station as a row of a list. */
-export function StationSummary({ station, product, distanceLabel }: Props): ReactElement {
+export const StationSummary = memo(function StationSummary({
+  station,
+  product,
+  distanceLabel,
+}: Props): ReactElement {
   return (
     <View className="flex-row gap-3">
       <BrandTile brand={station.brand} />
@@ -34,4 +38,4 @@ export function StationSummary({ station, product, distanceLabel }: Props): Reac
       </View>
     </View>
   );
-}
+});

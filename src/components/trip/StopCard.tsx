@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -19,7 +19,13 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SwapSheet } from './SwapSheet';
 
-export function StopCard({ stop, plan }: { stop: TripStop; plan: RoutePlan }): ReactElement {
+export const StopCard = memo(function StopCard({
+  stop,
+  plan,
+}: {
+  stop: TripStop;
+  plan: RoutePlan;
+}): ReactElement {
   const { t } = useTranslation();
   const { station, product } = stop;
   const { openDirections, callStation } = useStationActions(station);
@@ -67,7 +73,7 @@ export function StopCard({ stop, plan }: { stop: TripStop; plan: RoutePlan }): R
       {swappedStop && <SwapSheet stop={swappedStop} onClose={() => setSwappedStop(null)} />}
     </View>
   );
-}
+});
 
 interface StopActionProps {
   icon: LucideIcon;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../theme/colors';
@@ -11,7 +11,12 @@ interface Props {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'ink', size = 20, isFilled }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'ink',
+  size = 20,
+  isFilled,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Glyph
@@ -22,4 +27,4 @@ export function Icon({ icon: Glyph, color = 'ink', size = 20, isFilled }: Props)
       style={{ flexShrink: 0 }}
     />
   );
-}
+});
