@@ -2,9 +2,10 @@ import type { Coordinates } from '../geo';
 import type { IsoDate } from '../station';
 import type { StationIndex } from '../stationIndex/stationIndex';
 import type { Steps } from '../steps';
+import type { EvidenceLookup } from '../submission/answers';
 import { planCourse } from './planner/course';
 import { listFillUpAlternatives } from './planner/fillUps';
-import { type EvidenceLookup, listFuelPumps, selectFuel } from './planner/fuelPumps';
+import { listFuelPumps, selectFuel } from './planner/fuelPumps';
 import {
   createPlanContext,
   createWaypointEndpoint,

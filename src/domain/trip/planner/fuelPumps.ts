@@ -1,9 +1,10 @@
 import type { FilterGrade } from '../../filter';
 import { getDistanceKm, KM_PER_DEGREE } from '../../geo';
-import { getRiderEvidence, type RiderEvidence } from '../../riderEvidence';
-import type { IsoDate, Product, Station } from '../../station';
+import { getRiderEvidence } from '../../riderEvidence';
+import type { IsoDate } from '../../station';
 import type { StationIndex, StationSelection } from '../../stationIndex/stationIndex';
 import type { Steps } from '../../steps';
+import type { EvidenceLookup } from '../../submission/answers';
 import type { Pump, TripFuel } from '../tripPlan';
 
 const GRADES_BY_FUEL: Record<TripFuel | 'regular', FilterGrade[]> = {
@@ -35,8 +36,6 @@ export function selectFuel(
 ): StationSelection {
   return stations.select({ grades: GRADES_BY_FUEL[fuel], hideLow: false, query: '' }, today);
 }
-
-export type EvidenceLookup = (station: Station, product: Product) => RiderEvidence | null;
 
 export function* listFuelPumps(
   selection: StationSelection,
