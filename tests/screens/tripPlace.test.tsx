@@ -1,5 +1,8 @@
-import { createServices, launchApp } from '../support/renderApp';
-import { expectText, press, search } from '../support/userActions';
+import { act, fireEvent } from '@testing-library/react-native';
+
+import { advanceTime, createServices, launchApp } from '../support/renderApp';
+import { planTrip } from '../support/tripFixture';
+import { expectText, getButton, press, search } from '../support/userActions';
 
 const launchOnTrip = (services = createServices()) => launchApp(services, '/trip');
 
@@ -11,6 +14,24 @@ describe('the place picker', () => {
     await search('qzxv');
 
     expectText('No area, town or PIN code matches');
+  });
+
+  test('adds one waypoint on a double tap', async () => {
+    await planTrip('Bengaluru', 'Anantapur');
+    await press(/Edit the trip/);
+    await press('Add a via point');
+    await search('Hassan');
+    const result = getButton(/^Hassan/);
+
+    // One act() keeps the picker mounted for the second tap, as its exit animation does.
+    await act(async () => {
+      await fireEvent.press(result);
+      await fireEvent.press(result);
+    });
+    await advanceTime();
+    await press('Done');
+
+    expectText('Via Hassan');
   });
 
   test('offers Retry until the list of towns has been downloaded', async () => {
