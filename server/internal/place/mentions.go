@@ -65,6 +65,11 @@ func (index mentionIndex) findNear(name string, centre station.Position, radiusK
 	return samples
 }
 
+// includes reports whether outlet mentions name.
+func (index mentionIndex) includes(name string, outlet *station.Station) bool {
+	return slices.Contains(index[station.FoldKey(name)], outlet)
+}
+
 // groupByAddressName groups outlets by each part of their address that has the form of a name.
 func groupByAddressName(outlets []*station.Station) map[addressName][]*station.Station {
 	groups := map[addressName][]*station.Station{}

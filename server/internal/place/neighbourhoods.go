@@ -24,8 +24,7 @@ const (
 )
 
 // selectNeighbourhoods weighs the candidates, and keeps the best one of each name and area.
-func selectNeighbourhoods(outlets []*station.Station, towns townIndex, candidateLists ...[]candidate) []*Neighbourhood {
-	density := buildDensityGrid(outlets)
+func selectNeighbourhoods(density densityGrid, towns townIndex, candidateLists ...[]candidate) []*Neighbourhood {
 	candidates := slices.DeleteFunc(slices.Concat(candidateLists...), func(c candidate) bool {
 		return c.rank == rankAddress && c.mentionCount < minAddressNameCount && density.getUrbanity(c.Position) < minCityUrbanity
 	})

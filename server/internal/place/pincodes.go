@@ -28,23 +28,24 @@ type pincodeIndex map[int]*Pincode
 type region struct {
 	centre   station.Position
 	radiusKm float64
+	density  densityGrid
 	// located holds the PIN codes that have outlets, in ascending order.
 	located []*Pincode
 }
 
 // buildPincodes places each PIN code at its outlets, and estimates those that only the directory has.
-func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townIndex, mentions mentionIndex) pincodeIndex {
+func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townIndex, mentions mentionIndex, density densityGrid) pincodeIndex {
 	pincodes, regions := pincodeIndex{}, map[int]region{}
+	officesByCode := groupBy(offices, func(office PostOffice) int { return office.Pincode })
 	for prefix, regionOutlets := range groupBy(outlets, func(s *station.Station) int { return getRegionPrefix(getCode(s)) }) {
 		if prefix == 0 {
 			continue
 		}
-		regions[prefix] = buildRegion(regionOutlets, towns)
+		regions[prefix] = buildRegion(regionOutlets, towns, officesByCode, mentions, density)
 		for _, pincode := range regions[prefix].located {
 			pincodes[pincode.Code] = pincode
 		}
 	}
-	officesByCode := groupBy(offices, func(office PostOffice) int { return office.Pincode })
 	for code := range officesByCode {
 		if r := regions[getRegionPrefix(code)]; pincodes[code] == nil && len(r.located) > 0 {
 			pincodes[code] = r.estimatePincode(code, officesByCode, mentions)
@@ -67,9 +68,9 @@ func getRegionPrefix(code int) int {
 }
 
 // buildRegion ignores the outlets far outside the region, whose PIN code is mistyped.
-func buildRegion(outlets []*station.Station, towns townIndex) region {
+func buildRegion(outlets []*station.Station, towns townIndex, officesByCode map[int][]PostOffice, mentions mentionIndex, density densityGrid) region {
 	centre, spreadKm := station.MeasureSpread(outlets)
-	r := region{centre: centre, radiusKm: max(minRegionRadiusKm, regionRadiusFactor*spreadKm)}
+	r := region{centre: centre, radiusKm: max(minRegionRadiusKm, regionRadiusFactor*spreadKm), density: density}
 
 	outletsByCode := groupBy(slices.DeleteFunc(outlets, func(s *station.Station) bool { return !r.contains(s.Position) }), getCode)
 	for _, code := range slices.Sorted(maps.Keys(outletsByCode)) {
@@ -77,6 +78,7 @@ func buildRegion(outlets []*station.Station, towns townIndex) region {
 			r.located = append(r.located, &Pincode{code, findDensestCentre(createSamples(outletsByCode[code]), pincodeRadiusKm), town})
 		}
 	}
+	r.located = r.removeOutliers(outletsByCode, officesByCode, mentions)
 	return r
 }
 
@@ -114,7 +116,7 @@ func (r region) estimatePincode(code int, officesByCode map[int][]PostOffice, me
 	if samples := slices.Concat(listed, mentioned); len(samples) > 0 {
 		position = findDensestCentre(samples, pincodeRadiusKm)
 	} else {
-		position = findMedianPosition(r.sampleAdjacentCodes(code, officesByCode))
+		position = findMedianPosition(r.sampleAdjacentCodes(code, adjacentCodeCount, officesByCode))
 	}
 	return &Pincode{code, position, findNearestPincode(r.located, position).Town}
 }
@@ -125,8 +127,8 @@ func findNearestPincode(pincodes []*Pincode, position station.Position) *Pincode
 	})
 }
 
-// sampleAdjacentCodes returns the located codes nearest to code by number, those of its district first.
-func (r region) sampleAdjacentCodes(code int, officesByCode map[int][]PostOffice) (samples []sample) {
+// sampleAdjacentCodes returns up to count other located codes nearest to code by number, those of its district first.
+func (r region) sampleAdjacentCodes(code, count int, officesByCode map[int][]PostOffice) (samples []sample) {
 	getGap := func(other *Pincode) int {
 		gap := max(other.Code-code, code-other.Code)
 		if offices := officesByCode[other.Code]; len(offices) == 0 || offices[0].District != officesByCode[code][0].District {
@@ -135,7 +137,8 @@ func (r region) sampleAdjacentCodes(code int, officesByCode map[int][]PostOffice
 		return gap
 	}
 	adjacent := slices.SortedStableFunc(slices.Values(r.located), func(a, b *Pincode) int { return cmp.Compare(getGap(a), getGap(b)) })
-	for _, other := range adjacent[:min(adjacentCodeCount, len(adjacent))] {
+	adjacent = slices.DeleteFunc(adjacent, func(other *Pincode) bool { return other.Code == code })
+	for _, other := range adjacent[:min(count, len(adjacent))] {
 		samples = append(samples, sample{other.Position, 1})
 	}
 	return samples

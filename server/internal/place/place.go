@@ -66,12 +66,13 @@ func BuildGazetteer(outlets []*station.Station, offices []PostOffice) Gazetteer 
 	addressNames := groupByAddressName(outlets)
 	mentions := indexMentions(outlets, offices, addressNames)
 	towns := buildTowns(outlets)
-	pincodes := buildPincodes(outlets, offices, towns, mentions)
+	density := buildDensityGrid(outlets)
+	pincodes := buildPincodes(outlets, offices, towns, mentions, density)
 	officePlaces := locateOffices(offices, pincodes, mentions)
 	towns.refine(officePlaces, mentions)
 	return Gazetteer{
 		Towns:          towns.list(),
 		Pincodes:       pincodes.list(),
-		Neighbourhoods: selectNeighbourhoods(outlets, towns, officePlaces, locateAddressNames(addressNames, pincodes, mentions)),
+		Neighbourhoods: selectNeighbourhoods(density, towns, officePlaces, locateAddressNames(addressNames, pincodes, mentions)),
 	}
 }

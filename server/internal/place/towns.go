@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"maps"
 	"slices"
+	"strings"
 
 	"sahifuel/server/internal/station"
 )
@@ -53,7 +54,7 @@ func buildTowns(outlets []*station.Station) townIndex {
 // refine moves a town to the post office of its name, where its district's densest
 // group is another town. It also counts the outlets that name a town in their address.
 func (towns townIndex) refine(officePlaces []candidate, mentions mentionIndex) {
-	officesByKey := groupBy(officePlaces, func(c candidate) string { return station.FoldKey(c.Name) })
+	officesByKey := groupBy(officePlaces, func(c candidate) string { return station.FoldKey(c.getTownName()) })
 	for _, town := range towns {
 		namesakes := slices.DeleteFunc(slices.Clone(officesByKey[station.FoldKey(town.Name)]), func(office candidate) bool {
 			return !town.isServedBy(office)
@@ -70,10 +71,18 @@ func (towns townIndex) refine(officePlaces []candidate, mentions mentionIndex) {
 	}
 }
 
+// getTownName returns the district for a head office whose name starts with it, as "Pali Marwar" does, or else c.Name.
+func (c candidate) getTownName() string {
+	if c.rank == rankHeadOffice && strings.HasPrefix(c.Name, c.district+" ") {
+		return c.district
+	}
+	return c.Name
+}
+
 // isServedBy reports whether office, which has the town's name, is in this town and not in a namesake.
 func (town *townEvidence) isServedBy(office candidate) bool {
 	radiusKm := float64(townRadiusKm)
-	if office.district == office.Name {
+	if office.district == office.getTownName() {
 		radiusKm = districtRadiusKm
 	}
 	return office.rank <= rankSubOffice &&

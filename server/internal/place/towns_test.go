@@ -46,6 +46,15 @@ func TestTownMovesToThePostOfficeOfItsName(t *testing.T) {
 	require.InDelta(t, 13, place.BuildGazetteer(outlets, offices).Towns[0].Position.Lat, 1e-9)
 }
 
+func TestDistrictTownMovesToTheHeadOfficeWhoseNameStartsWithIt(t *testing.T) {
+	outlets := append(newOutlets("Hassan", "573103", "", 13.3, 13.3, 13.3, 13.3), newOutlet("Gorur", "573201", "", 13))
+	for officeType, expectedLat := range map[place.OfficeType]float64{place.HeadOffice: 13, place.SubOffice: 13.3} {
+		offices := []place.PostOffice{{Name: "Hassan Fort", Pincode: 573201, Type: officeType, District: "Hassan"}}
+
+		require.InDelta(t, expectedLat, place.BuildGazetteer(outlets, offices).Towns[1].Position.Lat, 1e-9, officeType)
+	}
+}
+
 func TestTownIgnoresADistantPostOfficeOfItsName(t *testing.T) {
 	outlets := append(newOutlets("Rampur", "573103", "", 13.5), newOutlet("Bidar", "585401", "", 17.9))
 	offices := []place.PostOffice{{Name: "Rampur", Pincode: 585401, Type: place.SubOffice}}
