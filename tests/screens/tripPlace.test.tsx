@@ -1,4 +1,4 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, createServices, launchApp } from '../support/renderApp';
 import { planTrip } from '../support/tripFixture';
@@ -21,17 +21,16 @@ describe('the place picker', () => {
     await press(/Edit the trip/);
     await press('Add a via point');
     await search('Hassan');
-    const result = getButton(/^Hassan/);
+    const { onClick } = getButton(/^Hassan/).props;
 
-    // One act() keeps the picker mounted for the second tap, as its exit animation does.
-    await act(async () => {
-      await fireEvent.press(result);
-      await fireEvent.press(result);
+    // Jest unmounts the picker without its exit animation, so both taps must precede the next render.
+    await act(() => {
+      onClick({ nativeEvent: {} });
+      onClick({ nativeEvent: {} });
     });
     await advanceTime();
-    await press('Done');
 
-    expectText('Via Hassan');
+    expect(screen.getAllByRole('button', { name: 'Remove Hassan' })).toHaveLength(1);
   });
 
   test('offers Retry until the list of towns has been downloaded', async () => {

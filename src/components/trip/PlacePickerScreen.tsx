@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '../../domain/search/places';
@@ -22,6 +22,7 @@ export function PlacePickerScreen(): ReactElement {
   const setWaypoint = useStoreValue('trip', (state) => state.setWaypoint);
   const [query, setQuery] = useState('');
   const navigation = useNavigation();
+  const hasSelected = useRef(false);
   const stores = useStores();
   const index = usePlaceIndex(true);
   const places = useMemo(
@@ -30,8 +31,9 @@ export function PlacePickerScreen(): ReactElement {
   );
 
   function selectWaypoint(waypoint: Waypoint): void {
-    // A second tap can land while this screen slides away.
-    if (!navigation.isFocused()) return;
+    // A tap can land while this screen slides away, or before the router has handled the first tap.
+    if (hasSelected.current || !navigation.isFocused()) return;
+    hasSelected.current = true;
     setWaypoint(role, waypoint);
     navigateBack();
   }
