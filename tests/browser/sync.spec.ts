@@ -129,7 +129,7 @@ test('the E20 download makes a town’s petrol pumps searchable, also offline', 
   await press('Show list');
   await search('Hassan');
   await page
-    .getByRole('button', { name: /· Hassan, Karnataka/ })
+    .getByRole('button', { name: /Hassan, Karnataka 5732\d\d/ })
     .first()
     .click();
 
