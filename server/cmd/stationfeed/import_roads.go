@@ -15,7 +15,7 @@ func newImportRoadsCommand() *cobra.Command {
 		Use:   "import-roads FILE",
 		Short: "Replace the highway network with the lines of a GeoJSON file",
 		Long: fmt.Sprintf("Replace the highway network with the lines of FILE, a GeoJSON FeatureCollection of at most\n"+
-			"%d MB and %d vertices. docs/roads.md says where to get one.\n"+
+			"%d MB and %d vertices, which can be compressed with gzip. docs/roads.md says where to get one.\n"+
 			"The import is one transaction: if it fails or is interrupted, nothing changes.",
 			highways.MaxFileMegabytes, highways.MaxVertexCount),
 		Args:   cobra.ExactArgs(1),

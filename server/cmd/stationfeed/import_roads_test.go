@@ -1,6 +1,8 @@
 package main
 
 import (
+	"bytes"
+	"compress/gzip"
 	"fmt"
 	"os"
 	"path/filepath"
@@ -47,6 +49,20 @@ func TestImportRoadsReplacesTheNetworkAndSummarisesIt(t *testing.T) {
 	require.NoError(t, err)
 	require.Contains(t, output, "Connecting 100%")
 	require.Contains(t, output, "Kilometres: 90 (90 before merging parallel carriageways)\nJunctions: 2\nBridged gaps: 0\nConnected: 100.0%\n")
+	requireStoredKm(t, store, 90)
+}
+
+func TestImportRoadsReadsAGzipFile(t *testing.T) {
+	store := openStoreWithRoads(t)
+	var compressed bytes.Buffer
+	writer := gzip.NewWriter(&compressed)
+	_, err := writer.Write([]byte(formatRoads(90)))
+	require.NoError(t, err)
+	require.NoError(t, writer.Close())
+
+	_, err = importRoadText(t, compressed.String())
+
+	require.NoError(t, err)
 	requireStoredKm(t, store, 90)
 }
 

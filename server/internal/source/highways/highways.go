@@ -11,6 +11,7 @@ import (
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 
+	"sahifuel/server/internal/gunzip"
 	"sahifuel/server/internal/road"
 )
 
@@ -20,7 +21,7 @@ const (
 	MaxVertexCount   = 10_000_000
 )
 
-var errNotFeatureCollection = errors.New("the file is not an uncompressed GeoJSON FeatureCollection")
+var errNotFeatureCollection = errors.New("the file is not a GeoJSON FeatureCollection")
 
 // Content is what a file holds.
 type Content struct {
@@ -32,7 +33,7 @@ type Content struct {
 	vertexCount      int
 }
 
-// Read reads the file at path, and reports its progress in kilobytes.
+// Read reads the file at path, which can be compressed with gzip, and reports its progress in kilobytes.
 func Read(path string, onProgress func(done, total int)) (*Content, error) {
 	file, err := os.Open(path)
 	if err != nil {
@@ -47,13 +48,24 @@ func Read(path string, onProgress func(done, total int)) (*Content, error) {
 		return nil, fmt.Errorf("%s: the file has %d MB, and the limit is %d MB", path, megabytes, MaxFileMegabytes)
 	}
 
+	decompressed, err := gunzip.NewReader(file)
+	if err != nil {
+		return nil, fmt.Errorf("%s: %w", path, err)
+	}
+
 	totalKilobytes := int(info.Size()/1000) + 1
-	decoder := json.NewDecoder(transform.NewReader(file, unicode.BOMOverride(transform.Nop)))
+	limited := &io.LimitedReader{R: decompressed, N: (MaxFileMegabytes + 1) * 1e6}
+	decoder := json.NewDecoder(transform.NewReader(limited, unicode.BOMOverride(transform.Nop)))
 	content := &Content{}
 	err = decodeFeatures(decoder, func(f feature) error {
-		onProgress(min(int(decoder.InputOffset()/1000), totalKilobytes-1), totalKilobytes)
+		if offset, err := file.Seek(0, io.SeekCurrent); err == nil {
+			onProgress(int(offset/1000), totalKilobytes)
+		}
 		return content.addFeature(f)
 	})
+	if limited.N == 0 {
+		err = fmt.Errorf("the decompressed file exceeds the limit of %d MB", MaxFileMegabytes)
+	}
 	if err == nil {
 		err = content.checkLines()
 	}

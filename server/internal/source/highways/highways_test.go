@@ -88,10 +88,10 @@ func TestBadFileNamesItsCause(t *testing.T) {
 	}
 	for text, expected := range map[string]string{
 		"":                                      "the file is empty",
-		"origin,destination\n":                  "not an uncompressed GeoJSON FeatureCollection",
-		"\x1f\x8b\x08\x00":                      "not an uncompressed GeoJSON FeatureCollection",
-		`[1,2]`:                                 "not an uncompressed GeoJSON FeatureCollection",
-		`{"type":"Topology","arcs":[]}`:         "not an uncompressed GeoJSON FeatureCollection",
+		"origin,destination\n":                  "not a GeoJSON FeatureCollection",
+		"\x1f\x8b\x08\x00":                      "decompress the file: unexpected EOF",
+		`[1,2]`:                                 "not a GeoJSON FeatureCollection",
+		`{"type":"Topology","arcs":[]}`:         "not a GeoJSON FeatureCollection",
 		formatCollection():                      "holds no LineString",
 		valid + valid:                           "continues after its FeatureCollection",
 		formatLine(`[["77","13"],["77","14"]]`): "feature 1: invalid GeoJSON",

@@ -2,15 +2,13 @@
 package postoffice
 
 import (
-	"bufio"
-	"bytes"
 	"cmp"
-	"compress/gzip"
 	"errors"
 	"fmt"
 	"io"
 	"slices"
 
+	"sahifuel/server/internal/gunzip"
 	"sahifuel/server/internal/place"
 	"sahifuel/server/internal/table"
 )
@@ -21,8 +19,6 @@ const (
 	// rowsPerInvalidRow lets the published files pass, which have a few faulty rows.
 	rowsPerInvalidRow = 1000
 )
-
-var gzipSignature = []byte{0x1f, 0x8b}
 
 // Directory is the usable content of a file.
 type Directory struct {
@@ -55,12 +51,8 @@ func Read(input io.Reader) (Directory, error) {
 }
 
 func readContent(input io.Reader) (content []byte, err error) {
-	buffered := bufio.NewReader(input)
-	input = buffered
-	if signature, _ := buffered.Peek(len(gzipSignature)); bytes.Equal(signature, gzipSignature) {
-		if input, err = gzip.NewReader(buffered); err != nil {
-			return nil, fmt.Errorf("decompress the file: %w: download it again", err)
-		}
+	if input, err = gunzip.NewReader(input); err != nil {
+		return nil, err
 	}
 	content, err = io.ReadAll(io.LimitReader(input, MaxFileMegabytes*1e6+1))
 	if errors.Is(err, io.ErrUnexpectedEOF) {
