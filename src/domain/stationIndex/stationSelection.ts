@@ -35,7 +35,6 @@ export interface StationMatch {
 /** The stations that pass one filter. */
 export interface StationSelection {
   count: number;
-  groups: RowGroup[];
   getBounds(): Bounds | null;
   selectWithin(bounds: Bounds): StationSelection;
   /** The first `limit` stations by distance from `origin`, or by name without one. */
@@ -46,7 +45,7 @@ export interface StationSelection {
   getMarkers(region: VisibleRegion, pinned?: PinnedStations): MapMarker[];
   /** In no particular order. `getMatch` turns one into its station. */
   listLocations(bounds: Bounds): StationLocation[];
-  /** `reference` must be a row of `groups`. */
+  /** `reference` must be a row of this selection. */
   getMatch(reference: RowReference, origin: Coordinates | null): StationMatch;
 }
 
@@ -90,7 +89,6 @@ export function createStationSelection(
 
   return {
     count: countRows(groups),
-    groups,
     getMatch,
     listLocations: (bounds) => listLocations(groups, bounds),
     getBounds: () => (groups.length > 0 ? getGroupBounds(groups) : null),
