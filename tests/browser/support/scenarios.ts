@@ -160,9 +160,11 @@ export const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<voi
   async error({ page, t, launch, openTab, expectText, capture }) {
     await launch();
     await page.evaluate(() => {
-      Intl.DateTimeFormat = function throwRangeError() {
-        throw new RangeError('simulated rendering failure');
-      } as never;
+      Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+        get() {
+          throw new RangeError('simulated rendering failure');
+        },
+      });
     });
     await openTab(t('tabs.settings'));
     await expectText(t('error.title'));
