@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Language } from '../../../src/domain/language';
 import { createI18n } from '../../../src/i18n/createI18n';
+import { waitUntilSettled } from './settle';
 
 /** Operates the app through its visible labels, in `language`. */
 export function createAppDriver(page: Page, language: Language = 'en') {
@@ -26,6 +27,17 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     await search(name);
     await press(name);
     await expectText(t('station.footer'));
+  }
+
+  /** Drags the map to the right by about a third of its width, once the camera is at rest. */
+  async function panMap() {
+    // A drag stops a moving camera wherever it is.
+    await waitUntilSettled(page);
+    const { width, height } = page.viewportSize();
+    await page.mouse.move(width * 0.1, height * 0.3);
+    await page.mouse.down();
+    await page.mouse.move(width * 0.4, height * 0.3, { steps: 4 });
+    await page.mouse.up();
   }
 
   async function submitReport(reason: string, note = '') {
@@ -54,6 +66,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     openTab,
     launch,
     openStation,
+    panMap,
     submitReport,
     chooseWaypoint,
   };

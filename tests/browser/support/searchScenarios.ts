@@ -19,18 +19,14 @@ export const SEARCH_SCENARIOS: Record<string, (context: ScenarioContext) => Prom
     await capture('search-recent');
   },
 
-  async 'map area'({ page, t, launch, press, search, expectText, capture }) {
+  async 'map area'({ t, launch, press, search, panMap, expectText, capture }) {
     await launch();
     await search('bangalore');
     await press(/^Bengaluru, /);
     await press(t('search.clear'));
     await press(t('search.clearRecentLabel'));
     await expectText(t('search.cleared'));
-    const { width, height } = page.viewportSize();
-    await page.mouse.move(width * 0.1, height * 0.3);
-    await page.mouse.down();
-    await page.mouse.move(width * 0.4, height * 0.3, { steps: 4 });
-    await page.mouse.up();
+    await panMap();
     await expectText(t('search.listArea'));
     await capture('map-panned');
     await press(t('search.listArea'));

@@ -8,6 +8,8 @@ export async function waitUntilSettled(page: Page) {
   let markup = await page.content();
   while (markup !== previousMarkup) {
     await page.waitForTimeout(POLL_INTERVAL_MS);
+    // A busy browser can draw no frame in that interval, and an animation then looks finished.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     [previousMarkup, markup] = [markup, await page.content()];
   }
 }
