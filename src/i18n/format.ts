@@ -15,25 +15,27 @@ export function formatRupees(amount: number): string {
   return `₹${String(Math.round(amount)).replace(/\B(?=(\d\d)*\d{3}$)/g, ',')}`;
 }
 
+/** Hermes for Android builds a formatter through Java, which is too slow for every call. */
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+
 /** Formats in UTC, because the `Asia/Kolkata` time zone can throw on Hermes for iOS. */
-export function formatDate(
-  date: IsoDate,
-  language: string,
-  options: Intl.DateTimeFormatOptions = {},
-): string {
-  return new Intl.DateTimeFormat(`${language}-IN`, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    timeZone: 'UTC',
-    ...options,
-  }).format(new Date(date));
+export function formatDate(date: IsoDate, language: string, { hasYear = true } = {}): string {
+  const key = `${language}:${hasYear}`;
+  const formatter =
+    dateFormatters.get(key) ??
+    new Intl.DateTimeFormat(`${language}-IN`, {
+      day: 'numeric',
+      month: 'short',
+      year: hasYear ? 'numeric' : undefined,
+      timeZone: 'UTC',
+    });
+  dateFormatters.set(key, formatter);
+  return formatter.format(new Date(date));
 }
 
 /** Omits the year when it is that of `today`. */
 export function formatShortDate(date: IsoDate, today: IsoDate, language: string): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, language, isCurrentYear ? { year: undefined } : {});
+  return formatDate(date, language, { hasYear: date.slice(0, 4) !== today.slice(0, 4) });
 }
 
 /** The Indian calendar day of an ISO date-time. */

@@ -8,6 +8,7 @@ import {
   formatLocality,
   formatPrice,
   formatRupees,
+  formatShortDate,
   formatSize,
   formatTimestamp,
 } from '../../src/i18n/format';
@@ -53,6 +54,25 @@ test.each([
 test('a date is day first, in the given language', () => {
   expect(formatDate('2027-03-05', 'en')).toBe('5 Mar 2027');
   expect(formatDate('2027-03-05', 'hi')).toBe('5 मार्च 2027');
+});
+
+test('a short date has a year only when that is not the current one', () => {
+  expect(formatShortDate('2027-01-05', '2027-01-10', 'en')).toBe('5 Jan');
+  expect(formatShortDate('2026-12-25', '2027-01-10', 'en')).toBe('25 Dec 2026');
+});
+
+test.each([
+  ['DateTimeFormat', (day: number) => formatDate(`2027-03-0${day}`, 'en')],
+  ['NumberFormat', (distanceKm: number) => formatDistance(distanceKm, t)],
+  ['NumberFormat', (count: number) => t('stations.count', { count })],
+] as const)('a second value reuses the Intl.%s of the first', (constructorName, formatValue) => {
+  formatValue(2);
+  const constructorSpy = jest.spyOn(Intl, constructorName);
+
+  formatValue(3);
+
+  expect(constructorSpy).not.toHaveBeenCalled();
+  constructorSpy.mockRestore();
 });
 
 test('a timestamp changes its date at Indian midnight', () => {
