@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createEvidenceLookup } from '../domain/submission/answers';
+import { createEvidenceLookup, getEvidenceKey } from '../domain/submission/answers';
 import type { Submission } from '../domain/submission/submission';
 import { planTrip, type TripSources } from '../domain/trip/planTrip';
 import type { TripPlan, TripRequest } from '../domain/trip/tripPlan';
@@ -22,7 +22,7 @@ interface PlanSources extends Omit<TripSources, 'getEvidence'> {
 export interface TripPlanState {
   /** Of the last request that was planned to the end. */
   result: PlanResult | null;
-  /** Plans between frames, and abandons an earlier run. Does nothing for unchanged arguments. */
+  /** Plans between frames, and abandons an earlier run. Does nothing for unchanged inputs. */
   updatePlan(request: TripRequest, sources: PlanSources): Promise<void>;
 }
 
@@ -32,13 +32,14 @@ export function createTripPlanStore(): StoreApi<TripPlanState> {
   return createStore<TripPlanState>()((set) => ({
     result: null,
 
-    async updatePlan(request, sources) {
-      const input = { request: JSON.stringify(request), ...sources };
+    async updatePlan(request, { submissions, ...sources }) {
+      const evidenceKey = getEvidenceKey(submissions, request.fuel);
+      const input = { request: JSON.stringify(request), evidenceKey, ...sources };
       if (shallow(input, latestInput)) return;
       latestInput = input;
       try {
         const isCancelled = (): boolean => latestInput !== input;
-        const getEvidence = createEvidenceLookup(sources.submissions, sources.today);
+        const getEvidence = createEvidenceLookup(submissions, sources.today);
         const steps = planTrip(request, { ...sources, getEvidence });
         const plan = await runStepsInSlices(steps, isCancelled);
         if (plan && !isCancelled()) set({ result: { request, plan } });

@@ -1,6 +1,7 @@
 import { toIndianDate } from '../calendar';
+import { getFuelCategory } from '../grade';
 import { type Availability, getRiderEvidence, type RiderEvidence } from '../riderEvidence';
-import type { IsoDate, Product, Station } from '../station';
+import type { FuelCategory, IsoDate, Product, Station } from '../station';
 import { isWithinLimitPeriod } from './limits';
 import type { Submission } from './submission';
 
@@ -62,6 +63,24 @@ export function createEvidenceLookup(
       today,
       getCurrentAnswer(listAnswers(submissions, station.id, product)),
     );
+}
+
+/**
+ * Changes whenever `createEvidenceLookup` could give another result for a product of `category`.
+ * Other submissions, and an answer's progress from queued to sent, leave it unchanged.
+ */
+export function getEvidenceKey(submissions: readonly Submission[], category: FuelCategory): string {
+  return submissions
+    .filter((submission) => submission.status !== 'deleted' && isAnswerOn(submission, category))
+    .map(({ localId, status }) => `${localId}:${status === 'failed'}`)
+    .join();
+}
+
+function isAnswerOn(submission: Submission, category: FuelCategory): boolean {
+  if (submission.kind === 'find' || submission.grade === null) return false;
+  const isAnswer =
+    submission.kind === 'confirmation' || submission.reason === 'grade_not_available';
+  return isAnswer && getFuelCategory(submission.grade) === category;
 }
 
 /**
