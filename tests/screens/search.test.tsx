@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
 import { advanceTime, createServices, launchApp, omitStation } from '../support/renderApp';
@@ -6,6 +7,7 @@ import {
   expectText,
   getCamera,
   getCheckbox,
+  getStationLink,
   installBackButton,
   listMarkerLabels,
   listStationNames,
@@ -161,4 +163,14 @@ describe('the map', () => {
     await pressBackButton();
     expect(listStationNames()).toEqual([]);
   });
+});
+
+test('dragging the list dismisses the keyboard', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await launchApp();
+  await press('Show list');
+
+  await fireEvent(getStationLink('Kaveri Fuels'), 'scrollBeginDrag');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });

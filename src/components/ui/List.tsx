@@ -5,7 +5,7 @@ import {
   useFlashListContext,
 } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../theme/dimensions';
 
@@ -23,7 +23,8 @@ export function List<Item>({ bottomInset, ...props }: Props<Item>): ReactElement
       maintainVisibleContentPosition={{ disabled: true }}
       CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // Not `keyboardDismissMode`: react-native-web applies it to a scroll by code too.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}
       {...props}
     />
