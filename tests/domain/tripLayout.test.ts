@@ -1,5 +1,6 @@
+import { projectCoordinates, unprojectPoint } from '../../src/domain/mercator';
 import { groupPumpsByTown } from '../../src/domain/trip/pumpGroups';
-import { spreadPositions, thinPumps } from '../../src/domain/trip/tripLayout';
+import { positionGapLabel, spreadPositions, thinPumps } from '../../src/domain/trip/tripLayout';
 
 const createPump = (city: string, routeKm: number, lat = 13, lng = 77) => ({
   routeKm,
@@ -45,4 +46,38 @@ test.each([
 test('a pump beside a stop or waypoint gets no dot', () => {
   const region = { viewport: { zoom: 6 }, bounds: { south: 12, west: 76, north: 14, east: 78 } };
   expect(thinPumps([createPump('Tumakuru', 0)], [{ lat: 13.05, lng: 77 }], region)).toEqual([]);
+});
+
+describe('the gap label on a map 320 points wide', () => {
+  const ZOOM = 5;
+  const topLeft = projectCoordinates({ lat: 20, lng: 70 }, ZOOM);
+  const toCoordinates = ([x, y]: number[]) =>
+    unprojectPoint({ x: topLeft.x + x, y: topLeft.y + y }, ZOOM);
+
+  /** The road runs down the screen at `roadX`, from y = 100 to 300. All values are in points. */
+  function getLabelPoint(roadX: number, pinPoints: number[][]) {
+    const path = Array.from({ length: 101 }, (_, index) => [roadX, 100 + 2 * index]);
+    const { lat: south, lng: east } = toCoordinates([320, 568]);
+    const region = { viewport: { zoom: ZOOM }, bounds: { south, west: 70, north: 20, east } };
+    const label = positionGapLabel(path.map(toCoordinates), pinPoints.map(toCoordinates), region);
+    const { x, y } = projectCoordinates(label, ZOOM);
+    return [Math.round(x - topLeft.x), Math.round(y - topLeft.y)];
+  }
+
+  test('lies on the middle of a stretch that has room', () => {
+    expect(getLabelPoint(160, [[160, 100]])).toEqual([160, 200]);
+  });
+
+  test('moves along the road, away from a stop', () => {
+    expect(getLabelPoint(160, [[180, 160]])).toEqual([160, 230]);
+  });
+
+  test('moves beside the road when stops leave no room on it', () => {
+    const stops = [140, 200, 260].map((y) => [200, y]);
+    expect(getLabelPoint(170, stops)).toEqual([76, 200]);
+  });
+
+  test('moves to the side of the road that is on the screen', () => {
+    expect(getLabelPoint(30, [])).toEqual([77, 200]);
+  });
 });

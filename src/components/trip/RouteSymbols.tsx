@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { FuelCategory } from '../../domain/station';
+import { GAP_LABEL_SIZE, STOP_PIN_SIZE } from '../../domain/trip/tripLayout';
 import type { TripStop } from '../../domain/trip/tripPlan';
 import { COLORS, type ColorScheme, MARKER_COLORS } from '../../theme/colors';
 import { getFontStyle } from '../../theme/typography';
@@ -58,9 +59,9 @@ const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 /** Each frame has a fixed size, at which a native map rasterises the symbol. */
 const styles = StyleSheet.create({
-  stopFrame: { ...centered, width: 48, height: 48 },
+  stopFrame: { ...centered, width: STOP_PIN_SIZE, height: STOP_PIN_SIZE },
   pumpFrame: { ...centered, width: 32, height: 32 },
-  gapFrame: { ...centered, width: 140, height: 64 },
+  gapFrame: { ...centered, ...GAP_LABEL_SIZE },
   ring: { borderRadius: 9999, borderWidth: 2, borderColor: MARKER_COLORS.ring },
   gapLabel: { borderRadius: 8, borderWidth: 1, paddingHorizontal: 6, paddingVertical: 3 },
 });

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { VisibleRegion } from '../../domain/geo';
+import type { Coordinates, VisibleRegion } from '../../domain/geo';
 import { getFuelCategory } from '../../domain/grade';
-import { thinPumps } from '../../domain/trip/tripLayout';
+import { positionGapLabel, thinPumps } from '../../domain/trip/tripLayout';
 import type { RoutePump, Stretch, TripStop } from '../../domain/trip/tripPlan';
 import type { RouteTrip } from '../../hooks/useTrip';
 import { formatDistance } from '../../i18n/format';
@@ -37,7 +37,7 @@ export function listRoutePins(options: PinOptions, t: TFunction): RoutePin[] {
   const otherPumps = region ? thinPumps(pumps, occupiedPoints, region) : [];
   return [
     ...[...mainPumps, ...otherPumps].map((pump) => createPumpPin(pump, options, t)),
-    ...listGapPins(options, t),
+    ...listGapPins(options, occupiedPoints, t),
   ];
 }
 
@@ -66,14 +66,18 @@ function createPumpPin(pump: RoutePump, options: PinOptions, t: TFunction): Rout
 }
 
 /** Labels only the longest stretch that has no stop, since more labels would cover the road. */
-function listGapPins({ trip: { plan, request }, scheme }: PinOptions, t: TFunction): RoutePin[] {
+function listGapPins(
+  { trip: { plan, request }, region, scheme }: PinOptions,
+  occupiedPoints: Coordinates[],
+  t: TFunction,
+): RoutePin[] {
   const isPumpless = plan.pumplessStretches.length > 0;
   const dryStretches: Stretch[] = plan.rejectedRoad
     ? [plan.rejectedRoad.gap]
     : plan.dryStretches.filter(({ topUps }) => topUps.length === 0);
   const stretches = [...(isPumpless ? plan.pumplessStretches : dryStretches)];
   const [longest] = stretches.sort((a, b) => b.lengthKm - a.lengthKm);
-  if (!longest) return [];
+  if (!longest || !region) return [];
   const distance = formatDistance(longest.lengthKm, t);
   const label = isPumpless
     ? t('trip.verdict.noPump', { distance })
@@ -84,7 +88,7 @@ function listGapPins({ trip: { plan, request }, scheme }: PinOptions, t: TFuncti
   return [
     {
       key: `gap:${scheme}:${label}`,
-      coordinates: longest.path[Math.floor(longest.path.length / 2)],
+      coordinates: positionGapLabel(longest.path, occupiedPoints, region),
       zIndex: Z_INDEX.gap,
       label,
       symbol: <GapSymbol text={label} scheme={scheme} color={isPumpless ? 'error' : 'warning'} />,

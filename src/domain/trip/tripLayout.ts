@@ -1,10 +1,26 @@
 import { containsPoint, type Coordinates, type VisibleRegion } from '../geo';
-import { TILE_SIZE } from '../mercator';
+import { type Point, projectCoordinates, TILE_SIZE, unprojectPoint } from '../mercator';
 import type { RoutePump } from './tripPlan';
 
 /** In points on the screen. */
 const DOT_SPACING = 24;
 const MAX_DOT_COUNT = 100;
+
+/** In points on the screen. The label's text wraps within this size. */
+export const GAP_LABEL_SIZE = { width: 140, height: 64 };
+export const STOP_PIN_SIZE = 48;
+/** Along a stretch, from 0 to 1. Best first. */
+const LABEL_PATH_SHARES = [0.5, 0.35, 0.65, 0.2, 0.8];
+/** In units of the distance at which a label touches a pin. Best first: on the road, then beside it. */
+const LABEL_OFFSETS: Point[] = [
+  { x: 0, y: 0 },
+  { x: -0.5, y: 0 },
+  { x: 0.5, y: 0 },
+  { x: -1, y: 0 },
+  { x: 1, y: 0 },
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+];
 
 /**
  * Moves ascending `positions`, from 0 to 1, until neighbours are `minGap` apart. `minGap` must
@@ -42,4 +58,39 @@ export function thinPumps(
   return [...pumpsByCell.values()]
     .filter(({ station }) => containsPoint(bounds, station.lat, station.lng))
     .slice(0, MAX_DOT_COUNT);
+}
+
+/**
+ * The centre of the label of the stretch along `path`: the best position on or beside the road that
+ * is clear of the pins at `occupiedPoints`, and between the screen's sides if possible.
+ */
+export function positionGapLabel(
+  path: Coordinates[],
+  occupiedPoints: Coordinates[],
+  { viewport: { zoom }, bounds }: VisibleRegion,
+): Coordinates {
+  const clearanceX = (GAP_LABEL_SIZE.width + STOP_PIN_SIZE) / 2;
+  const clearanceY = (GAP_LABEL_SIZE.height + STOP_PIN_SIZE) / 2;
+  const candidates = LABEL_OFFSETS.flatMap((offset) =>
+    LABEL_PATH_SHARES.map((share) => {
+      const { x, y } = projectCoordinates(path[Math.floor(path.length * share)], zoom);
+      return { x: x + offset.x * clearanceX, y: y + offset.y * clearanceY };
+    }),
+  );
+  const pins = occupiedPoints.map((point) => projectCoordinates(point, zoom));
+  const isClear = ({ x, y }: Point): boolean =>
+    pins.every(
+      (pin) =>
+        Math.round(Math.abs(pin.x - x)) >= clearanceX ||
+        Math.round(Math.abs(pin.y - y)) >= clearanceY,
+    );
+  const getLng = (x: number): number => unprojectPoint({ x, y: 0 }, zoom).lng;
+  const isInView = ({ x }: Point): boolean =>
+    getLng(x - GAP_LABEL_SIZE.width / 2) >= bounds.west &&
+    getLng(x + GAP_LABEL_SIZE.width / 2) <= bounds.east;
+  const clearCandidates = candidates.filter(isClear);
+  return unprojectPoint(
+    clearCandidates.find(isInView) ?? clearCandidates[0] ?? candidates[0],
+    zoom,
+  );
 }
