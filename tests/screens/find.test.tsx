@@ -7,6 +7,7 @@ import {
   expectNoText,
   expectText,
   getButton,
+  navigateTo,
   openMyReports,
   openTab,
   press,
@@ -129,6 +130,40 @@ test('the picker lists the pumps around the place of the empty search', async ()
   await press(ENTRY);
 
   expect(getButton(/Lalbagh Service Station/)).toHaveTextContent(/7\.3 km/);
+});
+
+test.each([
+  ['a neighbourhood', 'HSR Layout', 'HSR Layout'],
+  ['a misspelt town', 'Bengalooru', 'Bengaluru'],
+  ['a PIN code', '560042', '560042'],
+])('the picker lists the pumps around %s', async (_, query, placeName) => {
+  await launchApp(createServices(), '/find');
+
+  await search(query);
+
+  expectText(`Distances from ${placeName}`);
+  expect(getButton(/Lalbagh Service Station/)).toHaveTextContent(/ km/);
+});
+
+test('the picker measures from a suggested place once it is chosen', async () => {
+  await launchApp(createServices(), '/find');
+  await search('HP HSR');
+
+  await press(/^HSR Layout/);
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue(/^hp HSR Layout$/i);
+  expect(getButton(/Lalbagh Service Station/)).toHaveTextContent(/7\.3 km/);
+});
+
+test('a place in the picker does not become the origin of the Stations tab', async () => {
+  await launchApp();
+  await navigateTo('/find');
+  await search('HSR Layout');
+
+  await press('Back');
+  await press('Show list');
+
+  expectNoText(/nearest to/);
 });
 
 test('the position replaces a place that was chosen in the search', async () => {
