@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createServices, launchApp } from '../support/renderApp';
-import { expectText, openSheet, press } from '../support/userActions';
+import { expectText, openSheet, press, pressToastAction } from '../support/userActions';
 
 const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
 
@@ -60,7 +60,7 @@ describe('other apps', () => {
 
     await press(action);
     expectText(message);
-    await press('Copy');
+    await pressToastAction('Copy');
 
     expect(copiedTexts).toEqual([value]);
     expectText('Copied');

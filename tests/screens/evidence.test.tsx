@@ -19,6 +19,7 @@ import {
   openMyReports,
   openTab,
   press,
+  pressToastAction,
   search,
 } from '../support/userActions';
 
@@ -75,7 +76,7 @@ describe('answering', () => {
     await press(name);
     await press(name);
 
-    await press('Undo');
+    await pressToastAction('Undo');
     expectText('Undone. Nothing was sent.');
     await advanceTime(60_000);
 
@@ -110,7 +111,7 @@ describe('answering', () => {
     await advanceTime(60_000);
     await press(WAS_OUT);
 
-    await press('Undo');
+    await pressToastAction('Undo');
 
     expect(getButton('I got it: XP100 · your answer')).toBeOnTheScreen();
   });

@@ -18,6 +18,7 @@ import {
   navigateTo,
   openStation,
   press,
+  pressToastAction,
   search,
   toggleCheckbox,
 } from '../support/userActions';
@@ -236,7 +237,7 @@ describe('recent places', () => {
     await press('Clear search');
     await press('Clear recent places');
 
-    await press('Undo');
+    await pressToastAction('Undo');
 
     expect(listRecentLabels()).toHaveLength(2);
   });

@@ -27,6 +27,7 @@ import {
   openTab,
   press,
   pressElement,
+  pressToastAction,
   submitReport,
   toggleCheckbox,
 } from '../support/userActions';
@@ -301,7 +302,7 @@ describe('My reports', () => {
     await launchWithTwoQueued();
     await pressElement(listDeleteButtons()[0]);
 
-    await press('Undo');
+    await pressToastAction('Undo');
 
     expect(listDeleteButtons()).toHaveLength(2);
   });

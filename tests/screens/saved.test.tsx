@@ -15,6 +15,7 @@ import {
   openStation,
   openTab,
   press,
+  pressToastAction,
   search,
 } from '../support/userActions';
 
@@ -52,7 +53,7 @@ test('a removal can be undone', async () => {
 
   await press('Remove Kaveri Fuels from saved');
   expectText('No saved stations yet');
-  await press('Undo');
+  await pressToastAction('Undo');
 
   expect(listStationNames()).toEqual(['Kaveri Fuels']);
 });

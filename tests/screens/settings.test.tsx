@@ -21,6 +21,7 @@ import {
   openSheet,
   openTab,
   press,
+  pressToastAction,
 } from '../support/userActions';
 
 const launchOnSettings = (services = createServices()) => launchApp(services, '/settings');
@@ -71,7 +72,7 @@ describe('the privacy policy', () => {
     linking.isAvailable = false;
 
     await press('Full policy and contact');
-    await press('Copy');
+    await pressToastAction('Copy');
 
     expect(copiedTexts).toEqual(['https://feed.invalid/privacy?lang=en']);
   });

@@ -14,6 +14,7 @@ import {
   openStation,
   openTab,
   press,
+  pressToastAction,
   toggleCheckbox,
 } from '../support/userActions';
 
@@ -175,7 +176,7 @@ describe('a stop', () => {
       await fireEvent.press(replacement);
     });
 
-    await press('Undo');
+    await pressToastAction('Undo');
 
     expect(listStationNames()).toEqual(plannedNames);
   });

@@ -6,12 +6,13 @@ import { createTripServices, launchOnTrip, planTrip, TRIP_STATIONS } from '../su
 import {
   chooseWaypoint,
   closeSheet,
-  listStationNames,
-  openSheet,
   expectNoText,
   expectText,
+  listStationNames,
+  openSheet,
   openTab,
   press,
+  pressToastAction,
 } from '../support/userActions';
 
 async function planWithVias() {
@@ -91,7 +92,7 @@ describe('the current trip', () => {
     await press('Clear');
     expectText('Plan your fuel stops');
 
-    await press('Undo');
+    await pressToastAction('Undo');
 
     expectText('Ethanol-free all the way');
   });
@@ -208,7 +209,7 @@ describe('a saved trip', () => {
     await openTab('Saved');
     expectNoText('Bengaluru to Hassan');
 
-    await press('Undo');
+    await pressToastAction('Undo');
 
     expectText('Bengaluru to Hassan');
   });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { router } from 'expo-router';
 import { BackHandler, StyleSheet } from 'react-native';
 
+import { DOUBLE_TAP_GUARD_MS } from '../../src/components/ui/RemovalGuard';
 import { advanceTime } from './renderApp';
 
 type Name = string | RegExp;
@@ -27,6 +28,13 @@ export const press = (name: Name) => pressElement(getButton(name));
 export const toggleCheckbox = (name: Name) => pressElement(getCheckbox(name));
 export const chooseOption = (name: Name) => pressElement(screen.getByRole('radio', { name }));
 export const openTab = (name: string) => pressElement(screen.getByRole('tab', { name }));
+
+/** Waits until the toast's action is enabled, presses it, and waits until the toast is dismissed. */
+export async function pressToastAction(name: Name) {
+  await advanceTime(DOUBLE_TAP_GUARD_MS);
+  await press(name);
+  await advanceTime(DOUBLE_TAP_GUARD_MS);
+}
 
 /** Opens `url` as a link does while the app is running. */
 export async function navigateTo(url: string) {

@@ -1,5 +1,5 @@
 import { usePathname, useSegments } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useSendAlerts } from '../../hooks/useSendAlerts';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import type { ToastMessage } from '../../store/uiStores';
 import { FLOATING_SHADOW, NEAR_ME_BUTTON_HEIGHT, SCREEN_MARGIN } from '../../theme/dimensions';
+import { DOUBLE_TAP_GUARD_MS } from '../ui/RemovalGuard';
 import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 4_000;
@@ -33,7 +34,6 @@ function useToastBottom(): number {
 function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const { overlay } = useStores();
   const bottom = useToastBottom();
-  const { text, action } = toast;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
@@ -54,23 +54,47 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
         style={FLOATING_SHADOW}
       >
         <Text variant="emphasis" color="on-accent" className="min-w-[65%] flex-1 px-4 py-3">
-          {text}
+          {toast.text}
         </Text>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={() => {
-              overlay.setState({ toast: null });
-              action.onPress();
-            }}
-            className="min-h-12 justify-center px-4 active:opacity-70"
-          >
-            <Text variant="button" color="on-accent" className="underline">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
+        <ToastAction toast={toast} />
       </View>
     </Animated.View>
+  );
+}
+
+/**
+ * Ignores the second tap of a double tap in both directions: it is disabled just after the toast
+ * appears over a control, and the toast covers that control a little longer after a press.
+ */
+function ToastAction({ toast }: { toast: ToastMessage }): ReactElement | null {
+  const { overlay } = useStores();
+  const [enabledToast, setEnabledToast] = useState<ToastMessage | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setEnabledToast(toast), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function dismissToast(): void {
+    if (overlay.getState().toast === toast) overlay.setState({ toast: null });
+  }
+
+  const { action } = toast;
+  if (!action) return null;
+  const isEnabled = enabledToast === toast;
+  return (
+    <Pressable
+      role="button"
+      disabled={!isEnabled}
+      onPress={() => {
+        setEnabledToast(null);
+        setTimeout(dismissToast, DOUBLE_TAP_GUARD_MS);
+        action.onPress();
+      }}
+      className={`min-h-12 justify-center px-4 active:opacity-70 ${isEnabled ? 'opacity-100' : 'opacity-70'}`}
+    >
+      <Text variant="button" color="on-accent" className="underline">
+        {action.label}
+      </Text>
+    </Pressable>
   );
 }

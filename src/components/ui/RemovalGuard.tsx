@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 /** Longer than the interval of a double tap. */
-const GUARD_DURATION_MS = 600;
+export const DOUBLE_TAP_GUARD_MS = 600;
 
 interface Props {
   itemCount: number;
@@ -17,7 +17,7 @@ export function RemovalGuard({ itemCount, children }: Props): ReactElement {
 
   useEffect(() => {
     if (!isGuarding) return;
-    const timer = setTimeout(() => setSettledCount(itemCount), GUARD_DURATION_MS);
+    const timer = setTimeout(() => setSettledCount(itemCount), DOUBLE_TAP_GUARD_MS);
     return () => clearTimeout(timer);
   }, [isGuarding, itemCount]);
 
