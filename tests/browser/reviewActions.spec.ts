@@ -138,6 +138,7 @@ test('the second of two maintainers gets a conflict', async ({ page, context, fe
   await getButton(page, 'Save price').click();
 
   await expect(page.getByRole('alert')).toContainText('This station changed');
+  await page.getByLabel('Price of XP100').clear();
   expect(await listHistory(page)).toEqual(['XP100 price set to ₹171.20']);
 });
 
@@ -154,6 +155,68 @@ test('a move that an import made after the page loaded stays queued', async ({
   await expect(page.getByRole('alert')).toContainText('This station changed');
   await page.getByRole('link', { name: 'Moved' }).click();
   await expect(page.getByRole('article')).toContainText('146 km away');
+});
+
+/** Answers every `confirm()` of `page`, and returns the list that collects the questions. */
+function answerQuestions(page: Page, answer: 'accept' | 'dismiss') {
+  const questions: string[] = [];
+  page.on('dialog', (dialog) => {
+    questions.push(dialog.message());
+    return dialog[answer]();
+  });
+  return questions;
+}
+
+test.describe('with a typed price', () => {
+  const QUESTION =
+    'You typed “171.20” in “Price of XP100, in rupees per litre”. Discard that and continue?';
+
+  test.beforeEach(async ({ page, feedServer }) => {
+    await openReviewPage(page, feedServer, STATION_PATH);
+    await typePrice(page, '171.20');
+  });
+
+  test('every other button and link asks, and Cancel keeps the price', async ({ page }) => {
+    const questions = answerQuestions(page, 'dismiss');
+    await page.getByText('Rename').click();
+    await page.getByRole('searchbox').fill('gulmohar');
+
+    for (const name of ['Save name', 'Mark as closed', 'Search', 'Sign out']) {
+      await getButton(page, name).click();
+    }
+    await page.getByRole('link', { name: 'History' }).click();
+
+    expect(questions).toEqual(Array(5).fill(QUESTION));
+    await expect(page.getByLabel('Price of XP100')).toHaveValue('171.20');
+  });
+
+  test('Cancel reopens a collapsed field', async ({ page }) => {
+    answerQuestions(page, 'dismiss');
+    await page.locator('summary', { hasText: 'XP100' }).click();
+
+    await getButton(page, 'Mark as closed').click();
+
+    await expect(page.getByLabel('Price of XP100')).toBeFocused();
+  });
+
+  test('OK discards the price and applies the other button', async ({ page }) => {
+    answerQuestions(page, 'accept');
+
+    await getButton(page, 'Mark as closed').click();
+
+    await expect(page.getByRole('status')).toBeVisible();
+    expect(await listHistory(page)).toEqual(['Marked as closed']);
+  });
+
+  test('a price that the server refused still counts as typed', async ({ page }) => {
+    const questions = answerQuestions(page, 'dismiss');
+    await getButton(page, 'Remove XP100').click();
+    await expect(page.getByText('That button saves no price')).toBeVisible();
+
+    await getButton(page, 'Mark as closed').click();
+
+    expect(questions).toEqual([QUESTION]);
+  });
 });
 
 test.describe('behind a TLS proxy', () => {

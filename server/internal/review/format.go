@@ -38,6 +38,7 @@ var templateFunctions = template.FuncMap{
 	"formatStationURL":   formatStationURL,
 	"formatTime":         formatTime,
 	"formatDistance":     formatDistance,
+	"getScript":          func() template.JS { return unsavedInputScript },
 	"joinParts":          joinParts,
 }
 

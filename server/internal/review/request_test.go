@@ -86,3 +86,12 @@ func TestStylesheetNeedsNoSession(t *testing.T) {
 
 	assert.Equal(t, "text/css; charset=utf-8", f.getPage("/review/assets/base.css").Header().Get("Content-Type"))
 }
+
+func TestEveryTextFieldIsGuardedAgainstBeingDiscarded(t *testing.T) {
+	f := newFindFixture(t)
+	for path, expectedCount := range map[string]int{"/review/stations/iocl-2": 5, findsPath: 1, "/review/bulk": 2} {
+		fields := f.getPage(path).document.Find(`main input:not([type="hidden"])`)
+
+		assert.Equal(t, []int{expectedCount, expectedCount}, []int{fields.Length(), fields.Filter("[data-saved]").Length()}, path)
+	}
+}

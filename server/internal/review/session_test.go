@@ -1,6 +1,8 @@
 package review_test
 
 import (
+	"crypto/sha256"
+	"encoding/base64"
 	"log/slog"
 	"net/http"
 	"testing"
@@ -84,7 +86,10 @@ func TestFormReturnsOnlyToAReviewPage(t *testing.T) {
 	}
 }
 
-func TestPagesAllowNoScript(t *testing.T) {
-	assert.Equal(t, "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'",
-		newFixture(t).getPage("/review").Header().Get("Content-Security-Policy"))
+func TestPagesAllowOnlyTheScriptThatTheyHold(t *testing.T) {
+	shown := newFixture(t).getPage("/review")
+
+	digest := sha256.Sum256([]byte(shown.document.Find("script").Text()))
+	assert.Equal(t, "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'; "+
+		"script-src 'sha256-"+base64.StdEncoding.EncodeToString(digest[:])+"'", shown.Header().Get("Content-Security-Policy"))
 }

@@ -120,6 +120,7 @@ export async function walkThroughReviewPages(
   await page.getByLabel('Latitude, longitude').fill('12.9936, 77.6046');
   await press('Save position');
   await capture('station-question', 'Move it 2.2 km');
+  page.once('dialog', (dialog) => dialog.accept());
   await openLink('Resolved');
   await page.getByText('Erase this note').click();
   await capture('station-resolved', 'This cannot be undone');
