@@ -3,10 +3,13 @@ package ingest
 import (
 	"context"
 	"errors"
+	"fmt"
+	"reflect"
 	"slices"
 	"time"
 
 	"sahifuel/server/internal/hold"
+	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
 
@@ -65,5 +68,21 @@ func applyHeldItems(ctx context.Context, tx *storage.Store, change *hold.Change,
 	if err := markStations(ctx, tx, stored, stations, now); err != nil {
 		return err
 	}
-	return tx.SaveStations(ctx, listModified(stored, stations), func(int, int) {})
+	return saveDifferences(ctx, tx, stored, stations)
+}
+
+// saveDifferences rewrites only the product lists that differ, because they are most of a write's time.
+func saveDifferences(ctx context.Context, tx *storage.Store, stored, stations []station.Station) error {
+	var withProducts, withoutProducts []*station.Station
+	for i := range stations {
+		if s := &stations[i]; !slices.Equal(stored[i].Products, s.Products) {
+			withProducts = append(withProducts, s)
+		} else if !reflect.DeepEqual(&stored[i], s) {
+			withoutProducts = append(withoutProducts, s)
+		}
+	}
+	if err := tx.SaveStationsWithoutProducts(ctx, withoutProducts); err != nil {
+		return fmt.Errorf("save stations to MySQL: %w", err)
+	}
+	return tx.SaveStations(ctx, withProducts, func(int, int) {})
 }

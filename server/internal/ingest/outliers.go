@@ -1,6 +1,7 @@
 package ingest
 
 import (
+	"cmp"
 	"maps"
 	"math"
 	"slices"
@@ -54,6 +55,8 @@ func findPriceOutliers(productName string, outlets []*station.Station) []*statio
 		outletsByPosition[s.Position] = append(outletsByPosition[s.Position], s)
 	}
 	groups := slices.Collect(maps.Values(outletsByPosition))
+	// Consecutive searches then read the same nodes of the index, from the CPU's cache.
+	slices.SortFunc(groups, func(a, b []*station.Station) int { return cmp.Compare(a[0].Position.Lat, b[0].Position.Lat) })
 	outliers := make([][]*station.Station, len(groups))
 	runInParallel(len(groups), func(i int) {
 		nearest := index.FindNearest(groups[i][0].Position, priceNeighbourCount+1, math.Inf(1))

@@ -11,7 +11,10 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const kmPerLatitudeDegree = 111.195
+const (
+	kmPerLatitudeDegree = 111.195
+	firstSearchKm = 4.0
+)
 
 // Neighbour is a station with its distance from the position that was searched.
 type Neighbour struct {
@@ -33,23 +36,34 @@ func (x *Index) Add(s *station.Station) {
 // FindNearest returns up to count stations within radiusKm of origin, ordered by distance, then by ID.
 // Distances are planar, which is accurate to 0.1% within 25 km.
 func (x *Index) FindNearest(origin station.Position, count int, radiusKm float64) []Neighbour {
-	longitudeScale := math.Cos(origin.Lat * math.Pi / 180)
-	getBoxDistanceKm := func(low, high [2]float64, _ *station.Station, _ bool) float64 {
-		latDegrees := max(low[0]-origin.Lat, 0, origin.Lat-high[0])
-		lngDegrees := max(low[1]-origin.Lng, 0, origin.Lng-high[1])
-		return kmPerLatitudeDegree * math.Hypot(latDegrees, lngDegrees*longitudeScale)
-	}
-	var nearest []Neighbour
-	x.tree.Nearby(getBoxDistanceKm, func(_, _ [2]float64, s *station.Station, distanceKm float64) bool {
-		// Stations that tie for the last rank are all read, so that insertion order does not choose among them.
-		if distanceKm > radiusKm || len(nearest) >= count && distanceKm > nearest[count-1].DistanceKm {
-			return false
+	// Widening a box costs a third of the tree's own nearest-first search, which queues every entry that it passes.
+	nearest := make([]Neighbour, 0, 2*count)
+	for searchKm := firstSearchKm; ; searchKm *= math.Sqrt2 {
+		nearest = x.appendWithin(nearest[:0], origin, min(searchKm, radiusKm))
+		if len(nearest) >= min(count, x.tree.Len()) || searchKm >= radiusKm {
+			break
 		}
-		nearest = append(nearest, Neighbour{s, distanceKm})
-		return true
-	})
+	}
 	slices.SortFunc(nearest, func(a, b Neighbour) int {
-		return cmp.Or(cmp.Compare(a.DistanceKm, b.DistanceKm), cmp.Compare(a.ID, b.ID))
+		if a.DistanceKm != b.DistanceKm {
+			return cmp.Compare(a.DistanceKm, b.DistanceKm)
+		}
+		return cmp.Compare(a.ID, b.ID)
 	})
 	return nearest[:min(count, len(nearest))]
+}
+
+// appendWithin appends the stations within radiusKm of origin to found, in no order.
+func (x *Index) appendWithin(found []Neighbour, origin station.Position, radiusKm float64) []Neighbour {
+	kmPerLongitudeDegree := kmPerLatitudeDegree * math.Cos(origin.Lat*math.Pi/180)
+	latDegrees, lngDegrees := radiusKm/kmPerLatitudeDegree, radiusKm/kmPerLongitudeDegree
+	low, high := [2]float64{origin.Lat - latDegrees, origin.Lng - lngDegrees}, [2]float64{origin.Lat + latDegrees, origin.Lng + lngDegrees}
+	x.tree.Search(low, high, func(point, _ [2]float64, s *station.Station) bool {
+		northKm, eastKm := (point[0]-origin.Lat)*kmPerLatitudeDegree, (point[1]-origin.Lng)*kmPerLongitudeDegree
+		if distanceKm := math.Sqrt(northKm*northKm + eastKm*eastKm); distanceKm <= radiusKm {
+			found = append(found, Neighbour{s, distanceKm})
+		}
+		return true
+	})
+	return found
 }

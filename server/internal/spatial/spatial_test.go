@@ -1,6 +1,7 @@
 package spatial
 
 import (
+	"math"
 	"slices"
 	"strconv"
 	"testing"
@@ -45,4 +46,14 @@ func TestLowestIDIsFirstAmongEquallyNearStations(t *testing.T) {
 
 	require.Len(t, nearest, 1)
 	require.Equal(t, "1", nearest[0].ID)
+}
+
+func TestSearchWidensUpToItsRadius(t *testing.T) {
+	var index Index
+	for id, lat := range map[string]float64{"11 km": 13.1, "111 km": 14, "2224 km": 33} {
+		index.Add(&station.Station{ID: id, Details: station.Details{Position: station.Position{Lat: lat, Lng: 76}}})
+	}
+	for radiusKm, expectedCount := range map[float64]int{11: 0, 12: 1, 111: 1, 112: 2, math.Inf(1): 3} {
+		require.Len(t, index.FindNearest(station.Position{Lat: 13, Lng: 76}, 5, radiusKm), expectedCount, radiusKm)
+	}
 }

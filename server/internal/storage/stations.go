@@ -81,21 +81,28 @@ func (s *Store) SaveStations(ctx context.Context, stations []*station.Station, o
 	return nil
 }
 
-func (s *Store) saveStationBatch(ctx context.Context, stations []*station.Station) error {
-	ids := make([]string, len(stations))
+// SaveStationsWithoutProducts is SaveStations for stations whose products are as stored.
+func (s *Store) SaveStationsWithoutProducts(ctx context.Context, stations []*station.Station) error {
 	rows := make([]stationRow, len(stations))
+	for i, saved := range stations {
+		rows[i] = newStationRow(saved)
+	}
+	return s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(rows, writeBatchSize).Error
+}
+
+func (s *Store) saveStationBatch(ctx context.Context, stations []*station.Station) error {
+	if err := s.SaveStationsWithoutProducts(ctx, stations); err != nil {
+		return err
+	}
+	ids := make([]string, len(stations))
 	var productRows []productRow
 	for i, saved := range stations {
 		ids[i] = saved.ID
-		rows[i] = newStationRow(saved)
 		for _, product := range saved.Products {
 			productRows = append(productRows, newProductRow(saved.ID, product))
 		}
 	}
 	db := s.db.WithContext(ctx)
-	if err := db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error; err != nil {
-		return err
-	}
 	if err := db.Where("station_id IN ?", ids).Delete(&productRow{}).Error; err != nil {
 		return err
 	}
