@@ -83,6 +83,9 @@ func importCSV(command *cobra.Command, path string, input ingest.ManualImport, n
 		fmt.Fprintln(output, formatRowResult(row))
 	}
 	fmt.Fprintf(output, "Stations added: %d\nStations changed: %d\n", result.AddedStationCount, result.ChangedStationCount)
+	if result.DeferredStationCount > 0 {
+		fmt.Fprintf(output, "E20-only stations that phones get with their weekly download, because the main feed has no room for them: %d\n", result.DeferredStationCount)
+	}
 	if input.DryRun {
 		fmt.Fprintln(output, "Dry run: no station was changed")
 	}

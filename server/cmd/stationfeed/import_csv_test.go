@@ -60,16 +60,21 @@ func (f csvFixture) requireImport(rows string, flags ...string) string {
 	return output
 }
 
-// describeFeed returns "<name>, <city>: <source>, <date>" for each station of GET /stations.
-func (f csvFixture) describeFeed() []string {
+// buildFeed returns the body of GET /stations on the day of importTime.
+func (f csvFixture) buildFeed() api.StationFeed {
 	dataset, err := feed.LoadStationSet(f.t.Context(), f.store, station.DayOf(importTime))
 	require.NoError(f.t, err)
-	document, err := feed.BuildStations(dataset.MainFeedStations, nil, station.DayOf(time.Now()))
+	document, err := feed.BuildStations(dataset.MainFeedStations, nil, station.DayOf(importTime))
 	require.NoError(f.t, err)
 	var content api.StationFeed
 	require.NoError(f.t, json.Unmarshal(document.Body, &content))
+	return content
+}
+
+// describeFeed returns "<name>, <city>: <source>, <date>" for each station of GET /stations.
+func (f csvFixture) describeFeed() []string {
 	var descriptions []string
-	for _, s := range content.Stations {
+	for _, s := range f.buildFeed().Stations {
 		descriptions = append(descriptions, s.Name+", "+s.City+": "+s.SourceName+", "+s.SourceConfirmedAt)
 	}
 	return descriptions

@@ -8,9 +8,6 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-// e20ChangeLifetimeDays is several times the week after which a phone renews its E20 download.
-const e20ChangeLifetimeDays = 30
-
 // E20Change is a station outside the main feed that a phone's E20 download may lack or have wrong.
 type E20Change struct {
 	StationID string
@@ -25,7 +22,7 @@ func convertE20Changes(changes []E20Change, evidence report.Evidence, today stat
 	removedIDs := []string{}
 	for _, change := range changes {
 		switch {
-		case today-station.DayOf(change.ChangedAt) > e20ChangeLifetimeDays:
+		case today-station.DayOf(change.ChangedAt) > station.E20ChangeLifetimeDays:
 		case change.Station == nil:
 			removedIDs = append(removedIDs, change.StationID)
 		default:

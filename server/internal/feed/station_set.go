@@ -67,7 +67,7 @@ func LoadStationSet(ctx context.Context, store *storage.Store, today station.Day
 	markAreaWideListings(stations)
 	for _, stored := range stations {
 		corrected, expired := overlay.Apply(stored)
-		changedAt := slices.MaxFunc([]time.Time{stored.DelistedAt, correctionTimes[stored.ID], overlay.GetExpiryTime(stored.ID, expired)}, time.Time.Compare)
+		changedAt := slices.MaxFunc([]time.Time{stored.E20ChangedAt, correctionTimes[stored.ID], overlay.GetExpiryTime(stored.ID, expired)}, time.Time.Compare)
 		stationSet.addStation(corrected, changedAt)
 	}
 	stationSet.StoredCount, stationSet.DataTime = len(stations), formatDataTime(stationSet.Specialty)

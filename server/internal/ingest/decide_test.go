@@ -43,7 +43,7 @@ func (f fixture) decide(change *hold.Change, revisionOffset int, status hold.Sta
 func (f fixture) listStationsWithoutDelistingTime() []station.Station {
 	stations := f.listStations()
 	for i := range stations {
-		stations[i].DelistedAt = now
+		stations[i].E20ChangedAt = now
 	}
 	return stations
 }

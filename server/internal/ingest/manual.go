@@ -31,7 +31,9 @@ type ManualResult struct {
 	Rows                []RowResult
 	AddedStationCount   int
 	ChangedStationCount int
-	Errors              []manual.CellError
+	// DeferredStationCount counts the E20-only stations whose change reaches a phone only with its next E20 download.
+	DeferredStationCount int
+	Errors               []manual.CellError
 }
 
 // ApplyManual merges the rows into the stored stations in one transaction, unless one of them is refused.
@@ -59,6 +61,9 @@ func ApplyManual(ctx context.Context, store *storage.Store, input ManualImport) 
 		modified := listModified(stored, merger.stations)
 		result.Rows, result.AddedStationCount = merger.listResults(), len(merger.stations)-len(stored)
 		result.ChangedStationCount = len(modified) - result.AddedStationCount
+		// The other modified stations only got an inferred city or state, or a shared phone number.
+		edited := slices.DeleteFunc(slices.Clone(modified), func(s *station.Station) bool { return merger.rowsByStation[s.ID] == nil })
+		result.DeferredStationCount = markEditedStations(edited, merger.stations, overlay)
 		if input.DryRun {
 			return false, nil
 		}

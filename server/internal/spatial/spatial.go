@@ -13,7 +13,7 @@ import (
 
 const (
 	kmPerLatitudeDegree = 111.195
-	firstSearchKm = 4.0
+	firstSearchKm       = 4.0
 )
 
 // Neighbour is a station with its distance from the position that was searched.

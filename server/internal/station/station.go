@@ -10,6 +10,10 @@ import (
 // MaxSourceNameLength limits a source label, in code points.
 const MaxSourceNameLength = 100
 
+// E20ChangeLifetimeDays is how long the main feed carries a change to the E20 payload. It is
+// several times the week after which a phone renews its E20 download.
+const E20ChangeLifetimeDays = 30
+
 // SourceKind tells which kind of source wrote a station or product. A source only
 // ever changes, removes or retires records of its own kind.
 type SourceKind string
@@ -54,8 +58,8 @@ type Station struct {
 	AcceptedPosition *Position
 	// PincodeDistanceKm is the distance from the rest of the PIN code when that is implausible, and otherwise zero.
 	PincodeDistanceKm int
-	// DelistedAt is when a run last took the station out of the main feed, or retired or restored it.
-	DelistedAt time.Time
+	// E20ChangedAt is when a run or a maintainer's file last changed the station in a way that the main feed tells E20 downloads of.
+	E20ChangedAt time.Time
 	// DetailsCapturedAt is the capture time of Details.
 	DetailsCapturedAt time.Time
 	// ProductsCapturedAt is the time of the latest locator capture that listed

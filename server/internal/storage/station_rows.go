@@ -29,7 +29,7 @@ type stationRow struct {
 	AcceptedLat        *float64
 	AcceptedLng        *float64
 	PincodeDistanceKm  int
-	DelistedAt         sql.NullTime
+	E20ChangedAt       sql.NullTime `gorm:"column:delisted_at"`
 	DetailsCapturedAt  time.Time
 	ProductsCapturedAt sql.NullTime
 	Retired            bool
@@ -74,7 +74,7 @@ func newStationRow(s *station.Station) stationRow {
 		ProductsCapturedAt: toNullTime(s.ProductsCapturedAt),
 		Retired:            s.Retired,
 		PincodeDistanceKm:  s.PincodeDistanceKm,
-		DelistedAt:         toNullTime(s.DelistedAt),
+		E20ChangedAt:       toNullTime(s.E20ChangedAt),
 	}
 	row.MovedLat, row.MovedLng = splitPosition(s.MovedPosition)
 	row.AcceptedLat, row.AcceptedLng = splitPosition(s.AcceptedPosition)
@@ -106,7 +106,7 @@ func (r *stationRow) toStation() station.Station {
 		MovedPosition:      joinPosition(r.MovedLat, r.MovedLng),
 		AcceptedPosition:   joinPosition(r.AcceptedLat, r.AcceptedLng),
 		PincodeDistanceKm:  r.PincodeDistanceKm,
-		DelistedAt:         r.DelistedAt.Time,
+		E20ChangedAt:       r.E20ChangedAt.Time,
 	}
 }
 
