@@ -120,10 +120,14 @@ func (d *decision) decideDuplicate() error {
 		return d.rejectConflict(pair.Locator.Name + " changed after you loaded the page. Open the duplicates again to decide.")
 	}
 	d.created.OtherStationID = pair.Locator.ID
-	if d.form.Kind == correction.KindMergeStation {
-		if err := d.addManualProducts(pair.Locator, pair.ListAddedProducts()...); err != nil {
-			return err
-		}
+	if d.form.Kind == correction.KindKeepSeparate {
+		return d.saveCorrection()
 	}
-	return d.saveCorrection()
+	if err := d.addManualProducts(pair.Locator, pair.ListAddedProducts()...); err != nil {
+		return err
+	}
+	if err := d.saveCorrection(); err != nil {
+		return err
+	}
+	return d.tx.ApplyMerges(d.ctx)
 }

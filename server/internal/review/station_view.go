@@ -23,6 +23,8 @@ type stationView struct {
 	ReportCount int
 	// LastReportID keeps a form from resolving the reports that arrive after it is shown.
 	LastReportID int64
+	// lastMergeID stands for the reports that a merge has brought, whose IDs LastReportID cannot exclude.
+	lastMergeID int64
 	// ReturnURL is the page that shows this view.
 	ReturnURL string
 	// Rejection is nil unless the page answers a form that was not saved.
@@ -51,7 +53,7 @@ func formatStationURL(id string) string {
 // GetDigest describes what a decision depends on. It omits dates, so that a refresh which
 // changes nothing else causes no conflict, and reports, which LastReportID limits.
 func (v *stationView) GetDigest() string {
-	values := []any{v.Name, v.Address, v.GetPhone(), v.Position, v.Stored.GetSourcePosition(), v.Retired}
+	values := []any{v.Name, v.Address, v.GetPhone(), v.Position, v.Stored.GetSourcePosition(), v.Retired, v.lastMergeID}
 	for _, product := range v.Products {
 		values = append(values, product.Name, product.Price, product.Withheld)
 	}
@@ -158,7 +160,7 @@ func loadViews(ctx context.Context, store *storage.Store, ids []string) ([]*stat
 }
 
 func (v *stationView) addGroup(group storage.ReportGroup) {
-	v.LastReportID = max(v.LastReportID, group.LastReportID)
+	v.LastReportID, v.lastMergeID = max(v.LastReportID, group.LastReportID), max(v.lastMergeID, group.LastMergeID)
 	if group.Reason == report.ReasonAlsoSells {
 		v.FindGroups = append(v.FindGroups, group)
 		return

@@ -32,12 +32,12 @@ func (s *Store) UndoCorrection(ctx context.Context, id int64, maintainer string,
 	if err != nil {
 		return fmt.Errorf("undo correction %d: %w", id, err)
 	}
-	for _, table := range []string{"reports", "confirmations"} {
+	for _, table := range submissionTables {
 		if err := db.Table(table).Where("correction_id = ?", id).Update("correction_id", nil).Error; err != nil {
 			return fmt.Errorf("reopen %s of correction %d: %w", table, id, err)
 		}
 	}
-	return nil
+	return s.ApplyMerges(ctx)
 }
 
 // GetCorrection returns the correction with id, or ErrNotFound.

@@ -30,6 +30,8 @@ type ReportGroup struct {
 	ReportCount      int
 	LastReportID     int64
 	LatestReceivedAt time.Time
+	// LastMergeID is zero unless a merge has brought a report of the group from another station.
+	LastMergeID int64
 	// LatestNote is empty when no report of the group has a note.
 	LatestNote string
 }
@@ -61,7 +63,7 @@ func (s *Store) ListReportGroups(ctx context.Context, stationIDs []string) ([]Re
 	const key = "station_id, reason, grade, product_name"
 	grouped := s.queryOpenReports(ctx).
 		Select(key+", COUNT(*) AS report_count, MAX(id) AS last_report_id, MAX(received_at) AS latest_received_at, "+
-			"MAX(CASE WHEN note <> '' THEN id END) AS last_note_id").
+			"MAX(merge_id) AS last_merge_id, MAX(CASE WHEN note <> '' THEN id END) AS last_note_id").
 		Where("station_id IN ?", stationIDs).Group(key)
 	var groups []ReportGroup
 	err := s.db.WithContext(ctx).Table("(?) AS g", grouped).Select("g.*, r.note AS latest_note").
