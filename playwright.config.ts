@@ -7,7 +7,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
-  expect: { timeout: 15_000 },
+  // A rider's answer takes about 10 s to reach another phone: its undo period and the refresh jitter.
+  expect: { timeout: 30_000 },
   use: {
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
