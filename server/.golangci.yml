@@ -4,6 +4,7 @@ linters:
   enable:
     - bodyclose
     - copyloopvar
+    - depguard
     - durationcheck
     - errname
     - errorlint
@@ -26,6 +27,58 @@ linters:
     - usestdlibvars
     - usetesting
   settings:
+    depguard:
+      rules:
+        gorm:
+          files: ['!**/internal/storage/**']
+          deny:
+            - { pkg: gorm.io, desc: storage holds all GORM code }
+        domain:
+          list-mode: lax
+          files:
+            - &domain '**/internal/{station,report,correction,hold,collection,road,place,paging,spatial,plausibility,normalize}/*'
+            - '!$test'
+          deny:
+            - { pkg: os, desc: types and rules perform no I/O }
+            - { pkg: net, desc: types and rules perform no I/O }
+            - { pkg: database, desc: types and rules perform no I/O }
+        inward:
+          list-mode: lax
+          files: [*domain, '**/internal/storage/*', '!$test']
+          allow:
+            - sahifuel/server/internal/collection
+            - sahifuel/server/internal/correction
+            - sahifuel/server/internal/hold
+            - sahifuel/server/internal/normalize
+            - sahifuel/server/internal/paging
+            - sahifuel/server/internal/place
+            - sahifuel/server/internal/plausibility
+            - sahifuel/server/internal/report
+            - sahifuel/server/internal/road
+            - sahifuel/server/internal/source$
+            - sahifuel/server/internal/spatial
+            - sahifuel/server/internal/station
+          deny:
+            - {
+                pkg: sahifuel/server/internal,
+                desc: 'types, rules and storage import only types and rules',
+              }
+        input:
+          files: ['**/internal/source/**', '**/internal/ingest/**', '!$test']
+          deny:
+            - { pkg: sahifuel/server/internal/feed, desc: input imports no output }
+            - { pkg: sahifuel/server/internal/httpapi, desc: input imports no output }
+            - { pkg: sahifuel/server/internal/mail, desc: input imports no output }
+            - { pkg: sahifuel/server/internal/objectstore, desc: input imports no output }
+            - { pkg: sahifuel/server/internal/review, desc: input imports no output }
+            - { pkg: sahifuel/server/internal/worker, desc: input imports no output }
+        source:
+          files: ['**/internal/source/**', '!$test']
+          deny:
+            - {
+                pkg: sahifuel/server/internal/storage,
+                desc: a source returns records for ingest to store,
+              }
     exhaustive:
       default-signifies-exhaustive: true
     misspell:

@@ -47,25 +47,25 @@ var SubmissionKinds = []Kind{
 type Correction struct {
 	ID int64
 	// StationID is empty for KindDismissInBulk and KindClearInBulk.
-	StationID string `gorm:"default:null"`
+	StationID string
 	Kind      Kind
 	// ProductName and Grade are set for the kinds that concern a product.
 	ProductName string
 	Grade       station.Grade
 	// Price is set for KindSetPrice, and may be for KindReleaseListing.
-	Price        station.Paise `gorm:"column:price_paise"`
-	SourcePrices SourcePrices  `gorm:"embedded"`
+	Price        station.Paise
+	SourcePrices SourcePrices
 	// PriceLapsed keeps Price from returning when its source returns to an earlier price.
 	PriceLapsed bool
 	// Position is the chosen position, and SourcePosition the source's at that time.
-	Position       station.Position `gorm:"embedded"`
-	SourcePosition station.Position `gorm:"embedded;embeddedPrefix:reviewed_move_"`
+	Position       station.Position
+	SourcePosition station.Position
 	// Text is the name of KindSetName, the number of KindSetPhone, or the time range of a bulk action.
 	Text string
 	// OtherStationID is the locator's station of KindMergeStation and KindKeepSeparate.
 	OtherStationID string
 	// AddedProducts holds the manual products that KindPublishFind or KindMergeStation stored.
-	AddedProducts []AddedProduct `gorm:"serializer:json"`
+	AddedProducts []AddedProduct
 	// ReportCount counts the reports that the correction resolved, or the confirmations that KindClearInBulk cleared.
 	ReportCount int
 
@@ -74,6 +74,9 @@ type Correction struct {
 	UndoneBy  string
 	UndoneAt  *time.Time
 }
+
+// ByStation holds each station's corrections, oldest first.
+type ByStation map[string][]Correction
 
 // AddedProduct identifies one version of a manual product. It is stored as JSON.
 type AddedProduct struct {

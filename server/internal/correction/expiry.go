@@ -18,9 +18,8 @@ type StationGrade struct {
 
 // Overlay holds everything that decides how the stored stations are published on one day.
 type Overlay struct {
-	Today station.Day
-	// Corrections is keyed by station ID.
-	Corrections map[string][]Correction
+	Today       station.Day
+	Corrections ByStation
 	// ConfirmationDays holds the day of the latest rider confirmation, at the stations with a manual listing.
 	ConfirmationDays map[StationGrade]station.Day
 }

@@ -8,8 +8,8 @@ import (
 
 // SourcePrices holds each kind of source's price for one product. Zero means none.
 type SourcePrices struct {
-	Locator station.Paise `gorm:"column:locator_price_paise"`
-	Manual  station.Paise `gorm:"column:manual_price_paise"`
+	LocatorPricePaise station.Paise
+	ManualPricePaise  station.Paise
 }
 
 // GetSourcePrices returns the stored prices of the product with name.
@@ -25,9 +25,9 @@ func GetSourcePrices(stored station.Station, name string) SourcePrices {
 
 func (p *SourcePrices) selectPrice(kind station.SourceKind) *station.Paise {
 	if kind == station.SourceManual {
-		return &p.Manual
+		return &p.ManualPricePaise
 	}
-	return &p.Locator
+	return &p.LocatorPricePaise
 }
 
 // HasPriceLapsed reports whether a source of stored has changed its price since c corrected it.

@@ -51,13 +51,13 @@ type Change struct {
 	BaseCount int
 	// Description is a sentence with the brand, the product and the counts.
 	Description string
-	Examples    []Example `gorm:"serializer:json"`
+	Examples    []Example
 	HeldAt      time.Time
 	Mailed      bool
 	DecidedBy   string
 	DecidedAt   *time.Time
 	// HasItems is false once a later run of the brand has made a decision final.
-	HasItems bool `gorm:"->"`
+	HasItems bool
 }
 
 // Example describes one item.

@@ -6,14 +6,14 @@ import (
 	"time"
 
 	"sahifuel/server/internal/collection"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 const maxDigestLineCount = 50
 
 // composeDigest omits the riders' notes, which stay on the server.
-func composeDigest(counts []storage.ReportCount) message {
+func composeDigest(counts []report.StationCount) message {
 	var body strings.Builder
 	reportCount := 0
 	for index, count := range counts {

@@ -60,7 +60,7 @@ func saveNote(t *testing.T, store *storage.Store, note string, resolvedDaysAgo i
 	}
 	dismissal := correction.Correction{Kind: correction.KindDismissInBulk, CreatedAt: time.Now().AddDate(0, 0, -resolvedDaysAgo)}
 	require.NoError(t, store.SaveCorrection(t.Context(), &dismissal))
-	require.NoError(t, store.DismissReportsInBulk(t.Context(), &dismissal, storage.ReceiptRange{Start: time.Unix(0, 0), End: time.Now()}, ""))
+	require.NoError(t, store.DismissReportsInBulk(t.Context(), &dismissal, report.ReceiptRange{Start: time.Unix(0, 0), End: time.Now()}, ""))
 	return dismissal.ID
 }
 

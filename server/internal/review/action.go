@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/storage"
 )
 
@@ -37,7 +38,7 @@ func (h *handlers) handleAction(apply action) gin.HandlerFunc {
 			return errInvalidForm
 		}
 		ctx, requestKey := c.Request.Context(), formatDigest(c.Request.URL.Path, c.Request.PostForm.Encode())
-		var record storage.ReviewAction
+		var record correction.ReviewAction
 		err := h.store.UpdateStations(ctx, func(tx *storage.Store) (changed bool, err error) {
 			if record, err = tx.FindReviewAction(ctx, 0, requestKey); err != nil || record.ID != 0 {
 				return false, err
@@ -46,7 +47,7 @@ func (h *handlers) handleAction(apply action) gin.HandlerFunc {
 			if err != nil {
 				return false, err
 			}
-			record = storage.ReviewAction{RequestKey: requestKey, CorrectionID: result.CorrectionID, Message: result.Message}
+			record = correction.ReviewAction{RequestKey: requestKey, CorrectionID: result.CorrectionID, Message: result.Message}
 			return result.ChangesFeed, tx.SaveReviewAction(ctx, &record)
 		})
 		if rejected, ok := errors.AsType[*rejection](err); ok {

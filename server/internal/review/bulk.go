@@ -21,9 +21,9 @@ type bulkContent struct {
 	// Error explains an invalid range. The remaining fields are then zero.
 	Error string
 	// Received ends no later than the time when the page was shown.
-	Received      storage.ReceiptRange
-	Reports       []storage.SubmissionCount
-	Confirmations storage.SubmissionCount
+	Received      report.ReceiptRange
+	Reports       []report.SubmissionCount
+	Confirmations report.SubmissionCount
 }
 
 // CountReports sums Reports.
@@ -59,7 +59,7 @@ func (h *handlers) showBulk(c *gin.Context) error {
 	case last.Before(start):
 		content.Error = "The end is before the start."
 	default:
-		content.Received = storage.ReceiptRange{Start: start, End: time.UnixMilli(min(last.Add(time.Minute).UnixMilli(), now.UnixMilli()+1))}
+		content.Received = report.ReceiptRange{Start: start, End: time.UnixMilli(min(last.Add(time.Minute).UnixMilli(), now.UnixMilli()+1))}
 		var err error
 		if content.Reports, content.Confirmations, err = h.store.CountSubmissions(c.Request.Context(), content.Received); err != nil {
 			return err
@@ -71,7 +71,7 @@ func (h *handlers) showBulk(c *gin.Context) error {
 // resolveInBulk saves one correction for the whole range, so that one Undo reopens it.
 func resolveInBulk(c *gin.Context, tx *storage.Store) (result actionResult, err error) {
 	ctx := c.Request.Context()
-	current := bulkContent{Received: storage.ReceiptRange{Start: time.UnixMilli(parseID(c.PostForm("start"))), End: time.UnixMilli(parseID(c.PostForm("end")))}}
+	current := bulkContent{Received: report.ReceiptRange{Start: time.UnixMilli(parseID(c.PostForm("start"))), End: time.UnixMilli(parseID(c.PostForm("end")))}}
 	if current.Reports, current.Confirmations, err = tx.CountSubmissions(ctx, current.Received); err != nil {
 		return actionResult{}, err
 	}

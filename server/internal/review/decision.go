@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/storage"
 )
 
@@ -109,10 +110,10 @@ func (d *decision) saveCorrection() error {
 	if d.created.Kind == correction.KindClearUnavailability {
 		products = d.target.Products
 	}
-	answered := slices.DeleteFunc(slices.Concat(d.target.ReportGroups, d.target.FindGroups), func(group storage.ReportGroup) bool {
+	answered := slices.DeleteFunc(slices.Concat(d.target.ReportGroups, d.target.FindGroups), func(group report.Group) bool {
 		return !d.created.Answers(group.Reason, group.Subject, products)
 	})
-	return d.tx.ResolveReports(d.ctx, &d.created, answered, storage.ReportRange{FirstID: d.form.FirstReportID, LastID: d.form.LastReportID})
+	return d.tx.ResolveReports(d.ctx, &d.created, answered, report.IDRange{FirstID: d.form.FirstReportID, LastID: d.form.LastReportID})
 }
 
 // saveResolution is saveCorrection for a kind that needs an open report.

@@ -7,10 +7,10 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/plausibility"
 	"sahifuel/server/internal/spatial"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 // duplicate is a manual station and a locator's station that seem to be one pump.
@@ -41,7 +41,7 @@ func (h *handlers) showDuplicates(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	shown := storage.Paginate(pairs, getPageNumber(c))
+	shown := paging.Paginate(pairs, getPageNumber(c))
 	return h.renderPage(c, http.StatusOK, page{Name: "duplicates", Title: "Likely duplicates", Pagination: shown.Pagination, Content: shown.Items})
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -26,7 +27,7 @@ func (h *handlers) showExpired(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	shown := storage.Paginate(listings, getPageNumber(c))
+	shown := paging.Paginate(listings, getPageNumber(c))
 	return h.renderPage(c, http.StatusOK, page{Name: "expired", Title: "Expired listings", Pagination: shown.Pagination, Content: shown.Items})
 }
 
@@ -46,7 +47,7 @@ func (h *handlers) listExpired(c *gin.Context) ([]expiredListing, error) {
 }
 
 // attachExpiredListings sets the expired listings of views. They stay in Products, so that they can be corrected.
-func attachExpiredListings(ctx context.Context, store *storage.Store, views []*stationView, corrections storage.CorrectionsByStation) (err error) {
+func attachExpiredListings(ctx context.Context, store *storage.Store, views []*stationView, corrections correction.ByStation) (err error) {
 	overlay := correction.Overlay{Today: station.DayOf(time.Now()), Corrections: corrections}
 	if overlay.ConfirmationDays, err = store.GetManualConfirmationDays(ctx, overlay.Today); err != nil {
 		return err

@@ -6,7 +6,6 @@ import (
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 // findSourceName is the source that riders see for a published find.
@@ -16,7 +15,7 @@ var findReasons = []report.Reason{report.ReasonAlsoSells}
 
 // findView is the open finds of one product at one station.
 type findView struct {
-	storage.ReportGroup
+	report.Group
 	Station *stationView
 	Field   field
 }

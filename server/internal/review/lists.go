@@ -10,7 +10,9 @@ import (
 
 	"sahifuel/server/internal/collection"
 	"sahifuel/server/internal/normalize"
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/report"
+	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
 
@@ -20,8 +22,8 @@ const (
 )
 
 type withheldContent struct {
-	Groups   []storage.WithheldGroup
-	Selected storage.WithheldGroup
+	Groups   []station.WithheldGroup
+	Selected station.WithheldGroup
 	Stations []*stationView
 }
 
@@ -43,7 +45,7 @@ func (h *handlers) showMoved(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	shown := storage.Paginate(views, getPageNumber(c))
+	shown := paging.Paginate(views, getPageNumber(c))
 	return h.renderPage(c, http.StatusOK, page{Name: "moved", Title: "Moved stations", Pagination: shown.Pagination, Content: shown.Items})
 }
 
@@ -87,7 +89,7 @@ func (h *handlers) showSearch(c *gin.Context) error {
 	return h.renderStationList(c, page{Name: "search", Title: "Stations"}, ids)
 }
 
-func (h *handlers) renderStationList(c *gin.Context, shown page, ids storage.Page[string]) (err error) {
+func (h *handlers) renderStationList(c *gin.Context, shown page, ids paging.Page[string]) (err error) {
 	shown.Pagination = ids.Pagination
 	if shown.Content, err = loadStationViews(c, h.store, ids.Items); err != nil {
 		return err
@@ -103,7 +105,7 @@ func (h *handlers) showWithheld(c *gin.Context) error {
 	}
 	content := withheldContent{Groups: groups}
 	if len(groups) > 0 {
-		content.Selected = groups[max(0, slices.IndexFunc(groups, func(group storage.WithheldGroup) bool {
+		content.Selected = groups[max(0, slices.IndexFunc(groups, func(group station.WithheldGroup) bool {
 			return group.ProductName == c.Query("product") && group.State == c.Query("state")
 		}))]
 	}

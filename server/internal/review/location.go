@@ -12,7 +12,7 @@ import (
 
 const (
 	pageParameter = "page"
-	// changedParameter holds the ID of the storage.ReviewAction that the previous request applied.
+	// changedParameter holds the ID of the correction.ReviewAction that the previous request applied.
 	changedParameter = "changed"
 )
 

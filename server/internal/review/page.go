@@ -9,7 +9,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"sahifuel/server/internal/storage"
+	"sahifuel/server/internal/paging"
 )
 
 // page is the data of a template for a signed-in maintainer.
@@ -17,7 +17,7 @@ type page struct {
 	// Name is the template's file name without its extension, and selects the current tab.
 	Name       string
 	Title      string
-	Pagination storage.Pagination
+	Pagination paging.Pagination
 	Content    any
 
 	// renderPage sets the remaining fields.

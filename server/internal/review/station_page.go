@@ -10,13 +10,12 @@ import (
 	"sahifuel/server/internal/correction"
 	"sahifuel/server/internal/report"
 	"sahifuel/server/internal/station"
-	"sahifuel/server/internal/storage"
 )
 
 type stationContent struct {
 	Station *stationView
 	// Reports holds the resolved reports when ShowsResolved, and otherwise the open ones.
-	Reports       []storage.StoredReport
+	Reports       []report.Stored
 	ShowsResolved bool
 	// ShownAt keeps a form from clearing the confirmations that arrive later.
 	ShownAt  time.Time
@@ -29,7 +28,7 @@ func (s stationContent) GetEvidence(product station.Product) report.ProductEvide
 }
 
 // GetResolution returns the correction that resolved stored, or nil.
-func (s stationContent) GetResolution(stored storage.StoredReport) *historyEntry {
+func (s stationContent) GetResolution(stored report.Stored) *historyEntry {
 	history := s.Station.ListHistory()
 	index := slices.IndexFunc(history, func(entry historyEntry) bool { return entry.ID == stored.CorrectionID })
 	if index < 0 {

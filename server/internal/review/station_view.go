@@ -17,8 +17,8 @@ type stationView struct {
 	correction.Corrected
 	Stored       station.Station
 	Corrections  []correction.Correction
-	ReportGroups []storage.ReportGroup
-	FindGroups   []storage.ReportGroup
+	ReportGroups []report.Group
+	FindGroups   []report.Group
 	// ReportCount omits finds.
 	ReportCount int
 	// LastReportID keeps a form from resolving the reports that arrive after it is shown.
@@ -159,7 +159,7 @@ func loadViews(ctx context.Context, store *storage.Store, ids []string) ([]*stat
 	return views, attachExpiredListings(ctx, store, views, corrections)
 }
 
-func (v *stationView) addGroup(group storage.ReportGroup) {
+func (v *stationView) addGroup(group report.Group) {
 	v.LastReportID, v.lastMergeID = max(v.LastReportID, group.LastReportID), max(v.lastMergeID, group.LastMergeID)
 	if group.Reason == report.ReasonAlsoSells {
 		v.FindGroups = append(v.FindGroups, group)

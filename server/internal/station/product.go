@@ -87,3 +87,10 @@ func SortProducts(products []Product) {
 		)
 	})
 }
+
+// WithheldGroup is the withheld listings of one product in one state.
+type WithheldGroup struct {
+	ProductName  string
+	State        string
+	ListingCount int
+}

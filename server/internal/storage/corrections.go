@@ -8,18 +8,42 @@ import (
 	"gorm.io/gorm"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/station"
 )
 
 // ErrNotFound matches the error for an ID that is not stored.
 var ErrNotFound = gorm.ErrRecordNotFound
 
-// CorrectionsByStation holds each station's corrections, oldest first.
-type CorrectionsByStation map[string][]correction.Correction
+// correctionRow has the fields of correction.Correction, so that Go converts between the two.
+type correctionRow struct {
+	ID             int64
+	StationID      string `gorm:"default:null"`
+	Kind           correction.Kind
+	ProductName    string
+	Grade          station.Grade
+	Price          station.Paise           `gorm:"column:price_paise"`
+	SourcePrices   correction.SourcePrices `gorm:"embedded"`
+	PriceLapsed    bool
+	Position       station.Position `gorm:"embedded"`
+	SourcePosition station.Position `gorm:"embedded;embeddedPrefix:reviewed_move_"`
+	Text           string
+	OtherStationID string
+	AddedProducts  []correction.AddedProduct `gorm:"serializer:json"`
+	ReportCount    int
+	CreatedBy      string
+	CreatedAt      time.Time
+	UndoneBy       string
+	UndoneAt       *time.Time
+}
+
+func (correctionRow) TableName() string { return "corrections" }
+
+func (r correctionRow) toCorrection() correction.Correction { return correction.Correction(r) }
 
 // SaveCorrection inserts c and sets c.ID. Call it inside UpdateStations.
 func (s *Store) SaveCorrection(ctx context.Context, c *correction.Correction) error {
-	if err := s.db.WithContext(ctx).Create(c).Error; err != nil {
+	if err := s.db.WithContext(ctx).Create((*correctionRow)(c)).Error; err != nil {
 		return fmt.Errorf("insert correction: %w", err)
 	}
 	return nil
@@ -28,7 +52,7 @@ func (s *Store) SaveCorrection(ctx context.Context, c *correction.Correction) er
 // UndoCorrection withdraws a correction and reopens its reports and confirmations. Call it inside UpdateStations.
 func (s *Store) UndoCorrection(ctx context.Context, id int64, maintainer string, now time.Time) error {
 	db := s.db.WithContext(ctx)
-	err := db.Model(&correction.Correction{ID: id}).Updates(correction.Correction{UndoneBy: maintainer, UndoneAt: &now}).Error
+	err := db.Model(&correctionRow{ID: id}).Updates(correctionRow{UndoneBy: maintainer, UndoneAt: &now}).Error
 	if err != nil {
 		return fmt.Errorf("undo correction %d: %w", id, err)
 	}
@@ -42,26 +66,26 @@ func (s *Store) UndoCorrection(ctx context.Context, id int64, maintainer string,
 
 // GetCorrection returns the correction with id, or ErrNotFound.
 func (s *Store) GetCorrection(ctx context.Context, id int64) (correction.Correction, error) {
-	var found correction.Correction
-	if err := s.db.WithContext(ctx).Take(&found, id).Error; err != nil {
+	var row correctionRow
+	if err := s.db.WithContext(ctx).Take(&row, id).Error; err != nil {
 		return correction.Correction{}, fmt.Errorf("read correction %d: %w", id, err)
 	}
-	return found, nil
+	return row.toCorrection(), nil
 }
 
 // GetFeedCorrections returns the corrections that correction.Apply can apply.
-func (s *Store) GetFeedCorrections(ctx context.Context) (CorrectionsByStation, error) {
+func (s *Store) GetFeedCorrections(ctx context.Context) (correction.ByStation, error) {
 	return groupCorrections(s.db.WithContext(ctx).Where("undone_at IS NULL AND kind NOT IN ?", correction.SubmissionKinds))
 }
 
 // GetStationCorrections returns all corrections of the stations with stationIDs.
-func (s *Store) GetStationCorrections(ctx context.Context, stationIDs []string) (CorrectionsByStation, error) {
+func (s *Store) GetStationCorrections(ctx context.Context, stationIDs []string) (correction.ByStation, error) {
 	return groupCorrections(s.db.WithContext(ctx).Where("station_id IN ?", stationIDs))
 }
 
 // ListCorrections returns one page of all corrections, newest first.
-func (s *Store) ListCorrections(ctx context.Context, pageNumber int) (Page[correction.Correction], error) {
-	return findPage[correction.Correction](s.db.WithContext(ctx).Model(&correction.Correction{}), "id DESC", pageNumber)
+func (s *Store) ListCorrections(ctx context.Context, pageNumber int) (paging.Page[correction.Correction], error) {
+	return findConvertedPage(s.db.WithContext(ctx).Model(&correctionRow{}), "id DESC", pageNumber, correctionRow.toCorrection)
 }
 
 // MarkLapsedPrices makes final each lapse of a price correction that a stored price has caused. Call it
@@ -95,14 +119,14 @@ func (s *Store) MarkLapsedPrices(ctx context.Context, replacements []*station.St
 	return nil
 }
 
-func groupCorrections(query *gorm.DB) (CorrectionsByStation, error) {
-	var corrections []correction.Correction
-	if err := query.Order("id").Find(&corrections).Error; err != nil {
+func groupCorrections(query *gorm.DB) (correction.ByStation, error) {
+	var rows []correctionRow
+	if err := query.Order("id").Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read corrections: %w", err)
 	}
-	grouped := CorrectionsByStation{}
-	for _, c := range corrections {
-		grouped[c.StationID] = append(grouped[c.StationID], c)
+	grouped := correction.ByStation{}
+	for _, row := range rows {
+		grouped[row.StationID] = append(grouped[row.StationID], row.toCorrection())
 	}
 	return grouped, nil
 }

@@ -6,10 +6,12 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"time"
 
 	"gorm.io/gorm"
 
 	"sahifuel/server/internal/hold"
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/station"
 )
 
@@ -20,33 +22,52 @@ const (
 		"held_at, mailed, decided_by, decided_at, items IS NOT NULL AS has_items"
 )
 
+// heldChangeRow has the fields of hold.Change, so that Go converts between the two.
+type heldChangeRow struct {
+	ID int64
+	hold.Key
+	Status      hold.Status
+	Revision    int
+	ItemCount   int
+	BaseCount   int
+	Description string
+	Examples    []hold.Example `gorm:"serializer:json"`
+	HeldAt      time.Time
+	Mailed      bool
+	DecidedBy   string
+	DecidedAt   *time.Time
+	HasItems    bool `gorm:"->"`
+}
+
+func (r *heldChangeRow) toChange() *hold.Change { return (*hold.Change)(r) }
+
 // ListPendingChanges returns the held changes that wait for a decision, oldest first.
 func (s *Store) ListPendingChanges(ctx context.Context) ([]*hold.Change, error) {
-	var changes []*hold.Change
-	if err := s.queryPendingChanges(ctx).Select(heldChangeColumns).Order("id").Find(&changes).Error; err != nil {
+	var rows []*heldChangeRow
+	if err := s.queryPendingChanges(ctx).Select(heldChangeColumns).Order("id").Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list held changes: %w", err)
 	}
-	return changes, nil
+	return convertRows(rows, (*heldChangeRow).toChange), nil
 }
 
 // ListClosedChanges returns one page of the other held changes, newest first.
-func (s *Store) ListClosedChanges(ctx context.Context, pageNumber int) (Page[*hold.Change], error) {
+func (s *Store) ListClosedChanges(ctx context.Context, pageNumber int) (paging.Page[*hold.Change], error) {
 	query := s.queryHeldChanges(ctx).Select(heldChangeColumns).Where("status <> ?", hold.StatusPending)
-	return findPage[*hold.Change](query, "decided_at DESC, id DESC", pageNumber)
+	return findConvertedPage(query, "decided_at DESC, id DESC", pageNumber, (*heldChangeRow).toChange)
 }
 
 // GetHeldChange returns the change with id, or ErrNotFound.
 func (s *Store) GetHeldChange(ctx context.Context, id int64) (*hold.Change, error) {
-	var change hold.Change
-	if err := s.queryHeldChanges(ctx).Select(heldChangeColumns).Take(&change, id).Error; err != nil {
+	var row heldChangeRow
+	if err := s.queryHeldChanges(ctx).Select(heldChangeColumns).Take(&row, id).Error; err != nil {
 		return nil, fmt.Errorf("read held change %d: %w", id, err)
 	}
-	return &change, nil
+	return row.toChange(), nil
 }
 
 // SaveHeldChange inserts or updates change, without its items. Call it inside UpdateStations.
 func (s *Store) SaveHeldChange(ctx context.Context, change *hold.Change) error {
-	if err := s.queryHeldChanges(ctx).Save(change).Error; err != nil {
+	if err := s.queryHeldChanges(ctx).Save((*heldChangeRow)(change)).Error; err != nil {
 		return fmt.Errorf("save held change: %w", err)
 	}
 	return nil

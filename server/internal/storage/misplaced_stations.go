@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/paging"
 )
 
 // keptPositionDegrees, about a kilometre, is how far a source may move a kept position before it needs a new decision.
@@ -17,7 +18,7 @@ func (s *Store) CountMisplacedStations(ctx context.Context) (int, error) {
 }
 
 // ListMisplacedStationIDs returns one page of those stations: the ones with E0 or flex fuel, then the farthest.
-func (s *Store) ListMisplacedStationIDs(ctx context.Context, pageNumber int) (Page[string], error) {
+func (s *Store) ListMisplacedStationIDs(ctx context.Context, pageNumber int) (paging.Page[string], error) {
 	return findPage[string](s.queryMisplacedStations(ctx), specialtyFirstOrder+", s.pincode_distance_km DESC, s.id", pageNumber)
 }
 

@@ -6,20 +6,13 @@ import (
 	"time"
 
 	"gorm.io/gorm/clause"
+
+	"sahifuel/server/internal/report"
 )
 
 type notificationCheckpoint struct {
 	Topic     string `gorm:"primaryKey"`
 	ReachedAt time.Time
-}
-
-// ReportCount counts the reports of one station and reason.
-type ReportCount struct {
-	StationID   string
-	StationName string
-	City        string
-	Reason      string
-	Count       int
 }
 
 // GetNotificationCheckpoint returns the instant up to which topic has been sent, or the Unix epoch.
@@ -41,8 +34,8 @@ func (s *Store) SetNotificationCheckpoint(ctx context.Context, topic string, rea
 }
 
 // CountReportsByReason counts the reports received in [start, end), largest count first.
-func (s *Store) CountReportsByReason(ctx context.Context, start, end time.Time) ([]ReportCount, error) {
-	var counts []ReportCount
+func (s *Store) CountReportsByReason(ctx context.Context, start, end time.Time) ([]report.StationCount, error) {
+	var counts []report.StationCount
 	err := s.db.WithContext(ctx).Table("reports r").
 		Select("r.station_id, s.name AS station_name, s.city, r.reason, COUNT(*) AS count").
 		Joins("JOIN stations s ON s.id = r.station_id").

@@ -4,45 +4,19 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
+
+	"sahifuel/server/internal/paging"
 )
 
-const pageSize = 20
-
-// Pagination locates a page in its list. Pages count from 1, and an empty list has one.
-type Pagination struct {
-	Number    int
-	PageCount int
-	ItemCount int
-}
-
-// Page is a part of a list.
-type Page[Item any] struct {
-	Pagination
-	Items []Item
-}
-
-// Paginate returns one page of a list that is in memory.
-func Paginate[Item any](items []Item, pageNumber int) Page[Item] {
-	pagination := locatePage(len(items), pageNumber)
-	start := (pagination.Number - 1) * pageSize
-	return Page[Item]{pagination, items[start:min(start+pageSize, len(items))]}
-}
-
-// locatePage limits pageNumber to the existing pages, because a list shrinks while it is worked through.
-func locatePage(itemCount, pageNumber int) Pagination {
-	pageCount := max(1, (itemCount+pageSize-1)/pageSize)
-	return Pagination{Number: min(max(pageNumber, 1), pageCount), PageCount: pageCount, ItemCount: itemCount}
-}
-
-func findPage[Item any](query *gorm.DB, order string, pageNumber int) (Page[Item], error) {
+func findPage[Item any](query *gorm.DB, order string, pageNumber int) (paging.Page[Item], error) {
 	query = query.Session(&gorm.Session{})
 	itemCount, err := countRows(query)
 	if err != nil {
-		return Page[Item]{}, err
+		return paging.Page[Item]{}, err
 	}
-	page := Page[Item]{Pagination: locatePage(itemCount, pageNumber)}
-	if err := query.Order(order).Offset((page.Number - 1) * pageSize).Limit(pageSize).Find(&page.Items).Error; err != nil {
-		return Page[Item]{}, fmt.Errorf("read page %d: %w", page.Number, err)
+	page := paging.Page[Item]{Pagination: paging.LocatePage(itemCount, pageNumber)}
+	if err := query.Order(order).Offset(page.GetOffset()).Limit(paging.PageSize).Find(&page.Items).Error; err != nil {
+		return paging.Page[Item]{}, fmt.Errorf("read page %d: %w", page.Number, err)
 	}
 	return page, nil
 }
@@ -54,4 +28,18 @@ func countRows(query *gorm.DB) (int, error) {
 		return 0, fmt.Errorf("count rows: %w", err)
 	}
 	return int(rowCount), nil
+}
+
+// findConvertedPage is findPage for the rows of a table, each converted to its item.
+func findConvertedPage[Row, Item any](query *gorm.DB, order string, pageNumber int, convert func(Row) Item) (paging.Page[Item], error) {
+	page, err := findPage[Row](query, order, pageNumber)
+	return paging.Page[Item]{Pagination: page.Pagination, Items: convertRows(page.Items, convert)}, err
+}
+
+func convertRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
+	var items []Item
+	for _, row := range rows {
+		items = append(items, convert(row))
+	}
+	return items
 }

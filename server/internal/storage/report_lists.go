@@ -3,41 +3,15 @@ package storage
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"gorm.io/gorm"
 
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/report"
 )
 
-// StoredReport is a report as maintainers read it.
-type StoredReport struct {
-	report.Subject
-	ID         int64
-	Reason     report.Reason
-	Note       string
-	NoteErased bool
-	ReceivedAt time.Time
-	// CorrectionID is zero while the report is open.
-	CorrectionID int64
-}
-
-// ReportGroup summarises a station's open reports of one reason and subject.
-type ReportGroup struct {
-	report.Subject
-	StationID        string
-	Reason           report.Reason
-	ReportCount      int
-	LastReportID     int64
-	LatestReceivedAt time.Time
-	// LastMergeID is zero unless a merge has brought a report of the group from another station.
-	LastMergeID int64
-	// LatestNote is empty when no report of the group has a note.
-	LatestNote string
-}
-
 // ListReportedStationIDs returns one page of the stations that have open reports with one of reasons, the most reported first.
-func (s *Store) ListReportedStationIDs(ctx context.Context, reasons []report.Reason, pageNumber int) (Page[string], error) {
+func (s *Store) ListReportedStationIDs(ctx context.Context, reasons []report.Reason, pageNumber int) (paging.Page[string], error) {
 	query := s.queryOpenReports(ctx).Select("station_id").Where("reason IN ?", reasons).Group("station_id")
 	return findPage[string](query, "COUNT(*) DESC, MIN(id)", pageNumber)
 }
@@ -48,24 +22,24 @@ func (s *Store) CountOpenReports(ctx context.Context, reasons []report.Reason) (
 }
 
 // ListOpenReports returns one page of a station's open reports and finds, newest first.
-func (s *Store) ListOpenReports(ctx context.Context, stationID string, pageNumber int) (Page[StoredReport], error) {
-	return findPage[StoredReport](s.queryOpenReports(ctx).Where("station_id = ?", stationID), "id DESC", pageNumber)
+func (s *Store) ListOpenReports(ctx context.Context, stationID string, pageNumber int) (paging.Page[report.Stored], error) {
+	return findPage[report.Stored](s.queryOpenReports(ctx).Where("station_id = ?", stationID), "id DESC", pageNumber)
 }
 
 // ListResolvedReports returns one page of a station's resolved reports and finds, newest first.
-func (s *Store) ListResolvedReports(ctx context.Context, stationID string, pageNumber int) (Page[StoredReport], error) {
+func (s *Store) ListResolvedReports(ctx context.Context, stationID string, pageNumber int) (paging.Page[report.Stored], error) {
 	query := s.db.WithContext(ctx).Table("reports").Where("station_id = ? AND correction_id IS NOT NULL", stationID)
-	return findPage[StoredReport](query, "id DESC", pageNumber)
+	return findPage[report.Stored](query, "id DESC", pageNumber)
 }
 
 // ListReportGroups returns the groups of the stations with stationIDs, largest first.
-func (s *Store) ListReportGroups(ctx context.Context, stationIDs []string) ([]ReportGroup, error) {
+func (s *Store) ListReportGroups(ctx context.Context, stationIDs []string) ([]report.Group, error) {
 	const key = "station_id, reason, grade, product_name"
 	grouped := s.queryOpenReports(ctx).
 		Select(key+", COUNT(*) AS report_count, MAX(id) AS last_report_id, MAX(received_at) AS latest_received_at, "+
 			"MAX(merge_id) AS last_merge_id, MAX(CASE WHEN note <> '' THEN id END) AS last_note_id").
 		Where("station_id IN ?", stationIDs).Group(key)
-	var groups []ReportGroup
+	var groups []report.Group
 	err := s.db.WithContext(ctx).Table("(?) AS g", grouped).Select("g.*, r.note AS latest_note").
 		Joins("LEFT JOIN reports r ON r.id = g.last_note_id").
 		Order("g.report_count DESC, g.last_report_id DESC").Find(&groups).Error

@@ -11,27 +11,8 @@ import (
 	"sahifuel/server/internal/report"
 )
 
-// ReportRange is an inclusive range of report IDs.
-type ReportRange struct {
-	FirstID int64
-	LastID  int64
-}
-
-// ReceiptRange holds the times of receipt from Start up to, but not including, End.
-type ReceiptRange struct {
-	Start time.Time
-	End   time.Time
-}
-
-// SubmissionCount counts the submissions of one reason. The reason of confirmations is empty.
-type SubmissionCount struct {
-	Reason       report.Reason
-	Count        int
-	StationCount int
-}
-
 // ResolveReports resolves the open reports of groups that are in reports, and sets c.ReportCount.
-func (s *Store) ResolveReports(ctx context.Context, c *correction.Correction, groups []ReportGroup, reports ReportRange) error {
+func (s *Store) ResolveReports(ctx context.Context, c *correction.Correction, groups []report.Group, reports report.IDRange) error {
 	inGroups := s.db.Where("FALSE")
 	for _, group := range groups {
 		inGroups = inGroups.Or("reason = ? AND COALESCE(grade, '') = ? AND product_name = ?", group.Reason, group.Grade, group.ProductName)
@@ -51,21 +32,21 @@ func (s *Store) ClearConfirmations(ctx context.Context, c *correction.Correction
 }
 
 // CountSubmissions returns the counts of the open reports in received, by reason, and that of its confirmations.
-func (s *Store) CountSubmissions(ctx context.Context, received ReceiptRange) (reports []SubmissionCount, confirmations SubmissionCount, err error) {
+func (s *Store) CountSubmissions(ctx context.Context, received report.ReceiptRange) (reports []report.SubmissionCount, confirmations report.SubmissionCount, err error) {
 	const counts = "COUNT(*) AS count, COUNT(DISTINCT station_id) AS station_count"
-	err = s.queryOpenReports(ctx).Scopes(received.limitQuery).Select("reason, " + counts).Group("reason").Order("count DESC, reason").Find(&reports).Error
+	err = s.queryOpenReports(ctx).Scopes(limitToReceived(received)).Select("reason, " + counts).Group("reason").Order("count DESC, reason").Find(&reports).Error
 	if err == nil {
-		err = s.queryOpenConfirmations(ctx).Scopes(received.limitQuery).Select(counts).Find(&confirmations).Error
+		err = s.queryOpenConfirmations(ctx).Scopes(limitToReceived(received)).Select(counts).Find(&confirmations).Error
 	}
 	if err != nil {
-		return nil, SubmissionCount{}, fmt.Errorf("count submissions: %w", err)
+		return nil, report.SubmissionCount{}, fmt.Errorf("count submissions: %w", err)
 	}
 	return reports, confirmations, nil
 }
 
 // DismissReportsInBulk resolves the open reports in received that have reason, or any if it is empty, and sets c.ReportCount.
-func (s *Store) DismissReportsInBulk(ctx context.Context, c *correction.Correction, received ReceiptRange, reason report.Reason) error {
-	query := s.queryOpenReports(ctx).Scopes(received.limitQuery)
+func (s *Store) DismissReportsInBulk(ctx context.Context, c *correction.Correction, received report.ReceiptRange, reason report.Reason) error {
+	query := s.queryOpenReports(ctx).Scopes(limitToReceived(received))
 	if reason != "" {
 		query = query.Where("reason = ?", reason)
 	}
@@ -73,8 +54,8 @@ func (s *Store) DismissReportsInBulk(ctx context.Context, c *correction.Correcti
 }
 
 // ClearConfirmationsInBulk withdraws the confirmations in received, and sets c.ReportCount.
-func (s *Store) ClearConfirmationsInBulk(ctx context.Context, c *correction.Correction, received ReceiptRange) error {
-	return s.resolveSubmissions(ctx, c, s.queryOpenConfirmations(ctx).Scopes(received.limitQuery))
+func (s *Store) ClearConfirmationsInBulk(ctx context.Context, c *correction.Correction, received report.ReceiptRange) error {
+	return s.resolveSubmissions(ctx, c, s.queryOpenConfirmations(ctx).Scopes(limitToReceived(received)))
 }
 
 // HasResolvedEvidence reports whether the correction with id resolves a report that the feed could show.
@@ -115,7 +96,7 @@ func (s *Store) resolveSubmissions(ctx context.Context, c *correction.Correction
 	if resolved.Error != nil {
 		return fmt.Errorf("resolve submissions with correction %d: %w", c.ID, resolved.Error)
 	}
-	if err := s.db.WithContext(ctx).Model(c).Update("report_count", resolved.RowsAffected).Error; err != nil {
+	if err := s.db.WithContext(ctx).Model((*correctionRow)(c)).Update("report_count", resolved.RowsAffected).Error; err != nil {
 		return fmt.Errorf("count submissions of correction %d: %w", c.ID, err)
 	}
 	return nil
@@ -125,6 +106,8 @@ func (s *Store) queryOpenConfirmations(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Table("confirmations").Where("correction_id IS NULL")
 }
 
-func (r ReceiptRange) limitQuery(query *gorm.DB) *gorm.DB {
-	return query.Where("received_at >= ? AND received_at < ?", r.Start, r.End)
+func limitToReceived(received report.ReceiptRange) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where("received_at >= ? AND received_at < ?", received.Start, received.End)
+	}
 }

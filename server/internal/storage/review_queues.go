@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/station"
 )
 
@@ -16,21 +17,14 @@ import (
 const specialtyFirstOrder = "EXISTS (SELECT 1 FROM station_products p WHERE p.station_id = s.id AND NOT p.withheld AND p.grade <> '" +
 	string(station.GradeE20) + "') DESC"
 
-// WithheldGroup is the withheld listings of one product in one state.
-type WithheldGroup struct {
-	ProductName  string
-	State        string
-	ListingCount int
-}
-
 // CountWithheldListings counts the withheld listings without a decision.
 func (s *Store) CountWithheldListings(ctx context.Context) (int, error) {
 	return countRows(s.queryWithheldListings(ctx).Select("s.id"))
 }
 
 // ListWithheldGroups returns the groups that have a listing without a decision, largest first.
-func (s *Store) ListWithheldGroups(ctx context.Context) ([]WithheldGroup, error) {
-	var groups []WithheldGroup
+func (s *Store) ListWithheldGroups(ctx context.Context) ([]station.WithheldGroup, error) {
+	var groups []station.WithheldGroup
 	err := s.queryWithheldListings(ctx).Select("p.name AS product_name, s.state, COUNT(*) AS listing_count").
 		Group("p.name, s.state").Order("listing_count DESC, s.state, p.name").Find(&groups).Error
 	if err != nil {
@@ -40,7 +34,7 @@ func (s *Store) ListWithheldGroups(ctx context.Context) ([]WithheldGroup, error)
 }
 
 // ListWithheldStationIDs returns one page of the stations of group, by city and name.
-func (s *Store) ListWithheldStationIDs(ctx context.Context, group WithheldGroup, pageNumber int) (Page[string], error) {
+func (s *Store) ListWithheldStationIDs(ctx context.Context, group station.WithheldGroup, pageNumber int) (paging.Page[string], error) {
 	query := s.queryWithheldListings(ctx).Select("s.id").Where("p.name = ? AND s.state = ?", group.ProductName, group.State)
 	return findPage[string](query, "s.city, s.name, s.id", pageNumber)
 }

@@ -5,13 +5,14 @@ import (
 	"strings"
 
 	"sahifuel/server/internal/correction"
+	"sahifuel/server/internal/paging"
 )
 
 var likeEscaper = strings.NewReplacer("!", "!!", "%", "!%", "_", "!_")
 
 // SearchStationIDs returns one page of the stations that match normalize.Search's state and terms, those with
 // E0 or flex fuel first. A term is looked for in the ID, name, corrected name, address, city, state and PIN code.
-func (s *Store) SearchStationIDs(ctx context.Context, state string, terms [][]string, pageNumber int) (Page[string], error) {
+func (s *Store) SearchStationIDs(ctx context.Context, state string, terms [][]string, pageNumber int) (paging.Page[string], error) {
 	const storedText = "REPLACE(LOWER(CONCAT_WS(' ', s.id, s.name, s.address, s.city, s.state, s.pincode)), '.', '') LIKE ? ESCAPE '!'"
 	query := s.db.WithContext(ctx).Table("stations s").Select("s.id")
 	if state != "" {
