@@ -13,11 +13,8 @@ import (
 	"sahifuel/server/internal/storage"
 )
 
-// minStoredOfficePercent tells a new edition from a part of one.
-const minStoredOfficePercent = 80
-
 func newImportPostOfficesCommand() *cobra.Command {
-	var allowSmaller bool
+	guard := sizeGuard{unit: "post offices"}
 	command := &cobra.Command{
 		Use:   "import-post-offices FILE",
 		Short: "Replace India Post's directory, which names the neighbourhoods that riders search for",
@@ -27,14 +24,14 @@ func newImportPostOfficesCommand() *cobra.Command {
 		Args:   cobra.ExactArgs(1),
 		PreRun: restoreDefaultSignals,
 		RunE: func(command *cobra.Command, arguments []string) error {
-			return importPostOffices(command, arguments[0], allowSmaller)
+			return importPostOffices(command, arguments[0], guard)
 		},
 	}
-	command.Flags().BoolVar(&allowSmaller, "allow-smaller", false, "accept a directory that is far smaller than the stored one")
+	guard.addFlag(command)
 	return command
 }
 
-func importPostOffices(command *cobra.Command, path string, allowSmaller bool) error {
+func importPostOffices(command *cobra.Command, path string, guard sizeGuard) error {
 	ctx := command.Context()
 	input, err := os.Open(path)
 	if err != nil {
@@ -57,9 +54,8 @@ func importPostOffices(command *cobra.Command, path string, allowSmaller bool) e
 		if err != nil || slices.Equal(stored, directory.Offices) {
 			return false, err
 		}
-		if !allowSmaller && len(directory.Offices)*100 < len(stored)*minStoredOfficePercent {
-			return false, fmt.Errorf("%s: its %d post offices are far fewer than the stored %d; "+
-				"check that the file is complete, or pass --allow-smaller", path, len(directory.Offices), len(stored))
+		if err := guard.checkSize(path, float64(len(directory.Offices)), float64(len(stored))); err != nil {
+			return false, err
 		}
 		isChanged = true
 		return true, tx.ReplacePostOffices(ctx, directory.Offices)

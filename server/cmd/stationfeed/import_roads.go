@@ -10,7 +10,7 @@ import (
 )
 
 func newImportRoadsCommand() *cobra.Command {
-	var allowSmaller bool
+	guard := sizeGuard{unit: "km of roads"}
 	command := &cobra.Command{
 		Use:   "import-roads FILE",
 		Short: "Replace the highway network with the lines of a GeoJSON file",
@@ -21,14 +21,14 @@ func newImportRoadsCommand() *cobra.Command {
 		Args:   cobra.ExactArgs(1),
 		PreRun: restoreDefaultSignals,
 		RunE: func(command *cobra.Command, arguments []string) error {
-			return importRoads(command, arguments[0], allowSmaller)
+			return importRoads(command, arguments[0], guard)
 		},
 	}
-	command.Flags().BoolVar(&allowSmaller, "allow-smaller", false, "accept a network that is far smaller than the stored one")
+	guard.addFlag(command)
 	return command
 }
 
-func importRoads(command *cobra.Command, path string, allowSmaller bool) error {
+func importRoads(command *cobra.Command, path string, guard sizeGuard) error {
 	ctx := command.Context()
 	store, err := openStore(command)
 	if err != nil {
@@ -47,11 +47,7 @@ func importRoads(command *cobra.Command, path string, allowSmaller bool) error {
 		return fmt.Errorf("%s: %w", path, err)
 	}
 	err = store.ReplaceRoads(ctx, network, func(storedKm float64) error {
-		if allowSmaller || !road.IsFarSmaller(summary.LengthKm, storedKm) {
-			return nil
-		}
-		return fmt.Errorf("%s: its %.0f km of roads are far fewer than the stored %.0f km; "+
-			"check that the file is complete, or pass --allow-smaller", path, summary.LengthKm, storedKm)
+		return guard.checkSize(path, summary.LengthKm, storedKm)
 	})
 	if err != nil {
 		return err

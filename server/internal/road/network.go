@@ -7,9 +7,6 @@ import (
 	"github.com/paulmach/orb"
 )
 
-// minReplacementShare is the least length of a new network, as a share of the stored one's.
-const minReplacementShare = 0.8
-
 // Line is a road as the operator's file draws it.
 type Line struct {
 	Name   string
@@ -52,9 +49,4 @@ func (s Summary) String() string {
 	return fmt.Sprintf("Kilometres: %.0f (%.0f before merging parallel carriageways)\n"+
 		"Junctions: %d\nBridged gaps: %d\nConnected: %.1f%%\n",
 		s.LengthKm, s.InputKm, s.JunctionCount, s.BridgeCount, 100*s.ConnectedShare)
-}
-
-// IsFarSmaller reports whether a network of lengthKm is probably only a part of the stored one.
-func IsFarSmaller(lengthKm, storedKm float64) bool {
-	return lengthKm < minReplacementShare*storedKm
 }

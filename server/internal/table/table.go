@@ -59,11 +59,12 @@ func Open(content []byte, isHeader func(cells []string) bool) (*Table, error) {
 	}
 }
 
-// ReadRow returns the next row that is not blank, or io.EOF.
+// ReadRow returns the next row, or io.EOF. It skips blank rows, and the repeats of the header in joined files.
 func (t *Table) ReadRow() (Row, error) {
 	for {
 		row, err := t.readCleanRow()
-		if err != nil || slices.ContainsFunc(row.Cells, func(cell string) bool { return cell != "" }) {
+		isBlank := !slices.ContainsFunc(row.Cells, func(cell string) bool { return cell != "" })
+		if err != nil || !isBlank && !slices.Equal(row.Cells, t.Header.Cells) {
 			return row, err
 		}
 	}

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"slices"
 	"time"
 
 	"sahifuel/server/internal/station"
@@ -89,10 +88,6 @@ func readRows(source *table.Table, today station.Day) (File, error) {
 		}
 		if err != nil {
 			return File{}, err
-		}
-		// Pasting one list below another repeats the header.
-		if slices.Equal(cells.Cells, source.Header.Cells) {
-			continue
 		}
 		parser := newRowParser(source, cells, columns)
 		if row := parser.parseRow(today); len(parser.errors) == 0 {

@@ -76,10 +76,6 @@ func readOffices(rows *table.Table) (Directory, error) {
 		if err != nil {
 			return Directory{}, err
 		}
-		// Files that were joined repeat their header.
-		if slices.Equal(row.Cells, rows.Header.Cells) {
-			continue
-		}
 		office, err := columns.parseOffice(row.Cells)
 		if lastRowErr = err; err != nil {
 			lastRowErr = fmt.Errorf("row %d: %w", row.Number, err)

@@ -2,21 +2,18 @@ package singleinterface
 
 import (
 	"bytes"
-	"compress/gzip"
 	"encoding/xml"
 	"fmt"
 	"regexp"
 	"strings"
 
 	"sahifuel/server/internal/collection"
+	"sahifuel/server/internal/gunzip"
 	"sahifuel/server/internal/locatorhttp"
 )
 
-const (
-	gzipMagic = "\x1f\x8b"
-	// lpgPathSegment marks IndianOil's LPG distributors, which share the locator's host.
-	lpgPathSegment = "/indane/"
-)
+// lpgPathSegment marks IndianOil's LPG distributors, which share the locator's host.
+const lpgPathSegment = "/indane/"
 
 var outletURLPattern = regexp.MustCompile(fmt.Sprintf(`-(\d{1,%d})/Home$`, collection.MaxOutletIDLength))
 
@@ -28,7 +25,12 @@ type sitemapDocument struct {
 
 // parseSitemap returns a task for each sitemap of an index, or for each outlet of a URL set.
 func parseSitemap(body []byte) ([]collection.Task, error) {
-	content, err := decompressSitemap(body)
+	// An .xml.gz file comes with or without Content-Encoding.
+	decompressed, err := gunzip.NewReader(bytes.NewReader(body))
+	if err != nil {
+		return nil, fmt.Errorf("sitemap: %w", err)
+	}
+	content, err := locatorhttp.ReadLimitedBody(decompressed)
 	if err != nil {
 		return nil, fmt.Errorf("decompress sitemap: %w", err)
 	}
@@ -45,18 +47,6 @@ func parseSitemap(body []byte) ([]collection.Task, error) {
 	default:
 		return nil, fmt.Errorf("%w: root element <%s> lists no sitemaps or pages", collection.ErrUnknownShape, root)
 	}
-}
-
-// decompressSitemap tests the content, because .xml.gz files come with or without Content-Encoding.
-func decompressSitemap(body []byte) ([]byte, error) {
-	if !bytes.HasPrefix(body, []byte(gzipMagic)) {
-		return body, nil
-	}
-	reader, err := gzip.NewReader(bytes.NewReader(body))
-	if err != nil {
-		return nil, err
-	}
-	return locatorhttp.ReadLimitedBody(reader)
 }
 
 func createTasks(kind collection.TaskKind, locations []string) ([]collection.Task, error) {
