@@ -442,7 +442,7 @@ components:
         stateIndexes: { type: array, items: { type: integer } }
         outletCounts:
           type: array
-          description: The outlets that name the town, as their city or in their address.
+          description: The outlets that name the town, as their city or in their address, and half of those on the roads named after it.
           items: { type: integer }
         latDeltas: { type: array, items: { type: integer } }
         lngDeltas: { type: array, items: { type: integer } }

@@ -57,6 +57,7 @@ test.each([
   ['a spelling variant', 'velachery', 'Velacheri'],
   ['a partly typed variant', 'vellach', 'Velacheri'],
   ['a dropped short vowel', 'hydrabad', 'Hyderabad'],
+  ['a misspelling that an outlet gives as its city', 'hyderbad', 'Hyderabad'],
   ['an added letter', 'lonavalka', 'Lonavala'],
   ['swapped letters in an old name', 'gurgoan', 'Gurugram'],
   ['a wrong first letter', 'nucknow', 'Lucknow'],
@@ -77,6 +78,8 @@ test.each([
   ['andheri bus depot', 'Andheri'],
   ['unknown colony lucknow', 'Lucknow'],
   ['sector 17 gurgaon', 'Gurugram'],
+  ['sector 47 lucknow', 'Lucknow'],
+  ['andheri depot mumbai', 'Andheri'],
 ])('%p offers %s, which some of its words name', (query, name) => {
   expect(places.findMatches(query, 1)).toMatchObject([{ place: { name }, quality: 'partial' }]);
 });

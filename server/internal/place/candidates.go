@@ -28,49 +28,69 @@ const (
 	rankAddress
 )
 
-// partSuffixPattern finds Borivali in "Borivali East", but not Defence in "Defence Colony".
-var partSuffixPattern = regexp.MustCompile(`^(.{4,}) (?:East|West|North|South|RS|R\.S)$|^(\pL{8,}) (?:Colony|Bazaa?r|Town|City|Camp|Cantt|Market)$`)
+// partSuffixPattern finds Borivali in "Borivali East" and Loni in "Loni BK" (Budruk), but not Defence in "Defence Colony".
+var partSuffixPattern = regexp.MustCompile(`^(.{4,}) (?:East|West|North|South|RS|R\.S|BK|KH|GDS|Seasonal)$|^(\pL{8,}) (?:Colony|Bazaa?r|Town|City|Camp|Cantt|Market)$`)
 
 var officeRanks = map[OfficeType]candidateRank{HeadOffice: rankHeadOffice, SubOffice: rankSubOffice, BranchOffice: rankBranchOffice}
 
-// candidate is a neighbourhood that may repeat a town or another candidate. Its Weight is not set yet.
+// candidate is a neighbourhood that may repeat a town or another candidate. selectNeighbourhoods sets its Weight and prominence.
 type candidate struct {
 	Neighbourhood
-	rank         candidateRank
-	mentionCount int
+	rank            candidateRank
+	mentionCount    int
+	roadOutletCount int
 	// district is set for an office.
 	district string
+	// prominence is Weight before rounding.
+	prominence float64
 }
 
-// locateOffices places an office at the nearby outlets whose address names it, or else at
-// its PIN code. A branch office counts only when an outlet names it. Districts follow the offices.
-func locateOffices(offices []PostOffice, pincodes pincodeIndex, mentions mentionIndex) (candidates []candidate) {
+// getBaseName returns officeName when it does not name a part of a place.
+func getBaseName(officeName string) string {
+	return partSuffixPattern.ReplaceAllString(officeName, "$1$2")
+}
+
+// locateOffices returns the offices and the places that they are a part of, then the districts.
+func locateOffices(offices []PostOffice, pincodes pincodeIndex, mentions mentionIndex, density densityGrid) (candidates []candidate) {
 	pincodesByDistrict := map[district][]*Pincode{}
 	for _, office := range offices {
 		pincode := pincodes[office.Pincode]
 		if pincode == nil {
 			continue
 		}
-		samples := mentions.findNear(office.Name, pincode.Position, officeRadiusKm)
-		mentionCount := len(samples)
-		if office.Type != BranchOffice {
+		if !office.isBranch() {
 			key := district{pincode.Town.State, office.District}
 			pincodesByDistrict[key] = append(pincodesByDistrict[key], pincode)
-			for i := range samples {
-				samples[i].weight = 2 / (1 + math.Pow(samples[i].DistanceKm(pincode.Position)/halfWeightDistanceKm, 2))
-			}
-			samples = append(samples, sample{pincode.Position, 1})
 		}
-		if len(samples) > 0 {
-			place := Neighbourhood{Name: office.Name, Position: findDensestCentre(samples, neighbourhoodRadiusKm), Pincode: pincode}
-			candidates = append(candidates, candidate{place, officeRanks[office.Type], mentionCount, office.District})
-			if baseName := partSuffixPattern.ReplaceAllString(office.Name, "$1$2"); baseName != office.Name && office.Type != BranchOffice {
-				place.Name = baseName
-				candidates = append(candidates, candidate{place, rankOfficeBaseName, mentionCount, ""})
-			}
+		c := locateOffice(office, pincode, mentions)
+		if office.isBranch() && c.mentionCount+c.roadOutletCount == 0 && density.getUrbanity(c.Position) < minMetroUrbanity {
+			continue
+		}
+		candidates = append(candidates, c)
+		if baseName := getBaseName(office.Name); baseName != office.Name {
+			c.Name, c.rank, c.district = baseName, max(c.rank, rankOfficeBaseName), ""
+			candidates = append(candidates, c)
 		}
 	}
 	return append(candidates, locateDistricts(pincodesByDistrict)...)
+}
+
+// locateOffice places office at the nearby outlets whose address names it, or else at its PIN code.
+func locateOffice(office PostOffice, pincode *Pincode, mentions mentionIndex) candidate {
+	samples := mentions.places.findNear(office.Name, pincode.Position, officeRadiusKm)
+	mentionCount := len(samples)
+	// A branch office's village is rarely the centre of its PIN code.
+	if !office.isBranch() || mentionCount == 0 {
+		for i := range samples {
+			samples[i].weight = 2 / (1 + math.Pow(samples[i].DistanceKm(pincode.Position)/halfWeightDistanceKm, 2))
+		}
+		samples = append(samples, sample{pincode.Position, 1})
+	}
+	place := Neighbourhood{Name: office.Name, Position: findDensestCentre(samples, neighbourhoodRadiusKm), Pincode: pincode}
+	return candidate{
+		Neighbourhood: place, rank: officeRanks[office.Type], district: office.District,
+		mentionCount: mentionCount, roadOutletCount: mentions.countRoadOutlets(office.Name, pincode.Position),
+	}
 }
 
 type district struct{ state, name string }
@@ -86,21 +106,18 @@ func locateDistricts(pincodesByDistrict map[district][]*Pincode) (candidates []c
 		if key.name == "" || len(pincodes) < minDistrictOfficeCount {
 			continue
 		}
-		samples := make([]sample, len(pincodes))
-		for i, pincode := range pincodes {
-			samples[i] = sample{pincode.Position, 1}
-		}
-		pincode := findNearestPincode(pincodes, findDensestCentre(samples, townRadiusKm))
-		candidates = append(candidates, candidate{Neighbourhood{key.name, pincode.Position, pincode, 0}, rankDistrict, len(pincodes), ""})
+		pincode := findNearestPincode(pincodes, findDensestCentre(samplePincodes(pincodes), townRadiusKm))
+		candidates = append(candidates, candidate{Neighbourhood: Neighbourhood{key.name, pincode.Position, pincode, 0}, rank: rankDistrict, mentionCount: len(pincodes)})
 	}
 	return candidates
 }
 
 // locateAddressNames places each name in the addresses of a city at the densest group of its outlets.
 func locateAddressNames(addressNames map[addressName][]*station.Station, pincodes pincodeIndex, mentions mentionIndex) (candidates []candidate) {
+	pincodesByCell := groupBy(pincodes.list(), func(p *Pincode) [2]int { return getCell(p.Position) })
 	for key, named := range addressNames {
 		position := findDensestCentre(createSamples(named), neighbourhoodRadiusKm)
-		samples := mentions.findNear(key.name, position, 2*neighbourhoodRadiusKm)
+		samples := mentions.places.findNear(key.name, position, 2*neighbourhoodRadiusKm)
 		if len(samples) == 0 || genericPartPattern.MatchString(key.name) {
 			continue
 		}
@@ -108,9 +125,14 @@ func locateAddressNames(addressNames map[addressName][]*station.Station, pincode
 		for _, outlet := range named {
 			namedPincodes = append(namedPincodes, pincodes[getCode(outlet)])
 		}
-		if namedPincodes = slices.DeleteFunc(namedPincodes, func(p *Pincode) bool { return p == nil }); len(namedPincodes) > 0 {
+		if namedPincodes = slices.DeleteFunc(namedPincodes, func(p *Pincode) bool { return p == nil }); len(namedPincodes) == 0 {
+			namedPincodes = pincodesByCell[getCell(position)]
+		}
+		if len(namedPincodes) > 0 {
 			place := Neighbourhood{key.name, findMedianPosition(samples), findNearestPincode(namedPincodes, position), 0}
-			candidates = append(candidates, candidate{place, rankAddress, len(samples), ""})
+			candidates = append(candidates, candidate{
+				Neighbourhood: place, rank: rankAddress, mentionCount: len(samples), roadOutletCount: mentions.countRoadOutlets(key.name, position),
+			})
 		}
 	}
 	return candidates

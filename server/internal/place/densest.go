@@ -1,6 +1,7 @@
 package place
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
@@ -53,10 +54,27 @@ func getDensity(samples []sample, centre station.Position, radiusKm float64) flo
 	return density
 }
 
+// findMedianPosition returns the weighted medians of the latitudes and the longitudes of samples, which must not be empty.
 func findMedianPosition(samples []sample) station.Position {
-	positions := make([]station.Position, len(samples))
-	for i, s := range samples {
-		positions[i] = s.Position
+	return station.Position{
+		Lat: findWeightedMedian(samples, func(s sample) float64 { return s.Lat }),
+		Lng: findWeightedMedian(samples, func(s sample) float64 { return s.Lng }),
 	}
-	return station.FindMedianPosition(positions)
+}
+
+// findWeightedMedian returns the mean of two values when exactly half of the weight lies on either side.
+func findWeightedMedian(samples []sample, getValue func(sample) float64) float64 {
+	sorted := slices.SortedFunc(slices.Values(samples), func(a, b sample) int { return cmp.Compare(getValue(a), getValue(b)) })
+	surplus := 0.0
+	for _, s := range sorted {
+		surplus += s.weight
+	}
+	i := 0
+	for ; surplus > 2*sorted[i].weight && i < len(sorted)-1; i++ {
+		surplus -= 2 * sorted[i].weight
+	}
+	if surplus == 2*sorted[i].weight {
+		return (getValue(sorted[i]) + getValue(sorted[i+1])) / 2
+	}
+	return getValue(sorted[i])
 }

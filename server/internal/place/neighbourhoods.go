@@ -10,9 +10,11 @@ import (
 
 const (
 	// maxNeighbourhoodCount keeps GET /places within 450 KB with Brotli.
-	maxNeighbourhoodCount = 42_000
+	maxNeighbourhoodCount = 43_500
 	// minCityUrbanity marks the inside of a city of about a million people.
 	minCityUrbanity = 3
+	// minMetroUrbanity marks the largest cities, which have absorbed the villages of their branch offices.
+	minMetroUrbanity = 6
 	// Outside cities, this many outlets must agree on a name that the directory lacks.
 	minAddressNameCount = 2
 	// districtRadiusKm is how far a town can be from the centre of the district that is named after it.
@@ -26,14 +28,15 @@ const (
 // selectNeighbourhoods weighs the candidates, and keeps the best one of each name and area.
 func selectNeighbourhoods(density densityGrid, towns townIndex, candidateLists ...[]candidate) []*Neighbourhood {
 	candidates := slices.DeleteFunc(slices.Concat(candidateLists...), func(c candidate) bool {
-		return c.rank == rankAddress && c.mentionCount < minAddressNameCount && density.getUrbanity(c.Position) < minCityUrbanity
+		return c.rank == rankAddress && c.mentionCount+c.roadOutletCount < minAddressNameCount && density.getUrbanity(c.Position) < minCityUrbanity
 	})
 	for i, c := range candidates {
-		candidates[i].Weight = c.getWeight(density.getUrbanity(c.Position))
+		candidates[i].prominence = c.getProminence(density.getUrbanity(c.Position))
+		candidates[i].Weight = max(1, int(math.Round(candidates[i].prominence)))
 	}
 	slices.SortFunc(candidates, func(a, b candidate) int {
 		// An address name that many outlets use is worth more than a branch office that one does.
-		return cmp.Or(cmp.Compare(min(a.rank, rankBranchOffice), min(b.rank, rankBranchOffice)), cmp.Compare(b.Weight, a.Weight),
+		return cmp.Or(cmp.Compare(min(a.rank, rankBranchOffice), min(b.rank, rankBranchOffice)), cmp.Compare(b.prominence, a.prominence),
 			cmp.Compare(a.rank, b.rank), compareNeighbourhoods(&a.Neighbourhood, &b.Neighbourhood))
 	})
 
@@ -54,19 +57,22 @@ func selectNeighbourhoods(density densityGrid, towns townIndex, candidateLists .
 	return selected
 }
 
-// getWeight grows with the size of the surrounding city, and slowly with the outlets that name c.
-func (c candidate) getWeight(urbanity float64) int {
-	weight := (1 + urbanity) * math.Cbrt(float64(1+c.mentionCount))
+// getProminence grows with the size of the surrounding city, and with the outlets that name c or a road that leads there.
+func (c candidate) getProminence(urbanity float64) float64 {
+	prominence := math.Pow(1+urbanity, 0.7) * math.Sqrt(float64(1+c.mentionCount+2*c.roadOutletCount))
 	switch {
 	case c.rank == rankDistrict:
-		weight = float64(c.mentionCount)
+		return float64(c.mentionCount)
+	case c.rank == rankHeadOffice:
+		return 3 * prominence
+	case c.rank == rankSubOffice:
+		return prominence
 	case c.rank == rankAddress && isRoadName(c.Name):
 		// A rider who types a town's name does not mean the road that leads there.
-		weight /= 4
-	case c.rank >= rankBranchOffice:
-		weight /= 1.5
+		return prominence / 4
+	default:
+		return prominence / 2
 	}
-	return max(1, int(math.Round(weight)))
 }
 
 // repeats reports whether c stands for the place of its name that lies at position.

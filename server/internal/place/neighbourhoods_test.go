@@ -43,12 +43,48 @@ func TestOfficeMovesToTheOutletsThatMentionIt(t *testing.T) {
 	require.InDelta(t, 13.05, neighbourhoods[0].Position.Lat, 1e-9)
 }
 
-func TestBranchOfficeCountsOnlyWhenAnOutletMentionsIt(t *testing.T) {
+func TestRuralBranchOfficeCountsOnlyWhenAnOutletMentionsItOrItsRoad(t *testing.T) {
 	outlets := []*station.Station{newOutlet("Hassan", "573201", "Village Kattaya", 13), newOutlet("Hassan", "573201", "Gorur Road", 13)}
 
-	names := listNeighbourhoodNames(outlets, newOffice("Kattaya", place.BranchOffice), newOffice("Gorur", place.BranchOffice))
+	names := listNeighbourhoodNames(outlets,
+		newOffice("Kattaya", place.BranchOffice), newOffice("Gorur", place.BranchOffice), newOffice("Dudda", place.BranchOffice))
 
-	require.Equal(t, []string{"Kattaya"}, names)
+	require.Equal(t, []string{"Gorur", "Kattaya"}, names)
+}
+
+func TestBranchOfficeOfAMetropolisNeedsNoMention(t *testing.T) {
+	outlets := append(newCity("Hassan", "573201", 13), newCity("Hassan", "573201", 13)...)
+
+	require.Equal(t, []string{"Dudda", "Dudda BK"}, listNeighbourhoodNames(outlets, newOffice("Dudda BK", place.BranchOffice)))
+}
+
+func TestAddressNameOfOutletsWithoutAPincodeTakesTheNearestOne(t *testing.T) {
+	outlets := append(newOutlets("Hassan", "", "Kattaya", 13.01, 13.01), newOutlet("Hassan", "573201", "", 13.02))
+
+	neighbourhoods := place.BuildGazetteer(outlets, nil).Neighbourhoods
+
+	require.Len(t, neighbourhoods, 1)
+	require.Equal(t, 573201, neighbourhoods[0].Pincode.Code)
+}
+
+func TestOfficeOutweighsItsNamesake(t *testing.T) {
+	for name, test := range map[string]struct {
+		officeType      place.OfficeType
+		address         string
+		expectedWeights []int
+	}{
+		"as a head office":           {place.HeadOffice, "", []int{3, 1}},
+		"when a road bears its name": {place.SubOffice, "NH 75 Fort Road", []int{2, 1}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			outlets := []*station.Station{newOutlet("Bengaluru", "560001", test.address, 15), newOutlet("Hassan", "573201", "", 13)}
+			offices := []place.PostOffice{{Name: "Fort", Pincode: 560001, Type: test.officeType}, newOffice("Fort", place.SubOffice)}
+
+			neighbourhoods := place.BuildGazetteer(outlets, offices).Neighbourhoods
+
+			require.Equal(t, test.expectedWeights, []int{neighbourhoods[0].Weight, neighbourhoods[1].Weight})
+		})
+	}
 }
 
 func TestOfficeOfATownsNameAddsNothing(t *testing.T) {
@@ -87,5 +123,5 @@ func TestNeighbourhoodOfALargeCityOutweighsItsNamesake(t *testing.T) {
 
 	neighbourhoods := place.BuildGazetteer(outlets, offices).Neighbourhoods
 
-	require.Equal(t, []int{6, 1}, []int{neighbourhoods[0].Weight, neighbourhoods[1].Weight})
+	require.Equal(t, []int{4, 1}, []int{neighbourhoods[0].Weight, neighbourhoods[1].Weight})
 }

@@ -11,13 +11,11 @@ import (
 )
 
 const (
-	pincodeRadiusKm = 4
 	// codesPerRegion codes share their first three digits, and lie in a city or a few districts.
 	codesPerRegion    = 1000
 	minRegionRadiusKm = 40
 	// regionRadiusFactor multiplies the median distance of a region's outlets from its centre.
 	regionRadiusFactor = 5
-	adjacentCodeCount  = 2
 	// Lakshadweep's codes, 682551 to 682559, share their first digits with Kochi's.
 	lakshadweepPrefix = 68255
 )
@@ -26,29 +24,33 @@ type pincodeIndex map[int]*Pincode
 
 // region is the area of the PIN codes that share their first three digits.
 type region struct {
-	centre   station.Position
-	radiusKm float64
-	density  densityGrid
-	// located holds the PIN codes that have outlets, in ascending order.
+	centre        station.Position
+	radiusKm      float64
+	outletsByCode map[int][]*station.Station
+	officesByCode map[int][]PostOffice
+	// located holds the PIN codes that have outlets, in ascending order, each at the densest group of them.
 	located []*Pincode
 }
 
-// buildPincodes places each PIN code at its outlets, and estimates those that only the directory has.
+// buildPincodes places each PIN code of the outlets and the directory. It leaves out a region without outlets.
 func buildPincodes(outlets []*station.Station, offices []PostOffice, towns townIndex, mentions mentionIndex, density densityGrid) pincodeIndex {
-	pincodes, regions := pincodeIndex{}, map[int]region{}
-	officesByCode := groupBy(offices, func(office PostOffice) int { return office.Pincode })
+	pincodes := pincodeIndex{}
+	officesByRegion := groupBy(offices, func(office PostOffice) int { return getRegionPrefix(office.Pincode) })
 	for prefix, regionOutlets := range groupBy(outlets, func(s *station.Station) int { return getRegionPrefix(getCode(s)) }) {
 		if prefix == 0 {
 			continue
 		}
-		regions[prefix] = buildRegion(regionOutlets, towns, officesByCode, mentions, density)
-		for _, pincode := range regions[prefix].located {
+		r := buildRegion(regionOutlets, officesByRegion[prefix], towns)
+		if len(r.located) == 0 {
+			continue
+		}
+		for _, pincode := range r.located {
 			pincodes[pincode.Code] = pincode
 		}
-	}
-	for code := range officesByCode {
-		if r := regions[getRegionPrefix(code)]; pincodes[code] == nil && len(r.located) > 0 {
-			pincodes[code] = r.estimatePincode(code, officesByCode, mentions)
+		for code := range r.officesByCode {
+			position := r.locateCode(code, mentions, density)
+			town := cmp.Or(pincodes[code], findNearestPincode(r.located, position)).Town
+			pincodes[code] = &Pincode{code, position, town}
 		}
 	}
 	return pincodes
@@ -68,17 +70,16 @@ func getRegionPrefix(code int) int {
 }
 
 // buildRegion ignores the outlets far outside the region, whose PIN code is mistyped.
-func buildRegion(outlets []*station.Station, towns townIndex, officesByCode map[int][]PostOffice, mentions mentionIndex, density densityGrid) region {
+func buildRegion(outlets []*station.Station, offices []PostOffice, towns townIndex) region {
 	centre, spreadKm := station.MeasureSpread(outlets)
-	r := region{centre: centre, radiusKm: max(minRegionRadiusKm, regionRadiusFactor*spreadKm), density: density}
-
-	outletsByCode := groupBy(slices.DeleteFunc(outlets, func(s *station.Station) bool { return !r.contains(s.Position) }), getCode)
-	for _, code := range slices.Sorted(maps.Keys(outletsByCode)) {
-		if town := findCommonTown(outletsByCode[code], towns); town != nil {
-			r.located = append(r.located, &Pincode{code, findDensestCentre(createSamples(outletsByCode[code]), pincodeRadiusKm), town})
+	r := region{centre: centre, radiusKm: max(minRegionRadiusKm, regionRadiusFactor*spreadKm)}
+	r.officesByCode = groupBy(offices, func(office PostOffice) int { return office.Pincode })
+	r.outletsByCode = groupBy(slices.DeleteFunc(outlets, func(s *station.Station) bool { return !r.contains(s.Position) }), getCode)
+	for _, code := range slices.Sorted(maps.Keys(r.outletsByCode)) {
+		if town := findCommonTown(r.outletsByCode[code], towns); town != nil {
+			r.located = append(r.located, &Pincode{code, findDensestCentre(createSamples(r.outletsByCode[code]), pincodeRadiusKm), town})
 		}
 	}
-	r.located = r.removeOutliers(outletsByCode, officesByCode, mentions)
 	return r
 }
 
@@ -100,48 +101,10 @@ func findCommonTown(outlets []*station.Station, towns townIndex) (best *Town) {
 	return best
 }
 
-// estimatePincode places a PIN code without outlets by its offices' coordinates, else
-// by the outlets whose address names its sub or head offices, else by the adjacent codes.
-func (r region) estimatePincode(code int, officesByCode map[int][]PostOffice, mentions mentionIndex) *Pincode {
-	var listed, mentioned []sample
-	for _, office := range officesByCode[code] {
-		if r.contains(office.Position) {
-			listed = append(listed, sample{office.Position, 1})
-		}
-		if office.Type != BranchOffice {
-			mentioned = append(mentioned, mentions.findNear(office.Name, r.centre, r.radiusKm)...)
-		}
-	}
-	var position station.Position
-	if samples := slices.Concat(listed, mentioned); len(samples) > 0 {
-		position = findDensestCentre(samples, pincodeRadiusKm)
-	} else {
-		position = findMedianPosition(r.sampleAdjacentCodes(code, adjacentCodeCount, officesByCode))
-	}
-	return &Pincode{code, position, findNearestPincode(r.located, position).Town}
-}
-
 func findNearestPincode(pincodes []*Pincode, position station.Position) *Pincode {
 	return slices.MinFunc(pincodes, func(a, b *Pincode) int {
 		return cmp.Compare(a.Position.DistanceKm(position), b.Position.DistanceKm(position))
 	})
-}
-
-// sampleAdjacentCodes returns up to count other located codes nearest to code by number, those of its district first.
-func (r region) sampleAdjacentCodes(code, count int, officesByCode map[int][]PostOffice) (samples []sample) {
-	getGap := func(other *Pincode) int {
-		gap := max(other.Code-code, code-other.Code)
-		if offices := officesByCode[other.Code]; len(offices) == 0 || offices[0].District != officesByCode[code][0].District {
-			gap += codesPerRegion
-		}
-		return gap
-	}
-	adjacent := slices.SortedStableFunc(slices.Values(r.located), func(a, b *Pincode) int { return cmp.Compare(getGap(a), getGap(b)) })
-	adjacent = slices.DeleteFunc(adjacent, func(other *Pincode) bool { return other.Code == code })
-	for _, other := range adjacent[:min(count, len(adjacent))] {
-		samples = append(samples, sample{other.Position, 1})
-	}
-	return samples
 }
 
 func (pincodes pincodeIndex) list() []*Pincode {

@@ -25,12 +25,17 @@ type PostOffice struct {
 	Position station.Position
 }
 
+func (office PostOffice) isBranch() bool {
+	return office.Type == BranchOffice
+}
+
 // Town is a city, town, village or district that an outlet gives as its city.
 type Town struct {
 	Name     string
 	State    string
 	Position station.Position
-	// OutletCount counts the outlets that give the town as their city or, if more, the nearby ones that mention it.
+	// OutletCount counts the outlets that give the town as their city or, if more, the nearby ones
+	// that mention it. It adds half of those on the roads that lead there.
 	OutletCount int
 }
 
@@ -65,10 +70,10 @@ type Gazetteer struct {
 func BuildGazetteer(outlets []*station.Station, offices []PostOffice) Gazetteer {
 	addressNames := groupByAddressName(outlets)
 	mentions := indexMentions(outlets, offices, addressNames)
-	towns := buildTowns(outlets)
+	towns := buildTowns(outlets, mentions)
 	density := buildDensityGrid(outlets)
 	pincodes := buildPincodes(outlets, offices, towns, mentions, density)
-	officePlaces := locateOffices(offices, pincodes, mentions)
+	officePlaces := locateOffices(offices, pincodes, mentions, density)
 	towns.refine(officePlaces, mentions)
 	return Gazetteer{
 		Towns:          towns.list(),

@@ -3,6 +3,7 @@ package place
 import (
 	"cmp"
 	"maps"
+	"math"
 	"slices"
 	"strings"
 
@@ -29,7 +30,7 @@ type townIndex map[townKey]*townEvidence
 
 // buildTowns places each town at the densest group of its outlets, because the
 // sources often give the district as the city, and a district's median is open country.
-func buildTowns(outlets []*station.Station) townIndex {
+func buildTowns(outlets []*station.Station, mentions mentionIndex) townIndex {
 	towns := townIndex{}
 	for _, outlet := range outlets {
 		if outlet.City == "" || outlet.State == "" {
@@ -46,9 +47,20 @@ func buildTowns(outlets []*station.Station) townIndex {
 		towns[key].samples = append(towns[key].samples, sample{outlet.Position, weight})
 	}
 	for _, town := range towns {
+		if len(town.samples) < minDistrictOutletCount {
+			town.weighByMentions(mentions)
+		}
 		town.Position, town.OutletCount = findDensestCentre(town.samples, townRadiusKm), len(town.samples)
 	}
 	return towns
+}
+
+// weighByMentions favours the one that addresses name most, where a state has several small places of the town's name.
+func (town *townEvidence) weighByMentions(mentions mentionIndex) {
+	for i, s := range town.samples {
+		mentionCount := len(mentions.places.findNear(town.Name, s.Position, townRadiusKm)) + len(mentions.roads.findNear(town.Name, s.Position, townRadiusKm))
+		town.samples[i].weight *= math.Sqrt(float64(1 + mentionCount))
+	}
 }
 
 // refine moves a town to the post office of its name, where its district's densest
@@ -63,11 +75,12 @@ func (towns townIndex) refine(officePlaces []candidate, mentions mentionIndex) {
 			office := slices.MinFunc(namesakes, func(a, b candidate) int {
 				return cmp.Or(cmp.Compare(a.rank, b.rank), cmp.Compare(a.Position.DistanceKm(town.Position), b.Position.DistanceKm(town.Position)))
 			})
-			if office.Position.DistanceKm(town.Position) > namesakeRadiusKm {
+			if office.Position.DistanceKm(town.Position) > townRadiusKm {
 				town.Position = office.Position
 			}
 		}
-		town.OutletCount = max(town.OutletCount, len(mentions.findNear(town.Name, town.Position, namesakeRadiusKm)))
+		town.OutletCount = max(town.OutletCount, len(mentions.places.findNear(town.Name, town.Position, namesakeRadiusKm)))
+		town.OutletCount += mentions.countRoadOutlets(town.Name, town.Position) / 2
 	}
 }
 

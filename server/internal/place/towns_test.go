@@ -68,3 +68,15 @@ func TestTownCountsTheNearbyOutletsThatMentionIt(t *testing.T) {
 
 	require.Equal(t, 3, place.BuildGazetteer(outlets, nil).Towns[0].OutletCount)
 }
+
+func TestTownCountsHalfOfTheOutletsOnItsRoads(t *testing.T) {
+	outlets := append(newOutlets("Hassan", "573201", "Belur Road", 13, 13, 13, 13), newOutlet("Belur", "573115", "", 13.16))
+
+	require.Equal(t, 3, place.BuildGazetteer(outlets, nil).Towns[0].OutletCount)
+}
+
+func TestTownIsTheNamesakeOfItsStateThatAddressesMention(t *testing.T) {
+	outlets := append(newOutlets("Belur", "580011", "", 15.5), newOutlet("Belur", "573115", "", 13.16), newOutlet("Hassan", "573115", "Belur Road", 13.15))
+
+	require.InDelta(t, 13.16, place.BuildGazetteer(outlets, nil).Towns[0].Position.Lat, 1e-9)
+}

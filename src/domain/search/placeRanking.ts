@@ -7,7 +7,7 @@ import type { Place, PlaceMatch } from './places';
 const FIT_PENALTIES: Record<NameFit, number> = {
   whole: 0,
   leadingWords: 2,
-  laterWords: 6,
+  laterWords: 8,
   variant: 9,
   prefix: 10,
   wordStarts: 12,

@@ -54,11 +54,13 @@ export function findNamedPlaces(
     return matches.length > 0 ? matches : findNamedPlaces(names, latinWords, limit, near);
   }
 
-  if (!ranking.hasFit('whole')) {
-    for (const interpretation of interpretations.slice(0, 2)) {
-      index.findByTypos(interpretation.words, createListener(names.all, ranking, interpretation));
-      addPartialMatches(names.all, ranking, interpretation);
-    }
+  // Also after a whole name: outlets' misspellings of a city are names too.
+  const inexactInterpretations = interpretations.slice(0, ranking.hasFit('whole') ? 1 : 2);
+  for (const interpretation of inexactInterpretations) {
+    index.findByTypos(interpretation.words, createListener(names.all, ranking, interpretation));
+  }
+  for (const interpretation of inexactInterpretations.reverse()) {
+    if (!ranking.hasFit('whole', 'partial')) addPartialMatches(names.all, ranking, interpretation);
   }
   const matches = ranking.listMatches();
   const [region] = interpretations[1]?.regions ?? [];
@@ -148,9 +150,12 @@ function addPartialMatches(
   const { words } = interpretation;
   if (words.length < 2) return;
   const listener = createListener(names, ranking, interpretation);
+  const addPart = (part: string[]): void =>
+    names.index.findByStart(part, (entry, fit) => fit === 'whole' && listener(entry, 'partial'));
   const parts = [words.slice(0, Math.min(2, words.length - 1)), words.slice(0, 1), words.slice(1)];
   for (const part of parts.filter(isSpecific)) {
-    if (ranking.hasFit('partial')) return;
-    names.index.findByStart(part, (entry, fit) => fit === 'whole' && listener(entry, 'partial'));
+    if (!ranking.hasFit('partial')) addPart(part);
   }
+  // The city of "Civil Lines Nagpur" competes with the Civil Lines of other cities.
+  if (isSpecific(words.slice(-1))) addPart(words.slice(-1));
 }
