@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { Bounds } from '../domain/geo';
 import { isEmptyQuery, parseQuery } from '../domain/search/searchQuery';
 import { getResultBounds } from '../domain/search/stationSearch';
+import type { StationFinder } from './useStationFinder';
 import type { StationSearch } from './useStationSearch';
 
 const CAMERA_FIT_DELAY_MS = 400;
@@ -11,10 +11,12 @@ const CAMERA_FIT_DELAY_MS = 400;
 export function useSearchCamera(
   search: StationSearch,
   isMapVisible: boolean,
-  setCameraBounds: (bounds: Bounds) => void,
+  { request, setCameraBounds }: StationFinder,
 ): void {
   const { query, selection, suggestions, hasChosenOrigin } = search;
   const fitResults = useEffectEvent(() => {
+    // A card that opened during the delay keeps the camera. Near Me's can precede the cleared `query`.
+    if (request) return;
     const bounds = getResultBounds(search);
     if (bounds) setCameraBounds(bounds);
   });

@@ -14,6 +14,8 @@ export interface ToastMessage {
 interface OverlayState {
   toast: ToastMessage | null;
   openSheetCount: number;
+  /** From the screen's bottom edge to the top of the focused screen's card. Null without one. */
+  cardClearance: number | null;
 }
 
 /** The part of the map that the list shows. Its coordinates are the map's centre. */
@@ -39,8 +41,17 @@ export interface UiStores {
 
 export function createUiStores(): UiStores {
   return {
-    overlay: createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0 })),
+    overlay: createStore<OverlayState>(() => ({
+      toast: null,
+      openSheetCount: 0,
+      cardClearance: null,
+    })),
     tripPlan: createTripPlanStore(),
     origin: createStore<OriginState>(() => ({ place: null, isTyped: true })),
   };
+}
+
+/** Does nothing once another toast has replaced `toast`. */
+export function dismissToast(overlay: UiStores['overlay'], toast: ToastMessage): void {
+  if (overlay.getState().toast === toast) overlay.setState({ toast: null });
 }

@@ -174,3 +174,15 @@ test('dragging the list dismisses the keyboard', async () => {
 
   expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
+
+test('a search does not move the camera away from a card that opened after the last key', async () => {
+  await launchApp();
+  await press('Near Me');
+  const camera = getCamera();
+  await fireEvent.changeText(screen.getByRole('searchbox'), 'fuels');
+
+  await press(/^Kaveri Fuels/);
+  await advanceTime(1_000);
+
+  expect(getCamera().center).toBe(camera.center);
+});

@@ -1,5 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
 import { advanceTime, createServices, launchApp } from '../support/renderApp';
-import { expectNoText, expectText, getButton, press } from '../support/userActions';
+import { planTrip } from '../support/tripFixture';
+import {
+  expectNoText,
+  expectText,
+  getButton,
+  openStation,
+  press,
+  pressElement,
+} from '../support/userActions';
 
 const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
 
@@ -50,4 +61,34 @@ test('the toast that Undo shows outlasts the one that it replaced', async () => 
   await advanceTime(1_000);
 
   expectText('Undone. Nothing was sent.');
+});
+
+describe('a toast lies above', () => {
+  const getToastBottom = () => StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom;
+
+  async function measureRiseAboveCard() {
+    const bottomWithCard = getToastBottom();
+    await pressElement(screen.getByTestId('map-background'));
+    return bottomWithCard - getToastBottom();
+  }
+
+  test('the card of the Stations tab', async () => {
+    await launchApp();
+    await press('Near Me');
+    await openStation('Kaveri Fuels');
+    await press('Save station');
+
+    await press('Back');
+
+    expect(await measureRiseAboveCard()).toBe(208);
+  });
+
+  test('the card of the trip map', async () => {
+    await planTrip('Bengaluru', 'Hyderabad');
+    await press('Save the trip');
+
+    await press('Map');
+
+    expect(await measureRiseAboveCard()).toBe(202);
+  });
 });

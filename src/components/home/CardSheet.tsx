@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStores } from '../../hooks/useAppContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { FLOATING_SHADOW, TAB_PILL_MARGIN } from '../../theme/dimensions';
 import { SHEET_ACCESSIBILITY_PROPS } from '../ui/Sheet';
@@ -14,6 +15,8 @@ const RESERVED_HEIGHT = 184;
 
 interface Props {
   bottomInset: number;
+  /** The last value of `onHeightChange`, or an estimate. */
+  height: number;
   onHeightChange(height: number): void;
   onClose(): void;
   /** Scrolls when the screen is too short for it. */
@@ -27,6 +30,7 @@ interface Props {
 /** A card that floats over the map, and closes with a swipe or the back button. */
 export function CardSheet({
   bottomInset,
+  height,
   onHeightChange,
   onClose,
   children,
@@ -36,6 +40,13 @@ export function CardSheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - bottomInset - RESERVED_HEIGHT;
   useBackButton(useIsFocused(), onClose);
+  const { overlay } = useStores();
+  useFocusEffect(
+    useCallback(() => {
+      overlay.setState({ cardClearance: bottomInset + height });
+      return () => overlay.setState({ cardClearance: null });
+    }, [overlay, bottomInset, height]),
+  );
   return (
     <BottomSheet
       detached

@@ -50,7 +50,7 @@ export function StationBrowser(): ReactElement {
   const isShortScreen = height < SHORT_SCREEN_HEIGHT;
   const mapPadding = getMapPadding(height, controlsBottom, bottomInset);
 
-  useSearchCamera(search, isMapVisible, finder.setCameraBounds);
+  useSearchCamera(search, isMapVisible, finder);
   useBackButton(useIsFocused() && search.isOpen, search.close);
 
   useRequestedStation((station) => {
@@ -126,6 +126,7 @@ export function StationBrowser(): ReactElement {
           onNext={finder.showNextStation}
           onShowStation={finder.showStation}
           bottomInset={clearance}
+          height={cardHeight}
           onHeightChange={setCardHeight}
           onClose={finder.closeCard}
         />

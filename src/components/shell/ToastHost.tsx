@@ -7,8 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
 import { useSendAlerts } from '../../hooks/useSendAlerts';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import type { ToastMessage } from '../../store/uiStores';
-import { FLOATING_SHADOW, NEAR_ME_BUTTON_HEIGHT, SCREEN_MARGIN } from '../../theme/dimensions';
+import { dismissToast, type ToastMessage } from '../../store/uiStores';
+import {
+  FLOATING_GAP,
+  FLOATING_SHADOW,
+  NEAR_ME_BUTTON_HEIGHT,
+  SCREEN_MARGIN,
+} from '../../theme/dimensions';
 import { DOUBLE_TAP_GUARD_MS } from '../ui/RemovalGuard';
 import { Text } from '../ui/Text';
 
@@ -21,14 +26,16 @@ export function ToastHost(): ReactElement | null {
   return toast && <Toast toast={toast} />;
 }
 
-/** Keeps the toast above the tab bar and the Near Me button, on the screens that have them. */
+/** Keeps the toast above the tab bar, a card and the Near Me button, on the screens that have them. */
 function useToastBottom(): number {
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const isStationsTab = usePathname() === '/';
   const hasTabBar = useSegments()[0] === '(tabs)';
-  if (isStationsTab) return clearance + NEAR_ME_BUTTON_HEIGHT + 12;
-  return hasTabBar ? clearance : insets.bottom + SCREEN_MARGIN;
+  const cardClearance = useStoreValue('overlay', (state) => state.cardClearance);
+  const screenBottom = hasTabBar ? clearance : insets.bottom + SCREEN_MARGIN;
+  const bottom = cardClearance === null ? screenBottom : cardClearance + FLOATING_GAP;
+  return isStationsTab ? bottom + NEAR_ME_BUTTON_HEIGHT + FLOATING_GAP : bottom;
 }
 
 function Toast({ toast }: { toast: ToastMessage }): ReactElement {
@@ -39,12 +46,13 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
     AccessibilityInfo.announceForAccessibility(toast.text);
     const durationMs =
       toast.durationMs ?? (toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
-    const timer = setTimeout(() => overlay.setState({ toast: null }), durationMs);
+    const timer = setTimeout(() => dismissToast(overlay, toast), durationMs);
     return () => clearTimeout(timer);
   }, [toast, overlay]);
 
   return (
     <Animated.View
+      testID="toast"
       entering={FadeIn.duration(150)}
       style={{ position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom }}
     >
@@ -74,10 +82,6 @@ function ToastAction({ toast }: { toast: ToastMessage }): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function dismissToast(): void {
-    if (overlay.getState().toast === toast) overlay.setState({ toast: null });
-  }
-
   const { action } = toast;
   if (!action) return null;
   const isEnabled = enabledToast === toast;
@@ -87,7 +91,7 @@ function ToastAction({ toast }: { toast: ToastMessage }): ReactElement | null {
       disabled={!isEnabled}
       onPress={() => {
         setEnabledToast(null);
-        setTimeout(dismissToast, DOUBLE_TAP_GUARD_MS);
+        setTimeout(() => dismissToast(overlay, toast), DOUBLE_TAP_GUARD_MS);
         action.onPress();
       }}
       className={`min-h-12 justify-center px-4 active:opacity-70 ${isEnabled ? 'opacity-100' : 'opacity-70'}`}

@@ -17,7 +17,7 @@ import type { RoutePlan, RoutePump, TripStop } from '../../domain/trip/tripPlan'
 import { useServices, useStoreValue } from '../../hooks/useAppContext';
 import { useTheme } from '../../hooks/useTheme';
 import type { RouteTrip } from '../../hooks/useTrip';
-import { joinPhrases } from '../../i18n/format';
+import { capitalize, joinPhrases } from '../../i18n/format';
 import { formatTripLength, getStopCountLabel, getTripTitle } from '../../i18n/tripLabels';
 import type { StationMapHandle, StationMapProps } from '../../services/stationMap';
 import { COMPACT_FONT_SCALE_LIMIT, FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/dimensions';
@@ -118,6 +118,7 @@ export function TripMapScreen({ trip }: { trip: RouteTrip }): ReactElement {
       {selectedPump && (
         <CardSheet
           bottomInset={bottomInset}
+          height={cardHeight}
           onHeightChange={setCardHeight}
           onClose={() => setSelectedKey(null)}
           footer={
@@ -154,7 +155,7 @@ function MapTitle({ trip: { plan, waypoints } }: { trip: RouteTrip }): ReactElem
         {getTripTitle(waypoints, t)}
       </Text>
       <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-        {joinPhrases(getStopCountLabel(plan, t), length)}
+        {capitalize(joinPhrases(getStopCountLabel(plan, t), length))}
       </Text>
     </View>
   );
