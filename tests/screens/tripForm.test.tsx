@@ -86,6 +86,16 @@ describe('the current trip', () => {
     expectText('Ethanol-free all the way');
   });
 
+  test('no longer offers to undo Clear once the next trip is started', async () => {
+    await planTrip('Bengaluru', 'Hassan');
+    await press(/Edit the trip/);
+    await press('Clear');
+
+    await chooseWaypoint(/Choose a start/, 'Mysuru');
+
+    expectNoText('Undo');
+  });
+
   test('can be cleared, and restored with Undo', async () => {
     await planTrip('Bengaluru', 'Hassan');
     await press(/Edit the trip/);
