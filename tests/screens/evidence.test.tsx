@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions, ScrollView, View } from 'react-native';
 
 import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
 import { createFixtureStations } from '../../dev/standIns/fixtureStations';
@@ -82,6 +83,23 @@ describe('answering', () => {
 
     expectText('Been here? Tell other riders.');
     expect(feedTransport.submissions.size).toBe(0);
+  });
+
+  test.each([
+    ['below the screen is scrolled into view', 100, [[{ y: 188 }]]],
+    ['in view is left where it is', -200, []],
+  ])('the next nearest station %s', async (_, overflow, expectedScrolls) => {
+    await launchOnKaveri();
+    const top = Dimensions.get('window').height + overflow - 300;
+    jest
+      .mocked(View.prototype.measureInWindow)
+      .mockImplementationOnce((report) => report(0, top, 390, 300));
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await press(WAS_OUT);
+    await advanceTime(1_000);
+
+    expect(scrollTo.mock.calls).toEqual(expectedScrolls);
   });
 
   test('Undo is gone once the answer is sent', async () => {

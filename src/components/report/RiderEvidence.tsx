@@ -2,11 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SpecialtyGrade } from '../../domain/grade';
+import type { Availability } from '../../domain/riderEvidence';
 import type { Product, Station } from '../../domain/station';
 import { listAnswers } from '../../domain/submission/answers';
 import { useStoreValue } from '../../hooks/useAppContext';
@@ -15,6 +16,8 @@ import { useSubmitAnswer } from '../../hooks/useSubmitAnswer';
 import { capitalize, joinPhrases } from '../../i18n/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { RevealViewContext } from '../ui/PageScrollView';
+import { DOUBLE_TAP_GUARD_MS } from '../ui/RemovalGuard';
 import { Text } from '../ui/Text';
 import { NextNearestStation } from './NextNearestStation';
 import { UnsentNotice } from './UnsentNotice';
@@ -41,8 +44,18 @@ export function RiderEvidence({ station, product }: Props): ReactElement {
   const selectedKind = evidence?.isOwn && evidence.ageDays === 0 ? evidence.kind : null;
   const isUnavailable = evidence?.kind === 'unavailable';
   const color = isUnavailable ? 'warning' : 'muted';
+  const revealView = use(RevealViewContext);
+  const viewRef = useRef<ComponentRef<typeof View>>(null);
+
+  async function handleAnswer(kind: Availability): Promise<void> {
+    await submitAnswer(kind);
+    if (kind !== 'unavailable') return;
+    // Shows the next nearest station, late enough that its button cannot take a double tap.
+    setTimeout(() => viewRef.current && revealView(viewRef.current), DOUBLE_TAP_GUARD_MS);
+  }
+
   return (
-    <View className="gap-2.5 py-3.5">
+    <View ref={viewRef} collapsable={false} className="gap-2.5 py-3.5">
       <View className="flex-row items-center gap-2">
         <Icon icon={Users} color={color} size={16} />
         <Text variant={isUnavailable ? 'emphasis' : 'secondary'} color={color} className="flex-1">
@@ -63,7 +76,7 @@ export function RiderEvidence({ station, product }: Props): ReactElement {
                 `${label}: ${product.productName}`,
                 isSelected && t('evidence.selected'),
               )}
-              onPress={() => void submitAnswer(kind)}
+              onPress={() => void handleAnswer(kind)}
               className="grow"
             />
           );

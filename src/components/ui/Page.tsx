@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../../theme/dimensions';
 import { BackButton } from './BackButton';
+import { PageScrollView } from './PageScrollView';
 import { Text } from './Text';
 
 interface FrameProps {
@@ -46,11 +47,7 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactEl
   const insets = useSafeAreaInsets();
   return (
     <PageFrame actions={actions}>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1 }}
-      >
+      <PageScrollView>
         <View
           className="grow gap-4 px-4 pt-1"
           style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
@@ -58,7 +55,7 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactEl
           {title && <PageTitle title={title} subtitle={subtitle} />}
           {children}
         </View>
-      </ScrollView>
+      </PageScrollView>
     </PageFrame>
   );
 }
