@@ -1,9 +1,14 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { FILTER_GRADES } from '../domain/filter';
 import type { Place } from '../domain/search/places';
 import { getTermText } from '../domain/search/searchQuery';
-import { searchStations, selectTermStations } from '../domain/search/stationSearch';
+import {
+  findSubmittedPlace,
+  searchStations,
+  selectTermStations,
+} from '../domain/search/stationSearch';
 import type { StationSelection } from '../domain/stationIndex/stationIndex';
 import { useStores, useStoreValue } from './useAppContext';
 import { getSearchCentre, usePlaceIndex } from './usePlaceSearch';
@@ -16,6 +21,8 @@ interface PickerSearch {
   suggestions: Place[];
   editQuery(query: string): void;
   choosePlace(place: Place): void;
+  /** The Search key. */
+  submit(): void;
 }
 
 /** The main search over every grade, without changing the Stations tab's query or origin. */
@@ -27,20 +34,32 @@ export function usePickerSearch(initialQuery: string): PickerSearch {
   const today = useStoreValue('clock', (state) => state.today);
   const places = usePlaceIndex(true);
 
-  const { selection, typedPlace, suggestions } = useMemo(() => {
+  const result = useMemo(() => {
     const filter = { grades: [...FILTER_GRADES], hideLow: false, query };
     const input = { stations, places, filter, today, near: getSearchCentre(stores) };
     return chosenPlace ? selectTermStations(input) : searchStations(input);
   }, [stations, places, query, today, chosenPlace, stores]);
 
+  function choosePlace(place: Place): void {
+    Keyboard.dismiss();
+    // A state is an area and not a point, and its name selects its stations.
+    setField({
+      query: `${getTermText(field.query)} ${place.name}`.trim(),
+      chosenPlace: place.kind === 'state' ? null : place,
+    });
+  }
+
   return {
     query: field.query,
-    selection,
-    place: chosenPlace ?? typedPlace,
-    // A state is an area and not a point, and its name already selects its stations.
-    suggestions: suggestions.map(({ place }) => place).filter(({ kind }) => kind !== 'state'),
+    selection: result.selection,
+    place: chosenPlace ?? result.typedPlace,
+    suggestions: result.suggestions.map(({ place }) => place),
     editQuery: (nextQuery) => setField({ query: nextQuery, chosenPlace: null }),
-    choosePlace: (place) =>
-      setField({ query: `${getTermText(field.query)} ${place.name}`.trim(), chosenPlace: place }),
+    choosePlace,
+    submit() {
+      // While `result` lags behind the field, its place may be another one.
+      const place = query === field.query && findSubmittedPlace(result);
+      if (place) choosePlace(place);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createServices, launchApp, setConnected } from '../support/renderApp';
 import {
@@ -153,6 +153,15 @@ test('the picker measures from a suggested place once it is chosen', async () =>
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue(/^hp HSR Layout$/i);
   expect(getButton(/Lalbagh Service Station/)).toHaveTextContent(/7\.3 km/);
+});
+
+test('the Search key in the picker chooses the town that is typed', async () => {
+  await launchApp(createServices(), '/find');
+  await search('Mysuru');
+
+  await fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+
+  expectText('Distances from Mysuru');
 });
 
 test('a place in the picker does not become the origin of the Stations tab', async () => {

@@ -56,7 +56,12 @@ export function FindStationScreen(): ReactElement {
   return (
     <PageFrame
       actions={
-        <SearchField label={t('search.label')} query={query} onQueryChange={search.editQuery} />
+        <SearchField
+          label={t('search.label')}
+          query={query}
+          onQueryChange={search.editQuery}
+          onSubmit={search.submit}
+        />
       }
     >
       <List
