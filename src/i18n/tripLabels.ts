@@ -10,7 +10,7 @@ import type {
   TripStop,
 } from '../domain/trip/tripPlan';
 import type { Waypoint } from '../domain/trip/waypoint';
-import { formatDistance, joinPhrases } from './format';
+import { capitalize, formatDistance, joinPhrases } from './format';
 import { formatBlend, formatLitres } from './vehicleLabels';
 
 export const TANK_LEVELS = [
@@ -57,8 +57,10 @@ export function formatTripLength({ totalKm }: RoutePlan, t: TFunction): string {
   return formatDistance(Math.ceil(totalKm), t);
 }
 
-export function getStopCountLabel({ stops }: RoutePlan, t: TFunction): string {
-  return stops.length > 0 ? t('trip.stopCount', { count: stops.length }) : t('trip.noStops');
+/** Null for a plan that lacks stops only because it found none: "No stops" would be an all-clear. */
+export function getStopCountLabel({ stops, verdict }: RoutePlan, t: TFunction): string | null {
+  if (stops.length > 0) return t('trip.stopCount', { count: stops.length });
+  return verdict === 'allClear' ? t('trip.noStops') : null;
 }
 
 export interface DescribedTrip {
@@ -101,7 +103,7 @@ export function listVerdictParagraphs(trip: DescribedTrip, t: TFunction): string
       t('trip.verdict.stretch', { ...getValues(stretch), kind }),
       plan.verdict === 'needsTopUp' && getTopUpSentence(stretch, t),
     ]),
-    [joinPhrases(getStopCountLabel(plan, t), length), getDetourSentence(plan, kind, t)],
+    [capitalize(joinPhrases(getStopCountLabel(plan, t), length)), getDetourSentence(plan, kind, t)],
   ]
     .map((sentences) => sentences.filter(Boolean).join(' '))
     .filter(Boolean);

@@ -74,7 +74,12 @@ describe('the gap label on a map 320 points wide', () => {
 
   test('moves beside the road when stops leave no room on it', () => {
     const stops = [140, 200, 260].map((y) => [200, y]);
-    expect(getLabelPoint(170, stops)).toEqual([76, 200]);
+    expect(getLabelPoint(150, stops)).toEqual([103, 200]);
+  });
+
+  test('takes the side of the road that is away from the stops', () => {
+    const stops = [140, 200, 260].map((y) => [120, y]);
+    expect(getLabelPoint(170, stops)).toEqual([217, 200]);
   });
 
   test('moves to the side of the road that is on the screen', () => {

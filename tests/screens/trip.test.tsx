@@ -183,6 +183,12 @@ describe('a stop', () => {
 });
 
 describe('a stretch without the fuel', () => {
+  test('that is the whole trip is not called a trip with no stops', async () => {
+    await planTrip('Anantapur', 'Hyderabad');
+
+    expectText(/^About 3\d\d km by highway\.$/);
+  });
+
   test('reports no failed download offline before one is requested', async () => {
     const services = await planTrip('Bengaluru', 'Hyderabad');
     await setConnected(services, false);

@@ -85,6 +85,22 @@ describe('the pumps near the route', () => {
     ]);
   });
 
+  test('behind the start are listed nearest first', async () => {
+    const pumps = [
+      { name: 'Far Fuels', lat: 12.9 },
+      { name: 'Near Fuels', lat: 12.96 },
+    ].map((fields, index) => ({ ...TRIP_STATIONS[0], id: `iocl-${index}`, lng: 77.6, ...fields }));
+    await planTrip('Bengaluru', 'Anantapur', {
+      services: createTripServices([...pumps, ...TRIP_STATIONS.slice(1)]),
+    });
+    await press(/^Pumps near the route/);
+    await press(/^Show all/);
+
+    const names = listStationNames().filter((name) => /^(Far|Near) /.test(name));
+
+    expect(names).toEqual(['Near Fuels', 'Far Fuels']);
+  });
+
   test('are folded in a town with many', async () => {
     const copies = [1, 2].map((number) => ({ ...TRIP_STATIONS[0], id: `iocl-${number}` }));
     const services = createTripServices([...TRIP_STATIONS, ...copies]);

@@ -11,13 +11,12 @@ export const GAP_LABEL_SIZE = { width: 140, height: 64 };
 export const STOP_PIN_SIZE = 48;
 /** Along a stretch, from 0 to 1. Best first. */
 const LABEL_PATH_SHARES = [0.5, 0.35, 0.65, 0.2, 0.8];
-/** In units of the distance at which a label touches a pin. Best first: on the road, then beside it. */
+/**
+ * In units of the distance at which a label touches a pin, with x growing away from the pins. Best
+ * first: on the road, then beside it.
+ */
 const LABEL_OFFSETS: Point[] = [
-  { x: 0, y: 0 },
-  { x: -0.5, y: 0 },
-  { x: 0.5, y: 0 },
-  { x: -1, y: 0 },
-  { x: 1, y: 0 },
+  ...[0, 0.25, 0.5, 0.75, 1, -0.5, -1].map((x) => ({ x, y: 0 })),
   { x: 0, y: 1 },
   { x: 0, y: -1 },
 ];
@@ -71,13 +70,18 @@ export function positionGapLabel(
 ): Coordinates {
   const clearanceX = (GAP_LABEL_SIZE.width + STOP_PIN_SIZE) / 2;
   const clearanceY = (GAP_LABEL_SIZE.height + STOP_PIN_SIZE) / 2;
-  const candidates = LABEL_OFFSETS.flatMap((offset) =>
-    LABEL_PATH_SHARES.map((share) => {
-      const { x, y } = projectCoordinates(path[Math.floor(path.length * share)], zoom);
-      return { x: x + offset.x * clearanceX, y: y + offset.y * clearanceY };
-    }),
-  );
   const pins = occupiedPoints.map((point) => projectCoordinates(point, zoom));
+  const anchors = LABEL_PATH_SHARES.map((share) =>
+    projectCoordinates(path[Math.floor(path.length * share)], zoom),
+  );
+  // The stops of a plan that avoids the stretch mark its road, which the label should not cover.
+  const direction = pins.reduce((sum, pin) => sum + pin.x - anchors[0].x, 0) > 0 ? -1 : 1;
+  const candidates = LABEL_OFFSETS.flatMap((offset) =>
+    anchors.map(({ x, y }) => ({
+      x: x + direction * offset.x * clearanceX,
+      y: y + offset.y * clearanceY,
+    })),
+  );
   const isClear = ({ x, y }: Point): boolean =>
     pins.every(
       (pin) =>

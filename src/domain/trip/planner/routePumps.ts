@@ -29,5 +29,6 @@ export function* findPumpPasses(route: IndexedRoute, pumps: FuelPump[]): Steps<P
       passes.push(previous);
     }
   }
-  return passes.sort((a, b) => a.km - b.km);
+  // Every pump behind the start is passed at km 0, so the offset decides their order.
+  return passes.sort((a, b) => a.km - b.km || a.offsetKm - b.offsetKm);
 }
