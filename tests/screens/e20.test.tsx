@@ -91,13 +91,19 @@ describe('the download', () => {
     const services = await launchWithOffer();
     services.feedTransport.delayMs = 2_000;
     await press(DOWNLOAD);
-    await advanceTime(2_000);
+    await advanceTime(3_000);
 
     await press('Cancel');
     await advanceTime(5_000);
 
     expect(getButton(DOWNLOAD)).toBeEnabled();
     expectText('12 stations · by name');
+  });
+
+  test('cannot be cancelled by the second tap of a double tap', async () => {
+    await startStalledDownload(await launchWithOffer());
+
+    expect(getButton('Cancel')).toBeDisabled();
   });
 
   test('can be retried after an interruption', async () => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { router } from 'expo-router';
 import { BackHandler, StyleSheet } from 'react-native';
 
-import { DOUBLE_TAP_GUARD_MS } from '../../src/components/ui/RemovalGuard';
+import { DOUBLE_TAP_GUARD_MS } from '../../src/hooks/useDoubleTapGuard';
 import { advanceTime } from './renderApp';
 
 type Name = string | RegExp;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useShowToast } from '../../hooks/useShowToast';
 import { formatSize } from '../../i18n/format';
 import { Button } from '../ui/Button';
@@ -87,6 +88,8 @@ interface ProgressProps {
 
 function DownloadProgress({ progress, onCancel }: ProgressProps): ReactElement {
   const { t } = useTranslation();
+  // Cancel takes the place of the button that started the download.
+  const isGuarding = useDoubleTapGuard();
   const percent = Math.round(progress * 100);
   const label = t('e20.downloading', { percent });
   return (
@@ -107,7 +110,11 @@ function DownloadProgress({ progress, onCancel }: ProgressProps): ReactElement {
           <View className="h-1.5 rounded-full bg-accent" style={{ width: `${percent}%` }} />
         </View>
       </View>
-      <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
+      <Button
+        variant="plain"
+        label={t('common.cancel')}
+        onPress={isGuarding ? undefined : onCancel}
+      />
     </View>
   );
 }

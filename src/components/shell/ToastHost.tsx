@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores, useStoreValue } from '../../hooks/useAppContext';
+import { DOUBLE_TAP_GUARD_MS, useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSendAlerts } from '../../hooks/useSendAlerts';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { dismissToast, type ToastMessage } from '../../store/uiStores';
@@ -14,7 +15,6 @@ import {
   NEAR_ME_BUTTON_HEIGHT,
   SCREEN_MARGIN,
 } from '../../theme/dimensions';
-import { DOUBLE_TAP_GUARD_MS } from '../ui/RemovalGuard';
 import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 4_000;
@@ -76,21 +76,17 @@ function Toast({ toast }: { toast: ToastMessage }): ReactElement {
  */
 function ToastAction({ toast }: { toast: ToastMessage }): ReactElement | null {
   const { overlay } = useStores();
-  const [enabledToast, setEnabledToast] = useState<ToastMessage | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledToast(toast), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
+  const isGuarding = useDoubleTapGuard(toast);
+  const [pressedToast, setPressedToast] = useState<ToastMessage | null>(null);
   const { action } = toast;
   if (!action) return null;
-  const isEnabled = enabledToast === toast;
+  const isEnabled = !isGuarding && pressedToast !== toast;
   return (
     <Pressable
       role="button"
       disabled={!isEnabled}
       onPress={() => {
-        setEnabledToast(null);
+        setPressedToast(toast);
         setTimeout(() => dismissToast(overlay, toast), DOUBLE_TAP_GUARD_MS);
         action.onPress();
       }}

@@ -1,8 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-/** Longer than the interval of a double tap. */
-export const DOUBLE_TAP_GUARD_MS = 600;
+import { DOUBLE_TAP_GUARD_MS } from '../../hooks/useDoubleTapGuard';
 
 interface Props {
   itemCount: number;
