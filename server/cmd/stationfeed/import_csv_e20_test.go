@@ -12,10 +12,10 @@ import (
 	"sahifuel/server/internal/source/sourcetest"
 )
 
-// newLargeCSVFixture is a database in which iocl-1 to iocl-502 list Petrol.
+// newLargeCSVFixture is a database in which iocl-1 to iocl-102 list Petrol.
 func newLargeCSVFixture(t *testing.T) csvFixture {
 	f := newCSVFixture(t)
-	_, err := ingest.Apply(t.Context(), f.store, ingest.Run{Outlets: sourcetest.NewOutlets(3, 502, 0, "Petrol")}, importTime)
+	_, err := ingest.Apply(t.Context(), f.store, ingest.Run{Outlets: sourcetest.NewOutlets(3, 102, 0, "Petrol")}, importTime)
 	require.NoError(t, err)
 	return f
 }
@@ -54,21 +54,21 @@ func TestEditOfAMainFeedStationIsNoE20Change(t *testing.T) {
 	assert.Nil(t, f.buildFeed().E20Changes)
 }
 
-func TestFileOfOver500E20StationsWaitsForTheWeeklyDownload(t *testing.T) {
+func TestFileOfOver100E20StationsWaitsForTheWeeklyDownload(t *testing.T) {
 	f := newLargeCSVFixture(t)
 
-	output := f.requireImport(formatPetrolRows(1, 501, "104.20"))
+	output := f.requireImport(formatPetrolRows(1, 101, "104.20"))
 
-	assert.Contains(t, output, "weekly download, because the main feed has no room for them: 501\n")
+	assert.Contains(t, output, "weekly download, because the main feed has no room for them: 101\n")
 	assert.Nil(t, f.buildFeed().E20Changes)
 }
 
 func TestFilesOf30DaysShareTheLimitOfE20Changes(t *testing.T) {
 	f := newLargeCSVFixture(t)
-	f.requireImport(formatPetrolRows(1, 500, "104.20"))
+	f.requireImport(formatPetrolRows(1, 100, "104.20"))
 
-	output := f.requireImport(formatPetrolRows(500, 502, "105.20"))
+	output := f.requireImport(formatPetrolRows(100, 102, "105.20"))
 
 	assert.Contains(t, output, "no room for them: 2\n")
-	assert.Len(t, f.buildFeed().E20Changes.Stations, 500)
+	assert.Len(t, f.buildFeed().E20Changes.Stations, 100)
 }

@@ -9,7 +9,7 @@ import (
 )
 
 // maxE20ChangeCount limits what maintainers' files can add to the main feed, which every phone downloads.
-const maxE20ChangeCount = 500
+const maxE20ChangeCount = 100
 
 // markDelistedStations dates each stored station that is retired or restored, or leaves the main
 // feed, so that the main feed can tell the phones whose E20 download is older.
