@@ -46,3 +46,21 @@ test('the chip of a stored filter is in view at launch', async ({ page }) => {
 
   await expect(chip).toBeInViewport({ ratio: 1 });
 });
+
+test('typing into a scrolled list keeps every key', async ({ page }) => {
+  const { launch, press } = createAppDriver(page);
+  await launch();
+  await press('Show list');
+  await waitUntilSettled(page);
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 600);
+  await waitUntilSettled(page);
+  const field = page.getByRole('searchbox');
+
+  // The first key scrolls the list back to its top.
+  await field.press('s');
+  await waitUntilSettled(page);
+  await page.keyboard.type('ervice');
+
+  await expect(field).toHaveValue('service');
+});
