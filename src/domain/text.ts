@@ -13,12 +13,13 @@ const DIGIT_ZERO = 0x30;
 /**
  * Reduces `text` to the form that search compares. Devanagari vowel signs, which are combining
  * marks like accents, are kept. So are line feeds: one call folds a whole column.
+ * On Hermes, a pattern is four times slower directly after `toLowerCase`, which returns UTF-16.
  */
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
-    .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
+    .toLowerCase()
     .replaceAll('.', foldFullStop)
     .replaceAll("'", '')
     .replaceAll('&', 'and')

@@ -5,6 +5,27 @@ export const GROUP_SIZE = 64;
 
 export type RowPredicate = (row: number) => boolean;
 
+/** Returns some of `rows`, in their order. */
+export type RowFilter = (rows: number[]) => number[];
+
+/** The rows from `start` up to `end`. */
+export function listRows(start: number, end: number): number[] {
+  const rows: number[] = [];
+  for (let row = start; row < end; row++) rows.push(row);
+  return rows;
+}
+
+/** On Hermes, `Array.prototype.filter` is three times slower. */
+export function createRowFilter(predicate: RowPredicate): RowFilter {
+  return (rows) => {
+    const keptRows: number[] = [];
+    for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
+      if (predicate(rows[index])) keptRows.push(rows[index]);
+    }
+    return keptRows;
+  };
+}
+
 /** One string per row, held as one string: 100,000 separate strings cost far more memory. */
 export class TextColumn {
   private cachedOffsets: Int32Array | undefined;
@@ -51,19 +72,32 @@ export class TextColumn {
   }
 
   /**
-   * Tests whether `prefix`, which must not be empty, starts a word of a row. Null when it starts
-   * none. The predicate scans the text once, so it must be called with ascending rows.
+   * Keeps the rows in which `prefix`, which must not be empty, starts a word, and those that pass
+   * `alternative`. Null when there are none. The filter scans the text once, so rows must ascend.
    */
-  matchPrefix(prefix: string): RowPredicate | null {
+  filterByPrefix(prefix: string, alternative: RowPredicate | null = null): RowFilter | null {
     const { text } = this;
-    let matchOffset = findWordStart(text, prefix, 0);
-    if (matchOffset === Infinity) return null;
-    const { offsets } = this;
-    return (row) => {
-      if (matchOffset >= offsets[row + 1]) return false;
-      if (matchOffset >= offsets[row]) return true;
-      matchOffset = findWordStart(text, prefix, offsets[row]);
-      return matchOffset < offsets[row + 1];
+    let nextOffset = findWordStart(text, prefix, 0);
+    if (nextOffset === Infinity) return alternative && createRowFilter(alternative);
+    return (rows) => {
+      const { offsets } = this;
+      const keptRows: number[] = [];
+      let matchOffset = nextOffset;
+      for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
+        const row = rows[index];
+        const endOffset = offsets[row + 1];
+        if (matchOffset < endOffset) {
+          const startOffset = offsets[row];
+          if (matchOffset < startOffset) matchOffset = findWordStart(text, prefix, startOffset);
+          if (matchOffset < endOffset) {
+            keptRows.push(row);
+            continue;
+          }
+        }
+        if (alternative !== null && alternative(row)) keptRows.push(row);
+      }
+      nextOffset = matchOffset;
+      return keptRows;
     };
   }
 }

@@ -1,6 +1,6 @@
 import type { FilterableProduct } from '../filter';
 import { mergeBounds, type Bounds, type Coordinates } from '../geo';
-import { GROUP_SIZE, type RowPredicate } from './columns';
+import { createRowFilter, GROUP_SIZE, listRows, type RowFilter } from './columns';
 import type { StationBlock } from './stationBlock';
 
 /** One station of the index. */
@@ -31,9 +31,7 @@ export function groupRows(block: StationBlock): GroupedBlock {
   const groups: RowGroup[] = [];
   for (let start = 0; start < block.count; start += GROUP_SIZE) {
     const end = Math.min(start + GROUP_SIZE, block.count);
-    const rows: number[] = [];
-    for (let row = start; row < end; row++) rows.push(row);
-    groups.push(createRowGroup(block, rows));
+    groups.push(createRowGroup(block, listRows(start, end)));
   }
   return { block, groups };
 }
@@ -62,36 +60,27 @@ export function createRowGroup(block: StationBlock, rows: number[]): RowGroup {
 }
 
 /**
- * Keeps the rows that pass their block's predicate. `createPredicate` runs once for each run of
- * groups from one block. It returns null to drop all the block's rows and 'all' to keep them.
+ * Keeps the rows that pass their block's filter. `createFilter` runs once for each run of groups
+ * from one block. It returns null to drop all the block's rows and 'all' to keep them.
  */
 export function filterGroups(
   groups: RowGroup[],
-  createPredicate: (block: StationBlock) => RowPredicate | 'all' | null,
+  createFilter: (block: StationBlock) => RowFilter | 'all' | null,
 ): RowGroup[] {
   const keptGroups: RowGroup[] = [];
   let block: StationBlock | undefined;
-  let predicate: RowPredicate | 'all' | null = null;
+  let filter: RowFilter | 'all' | null = null;
   for (const group of groups) {
     if (group.block !== block) {
       block = group.block;
-      predicate = createPredicate(block);
+      filter = createFilter(block);
     }
-    if (predicate === null) continue;
-    const rows = predicate === 'all' ? group.rows : filterRows(group.rows, predicate);
+    if (filter === null) continue;
+    const rows = filter === 'all' ? group.rows : filter(group.rows);
     if (rows.length === group.rows.length) keptGroups.push(group);
     else if (rows.length > 0) keptGroups.push(createRowGroup(block, rows));
   }
   return keptGroups;
-}
-
-/** On Hermes, `Array.prototype.filter` is three times slower. */
-function filterRows(rows: number[], predicate: RowPredicate): number[] {
-  const keptRows: number[] = [];
-  for (let index = 0, rowCount = rows.length; index < rowCount; index++) {
-    if (predicate(rows[index])) keptRows.push(rows[index]);
-  }
-  return keptRows;
 }
 
 /** Keeps the rows whose products pass `predicate`, which runs once for each distinct product set. */
@@ -102,7 +91,7 @@ export function filterByProducts(
   return filterGroups(groups, ({ productSets: { values, indexes } }) => {
     const matches = values.map(predicate);
     if (!matches.includes(true)) return null;
-    return matches.includes(false) ? (row) => matches[indexes[row]] : 'all';
+    return matches.includes(false) ? createRowFilter((row) => matches[indexes[row]]) : 'all';
   });
 }
 

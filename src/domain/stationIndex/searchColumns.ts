@@ -21,8 +21,8 @@ export interface SearchColumns {
   names: TextColumn;
   /** For each run of `GROUP_SIZE` rows, the name that sorts first. */
   minNames: string[];
-  /** The names, and the details where the block has them. */
-  texts: TextColumn[];
+  /** Each row's name, and its details where the block has them. */
+  texts: TextColumn;
   cities: LabelColumn;
   states: LabelColumn;
   brands: LabelColumn;
@@ -35,17 +35,24 @@ export function createSearchColumns(source: SearchSource): SearchColumns {
   for (let start = 0; start < rowCount; start += GROUP_SIZE) {
     minNames.push(names.getMinValue(start, Math.min(start + GROUP_SIZE, rowCount)));
   }
-  const cities = createDictionaryColumn(foldText(source.cities).split('\n'), (city) => city);
+  const cities = createDictionaryColumn(source.cities.split('\n'), (city) => city);
+  const foldedCities = foldText(cities.values.join('\n')).split('\n');
   const states = createDictionaryColumn(source.states.indexes, (stateIndex) =>
     foldText(source.states.values[stateIndex]),
   );
   return {
     names,
     minNames,
-    texts:
-      details === undefined ? [names] : [names, new TextColumn(foldAddress(details), rowCount)],
-    cities: new LabelColumn(cities, appendAliases),
+    texts: details === undefined ? names : appendDetails(names, details),
+    cities: new LabelColumn({ ...cities, values: foldedCities }, appendAliases),
     states: new LabelColumn(states, appendAliases),
     brands: new LabelColumn(source.brands, getBrandSearchText),
   };
+}
+
+function appendDetails(names: TextColumn, details: string): TextColumn {
+  const texts = foldAddress(details)
+    .split('\n')
+    .map((detail, row) => `${names.getValue(row)} ${detail}`);
+  return new TextColumn(texts.join('\n'), texts.length);
 }

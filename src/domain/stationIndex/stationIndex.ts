@@ -1,4 +1,5 @@
 import { findMatchingProduct, type FilterState } from '../filter';
+import { createRowFilter } from './columns';
 import { createMainFeedBlock } from './mainFeedBlock';
 import {
   filterByProducts,
@@ -89,6 +90,6 @@ function excludeStations(groups: RowGroup[], stationIds: string[]): RowGroup[] {
     for (let row = 0, rowCount = values.length; row < rowCount; row++) {
       if (outletIds.has(values[row]) && ids.has(block.getId(row))) excludedRows.add(row);
     }
-    return excludedRows.size === 0 ? 'all' : (row) => !excludedRows.has(row);
+    return excludedRows.size === 0 ? 'all' : createRowFilter((row) => !excludedRows.has(row));
   });
 }

@@ -10,6 +10,7 @@ import {
 import { getFuelCategory, isSpecialty } from '../grade';
 import type { MapMarker } from '../markers/mapMarker';
 import { NO_PINNED_STATIONS, type PinnedStations } from '../markers/pinnedStations';
+import { createRowFilter } from './columns';
 import { listLocations, type StationLocation } from './locations';
 import { MarkerSource } from './markerQuery/markerSource';
 import { rankByDistance, rankByName } from './ranking';
@@ -94,11 +95,8 @@ export function createStationSelection(
     getBounds: () => (groups.length > 0 ? getGroupBounds(groups) : null),
     selectWithin(bounds) {
       const nearGroups = groups.filter((group) => intersectsBounds(group.bounds, bounds));
-      const innerGroups = filterGroups(
-        nearGroups,
-        ({ lats, lngs }) =>
-          (row) =>
-            containsPoint(bounds, lats[row], lngs[row]),
+      const innerGroups = filterGroups(nearGroups, ({ lats, lngs }) =>
+        createRowFilter((row) => containsPoint(bounds, lats[row], lngs[row])),
       );
       return createStationSelection(innerGroups, filter, today);
     },

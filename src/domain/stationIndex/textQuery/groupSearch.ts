@@ -1,9 +1,9 @@
 import type { SearchQuery } from '../../search/searchQuery';
-import type { RowPredicate } from '../columns';
+import type { RowFilter } from '../columns';
 import { filterGroups, type RowGroup } from '../rowGroup';
 import type { SearchColumns } from '../searchColumns';
 
-type Condition = (columns: SearchColumns) => RowPredicate | null;
+type Condition = (columns: SearchColumns) => RowFilter | null;
 
 /**
  * Keeps the rows of the query's brand in which each of its words starts a word of the name, brand,
@@ -11,32 +11,35 @@ type Condition = (columns: SearchColumns) => RowPredicate | null;
  * `groups` must ascend within each block.
  */
 export function searchGroups(groups: RowGroup[], query: SearchQuery): RowGroup[] {
-  return listConditions(query).reduce(
-    (keptGroups, condition) =>
-      filterGroups(keptGroups, (block) => condition(block.getSearchColumns())),
-    groups,
-  );
+  const conditions = listConditions(query);
+  if (conditions.length === 0) return groups;
+  return filterGroups(groups, (block) => {
+    const filters: RowFilter[] = [];
+    for (const condition of conditions) {
+      const filter = condition(block.getSearchColumns());
+      if (!filter) return null;
+      filters.push(filter);
+    }
+    return filters.reduce((first, second) => (rows) => second(first(rows)));
+  });
 }
 
 function listConditions({ brand, state, words }: SearchQuery): Condition[] {
-  // The longest word usually leaves the fewest rows for the others.
+  // The brand costs least to test, and the longest word usually leaves the fewest rows for the others.
   const conditions: Condition[] =
     state === null
       ? [...new Set(words)]
           .sort((a, b) => b.length - a.length)
-          .map((word) => (columns) => matchWord(columns, word))
-      : [({ states }) => states.matchLabel(state)];
-  if (brand !== null) conditions.push(({ brands }) => brands.matchLabel(brand));
+          .map((word) => (columns) => filterByWord(columns, word))
+      : [({ states }) => states.filterByLabel(state)];
+  if (brand !== null) conditions.unshift(({ brands }) => brands.filterByLabel(brand));
   return conditions;
 }
 
-function matchWord(
+function filterByWord(
   { texts, cities, states, brands }: SearchColumns,
   word: string,
-): RowPredicate | null {
-  const predicates = [cities, states, brands, ...texts].flatMap(
-    (column) => column.matchPrefix(word) ?? [],
-  );
-  if (predicates.length === 0) return null;
-  return predicates.reduce((first, second) => (row) => first(row) || second(row));
+): RowFilter | null {
+  const hasLabel = brands.matchPrefix(word, states.matchPrefix(word, cities.matchPrefix(word)));
+  return texts.filterByPrefix(word, hasLabel);
 }

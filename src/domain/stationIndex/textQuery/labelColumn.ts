@@ -1,4 +1,10 @@
-import { TextColumn, type RowPredicate } from '../columns';
+import {
+  createRowFilter,
+  listRows,
+  TextColumn,
+  type RowFilter,
+  type RowPredicate,
+} from '../columns';
 
 /** The city, state or brand of each row of a block. A search scans only the distinct labels. */
 export class LabelColumn {
@@ -17,20 +23,22 @@ export class LabelColumn {
     this.searchTexts = new TextColumn(values.map(getSearchText).join('\n'), values.length);
   }
 
-  /** Tests whether a row has `label`. Null when no row can. */
-  matchLabel(label: string): RowPredicate | null {
-    if (!this.labels.includes(label)) return null;
-    return this.matchRows(this.labels.map((other) => other === label));
+  /** Keeps the rows that have `label`. Null when no row can. */
+  filterByLabel(label: string): RowFilter | null {
+    const { labels, indexes } = this;
+    if (!labels.includes(label)) return null;
+    const matchesByLabel = labels.map((other) => other === label);
+    return createRowFilter((row) => matchesByLabel[indexes[row]]);
   }
 
-  /** Tests whether `prefix` starts a word of a row's label. Null when it starts none. */
-  matchPrefix(prefix: string): RowPredicate | null {
-    const hasPrefix = this.searchTexts.matchPrefix(prefix);
-    return hasPrefix && this.matchRows(this.labels.map((_, index) => hasPrefix(index)));
-  }
-
-  private matchRows(matchesByLabel: boolean[]): RowPredicate {
-    const { indexes } = this;
-    return (row) => matchesByLabel[indexes[row]];
+  /** Tests whether `prefix` starts a word of a row's label, or the row passes `alternative`. Null when no row can. */
+  matchPrefix(prefix: string, alternative: RowPredicate | null = null): RowPredicate | null {
+    const { labels, indexes } = this;
+    const filterLabels = this.searchTexts.filterByPrefix(prefix);
+    if (!filterLabels) return alternative;
+    const matchesByLabel = new Uint8Array(labels.length);
+    for (const index of filterLabels(listRows(0, labels.length))) matchesByLabel[index] = 1;
+    return (row) =>
+      matchesByLabel[indexes[row]] === 1 || (alternative !== null && alternative(row));
   }
 }
