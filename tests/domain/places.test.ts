@@ -49,6 +49,7 @@ test.each([
   ['ignores brand and product words', 'hp xp100 andheri', ['Andheri, Mumbai']],
   ['does not match inside a word', 'pur', []],
   ['starts at two characters', 'h', []],
+  ['does not take a repeated letter for a typo of a short name', 'gggg', []],
 ])('place search %s', (_, query, expected) => {
   expect(listLabels(query)).toEqual(expected);
 });

@@ -26,6 +26,8 @@ type FitListener = (entry: number, fit: NameFit) => void;
 /** A shorter query is a variant or a typo of too many names. */
 const MIN_INEXACT_LENGTH = 4;
 const MIN_TWO_TYPO_LENGTH = 6;
+/** A shorter spelling key, such as "k" for "qqqq", is one edit from unrelated names. */
+const MIN_TYPO_KEY_LENGTH = 3;
 
 /** Finds names by their start, their spelling variants and their typos. */
 export class NameIndex {
@@ -159,6 +161,7 @@ function classifyTypos(text: string, key: string, name: string, nameKey: string)
   }
   // One typo can make two in the key, as when it parts a doubled letter.
   if (countTypos(text, name) === 1) return 'oneTypo';
+  if (key.length < MIN_TYPO_KEY_LENGTH) return null;
   if (keyTypoCount === 1) return 'variantTypo';
   // Two typos that include the first letter make another name.
   return key[0] === nameKey[0] ? 'twoTypos' : null;
