@@ -8,11 +8,8 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const (
-	kmPerLatitudeDegree = 111.195
-	// maxCandidateCount bounds the time that one search takes to a multiple of the sample count.
-	maxCandidateCount = 1000
-)
+// maxCandidateCount bounds the time that one search takes to a multiple of the sample count.
+const maxCandidateCount = 1000
 
 // sample is one piece of evidence for where a place lies.
 type sample struct {
@@ -43,7 +40,7 @@ func findDensestCentre(samples []sample, radiusKm float64) station.Position {
 
 // getDensity sums the weights of samples under a kernel that falls to a quarter at radiusKm from centre.
 func getDensity(samples []sample, centre station.Position, radiusKm float64) float64 {
-	latScale := kmPerLatitudeDegree / radiusKm
+	latScale := station.KmPerLatitudeDegree / radiusKm
 	lngScale := latScale * math.Cos(centre.Lat*math.Pi/180)
 	density := 0.0
 	for _, s := range samples {

@@ -79,7 +79,7 @@ func (index outletsByName) add(outlet *station.Station, keys []string, isName ma
 func (index outletsByName) findNear(name string, centre station.Position, radiusKm float64) (samples []sample) {
 	for _, outlet := range index[station.FoldKey(name)] {
 		// The latitude rules out most outlets without the cost of a distance.
-		if math.Abs(outlet.Position.Lat-centre.Lat)*kmPerLatitudeDegree <= radiusKm && outlet.Position.DistanceKm(centre) <= radiusKm {
+		if math.Abs(outlet.Position.Lat-centre.Lat)*station.KmPerLatitudeDegree <= radiusKm && outlet.Position.DistanceKm(centre) <= radiusKm {
 			samples = append(samples, sample{outlet.Position, 1})
 		}
 	}

@@ -11,10 +11,7 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-const (
-	kmPerLatitudeDegree = 111.195
-	firstSearchKm       = 4.0
-)
+const firstSearchKm = 4.0
 
 // Neighbour is a station with its distance from the position that was searched.
 type Neighbour struct {
@@ -55,11 +52,11 @@ func (x *Index) FindNearest(origin station.Position, count int, radiusKm float64
 
 // appendWithin appends the stations within radiusKm of origin to found, in no order.
 func (x *Index) appendWithin(found []Neighbour, origin station.Position, radiusKm float64) []Neighbour {
-	kmPerLongitudeDegree := kmPerLatitudeDegree * math.Cos(origin.Lat*math.Pi/180)
-	latDegrees, lngDegrees := radiusKm/kmPerLatitudeDegree, radiusKm/kmPerLongitudeDegree
+	kmPerLongitudeDegree := station.KmPerLatitudeDegree * math.Cos(origin.Lat*math.Pi/180)
+	latDegrees, lngDegrees := radiusKm/station.KmPerLatitudeDegree, radiusKm/kmPerLongitudeDegree
 	low, high := [2]float64{origin.Lat - latDegrees, origin.Lng - lngDegrees}, [2]float64{origin.Lat + latDegrees, origin.Lng + lngDegrees}
 	x.tree.Search(low, high, func(point, _ [2]float64, s *station.Station) bool {
-		northKm, eastKm := (point[0]-origin.Lat)*kmPerLatitudeDegree, (point[1]-origin.Lng)*kmPerLongitudeDegree
+		northKm, eastKm := (point[0]-origin.Lat)*station.KmPerLatitudeDegree, (point[1]-origin.Lng)*kmPerLongitudeDegree
 		if distanceKm := math.Sqrt(northKm*northKm + eastKm*eastKm); distanceKm <= radiusKm {
 			found = append(found, Neighbour{s, distanceKm})
 		}

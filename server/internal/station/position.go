@@ -7,6 +7,9 @@ import (
 
 const earthRadiusKm = 6371.0088
 
+// KmPerLatitudeDegree is the length of one degree of a meridian.
+const KmPerLatitudeDegree = 111.195
+
 // MaxMoveKm is the distance up to which a station follows its source without a maintainer's decision.
 const MaxMoveKm = 5
 
