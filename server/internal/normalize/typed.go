@@ -10,8 +10,8 @@ import (
 	"sahifuel/server/internal/station"
 )
 
-// Two decimals can be a kilometre from the pump.
-const minCoordinateDecimals = 3
+// MinCoordinateDecimals is the precision of a typed latitude or longitude. Two decimals can be a kilometre from the pump.
+const MinCoordinateDecimals = 3
 
 const (
 	// The ranges of prices and coordinates leave no room for digit grouping, so a comma is a decimal mark.
@@ -64,7 +64,7 @@ func ParseCoordinates(latitude, longitude string) (station.Position, error) {
 		return station.Position{}, errors.New("enter latitude and longitude in decimal degrees, such as 12.9736, 77.6046")
 	case !position.IsInIndia():
 		return station.Position{}, fmt.Errorf("%.20s, %.20s is outside India: check both values, and that latitude and longitude are not swapped", latitude, longitude)
-	case min(countDecimals(latitude), countDecimals(longitude)) < minCoordinateDecimals:
+	case min(countDecimals(latitude), countDecimals(longitude)) < MinCoordinateDecimals:
 		return station.Position{}, fmt.Errorf("%.20s, %.20s is rounded too far to find a pump: give both values at least three decimals", latitude, longitude)
 	}
 	return position, nil

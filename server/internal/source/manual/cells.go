@@ -6,6 +6,7 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"sahifuel/server/internal/normalize"
 	"sahifuel/server/internal/station"
 )
 
@@ -32,7 +33,7 @@ var (
 )
 
 // requiredDecimals holds the decimals that a column's number needs, where that is not zero.
-var requiredDecimals = map[Column]int{ColumnPrice: 2, ColumnLatitude: 3, ColumnLongitude: 3}
+var requiredDecimals = map[Column]int{ColumnPrice: 2, ColumnLatitude: normalize.MinCoordinateDecimals, ColumnLongitude: normalize.MinCoordinateDecimals}
 
 // expandExponent rewrites a number such as 8.410E+01 in plain form, unless that notation has dropped digits that column needs.
 func expandExponent(column Column, cell string) string {
