@@ -2,7 +2,7 @@
 import type { Availability } from '../riderEvidence';
 import { isRepetition, listAnswers, type ProductReference } from './answers';
 import { getRecentFind, getRecentReport, pruneSubmissions } from './limits';
-import { isUndoPending } from './retry';
+import { isUndoPending, requeueSubmission } from './retry';
 import { type Find, markDeleted, type Report, type Submission } from './submission';
 
 function getRepeated(
@@ -47,10 +47,7 @@ export function addAnswer(
   }
   const { submission: repeated } = latest;
   if (repeated.status === 'queued' || repeated.status === 'sent') return submissions;
-  return [
-    { ...repeated, status: 'queued', attempts: 0, delay: entry.delay, lastFailure: null },
-    ...others,
-  ];
+  return [{ ...requeueSubmission(repeated), delay: entry.delay }, ...others];
 }
 
 /** Removes an unsent submission. One that the server may hold stays as a `deleted` entry. */
