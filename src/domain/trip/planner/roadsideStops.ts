@@ -1,5 +1,5 @@
 import type { Steps } from '../../steps';
-import type { IndexedRoute } from '../roads/route';
+import { getRouteLengthKm, type IndexedRoute } from '../roads/route';
 import { OFF_HIGHWAY_FACTOR } from '../roads/site';
 import type { FuelPump } from './fuelPumps';
 import {
@@ -91,5 +91,5 @@ function* listRoadsidePoints(
     const spurKm = Math.max(extraKm / 2, OFF_HIGHWAY_FACTOR * offsetKm);
     if (spurKm <= MAX_SPUR_KM) points.push({ pump, section: line, routeKm: km, spurKm });
   }
-  return [...points, { ...start, routeKm: legStartKms[legStartKms.length - 1] }];
+  return [...points, { ...start, routeKm: getRouteLengthKm(road.points) }];
 }

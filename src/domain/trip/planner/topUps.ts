@@ -1,7 +1,7 @@
 import { getBounds, KM_PER_DEGREE } from '../../geo';
 import type { StationLocation, StationSelection } from '../../stationIndex/stationSelection';
 import type { Steps } from '../../steps';
-import { getRoadNameAt, sliceRoute, type IndexedRoute } from '../roads/route';
+import { getRoadNameAt, getRouteLengthKm, sliceRoute, type IndexedRoute } from '../roads/route';
 import { OFF_HIGHWAY_FACTOR } from '../roads/site';
 import type { Pump, StopSwap } from '../tripPlan';
 import { NEARBY_KM } from './fuelPumps';
@@ -146,9 +146,9 @@ export class TopUpPlanner {
 
   private findCandidates(startKm: number): Candidate[] {
     const { route } = this;
-    const routeKm = route.legStartKms[route.legStartKms.length - 1];
-    if (startKm >= routeKm) return [];
-    const endKm = Math.min(startKm + WINDOW_KM, routeKm);
+    const routeLengthKm = getRouteLengthKm(route.points);
+    if (startKm >= routeLengthKm) return [];
+    const endKm = Math.min(startKm + WINDOW_KM, routeLengthKm);
     const { south, west, north, east } = getBounds(sliceRoute(route.points, startKm, endKm));
     // A degree of longitude is at least 0.79 of a degree of latitude in India.
     const margin = CORRIDOR_KM / KM_PER_DEGREE / 0.79;
