@@ -1,27 +1,39 @@
 import { E85, TODAY, XP100 } from '../support/fixtures';
-import { at, createPlan, createPump, createRoad, getNames } from './support';
+import { createPlan, createPump, createRoad, getNames, toPoint } from './support';
 
-const LINES = [createRoad('NH 1', at(0), at(100)), createRoad('NH 2', at(100), at(500))];
+const LINES = [
+  createRoad('NH 1', toPoint(0), toPoint(100)),
+  createRoad('NH 2', toPoint(100), toPoint(500)),
+];
 
 /** A trip of 350.5 km, which needs one stop between km 151 and km 200. */
-function planWith(stations, request = {}) {
-  return createPlan({ lines: LINES, waypoints: [at(0), at(350.5)], stations, ...request });
+function planWithStations(stations, request = {}) {
+  return createPlan({
+    lines: LINES,
+    waypoints: [toPoint(0), toPoint(350.5)],
+    stations,
+    ...request,
+  });
 }
 
 test('a trip within the range has no stop', () => {
-  const plan = planWith([createPump('A', at(90))], { waypoints: [at(0), at(199)] });
+  const plan = planWithStations([createPump('A', toPoint(90))], {
+    waypoints: [toPoint(0), toPoint(199)],
+  });
 
   expect(plan).toMatchObject({ verdict: 'allClear', stops: [], rejectedRoad: null });
 });
 
 test('a trip that would use the reserve has a stop', () => {
-  const plan = planWith([createPump('A', at(90))], { waypoints: [at(0), at(201)] });
+  const plan = planWithStations([createPump('A', toPoint(90))], {
+    waypoints: [toPoint(0), toPoint(201)],
+  });
 
   expect(getNames(plan.stops)).toEqual(['A']);
 });
 
 test('a leg counts the way to the pump, rounds up, and names its roads', () => {
-  const plan = planWith([createPump('A', at(170, 4))]);
+  const plan = planWithStations([createPump('A', toPoint(170, 4))]);
 
   expect(plan.itinerary).toMatchObject([
     { kind: 'waypoint', waypointIndex: 0, leg: null },
@@ -42,11 +54,11 @@ test('a leg counts the way to the pump, rounds up, and names its roads', () => {
 });
 
 test('a pump whose access road exceeds the leg is no all-clear', () => {
-  expect(planWith([createPump('A', at(195, 6))]).verdict).not.toBe('allClear');
+  expect(planWithStations([createPump('A', toPoint(195, 6))]).verdict).not.toBe('allClear');
 });
 
 test('a tank that starts half full halves the first leg', () => {
-  const plan = planWith([createPump('A', at(90)), createPump('B', at(170))], {
+  const plan = planWithStations([createPump('A', toPoint(90)), createPump('B', toPoint(170))], {
     startTankShare: 0.5,
   });
 
@@ -55,8 +67,8 @@ test('a tank that starts half full halves the first leg', () => {
 });
 
 test('a pump in the town of the start is reached without the highway', () => {
-  const plan = planWith([createPump('A', at(2, 30))], {
-    waypoints: [at(0, 30), at(120)],
+  const plan = planWithStations([createPump('A', toPoint(2, 30))], {
+    waypoints: [toPoint(0, 30), toPoint(120)],
     startTankShare: 0.1,
   });
 
@@ -69,10 +81,10 @@ test.each([
 ])(
   'a stop is worth 15 km: with a pump %d km off the road the stops are %j',
   (offsetKm, expected) => {
-    const plan = planWith([
-      createPump('A', at(120)),
-      createPump('B', at(230)),
-      createPump('Off', at(175, offsetKm)),
+    const plan = planWithStations([
+      createPump('A', toPoint(120)),
+      createPump('B', toPoint(230)),
+      createPump('Off', toPoint(175, offsetKm)),
     ]);
 
     expect(getNames(plan.stops)).toEqual(expected);
@@ -81,7 +93,10 @@ test.each([
 
 describe('of two pumps', () => {
   const planWithFirst = (product) =>
-    planWith([createPump('A', at(160), [product]), createPump('B', at(180, 0.5))]);
+    planWithStations([
+      createPump('A', toPoint(160), [product]),
+      createPump('B', toPoint(180, 0.5)),
+    ]);
 
   test('the nearer to the road is the stop', () => {
     expect(getNames(planWithFirst(XP100).stops)).toEqual(['A']);
@@ -96,16 +111,18 @@ describe('of two pumps', () => {
   });
 
   test('one that a rider confirmed is preferred', () => {
-    const confirmed = createPump('B', at(180, 0.5), [{ ...XP100, riderConfirmedAt: TODAY }]);
+    const confirmed = createPump('B', toPoint(180, 0.5), [{ ...XP100, riderConfirmedAt: TODAY }]);
 
-    expect(getNames(planWith([createPump('A', at(160)), confirmed]).stops)).toEqual(['B']);
+    expect(getNames(planWithStations([createPump('A', toPoint(160)), confirmed]).stops)).toEqual([
+      'B',
+    ]);
   });
 
   test('one with another near it is preferred', () => {
-    const plan = planWith([
-      createPump('A', at(160)),
-      createPump('B', at(195, 0.3)),
-      createPump('C', at(205)),
+    const plan = planWithStations([
+      createPump('A', toPoint(160)),
+      createPump('B', toPoint(195, 0.3)),
+      createPump('C', toPoint(205)),
     ]);
 
     expect(getNames(plan.stops)).toEqual(['B']);
@@ -113,7 +130,9 @@ describe('of two pumps', () => {
 });
 
 test('a pump that is reported out is the stop when no other will do', () => {
-  const plan = planWith([createPump('A', at(170), [{ ...XP100, riderUnavailableAt: TODAY }])]);
+  const plan = planWithStations([
+    createPump('A', toPoint(170), [{ ...XP100, riderUnavailableAt: TODAY }]),
+  ]);
 
   expect(plan.stops).toMatchObject([{ kind: 'fillUp', shouldCallFirst: true }]);
 });
@@ -122,15 +141,18 @@ test.each([
   [245, false],
   [255, true],
 ])('with 80 km left and the next pump at km %d, "call first" is %s', (otherKm, expected) => {
-  const plan = planWith([createPump('A', at(170)), createPump('B', at(otherKm))]);
+  const plan = planWithStations([createPump('A', toPoint(170)), createPump('B', toPoint(otherKm))]);
 
   expect(plan.stops).toMatchObject([{ shouldCallFirst: expected }]);
 });
 
 test('the flex fuel stops only at flex pumps', () => {
-  const plan = planWith([createPump('A', at(170)), createPump('B', at(180, 3), [E85])], {
-    fuel: 'flex',
-  });
+  const plan = planWithStations(
+    [createPump('A', toPoint(170)), createPump('B', toPoint(180, 3), [E85])],
+    {
+      fuel: 'flex',
+    },
+  );
 
   expect(getNames(plan.stops)).toEqual(['B']);
   expect(getNames(plan.pumps)).toEqual(['B']);
@@ -138,14 +160,14 @@ test('the flex fuel stops only at flex pumps', () => {
 
 describe('swaps', () => {
   const stations = [
-    createPump('A', at(195)),
-    createPump('B', at(190, 2)),
-    createPump('TooFar', at(203)),
+    createPump('A', toPoint(195)),
+    createPump('B', toPoint(190, 2)),
+    createPump('TooFar', toPoint(203)),
   ];
   const swap = (from, to) => ({ stationId: `iocl-${from}`, replacementId: `iocl-${to}` });
 
   test('offer the nearby pumps that keep both legs in range', () => {
-    expect(planWith(stations).stops[0].alternatives).toMatchObject([
+    expect(planWithStations(stations).stops[0].alternatives).toMatchObject([
       { station: { name: 'B' }, extraKm: expect.closeTo(5.2, 1) },
     ]);
   });
@@ -155,12 +177,14 @@ describe('swaps', () => {
     ['can be reversed', [swap('A', 'B'), swap('B', 'A')], 'A'],
     ['are ignored when a leg would not fit', [swap('A', 'TooFar')], 'A'],
   ])('%s', (_, swaps, expected) => {
-    expect(getNames(planWith(stations, { swaps }).stops)).toEqual([expected]);
+    expect(getNames(planWithStations(stations, { swaps }).stops)).toEqual([expected]);
   });
 });
 
 describe('a return trip', () => {
-  const plan = planWith([createPump('A', at(90))], { waypoints: [at(0), at(180), at(0)] });
+  const plan = planWithStations([createPump('A', toPoint(90))], {
+    waypoints: [toPoint(0), toPoint(180), toPoint(0)],
+  });
 
   test('carries the tank through its via point, and stops at one pump twice', () => {
     expect(plan.itinerary.map(({ kind, routeKm }) => [kind, Math.round(routeKm)])).toEqual([

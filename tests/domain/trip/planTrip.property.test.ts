@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { getDistanceKm } from '../../../src/domain/geo';
 import { E85, XP100 } from '../support/fixtures';
-import { at, createPetrolPump, createPlan, createPump } from './support';
+import { createPetrolPump, createPlan, createPump, toPoint } from './support';
 
 const OPTIONS = { seed: 20261003, numRuns: 300 };
 const STOP_COST_KM = 15;
@@ -13,7 +13,7 @@ const TOLERANCE_KM = 1.5;
 const COLUMN_COUNT = 5;
 const ROW_COUNT = 3;
 const JUNCTIONS = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) =>
-  at(60 * (index % COLUMN_COUNT), 60 * Math.floor(index / COLUMN_COUNT)),
+  toPoint(60 * (index % COLUMN_COUNT), 60 * Math.floor(index / COLUMN_COUNT)),
 );
 const GRID_EDGES = JUNCTIONS.flatMap((_, index) => [
   ...(index % COLUMN_COUNT < COLUMN_COUNT - 1 ? [[index, index + 1]] : []),
@@ -21,10 +21,10 @@ const GRID_EDGES = JUNCTIONS.flatMap((_, index) => [
 ]);
 
 /**
- * A spot lies beside an edge, at one of two points, so that it has one access and no other spot
+ * A site lies beside an edge, at one of two points, so that it has one access and no other site
  * within 15 km. Its distances are then plain sums, which need none of the planner's code.
  */
-const spotArbitrary = fc.record({
+const siteArbitrary = fc.record({
   edge: fc.nat(GRID_EDGES.length - 1),
   share: fc.constantFrom(0.3, 0.7),
   offsetKm: fc.nat(4),
@@ -36,7 +36,7 @@ const tripArbitrary = fc
       minLength: GRID_EDGES.length,
       maxLength: GRID_EDGES.length,
     }),
-    spots: fc.uniqueArray(spotArbitrary, {
+    sites: fc.uniqueArray(siteArbitrary, {
       minLength: 12,
       maxLength: 20,
       selector: ({ edge, share }) => edge + share,
@@ -45,11 +45,11 @@ const tripArbitrary = fc
     rangeKm: fc.integer({ min: 150, max: 300 }),
     startTankShare: fc.constantFrom(0.7, 1),
   })
-  .map(({ spots, waypointCount, ...trip }) => ({
+  .map(({ sites, waypointCount, ...trip }) => ({
     ...trip,
-    waypoints: spots.slice(0, waypointCount),
-    pumps: spots.slice(waypointCount, waypointCount + 6),
-    otherPumps: spots.slice(waypointCount + 6),
+    waypoints: sites.slice(0, waypointCount),
+    pumps: sites.slice(waypointCount, waypointCount + 6),
+    otherPumps: sites.slice(waypointCount + 6),
   }))
   .filter(
     ({ waypoints }) => getDistanceKm(getPosition(waypoints[0]), getPosition(waypoints[1])) > 50,
@@ -58,7 +58,9 @@ const tripArbitrary = fc
 function getPosition({ edge, share, offsetKm }) {
   const [from, to] = GRID_EDGES[edge];
   const [x, y] = [60 * (from % COLUMN_COUNT), 60 * Math.floor(from / COLUMN_COUNT)];
-  return to === from + 1 ? at(x + 60 * share, y + offsetKm) : at(x + offsetKm, y + 60 * share);
+  return to === from + 1
+    ? toPoint(x + 60 * share, y + offsetKm)
+    : toPoint(x + offsetKm, y + 60 * share);
 }
 
 function planOnGrid(
@@ -72,11 +74,11 @@ function planOnGrid(
       lengthFactor: lengthFactors[edge],
     })),
     stations: [
-      ...pumps.map((spot, index) => createPump(`E0-${index}`, getPosition(spot), [XP100])),
-      ...otherPumps.map((spot, index) =>
+      ...pumps.map((site, index) => createPump(`E0-${index}`, getPosition(site), [XP100])),
+      ...otherPumps.map((site, index) =>
         index % 2 === 0
-          ? createPump(`Flex-${index}`, getPosition(spot), [E85])
-          : createPetrolPump(`E20-${index}`, getPosition(spot)),
+          ? createPump(`Flex-${index}`, getPosition(site), [E85])
+          : createPetrolPump(`E20-${index}`, getPosition(site)),
       ),
     ],
     waypoints: waypoints.map(getPosition),
@@ -86,7 +88,7 @@ function planOnGrid(
   });
 }
 
-/** The shortest road between two spots, by the Floyd-Warshall algorithm. */
+/** The shortest road between two sites, by the Floyd-Warshall algorithm. */
 function createDistanceFunction({ lengthFactors }) {
   const kms = JUNCTIONS.map((_, a) => JUNCTIONS.map((_, b) => (a === b ? 0 : Infinity)));
   GRID_EDGES.forEach(([a, b], edge) => (kms[a][b] = kms[b][a] = 60 * lengthFactors[edge]));
@@ -113,12 +115,12 @@ function searchExhaustively(trip, marginKm) {
   const getKm = createDistanceFunction(trip);
   const maxLegKm = Math.floor(0.8 * trip.rangeKm);
   let best = { costKm: Infinity, lengthKm: Infinity };
-  function visit(spot, waypoints, pumps, usedKm, lengthKm, stopCount) {
+  function visit(site, waypoints, pumps, usedKm, lengthKm, stopCount) {
     const costKm = lengthKm + STOP_COST_KM * stopCount;
     if (costKm >= best.costKm) return;
     if (waypoints.length === 0) return void (best = { costKm, lengthKm });
     for (const next of [waypoints[0], ...pumps]) {
-      const km = getKm(spot, next);
+      const km = getKm(site, next);
       if (usedKm + km > maxLegKm - marginKm) continue;
       if (next === waypoints[0])
         visit(next, waypoints.slice(1), trip.pumps, usedKm + km, lengthKm + km, stopCount);
@@ -135,7 +137,7 @@ function searchExhaustively(trip, marginKm) {
   }
   const [start, ...others] = trip.waypoints;
   visit(start, others, trip.pumps, maxLegKm * (1 - trip.startTankShare), 0, 0);
-  const shortestKm = others.reduce((km, spot, index) => km + getKm(trip.waypoints[index], spot), 0);
+  const shortestKm = others.reduce((km, site, index) => km + getKm(trip.waypoints[index], site), 0);
   return { ...best, shortestKm };
 }
 
@@ -151,15 +153,15 @@ test('no leg of an all-clear plan exceeds 80% of the range', () => {
       let previous = trip.waypoints[0];
       let leftKm = 0.8 * trip.rangeKm * trip.startTankShare;
       for (const item of plan.itinerary.slice(1)) {
-        const spot =
+        const site =
           item.kind === 'waypoint'
             ? trip.waypoints[item.waypointIndex]
             : trip.pumps[item.station.name.split('-')[1]];
-        leftKm -= getKm(previous, spot);
+        leftKm -= getKm(previous, site);
         expect(leftKm).toBeGreaterThan(-TOLERANCE_KM);
         expect(item.leg.lengthKm).toBeLessThanOrEqual(0.8 * trip.rangeKm);
         if (item.kind === 'fillUp') leftKm = 0.8 * trip.rangeKm;
-        previous = spot;
+        previous = site;
       }
     }),
     OPTIONS,

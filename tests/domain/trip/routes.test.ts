@@ -1,15 +1,15 @@
-import { at, createPlan, createPump, createRoad, getNames } from './support';
+import { createPlan, createPump, createRoad, getNames, toPoint } from './support';
 
-const DIRECT_ROAD = createRoad('NH 1', at(0), at(300));
+const DIRECT_ROAD = createRoad('NH 1', toPoint(0), toPoint(300));
 
 describe('when the shortest road has no pump', () => {
   function planWithBend(offsetKm) {
-    const bend = at(150, offsetKm);
-    const lines = [DIRECT_ROAD, createRoad('NH 2', at(0), bend, at(300))];
+    const bend = toPoint(150, offsetKm);
+    const lines = [DIRECT_ROAD, createRoad('NH 2', toPoint(0), bend, toPoint(300))];
     return createPlan({
       lines,
       stations: [createPump('A', bend)],
-      waypoints: [at(0), at(300)],
+      waypoints: [toPoint(0), toPoint(300)],
       hasE20Data: false,
     });
   }
@@ -33,32 +33,36 @@ describe('when the shortest road has no pump', () => {
 });
 
 test("the path follows the road's bends from the start to the destination", () => {
-  const lines = [createRoad('NH 1', at(100), at(50, 30), at(0))];
+  const lines = [createRoad('NH 1', toPoint(100), toPoint(50, 30), toPoint(0))];
 
-  const { path } = createPlan({ lines, waypoints: [at(0, -5), at(100, -5)] });
+  const { path } = createPlan({ lines, waypoints: [toPoint(0, -5), toPoint(100, -5)] });
 
   const isNear = (a, b) => Math.hypot(a.lat - b.lat, a.lng - b.lng) < 0.001;
-  const corners = [at(0, -5), at(0), at(50, 30), at(100), at(100, -5)];
+  const corners = [toPoint(0, -5), toPoint(0), toPoint(50, 30), toPoint(100), toPoint(100, -5)];
   const cornerIndexes = path.map((point) => corners.findIndex((corner) => isNear(corner, point)));
   expect([...new Set(cornerIndexes)]).toEqual([0, 1, 2, 3, 4]);
 });
 
 test('a start takes a highway beyond the nearest when that one leads the right way', () => {
-  const lines = [DIRECT_ROAD, createRoad('NH 2', at(0), at(0, 10), at(100, 10))];
+  const lines = [DIRECT_ROAD, createRoad('NH 2', toPoint(0), toPoint(0, 10), toPoint(100, 10))];
 
-  const plan = createPlan({ lines, waypoints: [at(100, 8), at(200)] });
+  const plan = createPlan({ lines, waypoints: [toPoint(100, 8), toPoint(200)] });
 
   expect(plan.totalKm).toBeCloseTo(110.4, 0);
 });
 
 test('the pumps near the route are listed in travel order', () => {
   const stations = [
-    createPump('A', at(40, -3)),
-    createPump('B', at(120, 14)),
-    createPump('Far', at(80, 16)),
+    createPump('A', toPoint(40, -3)),
+    createPump('B', toPoint(120, 14)),
+    createPump('Far', toPoint(80, 16)),
   ];
 
-  const { pumps } = createPlan({ lines: [DIRECT_ROAD], stations, waypoints: [at(150), at(0)] });
+  const { pumps } = createPlan({
+    lines: [DIRECT_ROAD],
+    stations,
+    waypoints: [toPoint(150), toPoint(0)],
+  });
 
   expect(pumps).toMatchObject([
     { station: { name: 'B' }, routeKm: expect.closeTo(30, 1), offsetKm: expect.closeTo(14, 1) },
@@ -69,31 +73,33 @@ test('the pumps near the route are listed in travel order', () => {
 describe('there is no road', () => {
   const lines = [
     DIRECT_ROAD,
-    createRoad('NH 3', at(300), at(400)),
-    createRoad('NH 4', at(0, 40), at(50, 40)),
+    createRoad('NH 3', toPoint(300), toPoint(400)),
+    createRoad('NH 4', toPoint(0, 40), toPoint(50, 40)),
   ];
 
   test.each([
-    ['to an island', [at(300), at(20, 40)], 1],
-    ['from an island', [at(20, 40), at(300)], 0],
-    ['to a via point far from every highway', [at(0), at(200, -80), at(300)], 1],
+    ['to an island', [toPoint(300), toPoint(20, 40)], 1],
+    ['from an island', [toPoint(20, 40), toPoint(300)], 0],
+    ['to a via point far from every highway', [toPoint(0), toPoint(200, -80), toPoint(300)], 1],
   ])('%s', (_, waypoints, waypointIndex) => {
     expect(createPlan({ lines, waypoints })).toEqual({ kind: 'noRoad', waypointIndex });
   });
 });
 
 test('without road data there is no verdict', () => {
-  expect(createPlan({ lines: null, waypoints: [at(0), at(51)] })).toEqual({ kind: 'noRoadData' });
+  expect(createPlan({ lines: null, waypoints: [toPoint(0), toPoint(51)] })).toEqual({
+    kind: 'noRoadData',
+  });
 });
 
 test('a short trip lists the pumps by the distance that each adds, and needs no road data', () => {
   const stations = [
-    createPump('Behind', at(-5)),
-    createPump('OnTheWay', at(30)),
-    createPump('Far', at(200)),
+    createPump('Behind', toPoint(-5)),
+    createPump('OnTheWay', toPoint(30)),
+    createPump('Far', toPoint(200)),
   ];
 
-  const plan = createPlan({ lines: null, stations, waypoints: [at(0), at(49)] });
+  const plan = createPlan({ lines: null, stations, waypoints: [toPoint(0), toPoint(49)] });
 
   expect(plan.kind).toBe('short');
   expect(getNames(plan.pumps)).toEqual(['OnTheWay', 'Behind']);

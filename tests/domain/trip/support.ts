@@ -7,7 +7,7 @@ import type { RoutePlan, TripRequest } from '../../../src/domain/trip/tripPlan';
 import { createIndex, createStation, PETROL, TODAY, XP100 } from '../support/fixtures';
 
 /** The point `x` km east and `y` km north of where the equator meets 80° E. */
-export function at(x: number, y = 0) {
+export function toPoint(x: number, y = 0) {
   return { lat: y / KM_PER_DEGREE, lng: 80 + x / KM_PER_DEGREE };
 }
 
