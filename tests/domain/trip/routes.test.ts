@@ -105,3 +105,9 @@ test('a short trip lists the pumps by the distance that each adds, and needs no 
   expect(getNames(plan.pumps)).toEqual(['OnTheWay', 'Behind']);
   expect(plan.pumps[1]).toMatchObject({ extraKm: expect.closeTo(13, 1) });
 });
+
+test('a request with fewer than two waypoints is rejected', () => {
+  expect(() => createPlan({ lines: null, waypoints: [toPoint(0)] })).toThrow(
+    'waypoints has 1 points, expected at least 2',
+  );
+});
