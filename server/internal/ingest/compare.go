@@ -12,7 +12,7 @@ import (
 // difference is how a run would change the stored stations, for one hold.Key.
 type difference struct {
 	key hold.Key
-	// indexes holds the positions in mergeResult.stations of the stations that would change.
+	// indexes holds, in ascending order, the indexes in mergeResult.stations of the stations that would change.
 	indexes   []int
 	baseCount int
 	// prices and hasFaultyPeer are set for hold.KindPrices. The peer is another product of the run.
@@ -38,7 +38,7 @@ func (d *difference) isTooLarge(pendingCount int) bool {
 
 type differencesByKey map[hold.Key]*difference
 
-func (differences differencesByKey) get(brand station.Brand, kind hold.Kind, productName string) *difference {
+func (differences differencesByKey) getOrCreate(brand station.Brand, kind hold.Kind, productName string) *difference {
 	key := hold.Key{Brand: brand, Kind: kind, ProductName: productName}
 	if differences[key] == nil {
 		differences[key] = &difference{key: key}
@@ -63,7 +63,7 @@ func comparePositions(stored []station.Station, merged *mergeResult) []*differen
 		if !before.IsActiveOutlet() || !merged.replacedDetailIndexes[i] || awaitsOwnDecision {
 			continue
 		}
-		d := differences.get(before.Brand, hold.KindPositions, "")
+		d := differences.getOrCreate(before.Brand, hold.KindPositions, "")
 		d.baseCount++
 		position := after.GetSourcePosition()
 		if position != before.GetSourcePosition() && position.DistanceKm(before.GetAcceptedPosition()) > hold.MinMoveKm {
@@ -95,14 +95,14 @@ func compareListings(stored []station.Station, merged *mergeResult) []*differenc
 func (differences differencesByKey) addSpecialtyListings(index int, before, after *station.Station) {
 	for _, product := range before.Products {
 		if product.Grade.IsSpecialty() && isListingPublished(before, product) {
-			differences.get(before.Brand, hold.KindListingsGained, product.Name).baseCount++
-			differences.get(before.Brand, hold.KindListingsLost, product.Name).baseCount++
+			differences.getOrCreate(before.Brand, hold.KindListingsGained, product.Name).baseCount++
+			differences.getOrCreate(before.Brand, hold.KindListingsLost, product.Name).baseCount++
 		}
 	}
 	addChanged := func(kind hold.Kind, products []station.Product) {
 		for _, product := range products {
 			if product.Grade.IsSpecialty() {
-				d := differences.get(before.Brand, kind, product.Name)
+				d := differences.getOrCreate(before.Brand, kind, product.Name)
 				d.indexes = append(d.indexes, index)
 			}
 		}
@@ -118,7 +118,7 @@ func (differences differencesByKey) addPrices(index int, before, after *station.
 		if product.SourceKind != station.SourceLocator || captured == nil || captured.Withheld != product.Withheld {
 			continue
 		}
-		d := differences.get(before.Brand, hold.KindPrices, product.Name)
+		d := differences.getOrCreate(before.Brand, hold.KindPrices, product.Name)
 		d.baseCount++
 		d.prices.Add(product.Price, captured.Price)
 		if captured.Price != product.Price {

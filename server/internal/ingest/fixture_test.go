@@ -94,8 +94,8 @@ func removeDetails(outlet source.Outlet) source.Outlet {
 	return outlet
 }
 
-// newMarket returns 200 outlets with Petrol, of which the first specialtyCount also list XP100.
-func newMarket(specialtyCount, dayOffset int) []source.Outlet {
+// newMixedOutlets returns 200 outlets with Petrol, of which the first specialtyCount also list XP100.
+func newMixedOutlets(specialtyCount, dayOffset int) []source.Outlet {
 	return append(newOutlets(1, specialtyCount, dayOffset, "XP100", "Petrol"), newOutlets(specialtyCount+1, 200, dayOffset, "Petrol")...)
 }
 

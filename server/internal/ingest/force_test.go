@@ -17,14 +17,14 @@ func TestForcedSnapshotRestoresEveryStation(t *testing.T) {
 	for name, createOutlets := range faultyRuns {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.applyComplete(newMarket(20, 0)...)
-			expected := f.listStationsWithoutDelistingTime()
+			f.applyComplete(newMixedOutlets(20, 0)...)
+			expected := f.listStationsWithoutE20ChangeTime()
 			f.applyForced(createOutlets()...)
-			require.NotEqual(t, expected, f.listStationsWithoutDelistingTime())
+			require.NotEqual(t, expected, f.listStationsWithoutE20ChangeTime())
 
-			f.applyForced(newMarket(20, 0)...)
+			f.applyForced(newMixedOutlets(20, 0)...)
 
-			require.Equal(t, expected, f.listStationsWithoutDelistingTime())
+			require.Equal(t, expected, f.listStationsWithoutE20ChangeTime())
 		})
 	}
 }
@@ -76,9 +76,9 @@ func TestForcedRunKeepsALaterOutletWithAManualProduct(t *testing.T) {
 
 func TestForcedRunSupersedesAPendingChange(t *testing.T) {
 	f := newFixture(t)
-	f.holdChange(newMarket(0, 1))
+	f.holdChange(newMixedOutlets(0, 1))
 
-	f.applyForced(newMarket(20, 0)...)
+	f.applyForced(newMixedOutlets(20, 0)...)
 
 	require.Empty(t, f.listPendingChanges())
 }

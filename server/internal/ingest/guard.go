@@ -90,9 +90,9 @@ func (g *runGuard) holdLargeDifferences(differences []*difference) {
 // holdIfTooLarge adds the items of d to the pending change of its key, and returns them.
 func (g *runGuard) holdIfTooLarge(d *difference) []hold.Item {
 	change := &guardedChange{Change: &hold.Change{Key: d.key, Status: hold.StatusPending, HeldAt: g.now}}
-	position := slices.IndexFunc(g.changes, func(pending *guardedChange) bool { return pending.Key == d.key })
-	if position >= 0 {
-		change = g.changes[position]
+	changeIndex := slices.IndexFunc(g.changes, func(pending *guardedChange) bool { return pending.Key == d.key })
+	if changeIndex >= 0 {
+		change = g.changes[changeIndex]
 	}
 	// A held retirement recurs without a new capture.
 	otherItems := slices.DeleteFunc(slices.Clone(change.items), func(item hold.Item) bool {
@@ -104,7 +104,7 @@ func (g *runGuard) holdIfTooLarge(d *difference) []hold.Item {
 		change.items = otherItems
 		return nil
 	}
-	if position < 0 {
+	if changeIndex < 0 {
 		g.changes = append(g.changes, change)
 	}
 	items := make([]hold.Item, len(d.indexes))

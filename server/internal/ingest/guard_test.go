@@ -26,9 +26,9 @@ func TestLimitsOnSpecialtyListings(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.applyComplete(newMarket(test.before, 0)...)
+			f.applyComplete(newMixedOutlets(test.before, 0)...)
 
-			require.Equal(t, test.expected, listDescriptions(f.applyComplete(newMarket(test.after, 1)...).Held))
+			require.Equal(t, test.expected, listDescriptions(f.applyComplete(newMixedOutlets(test.after, 1)...).Held))
 		})
 	}
 }
@@ -80,8 +80,8 @@ func TestLimitsOnPins(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.applyComplete(newMarket(0, 0)...)
-			outlets := newMarket(0, 1)
+			f.applyComplete(newMixedOutlets(0, 0)...)
+			outlets := newMixedOutlets(0, 1)
 			moveNorth(outlets[:test.movedCount], test.distanceKm)
 
 			require.Equal(t, test.expected, listDescriptions(f.applyComplete(outlets...).Held))
@@ -91,8 +91,8 @@ func TestLimitsOnPins(t *testing.T) {
 
 func TestLongestMoveIsAnExample(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(0, 0)...)
-	outlets := moveNorth(newMarket(0, 1), 4)
+	f.applyComplete(newMixedOutlets(0, 0)...)
+	outlets := moveNorth(newMixedOutlets(0, 1), 4)
 	moveNorth(outlets[76:77], 107.195)
 
 	require.Contains(t, f.applyComplete(outlets...).Held[0].String(), "iocl-77: moves 111.2 km, to 14.00000, 76.00000")
@@ -100,39 +100,39 @@ func TestLongestMoveIsAnExample(t *testing.T) {
 
 func TestNewOutletsAreNeverHeld(t *testing.T) {
 	f := newFixture(t)
-	require.Empty(t, f.applyComplete(newMarket(40, 0)...).Held)
+	require.Empty(t, f.applyComplete(newMixedOutlets(40, 0)...).Held)
 
 	require.Empty(t, f.applyPartial(newOutlets(201, 260, 1, "XP100")...).Held)
 }
 
 func TestStateWideListingsAreWithheldAndNotHeld(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(10, 0)...)
+	f.applyComplete(newMixedOutlets(10, 0)...)
 
-	require.Empty(t, f.applyComplete(newMarket(190, 1)...).Held)
+	require.Empty(t, f.applyComplete(newMixedOutlets(190, 1)...).Held)
 }
 
 func TestLostListingKeepsItsAgeWhileTheRestOfTheRunApplies(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
 
-	f.applyComplete(newMarket(0, 1)...)
+	f.applyComplete(newMixedOutlets(0, 1)...)
 
 	require.Equal(t, []string{"XP100 2026-01-01", "Petrol 2026-01-02"}, f.formatProducts("iocl-1"))
 }
 
 func TestGainedListingIsNotStoredWhileHeld(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
 
-	f.applyComplete(newMarket(90, 1)...)
+	f.applyComplete(newMixedOutlets(90, 1)...)
 
 	require.Equal(t, 20, f.countPublishedXP100())
 }
 
 func TestHeldPriceKeepsItsValueAndAge(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
 	expected := *f.getStation("iocl-1").FindLocatorProduct("XP100")
 
 	f.applyPartial(setPrices(newOutlets(1, 20, 1, "XP100", "Petrol"), 221)...)
@@ -147,16 +147,16 @@ func TestOtherBrandIsNotHeld(t *testing.T) {
 		outlet.Brand = station.BrandHPCL
 		return outlet
 	}
-	f.applyComplete(append(newMarket(20, 0), newHPOutlet(0, "XP100"))...)
+	f.applyComplete(append(newMixedOutlets(20, 0), newHPOutlet(0, "XP100"))...)
 
-	f.applyComplete(append(newMarket(0, 1), newHPOutlet(1, "Petrol"))...)
+	f.applyComplete(append(newMixedOutlets(0, 1), newHPOutlet(1, "Petrol"))...)
 
 	require.Equal(t, []string{"Petrol 2026-01-02"}, f.formatProducts("hpcl-1"))
 }
 
 func TestRetirementOfTheSpecialtyOutletsIsHeldOnce(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
 
 	f.applyComplete(newOutlets(21, 200, 100, "Petrol")...)
 	f.applyComplete(newOutlets(21, 200, 107, "Petrol")...)
@@ -167,10 +167,10 @@ func TestRetirementOfTheSpecialtyOutletsIsHeldOnce(t *testing.T) {
 
 func TestPinsThatMoveTwiceStayWhereTheyWere(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(0, 0)...)
+	f.applyComplete(newMixedOutlets(0, 0)...)
 
-	f.applyComplete(moveNorth(newMarket(0, 1), 4)...)
-	summary := f.applyComplete(moveNorth(newMarket(0, 2), 8)...)
+	f.applyComplete(moveNorth(newMixedOutlets(0, 1), 4)...)
+	summary := f.applyComplete(moveNorth(newMixedOutlets(0, 2), 8)...)
 
 	require.Zero(t, f.getOffsetKm())
 	require.Zero(t, summary.Moved)
@@ -178,10 +178,10 @@ func TestPinsThatMoveTwiceStayWhereTheyWere(t *testing.T) {
 
 func TestSmallMovesAddUpFromTheAcceptedPosition(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(0, 0)...)
-	f.applyComplete(moveNorth(newMarket(0, 1), 0.4)...)
+	f.applyComplete(newMixedOutlets(0, 0)...)
+	f.applyComplete(moveNorth(newMixedOutlets(0, 1), 0.4)...)
 
-	summary := f.applyComplete(moveNorth(newMarket(0, 2), 0.8)...)
+	summary := f.applyComplete(moveNorth(newMixedOutlets(0, 2), 0.8)...)
 
 	require.Equal(t, []string{"IndianOil: 200 of 200 pins would move, by a median of 0.8 km and at most 0.8 km"}, listDescriptions(summary.Held))
 }
@@ -199,18 +199,18 @@ func TestOnePinThatMoves4KmTwiceWaitsForReview(t *testing.T) {
 
 func TestRecurringFaultUpdatesItsPendingChange(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
-	f.applyComplete(newMarket(5, 1)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
+	f.applyComplete(newMixedOutlets(5, 1)...)
 
-	f.applyComplete(newMarket(0, 2)...)
+	f.applyComplete(newMixedOutlets(0, 2)...)
 
 	require.Equal(t, []string{"IndianOil: XP100 would lose 20 of its 20 listings"}, listDescriptions(f.listPendingChanges()))
 }
 
 func TestSmallRunCannotApplyAPendingLoss(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
-	f.applyComplete(newMarket(0, 1)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
+	f.applyComplete(newMixedOutlets(0, 1)...)
 
 	f.applyPartial(newOutlets(1, 3, 2, "Petrol")...)
 
@@ -219,10 +219,10 @@ func TestSmallRunCannotApplyAPendingLoss(t *testing.T) {
 
 func TestRepeatedRunReportsItsPendingChangeAgain(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
-	first := f.applyComplete(newMarket(0, 1)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
+	first := f.applyComplete(newMixedOutlets(0, 1)...)
 
-	repeated := f.applyComplete(newMarket(0, 1)...)
+	repeated := f.applyComplete(newMixedOutlets(0, 1)...)
 
 	require.Len(t, repeated.Held, 1)
 	require.Equal(t, first.Held[0].Revision, repeated.Held[0].Revision)
@@ -230,27 +230,27 @@ func TestRepeatedRunReportsItsPendingChangeAgain(t *testing.T) {
 
 func TestOlderRunLeavesAPendingChangeAndDoesNotReportIt(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
-	f.applyComplete(newMarket(0, 1)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
+	f.applyComplete(newMixedOutlets(0, 1)...)
 
-	require.Empty(t, f.applyComplete(newMarket(20, 0)...).Held)
+	require.Empty(t, f.applyComplete(newMixedOutlets(20, 0)...).Held)
 	require.Len(t, f.listPendingChanges(), 1)
 }
 
 func TestGoodRunSupersedesAPendingChange(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
-	f.applyComplete(newMarket(0, 1)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
+	f.applyComplete(newMixedOutlets(0, 1)...)
 
-	require.Empty(t, f.applyComplete(newMarket(20, 2)...).Held)
+	require.Empty(t, f.applyComplete(newMixedOutlets(20, 2)...).Held)
 	require.Empty(t, f.listPendingChanges())
 }
 
 func TestDryRunPrintsAChangeAndDoesNotStoreIt(t *testing.T) {
 	f := newFixture(t)
-	f.applyComplete(newMarket(20, 0)...)
+	f.applyComplete(newMixedOutlets(20, 0)...)
 
-	summary := f.applyRun(ingest.Run{Outlets: newMarket(0, 1), DryRun: true})
+	summary := f.applyRun(ingest.Run{Outlets: newMixedOutlets(0, 1), DryRun: true})
 
 	require.Contains(t, summary.String(), "Held for a maintainer: IndianOil: XP100 would lose 20 of its 20 listings\n  iocl-1: XP100 is no longer listed\n")
 	require.Empty(t, f.listPendingChanges())
@@ -267,7 +267,7 @@ func TestSmallRunCannotApplyPendingPrices(t *testing.T) {
 
 func TestSmallRunCannotApplyPendingMoves(t *testing.T) {
 	f := newFixture(t)
-	f.holdChange(moveNorth(newMarket(20, 1), 4))
+	f.holdChange(moveNorth(newMixedOutlets(20, 1), 4))
 
 	f.applyPartial(moveNorth(newOutlets(1, 3, 2, "XP100", "Petrol"), 4)...)
 

@@ -114,7 +114,7 @@ func markStations(ctx context.Context, tx *storage.Store, stored, stations []sta
 	markSharedPhones(stations)
 	markPriceOutliers(stations)
 	markMisplacedStations(stations)
-	markDelistedStations(stored, stations, overlay, now)
+	markE20Changes(stored, stations, overlay, now)
 	return nil
 }
 
