@@ -43,15 +43,16 @@ func (m *manualMerger) checkIdentity(row *manual.Row, target *station.Station) *
 	if row.Brand != "" && row.Brand != target.Brand {
 		return refuseCell(row, manual.ColumnBrand, "%s has the brand %s: correct the ID or the brand", target.ID, target.Brand.DisplayName())
 	}
+	const tooFarFormat = "%s is %.0f km from this position: correct the ID or the position"
 	position := row.Details.Position
 	distanceKm := min(target.Position.DistanceKm(position), m.getCorrected(target).Position.DistanceKm(position))
 	switch {
 	case position == station.Position{} || distanceKm <= station.MaxMoveKm:
 		return nil
 	case target.SourceKind == station.SourceManual:
-		return m.refuseUnlessConfirmed(row, manual.ColumnLatitude, "%s is %.0f km from this position: correct the ID or the position", target.ID, distanceKm)
+		return m.refuseUnlessConfirmed(row, manual.ColumnLatitude, tooFarFormat, target.ID, distanceKm)
 	default:
-		return refuseCell(row, manual.ColumnLatitude, "%s is %.0f km from this position: correct the ID or the position", target.ID, distanceKm)
+		return refuseCell(row, manual.ColumnLatitude, tooFarFormat, target.ID, distanceKm)
 	}
 }
 
