@@ -1,13 +1,11 @@
 package review
 
 import (
-	"net/http"
 	"slices"
 
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/correction"
-	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/plausibility"
 	"sahifuel/server/internal/spatial"
 	"sahifuel/server/internal/station"
@@ -37,12 +35,7 @@ func (pair duplicate) isUndecided() bool {
 }
 
 func (h *handlers) showDuplicates(c *gin.Context) error {
-	pairs, err := h.listDuplicates(c)
-	if err != nil {
-		return err
-	}
-	shown := paging.Paginate(pairs, getPageNumber(c))
-	return h.renderPage(c, http.StatusOK, page{Name: "duplicates", Title: "Likely duplicates", Pagination: shown.Pagination, Content: shown.Items})
+	return renderItemList(h, c, page{Name: "duplicates", Title: "Likely duplicates"}, h.listDuplicates)
 }
 
 type countAtRevision struct {

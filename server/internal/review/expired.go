@@ -2,14 +2,12 @@ package review
 
 import (
 	"context"
-	"net/http"
 	"slices"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"sahifuel/server/internal/correction"
-	"sahifuel/server/internal/paging"
 	"sahifuel/server/internal/station"
 	"sahifuel/server/internal/storage"
 )
@@ -23,12 +21,7 @@ type expiredListing struct {
 }
 
 func (h *handlers) showExpired(c *gin.Context) error {
-	listings, err := h.listExpired(c)
-	if err != nil {
-		return err
-	}
-	shown := paging.Paginate(listings, getPageNumber(c))
-	return h.renderPage(c, http.StatusOK, page{Name: "expired", Title: "Expired listings", Pagination: shown.Pagination, Content: shown.Items})
+	return renderItemList(h, c, page{Name: "expired", Title: "Expired listings"}, h.listExpired)
 }
 
 func (h *handlers) listExpired(c *gin.Context) ([]expiredListing, error) {

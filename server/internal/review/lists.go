@@ -41,12 +41,7 @@ func (h *handlers) showReports(c *gin.Context) error {
 }
 
 func (h *handlers) showMoved(c *gin.Context) error {
-	views, err := h.listMovedStations(c)
-	if err != nil {
-		return err
-	}
-	shown := paging.Paginate(views, getPageNumber(c))
-	return h.renderPage(c, http.StatusOK, page{Name: "moved", Title: "Moved stations", Pagination: shown.Pagination, Content: shown.Items})
+	return renderItemList(h, c, page{Name: "moved", Title: "Moved stations"}, h.listMovedStations)
 }
 
 // listMovedStations returns the stations whose move awaits a decision, those with E0 or flex fuel first.
@@ -94,6 +89,17 @@ func (h *handlers) renderStationList(c *gin.Context, shown page, ids paging.Page
 	if shown.Content, err = loadStationViews(c, h.store, ids.Items); err != nil {
 		return err
 	}
+	return h.renderPage(c, http.StatusOK, shown)
+}
+
+// renderItemList renders the requested page of the items that list returns.
+func renderItemList[Item any](h *handlers, c *gin.Context, shown page, list func(*gin.Context) ([]Item, error)) error {
+	items, err := list(c)
+	if err != nil {
+		return err
+	}
+	itemPage := paging.Paginate(items, getPageNumber(c))
+	shown.Pagination, shown.Content = itemPage.Pagination, itemPage.Items
 	return h.renderPage(c, http.StatusOK, shown)
 }
 
