@@ -85,7 +85,7 @@ func RegisterRoutes(router gin.IRouter, settings config.Review, store *storage.S
 }
 
 func setSecurityHeaders(c *gin.Context) {
-	c.Header("Content-Security-Policy", formatSecurityPolicy())
+	c.Header("Content-Security-Policy", contentSecurityPolicy)
 	c.Header("X-Content-Type-Options", "nosniff")
 	c.Header("Cache-Control", "no-store")
 	// With no-referrer, browsers send "Origin: null", which the cross-origin check refuses over plain HTTP.

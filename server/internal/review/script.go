@@ -14,6 +14,8 @@ import (
 //go:embed unsaved_input.js
 var unsavedInputScript template.JS
 
+var contentSecurityPolicy = formatSecurityPolicy()
+
 // formatSecurityPolicy allows unsavedInputScript by its hash, so that no other script can run.
 func formatSecurityPolicy() string {
 	digest := sha256.Sum256([]byte(unsavedInputScript))
