@@ -99,5 +99,5 @@ func resolveInBulk(c *gin.Context, tx *storage.Store) (result actionResult, err 
 	if created.ReportCount == 0 {
 		return actionResult{}, errInvalidForm
 	}
-	return describeResult(ctx, tx, &created)
+	return buildActionResult(ctx, tx, &created)
 }

@@ -35,7 +35,7 @@ func createCorrection(c *gin.Context, tx *storage.Store) (actionResult, error) {
 	if err := apply(); err != nil {
 		return actionResult{}, err
 	}
-	return describeResult(d.ctx, tx, &d.created)
+	return buildActionResult(d.ctx, tx, &d.created)
 }
 
 func newCorrection(c *gin.Context, kind correction.Kind) correction.Correction {
@@ -54,7 +54,7 @@ func undoCorrection(c *gin.Context, tx *storage.Store) (actionResult, error) {
 	if isStale(c, entry.GetDigest()) || !entry.CanUndo() {
 		return actionResult{}, conflictError{staleStationMessage}
 	}
-	result, err := describeResult(ctx, tx, &entry.Correction)
+	result, err := buildActionResult(ctx, tx, &entry.Correction)
 	if err != nil {
 		return actionResult{}, err
 	}
@@ -64,9 +64,9 @@ func undoCorrection(c *gin.Context, tx *storage.Store) (actionResult, error) {
 	return result, tx.UndoCorrection(ctx, entry.ID, c.GetString(maintainerKey), time.Now())
 }
 
-// describeResult spares the servers a reload when saving or undoing c cannot change a payload.
+// buildActionResult sets ChangesFeed, which reloads the feed, unless c erases a note or dismisses no evidence.
 // Call it while c's reports are resolved.
-func describeResult(ctx context.Context, tx *storage.Store, c *correction.Correction) (result actionResult, err error) {
+func buildActionResult(ctx context.Context, tx *storage.Store, c *correction.Correction) (result actionResult, err error) {
 	result.CorrectionID = c.ID
 	if c.IsDismissal() {
 		result.ChangesFeed, err = tx.HasResolvedEvidence(ctx, c.ID)

@@ -27,7 +27,7 @@ type correctionForm struct {
 	OtherDigest string `form:"other_seen"`
 }
 
-// decision is a form on its way to becoming a correction of target, which is as the form's page showed it.
+// decision converts form into a correction of target, whose digest matches the form's.
 // Each handler fills created and saves it, or returns a *rejection.
 type decision struct {
 	ctx     context.Context
@@ -43,12 +43,12 @@ type rejection struct {
 	Message string
 	// IsConflict is true when the action does not apply to the station, and false when Value needs attention.
 	IsConflict bool
-	// Question is set when the maintainer may confirm Value.
-	Question *question
+	// ConfirmButton is set when the maintainer may confirm Value.
+	ConfirmButton *confirmButton
 }
 
-// question is the button that confirms a value.
-type question struct {
+// confirmButton submits Value as correctionForm.Confirmed.
+type confirmButton struct {
 	Label string
 	Value string
 }

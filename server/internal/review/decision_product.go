@@ -28,7 +28,7 @@ func (d *decision) correctProduct() (err error) {
 	return d.tx.ClearConfirmations(d.ctx, &d.created, time.UnixMilli(d.form.ShownAtMs))
 }
 
-// parsePrice returns zero for an optional field that is empty. It drops no typed price in silence.
+// parsePrice returns zero for an optional field that is empty. It rejects a price for a kind that saves none.
 func (d *decision) parsePrice() (station.Paise, error) {
 	kind := d.form.Kind
 	if strings.TrimSpace(d.form.Value) == "" && kind != correction.KindSetPrice {

@@ -9,7 +9,7 @@ import (
 	"sahifuel/server/internal/plausibility"
 )
 
-// maxUnconfirmedMoveKm lets a pin cross the road or the junction without a question.
+// maxUnconfirmedMoveKm is the largest change of position that is saved without confirmation.
 const maxUnconfirmedMoveKm = 1
 
 func (d *decision) setName() error {
@@ -49,14 +49,14 @@ func (d *decision) setPosition() (err error) {
 	}
 	distanceKm := d.target.Position.DistanceKm(d.created.Position)
 	if distanceKm > maxUnconfirmedMoveKm && d.form.Confirmed != d.created.Position.String() {
-		return d.questionPosition(formatDistance(distanceKm))
+		return d.rejectDistantPosition(formatDistance(distanceKm))
 	}
 	return d.saveCorrection()
 }
 
-// questionPosition refuses an implausible position, and asks about any other. It refuses nothing for a
-// station whose current position is implausible too, since its city or PIN code may be what is wrong.
-func (d *decision) questionPosition(distance string) error {
+// rejectDistantPosition adds a ConfirmButton unless the new position is implausible. It always adds one
+// for a station whose current position is implausible too, since its city or PIN code may be wrong.
+func (d *decision) rejectDistantPosition(distance string) error {
 	stations, err := d.tx.ListStations(d.ctx)
 	if err != nil {
 		return err
@@ -70,5 +70,5 @@ func (d *decision) questionPosition(distance string) error {
 			return d.rejectValue(message + " Check both numbers.")
 		}
 	}
-	return &rejection{form: d.form, Message: message, Question: &question{"Move it " + distance, d.created.Position.String()}}
+	return &rejection{form: d.form, Message: message, ConfirmButton: &confirmButton{"Move it " + distance, d.created.Position.String()}}
 }

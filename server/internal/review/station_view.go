@@ -35,10 +35,10 @@ type stationView struct {
 // field is the state of a form's text input.
 type field struct {
 	// IsRejected is true when the page answers this field's form. Value is then what was typed.
-	IsRejected bool
-	Value      string
-	Error      string
-	Question   *question
+	IsRejected    bool
+	Value         string
+	Error         string
+	ConfirmButton *confirmButton
 }
 
 // GetURL returns the path of the station's page.
@@ -80,7 +80,7 @@ func (v *stationView) GetField(productName string, kinds ...correction.Kind) fie
 	if r.IsConflict {
 		return field{IsRejected: r.form.Value != "", Value: r.form.Value}
 	}
-	return field{true, r.form.Value, r.Message, r.Question}
+	return field{true, r.form.Value, r.Message, r.ConfirmButton}
 }
 
 // ListHistory returns the station's corrections, newest first.
