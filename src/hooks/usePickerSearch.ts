@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { FILTER_GRADES } from '../domain/filter';
 import type { Place } from '../domain/search/places';
-import { getTermText } from '../domain/search/searchQuery';
 import {
   findSubmittedPlace,
   searchStations,
@@ -11,7 +10,7 @@ import {
 } from '../domain/search/stationSearch';
 import type { StationSelection } from '../domain/stationIndex/stationIndex';
 import { useStores, useStoreValue } from './useAppContext';
-import { getSearchCentre, usePlaceIndex } from './usePlaceSearch';
+import { createPlaceQuery, getSearchCentre, usePlaceIndex } from './usePlaceSearch';
 
 interface PickerSearch {
   query: string;
@@ -44,7 +43,7 @@ export function usePickerSearch(initialQuery: string): PickerSearch {
     Keyboard.dismiss();
     // A state is an area and not a point, and its name selects its stations.
     setField({
-      query: `${getTermText(field.query)} ${place.name}`.trim(),
+      query: createPlaceQuery(field.query, place),
       chosenPlace: place.kind === 'state' ? null : place,
     });
   }

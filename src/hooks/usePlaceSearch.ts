@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
 import type { Coordinates } from '../domain/geo';
-import type { PlaceIndex } from '../domain/search/places';
+import type { Place, PlaceIndex } from '../domain/search/places';
+import { getTermText } from '../domain/search/searchQuery';
 import { type Stores, useStoreValue } from './useAppContext';
 
 /** From this zoom, the map shows one city or a few districts. */
@@ -20,4 +21,9 @@ export function usePlaceIndex(isNeeded: boolean): PlaceIndex | null {
 export function getSearchCentre({ preferences, location }: Stores): Coordinates | null {
   const viewport = preferences.getState().lastViewport;
   return viewport && viewport.zoom >= MIN_LOCAL_ZOOM ? viewport : location.getState().position;
+}
+
+/** The brand and product words of `query`, followed by the name of `place`. */
+export function createPlaceQuery(query: string, place: Place): string {
+  return `${getTermText(query)} ${place.name}`.trim();
 }

@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import type { Coordinates } from '../domain/geo';
 import type { Place } from '../domain/search/places';
-import { getTermText } from '../domain/search/searchQuery';
 import {
   findSubmittedPlace,
   searchStations,
@@ -11,7 +10,7 @@ import {
   type SearchResult,
 } from '../domain/search/stationSearch';
 import { useStores, useStoreValue } from './useAppContext';
-import { getSearchCentre, usePlaceIndex } from './usePlaceSearch';
+import { createPlaceQuery, getSearchCentre, usePlaceIndex } from './usePlaceSearch';
 import type { StationFinder } from './useStationFinder';
 
 export interface StationSearch extends SearchResult {
@@ -63,7 +62,7 @@ export function useStationSearch(finder: StationFinder): StationSearch {
   function choosePlace(place: Place): void {
     close();
     void stores.recentPlaces.getState().add([place]);
-    const filter = { grades, hideLow, query: `${getTermText(fieldText)} ${place.name}`.trim() };
+    const filter = { grades, hideLow, query: createPlaceQuery(fieldText, place) };
     // A state is an area and not a point, unless it has no station to show.
     const stateBounds = place.kind === 'state' && stations.select(filter, today).getBounds();
     if (stateBounds) {
