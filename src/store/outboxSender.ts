@@ -26,7 +26,9 @@ export function createOutboxSender(
   /** The submissions that get one attempt before their delay has elapsed. */
   const expeditedIds = new Set<string>();
 
-  async function expedite(isSelected: (submission: Submission) => boolean): Promise<void> {
+  async function expediteSubmissions(
+    isSelected: (submission: Submission) => boolean,
+  ): Promise<void> {
     for (const submission of await stored.read()) {
       if (submission.status === 'queued' && isSelected(submission))
         expeditedIds.add(submission.localId);
@@ -34,7 +36,7 @@ export function createOutboxSender(
   }
 
   const expediteRetries = (): Promise<void> =>
-    expedite((entry) => !isUndoPending(entry, Date.now()));
+    expediteSubmissions((entry) => !isUndoPending(entry, Date.now()));
 
   function isDue(submission: Submission): boolean {
     if (submission.status === 'queued' && expeditedIds.has(submission.localId)) return true;
@@ -74,6 +76,8 @@ export function createOutboxSender(
     sendDue,
     sendRetries: () => attemptStorage(expediteRetries()).then(sendDue),
     sendUndoPending: () =>
-      attemptStorage(expedite((entry) => isUndoPending(entry, Date.now()))).then(sendDue),
+      attemptStorage(expediteSubmissions((entry) => isUndoPending(entry, Date.now()))).then(
+        sendDue,
+      ),
   };
 }

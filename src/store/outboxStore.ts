@@ -72,7 +72,7 @@ export function createOutboxStore(
   client: FeedClient,
   network: StoreApi<NetworkState>,
 ): StoreApi<OutboxState> {
-  function createBase(station: StationReference): BaseSubmission {
+  function createBaseSubmission(station: StationReference): BaseSubmission {
     return {
       localId: createUuid(),
       stationId: station.id,
@@ -88,7 +88,7 @@ export function createOutboxStore(
 
   function createReport({ station, reason, product, note }: ReportInput): Report {
     return {
-      ...createBase(station),
+      ...createBaseSubmission(station),
       kind: 'report',
       reason,
       grade: product?.grade ?? null,
@@ -101,7 +101,7 @@ export function createOutboxStore(
     const { grade, productName } = product;
     const answer: Submission =
       kind === 'available'
-        ? { ...createBase(station), kind: 'confirmation', grade, productName }
+        ? { ...createBaseSubmission(station), kind: 'confirmation', grade, productName }
         : createReport({ station, reason: 'grade_not_available', product, note: null });
     return { ...answer, delay: { startMs: Date.now(), durationMs: UNDO_DURATION_MS } };
   }
@@ -111,7 +111,9 @@ export function createOutboxStore(
     const sender = createOutboxSender(stored, client, network);
 
     /** `add` puts the entry that it queues, if any, first. */
-    async function submit(add: (submissions: Submission[]) => Submission[]): Promise<SubmitResult> {
+    async function enqueueSubmission(
+      add: (submissions: Submission[]) => Submission[],
+    ): Promise<SubmitResult> {
       const change = await stored.update(add).catch(() => null);
       if (!change) return { outcome: 'storageFailed' };
       const [newest] = change.value;
@@ -138,12 +140,12 @@ export function createOutboxStore(
       },
 
       submitReport: (input) =>
-        submit((submissions) => addFormEntry(submissions, createReport(input))),
+        enqueueSubmission((submissions) => addFormEntry(submissions, createReport(input))),
 
       submitFind: ({ station, productName, note }) =>
-        submit((submissions) =>
+        enqueueSubmission((submissions) =>
           addFormEntry(submissions, {
-            ...createBase(station),
+            ...createBaseSubmission(station),
             kind: 'find',
             productName,
             note: normalizeNote(note),
@@ -151,7 +153,7 @@ export function createOutboxStore(
         ),
 
       submitAnswer: (input) =>
-        submit((submissions) =>
+        enqueueSubmission((submissions) =>
           addAnswer(submissions, createAnswer(input), input.product, input.kind),
         ),
 

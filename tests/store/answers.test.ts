@@ -15,21 +15,21 @@ const UNDO_DURATION_MS = 6_000;
 const HEBBAL = STATIONS[2];
 const [SPEED_100, E85] = HEBBAL.products;
 
-const answer = (app, kind, product = SPEED_100) =>
+const submitAnswer = (app, kind, product = SPEED_100) =>
   app.outbox.getState().submitAnswer({ station: HEBBAL, product, kind });
 
-async function answerAndWait(app, kind, product = SPEED_100) {
-  const result = await answer(app, kind, product);
+async function submitAnswerAndWait(app, kind, product = SPEED_100) {
+  const result = await submitAnswer(app, kind, product);
   await advanceTime(UNDO_DURATION_MS + 100);
   return result;
 }
 
-const listStored = (app) =>
+const listStoredReasons = (app) =>
   [...app.server.submissions.values()].map(({ reason }) => reason ?? 'confirmation');
 
 test('"It was out" sends a report on the product', async () => {
   const app = await launchApp();
-  await answerAndWait(app, 'unavailable');
+  await submitAnswerAndWait(app, 'unavailable');
   expect([...app.server.submissions.values()]).toEqual([
     {
       localId: expect.any(String),
@@ -45,86 +45,94 @@ test('"It was out" sends a report on the product', async () => {
 
 test.each(['available', 'unavailable'])('an undone answer of %s is never sent', async (kind) => {
   const app = await launchApp();
-  const { localId } = await answer(app, kind);
+  const { localId } = await submitAnswer(app, kind);
   await advanceTime(UNDO_DURATION_MS - 1);
   const { outcome } = await app.outbox.getState().deleteSubmission(localId);
   await advanceTime(DAY_DURATION_MS);
-  expect([outcome, listStored(app)]).toEqual(['deleted', []]);
+  expect([outcome, listStoredReasons(app)]).toEqual(['deleted', []]);
 });
 
 test('a successful request does not shorten the time for Undo', async () => {
   const app = await launchApp();
-  await answer(app, 'unavailable');
+  await submitAnswer(app, 'unavailable');
   await awaitWithTimers(app.feed.getState().refresh());
-  expect(listStored(app)).toEqual([]);
+  expect(listStoredReasons(app)).toEqual([]);
 });
 
 test('leaving the app sends an answer at once', async () => {
   const app = await launchApp();
-  await answer(app, 'unavailable');
+  await submitAnswer(app, 'unavailable');
   app.services.lifecycle.set(false);
   await advanceTime();
-  expect(listStored(app)).toEqual(['grade_not_available']);
+  expect(listStoredReasons(app)).toEqual(['grade_not_available']);
 });
 
 test('an answer survives process termination during the time for Undo', async () => {
   const firstRun = await launchApp();
-  await answer(firstRun, 'available');
+  await submitAnswer(firstRun, 'available');
   const app = await relaunchApp(firstRun);
   await advanceTime(UNDO_DURATION_MS);
-  expect(listStored(app)).toEqual(['confirmation']);
+  expect(listStoredReasons(app)).toEqual(['confirmation']);
 });
 
 test('a double tap stores one answer', async () => {
   const app = await launchApp();
-  const results = await Promise.all([answer(app, 'unavailable'), answer(app, 'unavailable')]);
+  const results = await Promise.all([
+    submitAnswer(app, 'unavailable'),
+    submitAnswer(app, 'unavailable'),
+  ]);
   expect(results.map(({ outcome }) => outcome)).toEqual(['sending', 'limited']);
 });
 
 test('the opposite answer, within the time for Undo, is the only one sent', async () => {
   const app = await launchApp();
-  await answer(app, 'available');
-  await answerAndWait(app, 'unavailable');
-  expect(listStored(app)).toEqual(['grade_not_available']);
+  await submitAnswer(app, 'available');
+  await submitAnswerAndWait(app, 'unavailable');
+  expect(listStoredReasons(app)).toEqual(['grade_not_available']);
 });
 
 test('every change of answer during a day is sent', async () => {
   const app = await launchApp();
-  for (const kind of ['unavailable', 'available', 'unavailable']) await answerAndWait(app, kind);
-  expect(listStored(app)).toEqual(['grade_not_available', 'confirmation', 'grade_not_available']);
+  for (const kind of ['unavailable', 'available', 'unavailable'])
+    await submitAnswerAndWait(app, kind);
+  expect(listStoredReasons(app)).toEqual([
+    'grade_not_available',
+    'confirmation',
+    'grade_not_available',
+  ]);
 });
 
 test('two products of one station can both be out', async () => {
   const app = await launchApp();
-  await answerAndWait(app, 'unavailable', SPEED_100);
-  await answerAndWait(app, 'unavailable', E85);
-  expect(listStored(app)).toHaveLength(2);
+  await submitAnswerAndWait(app, 'unavailable', SPEED_100);
+  await submitAnswerAndWait(app, 'unavailable', E85);
+  expect(listStoredReasons(app)).toHaveLength(2);
 });
 
 test('a confirmation is allowed again after midnight in India', async () => {
   const app = await launchApp();
-  await answerAndWait(app, 'available');
+  await submitAnswerAndWait(app, 'available');
   await advanceTime(DAY_DURATION_MS / 2);
-  expect((await answer(app, 'available')).outcome).toBe('sending');
+  expect((await submitAnswer(app, 'available')).outcome).toBe('sending');
 });
 
 test('repeating a failed answer sends that one', async () => {
   const app = await launchApp();
   app.server.status = 400;
-  const { localId } = await answerAndWait(app, 'available');
+  const { localId } = await submitAnswerAndWait(app, 'available');
   app.server.status = 200;
-  await answerAndWait(app, 'available');
+  await submitAnswerAndWait(app, 'available');
   expect([...app.server.submissions.keys()]).toEqual([localId]);
 });
 
 test('repeating an answer deleted after a lost response stores no second row', async () => {
   const app = await launchApp();
   const lossSpy = loseResponses(app.server);
-  const { localId } = await answerAndWait(app, 'unavailable');
+  const { localId } = await submitAnswerAndWait(app, 'unavailable');
   await app.outbox.getState().deleteSubmission(localId);
   lossSpy.mockRestore();
-  await answerAndWait(app, 'unavailable');
-  expect([listStored(app), app.outbox.getState().submissions[0].status]).toEqual([
+  await submitAnswerAndWait(app, 'unavailable');
+  expect([listStoredReasons(app), app.outbox.getState().submissions[0].status]).toEqual([
     ['grade_not_available'],
     'sent',
   ]);
