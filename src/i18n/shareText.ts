@@ -15,8 +15,8 @@ function formatProduct(product: Product, { t, language }: I18n): string {
     pricePerLitre === null
       ? t('station.noPrice')
       : formatPrice(pricePerLitre) + t('units.perLitre'),
-    isPriceOlder && t('share.priceOf', { date: formatDate(priceUpdatedAt, language) }),
-    t('share.verified', { date: formatDate(lastVerifiedAt, language) }),
+    isPriceOlder && t('station.priceDate', { date: formatDate(priceUpdatedAt, language) }),
+    t('station.verifiedOn', { date: formatDate(lastVerifiedAt, language) }),
   );
 }
 
