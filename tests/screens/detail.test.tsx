@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createServices, launchApp } from '../support/renderApp';
+import { createServices, launchApp, launchOnKaveri } from '../support/renderApp';
 import { expectText, openSheet, press, pressToastAction } from '../support/userActions';
-
-const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
 
 test('the detail shows the address, each product’s price and date, the source and the caveat', async () => {
   await launchOnKaveri();

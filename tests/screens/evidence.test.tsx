@@ -6,7 +6,9 @@ import { createFixtureStations } from '../../dev/standIns/fixtureStations';
 import {
   advanceTime,
   createServices,
+  KAVERI_URL,
   launchApp,
+  launchOnKaveri,
   relaunchApp,
   resumeAfterDays,
   setConnected,
@@ -25,11 +27,8 @@ import {
 } from '../support/userActions';
 
 const UNDO_DURATION_MS = 6_000;
-const KAVERI_URL = '/station/iocl-900001';
 const GOT_IT = /^I got it: XP100/;
 const WAS_OUT = /^It was out: XP100/;
-
-const launchOnKaveri = () => launchApp(createServices(), KAVERI_URL);
 
 /** Another rider reported the first product of each of `names` as out today. */
 function launchWithOutages(names: string[], url = '/') {

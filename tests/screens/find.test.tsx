@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createServices, launchApp, setConnected } from '../support/renderApp';
+import { createServices, launchApp, launchOnKaveri, setConnected } from '../support/renderApp';
 import {
   chooseOption,
   enterNote,
@@ -15,8 +15,6 @@ import {
 } from '../support/userActions';
 
 const ENTRY = 'Found fuel we don’t list?';
-
-const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
 
 async function submitFind(productName: RegExp) {
   await press('This pump also sells…');

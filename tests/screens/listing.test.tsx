@@ -3,7 +3,14 @@ import { screen, within } from '@testing-library/react-native';
 import { createMemoryFeed } from '../../dev/standIns/memoryFeed';
 import { createFilterStore } from '../../src/store/filterStore';
 import { createPreferencesStore } from '../../src/store/preferencesStore';
-import { advanceTime, changeStation, createServices, launchApp } from '../support/renderApp';
+import {
+  advanceTime,
+  changeStation,
+  createServices,
+  KAVERI_URL,
+  launchApp,
+  launchOnKaveri,
+} from '../support/renderApp';
 import {
   expectNoText,
   expectText,
@@ -13,8 +20,6 @@ import {
   press,
   search,
 } from '../support/userActions';
-
-const KAVERI_URL = '/station/iocl-900001';
 
 function launchWithKaveri(changes, url = '/') {
   const stations = changeStation('Kaveri Fuels', changes);
@@ -127,7 +132,7 @@ describe('a price', () => {
   });
 
   test('as recent as its listing has no date of its own', async () => {
-    await launchApp(createServices(), KAVERI_URL);
+    await launchOnKaveri();
 
     expectNoText(/price of/);
   });
@@ -156,7 +161,7 @@ test('with low confidence hidden, the detail starts with the product of the card
 test.each([['1 Main Road, Bengaluru, Karnataka 560042'], ['+91 55509 00001']])(
   'pressing %s on the detail copies it',
   async (text) => {
-    const { copiedTexts } = await launchApp(createServices(), KAVERI_URL);
+    const { copiedTexts } = await launchOnKaveri();
 
     await press(text);
 
@@ -166,14 +171,14 @@ test.each([['1 Main Road, Bengaluru, Karnataka 560042'], ['+91 55509 00001']])(
 
 describe('the alternatives on the detail', () => {
   test('are the two nearest stations with the same grade, of any brand', async () => {
-    await launchApp(createServices(), KAVERI_URL);
+    await launchOnKaveri();
 
     expect(listStationNames()).toEqual(['Lalbagh Service Station', 'Hebbal Auto Centre']);
     expect(getStationLink('Lalbagh Service Station')).toHaveTextContent(/4\.8 km/);
   });
 
   test('open their own detail, and Back returns to the first', async () => {
-    await launchApp(createServices(), KAVERI_URL);
+    await launchOnKaveri();
     await openStation('Hebbal Auto Centre');
     expect(screen.getByRole('heading', { name: 'Hebbal Auto Centre' })).toBeOnTheScreen();
 

@@ -6,6 +6,7 @@ import {
   advanceTime,
   createServices,
   launchApp,
+  launchOnKaveri,
   omitStation,
   publishStations,
   relaunchApp,
@@ -34,7 +35,6 @@ import {
 
 const MINUTE_MS = 60_000;
 
-const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
 const getNoteField = () => screen.getByLabelText('Note (optional)');
 
 async function launchOnForm() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { advanceTime, createServices, launchApp } from '../support/renderApp';
+import { advanceTime, launchApp, launchOnKaveri } from '../support/renderApp';
 import { planTrip } from '../support/tripFixture';
 import {
   expectNoText,
@@ -11,8 +11,6 @@ import {
   press,
   pressElement,
 } from '../support/userActions';
-
-const launchOnKaveri = () => launchApp(createServices(), '/station/iocl-900001');
 
 async function removeSavedStation() {
   await launchOnKaveri();

@@ -13,6 +13,8 @@ import './nativeStyles';
 const START_TIME = new Date('2027-01-10T06:30:00Z');
 const STATIONS = createFixtureStations('2027-01-10');
 
+export const KAVERI_URL = '/station/iocl-900001';
+
 beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
   // The test renderer has no native tags, and a bottom sheet warns about a scroll view without one.
@@ -64,6 +66,11 @@ export async function launchApp(services = createServices(), initialUrl = '/') {
   createPreferencesStore(services.storage).getState().acknowledgeCaveats();
   await advanceTime();
   return renderApp(services, initialUrl);
+}
+
+/** Launches the app on the detail of the fixture's Kaveri Fuels. */
+export function launchOnKaveri() {
+  return launchApp(createServices(), KAVERI_URL);
 }
 
 /** Ends the app, then starts it on the same device. */
