@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { downloadPayloads } from '../../benchmarks/payloads';
 import { DEFAULT_GRADES } from '../../src/domain/filter';
 import { getDistanceKm } from '../../src/domain/geo';
 import { parseStationFeed } from '../../src/domain/payloads/feedParser';
@@ -8,10 +7,9 @@ import { parsePlaces } from '../../src/domain/payloads/placesParser';
 import { findSubmittedPlace, searchStations } from '../../src/domain/search/stationSearch';
 import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 import { runSteps } from '../../src/domain/steps';
-import { FeedServer } from './support/feedServer';
+import { buildRealPayloads } from './support/realPayloads';
 
 const datasetDirectory = process.env.OUTLET_DATASET_DIR;
-const SETUP_TIMEOUT_MS = 600_000;
 
 test.skip(
   !datasetDirectory || !process.env.POST_OFFICE_FILE,
@@ -23,15 +21,7 @@ let sources;
 
 // The app's search runs in Node, on the real server's payloads for the snapshot of 2026-10-03.
 test.beforeAll(async () => {
-  test.setTimeout(SETUP_TIMEOUT_MS);
-  const server = await FeedServer.create(process.env.PREVIEW_URL);
-  try {
-    await server.seed(datasetDirectory);
-    await server.start();
-    await expect(async () => (payloads = await downloadPayloads(server.url))).toPass();
-  } finally {
-    await server.dispose();
-  }
+  payloads = await buildRealPayloads(datasetDirectory);
   sources = {
     places: runSteps(parsePlaces(JSON.parse(payloads.placesText))),
     stations: createStationIndex(parseStationFeed(JSON.parse(payloads.feedText)).stations, []),

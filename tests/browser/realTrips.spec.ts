@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { downloadPayloads } from '../../benchmarks/payloads';
 import { getDistanceKm } from '../../src/domain/geo';
 import { E20PayloadParser } from '../../src/domain/payloads/e20PayloadParser';
 import { parseStationFeed } from '../../src/domain/payloads/feedParser';
@@ -10,11 +9,10 @@ import { createStationIndex } from '../../src/domain/stationIndex/stationIndex';
 import { runSteps } from '../../src/domain/steps';
 import { planTrip } from '../../src/domain/trip/planTrip';
 import type { RoutePlan } from '../../src/domain/trip/tripPlan';
-import { FeedServer } from './support/feedServer';
+import { buildRealPayloads } from './support/realPayloads';
 
 const OUTLET_DATASET_DIR = process.env.OUTLET_DATASET_DIR;
 const ROAD_DATA_FILE = process.env.ROAD_DATA_FILE;
-const SETUP_TIMEOUT_MS = 600_000;
 /** A city reaches this far from its centre. */
 const CITY_RADIUS_KM = 25;
 
@@ -28,29 +26,19 @@ let sources;
 
 // The app's planner runs in Node, on the real server's payloads. All tests share one import.
 test.beforeAll(async () => {
-  test.setTimeout(SETUP_TIMEOUT_MS);
-  const server = await FeedServer.create(process.env.PREVIEW_URL);
-  try {
-    await server.seed(OUTLET_DATASET_DIR);
-    await server.start();
-    await expect(async () => {
-      const { feedText, e20Lines, placesText, roads } = await downloadPayloads(server.url);
-      const e20Parser = new E20PayloadParser();
-      for (const line of e20Lines) e20Parser.parseLine(line);
-      places = runSteps(parsePlaces(JSON.parse(placesText)));
-      sources = {
-        roads: runSteps(parseRoads(roads.text)),
-        stations: createStationIndex(
-          parseStationFeed(JSON.parse(feedText)).stations,
-          e20Parser.getPayload().blocks,
-        ),
-        hasE20Data: true,
-        today: '2026-10-03',
-      };
-    }).toPass();
-  } finally {
-    await server.dispose();
-  }
+  const { feedText, e20Lines, placesText, roads } = await buildRealPayloads(OUTLET_DATASET_DIR);
+  const e20Parser = new E20PayloadParser();
+  for (const line of e20Lines) e20Parser.parseLine(line);
+  places = runSteps(parsePlaces(JSON.parse(placesText)));
+  sources = {
+    roads: runSteps(parseRoads(roads.text)),
+    stations: createStationIndex(
+      parseStationFeed(JSON.parse(feedText)).stations,
+      e20Parser.getPayload().blocks,
+    ),
+    hasE20Data: true,
+    today: '2026-10-03',
+  };
 });
 
 function findTown(name: string) {
