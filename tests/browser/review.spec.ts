@@ -17,11 +17,7 @@ test('a report accepted on the review page changes the open app, and Undo restor
   await app.launch();
   await app.openStation(STATION_NAME);
   await app.expectText('₹167.35');
-  await page.getByRole('button', { name: app.t('report.title') }).click();
-  await page.getByRole('radio', { name: app.t('report.reason.wrong_price') }).click();
-  await page.getByRole('checkbox', { name: 'XP100' }).last().click();
-  await page.getByRole('textbox', { name: app.t('report.noteTitle') }).fill(NOTE);
-  await page.getByRole('button', { name: app.t('report.submit') }).click();
+  await app.submitReport(app.t('report.reason.wrong_price'), NOTE, 'XP100');
 
   const reviewPage = await context.newPage();
   await reviewPage.goto(await issueSignInLink(feedServer.settings, 'Maintainer'));

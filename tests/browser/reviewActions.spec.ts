@@ -31,7 +31,7 @@ const getButton = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) }).first();
 
 /** Waits until `button` takes clicks, and returns a function that clicks where it is now. */
-async function aimAt(button: Locator) {
+async function prepareClick(button: Locator) {
   await button.hover();
   const { x, y, width, height } = (await button.boundingBox())!;
   return () => button.page().mouse.click(x + width / 2, y + height / 2);
@@ -42,7 +42,7 @@ const DOUBLE_CLICKS = {
   // The next page's animation clock is set by hand, so the machine's speed does not matter.
   'the next page loads between the clicks': async (button: Locator) => {
     const page = button.page();
-    const click = await aimAt(button);
+    const click = await prepareClick(button);
     const session = await page.context().newCDPSession(page);
     await session.send('Animation.enable');
     await session.send('Animation.setPlaybackRate', { playbackRate: 0 });
@@ -56,7 +56,7 @@ const DOUBLE_CLICKS = {
 
   'the second click comes before the response': async (button: Locator) => {
     const page = button.page();
-    const click = await aimAt(button);
+    const click = await prepareClick(button);
     const applied = new Promise((resolve) => {
       void page.route(
         '**/review/stations/*',

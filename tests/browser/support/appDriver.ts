@@ -40,9 +40,10 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     await page.mouse.up();
   }
 
-  async function submitReport(reason: string, note = '') {
+  async function submitReport(reason: string, note = '', productName?: string) {
     await press(t('report.title'));
     await page.getByRole('radio', { name: reason }).click();
+    if (productName) await page.getByRole('checkbox', { name: productName }).last().click();
     await page.getByRole('textbox', { name: t('report.noteTitle') }).fill(note);
     await press(t('report.submit'));
     await expectText(t('station.footer'));

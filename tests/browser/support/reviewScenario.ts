@@ -7,7 +7,6 @@ import { FIXED_OUTLETS } from '../../../dev/sample/fixedOutlets';
 import { generateOutlets } from '../../../dev/sample/generateOutlets';
 import { issueSignInLink } from '../../../dev/stack/stationfeed';
 import { toIndianDate } from '../../../src/domain/calendar';
-import { importExpiredListings } from './expiredScenario';
 import type { FeedServer } from './feedServer';
 
 const REPORTS = [
@@ -26,6 +25,17 @@ const REPORTS = [
 
 const MANUAL_CSV = `product,price,source,verified_on,brand,name,latitude,longitude,city
 E85,84.10,Visit,${toIndianDate(Date.now())},IndianOil,Neem Flex Point,12.9990,77.6600,Bengaluru`;
+
+/** Two manual listings that are over a year old. */
+const EXPIRED_CSV = `station_id,product,price,source,verified_on
+iocl-900005,E85,82.12,IndianOil press release,25/06/2025
+bpcl-0000900003,E100,,साइट विज़िट,14/08/2025`;
+
+async function importCsv(feedServer: FeedServer, csvText: string) {
+  const csvPath = test.info().outputPath('manual.csv');
+  await writeFile(csvPath, csvText);
+  await feedServer.runCommand('import-csv', csvPath);
+}
 
 /** Every HP outlet of one territory lists Power 100, so all 45 listings are withheld. */
 export function createAreaWideOutlets() {
@@ -51,9 +61,7 @@ async function fillQueues(page: Page, feedServer: FeedServer) {
   await submit('/finds', { stationId: 'hpcl-900002', productName: 'E85', note: 'New nozzle.' });
   await submit('/finds', { stationId: 'bpcl-0000900003', productName: 'Speed 100' });
 
-  const csvPath = test.info().outputPath('manual.csv');
-  await writeFile(csvPath, MANUAL_CSV);
-  await feedServer.runCommand('import-csv', csvPath);
+  await importCsv(feedServer, MANUAL_CSV);
   await feedServer.importOutlets([
     ...createAreaWideOutlets(),
     { ...FIXED_OUTLETS[1], lat: 13.1, ageDays: 1 },
@@ -147,7 +155,7 @@ export async function walkThroughReviewPages(
   await capture('finds', 'New nozzle.');
   await press('Publish E85');
   await capture('finds-published', 'E85 published');
-  await importExpiredListings(feedServer);
+  await importCsv(feedServer, EXPIRED_CSV);
   await openSection('expired');
   await capture('expired', 'Last checked 25 Jun 2025');
   await press('Still sold');
