@@ -1,4 +1,3 @@
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +7,10 @@ import type { Product, Station } from '../../domain/station';
 import { useAlternatives } from '../../hooks/useAlternatives';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRiderEvidenceLookup } from '../../hooks/useRiderEvidence';
-import { useStationActions } from '../../hooks/useStationActions';
 import { formatDistance } from '../../i18n/format';
+import { DirectionsButton } from '../station/DirectionsButton';
 import { StationLink } from '../station/StationLink';
 import { SuggestedStation } from '../station/SuggestedStation';
-import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 /** How many of the nearest stations are searched for one that is not reported out too. */
@@ -49,22 +47,13 @@ export function NextNearestStation({ station, product }: Props): ReactElement {
               distanceLabel={formatDistance(getDistanceKm(station, next.station), t)}
             />
           </StationLink>
-          <DirectionsButton station={next.station} />
+          <DirectionsButton
+            station={next.station}
+            label={t('evidence.goThere')}
+            accessibilityLabel={`${t('evidence.goThere')}: ${next.station.name}`}
+          />
         </>
       )}
     </View>
-  );
-}
-
-function DirectionsButton({ station }: { station: Station }): ReactElement {
-  const { t } = useTranslation();
-  const { openDirections } = useStationActions(station);
-  return (
-    <Button
-      icon={Navigation}
-      label={t('evidence.goThere')}
-      accessibilityLabel={`${t('evidence.goThere')}: ${station.name}`}
-      onPress={openDirections}
-    />
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Database from 'lucide-react-native/icons/database';
-import Navigation from 'lucide-react-native/icons/navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +11,10 @@ import type { Station } from '../../domain/station';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useNeedsE20Download } from '../../hooks/useNeedsE20Download';
 import { useSavedActions } from '../../hooks/useSavedActions';
-import { useStationActions } from '../../hooks/useStationActions';
+import { DirectionsButton } from '../station/DirectionsButton';
 import { StationLink } from '../station/StationLink';
 import { StationSummary } from '../station/StationSummary';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { SavedContact } from './SavedContact';
 
@@ -61,7 +59,6 @@ function ListedContent({
   removeButton,
 }: ContentProps & { station: Station }): ReactElement {
   const { t } = useTranslation();
-  const { openDirections } = useStationActions(station);
   const distanceLabel = useDistanceLabel(station);
   const removedNames = listRemovedProducts(saved, station);
   return (
@@ -81,11 +78,10 @@ function ListedContent({
         />
       )}
       <View className="flex-row items-center gap-2">
-        <Button
+        <DirectionsButton
           variant="tonal"
-          icon={Navigation}
+          station={station}
           label={t('station.directions')}
-          onPress={openDirections}
           className="flex-1"
         />
         {removeButton}

@@ -3,21 +3,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Gauge from 'lucide-react-native/icons/gauge';
 import MapIcon from 'lucide-react-native/icons/map';
-import Navigation from 'lucide-react-native/icons/navigation';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Station } from '../../domain/station';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices, useStoreValue } from '../../hooks/useAppContext';
-import { useStationActions } from '../../hooks/useStationActions';
 import type { RouteTrip } from '../../hooks/useTrip';
 import { formatDistance } from '../../i18n/format';
 import { getVerdictTitle, listVerdictParagraphs } from '../../i18n/tripLabels';
 import { E20Download } from '../e20/E20Download';
+import { DirectionsButton } from '../station/DirectionsButton';
 import { CATEGORY_STYLES } from '../station/GradeBadge';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -75,7 +73,11 @@ export function VerdictCard({ trip }: { trip: RouteTrip }): ReactElement {
             />
           )}
           {firstStop && !firstStop.leg?.exceedsRange && (
-            <FirstStopButton station={firstStop.station} />
+            <DirectionsButton
+              station={firstStop.station}
+              label={t('trip.goToStop')}
+              className="grow-[2]"
+            />
           )}
         </View>
       </View>
@@ -90,19 +92,6 @@ export function VerdictCard({ trip }: { trip: RouteTrip }): ReactElement {
         />
       )}
     </>
-  );
-}
-
-function FirstStopButton({ station }: { station: Station }): ReactElement {
-  const { t } = useTranslation();
-  const { openDirections } = useStationActions(station);
-  return (
-    <Button
-      icon={Navigation}
-      label={t('trip.goToStop')}
-      onPress={openDirections}
-      className="grow-[2]"
-    />
   );
 }
 
