@@ -20,11 +20,7 @@ const ALL_KEY = 'all';
 /** The fuels come before the brands' products, so that all three fit on the narrowest phone. */
 const CHIP_GRADES: FilterGrade[] = ['E0', 'E85', 'E100', 'XP100', 'Power 100', 'Speed 100', 'E20'];
 
-export const GradeChips = memo(function GradeChips({
-  isFloating,
-}: {
-  isFloating?: boolean;
-}): ReactElement {
+export const GradeChips = memo(function GradeChips(): ReactElement {
   const { t } = useTranslation();
   const grades = useStoreValue('filter', (state) => state.grades);
   const setGrades = useStoreValue('filter', (state) => state.setGrades);
@@ -47,7 +43,7 @@ export const GradeChips = memo(function GradeChips({
         <Chip
           label={t('filter.all')}
           isSelected={activeKeys.includes(ALL_KEY)}
-          isFloating={isFloating}
+          isFloating
           onPress={() => setGrades([...DEFAULT_GRADES])}
         />
       </View>
@@ -60,7 +56,7 @@ export const GradeChips = memo(function GradeChips({
               accessibilityLabel={getFilterGradeLabel(grade, t)}
               {...(icon ? { icon: { icon, color } } : { dotClassName: fill })}
               isSelected={activeKeys.includes(grade)}
-              isFloating={isFloating}
+              isFloating
               onPress={() => setGrades(toggleChip(grades, grade))}
             />
           </View>

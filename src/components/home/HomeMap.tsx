@@ -16,7 +16,7 @@ interface Props {
   /** The heights that the controls cover, from the screen's edges. */
   topInset: number;
   bottomInset: number;
-  onRegionChange?(region: VisibleRegion): void;
+  onRegionChange(region: VisibleRegion): void;
   onBackgroundPress(): void;
 }
 
@@ -61,7 +61,7 @@ export function HomeMap({
         padding={{ top: topInset, bottom: bottomInset }}
         onRegionChange={(region) => {
           preferences.getState().saveViewport(region.viewport);
-          onRegionChange?.(region);
+          onRegionChange(region);
         }}
         renderEmptyView={({ viewport }) =>
           selection &&

@@ -28,9 +28,9 @@ interface Props {
   cameraBounds: Bounds | null;
   waypoints: Coordinates[];
   padding: StationMapProps['padding'];
-  onRegionChange?(region: VisibleRegion): void;
+  onRegionChange(region: VisibleRegion): void;
   /** Drawn over the map while `region` has no marker. */
-  renderEmptyView?(region: VisibleRegion): ReactNode;
+  renderEmptyView(region: VisibleRegion): ReactNode;
 }
 
 /** Draws a selection's markers on the map service, and zooms into clusters when pressed. */
@@ -90,10 +90,10 @@ export function MapPane({
         }}
         onRegionChange={(nextRegion) => {
           setRegion(nextRegion);
-          onRegionChange?.(nextRegion);
+          onRegionChange(nextRegion);
         }}
       />
-      {region && markers.length === 0 && renderEmptyView?.(region)}
+      {region && markers.length === 0 && renderEmptyView(region)}
     </>
   );
 }

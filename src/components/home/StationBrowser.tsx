@@ -95,7 +95,7 @@ export function StationBrowser(): ReactElement {
           onViewModeChange={hasMap ? setViewMode : undefined}
           search={search}
         />
-        <GradeChips isFloating />
+        <GradeChips />
         <StationNotices finder={finder} onRetryNearMe={() => void findNearUser(finder.lastScope)} />
         {isMapVisible ? (
           <>

@@ -10,7 +10,6 @@ import { Text } from './Text';
 interface Segment<Value> {
   value: Value;
   label: string;
-  accessibilityLabel?: string;
   icon?: LucideIcon;
 }
 
@@ -46,7 +45,6 @@ export function SegmentedControl<const Value>({
           <Pressable
             key={segment.label}
             role="radio"
-            aria-label={segment.accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => {
               haptics.signalSelection();
