@@ -22,7 +22,7 @@ export function E20DataScreen(): ReactElement {
 
   async function removeData(): Promise<void> {
     setConfirming(false);
-    // Loading the data gives the first release's bookmarks their addresses before it goes.
+    // The first release's bookmarks lack `contact`. `load` backfills it before the data is removed.
     if (saved.getState().stations.some(({ contact }) => !contact)) await e20.getState().load();
     await e20.getState().remove();
     showToast({ text: t(e20.getState().stored ? 'common.storageFailed' : 'e20.removed') });

@@ -45,7 +45,7 @@ export function FindForm({ station }: { station: Station }): ReactElement {
           value: product.productName,
           label: product.productName,
           detail: t(`fuel.category.${getFuelCategory(product.grade)}`),
-          earlier: getRecentFind(submissions, station.id, product.productName, openedAtMs),
+          recentSubmission: getRecentFind(submissions, station.id, product.productName, openedAtMs),
         }))}
         selected={productName}
         onChange={setProductName}

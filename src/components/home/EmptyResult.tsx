@@ -16,7 +16,7 @@ interface Props {
   isCompact?: boolean;
 }
 
-/** Why no station is shown, and the ways out. */
+/** Explains an empty search result, and offers actions that widen the search. */
 export function EmptyResult({ search, isCompact }: Props): ReactElement | null {
   const message = useEmptyMessage(search.stationQuery, () => {
     search.editQuery('');

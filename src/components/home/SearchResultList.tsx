@@ -26,7 +26,7 @@ export function SearchResultList({ search, bottomInset }: Props): ReactElement {
     () => (place?.kind === 'mapArea' ? search.selection.selectWithin(place.bounds) : null),
     [search.selection, place],
   );
-  // When the filter leaves the area empty, the nearest stations outside it are the answer.
+  // An empty `areaSelection` falls back to the nearest stations outside the area.
   const selection = areaSelection?.count ? areaSelection : search.selection;
 
   function describeOrder(): string {

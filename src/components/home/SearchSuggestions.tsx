@@ -21,7 +21,7 @@ export function SearchSuggestions({ search }: { search: StationSearch }): ReactE
   const arePlacesReady = useStoreValue('places', (state) => state.status === 'ready');
   if (search.query === '')
     return search.isOpen ? <RecentPlaces onSelect={search.choosePlace} /> : null;
-  // Without a station to show, the suggestions are the way on.
+  // An empty `selection` keeps the suggestions visible after the search closes.
   if (search.hasChosenOrigin || (!search.isOpen && search.selection.count > 0)) return null;
 
   const { brand, grade, words } = parseQuery(search.query);

@@ -12,7 +12,7 @@ interface Choice<Value> {
   label: string;
   detail?: string;
   /** The submission of the last 24 hours that this choice would repeat. */
-  earlier: Submission | undefined;
+  recentSubmission: Submission | undefined;
 }
 
 interface Props<Value> {
@@ -23,7 +23,7 @@ interface Props<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** Radio buttons. One that would repeat a submission is disabled, and says what became of that. */
+/** Radio buttons. One that would repeat a submission is disabled, and shows its status. */
 export function LimitedChoices<Value extends string>({
   title,
   footer,
@@ -35,24 +35,26 @@ export function LimitedChoices<Value extends string>({
   return (
     <>
       {choices.map(
-        ({ value, earlier }) =>
-          (earlier?.status === 'failed' || earlier?.status === 'deleted') && (
-            <UnsentNotice key={value} submission={earlier} />
+        ({ value, recentSubmission }) =>
+          (recentSubmission?.status === 'failed' || recentSubmission?.status === 'deleted') && (
+            <UnsentNotice key={value} submission={recentSubmission} />
           ),
       )}
       <View role="radiogroup" aria-label={title}>
         <Section title={title} footer={footer}>
-          {choices.map(({ value, label, detail, earlier }) => {
+          {choices.map(({ value, label, detail, recentSubmission }) => {
             // The selected choice has a submission too once the form is submitted and closing.
-            const repeated = value === selected ? undefined : earlier;
+            const blockingSubmission = value === selected ? undefined : recentSubmission;
             return (
               <ChoiceRow
                 key={value}
                 role="radio"
                 label={label}
-                detail={repeated ? t(`report.earlier.${repeated.status}`) : detail}
+                detail={
+                  blockingSubmission ? t(`report.earlier.${blockingSubmission.status}`) : detail
+                }
                 isChecked={value === selected}
-                isDisabled={repeated !== undefined}
+                isDisabled={blockingSubmission !== undefined}
                 onPress={() => onChange(value)}
               />
             );

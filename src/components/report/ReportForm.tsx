@@ -27,7 +27,7 @@ export function ReportForm({ station }: { station: Station }): ReactElement {
         choices={REPORT_REASONS.map((value) => ({
           value,
           label: t(`report.reason.${value}`),
-          earlier: getRecentReport(submissions, station.id, value, openedAtMs),
+          recentSubmission: getRecentReport(submissions, station.id, value, openedAtMs),
         }))}
         selected={reason}
         onChange={setReason}

@@ -32,7 +32,7 @@ export function UnsentNotice({ submission }: { submission: Submission }): ReactE
   );
 }
 
-/** The failed submissions on `station`, except the answers, which stand beside their products. */
+/** The failed submissions on `station`, except the answers, which `RiderEvidence` renders. */
 export function StationUnsentNotices({ station }: { station: Station }): ReactElement[] {
   const submissions = useStoreValue('outbox', (state) => state.submissions);
   const answers = station.products

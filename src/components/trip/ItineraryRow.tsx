@@ -14,7 +14,7 @@ import { StopCard } from './StopCard';
 import { StopNumber } from './StopNumber';
 import { WAYPOINT_ICONS } from './WaypointRow';
 
-/** A shorter way to the highway is an ordinary part of leaving a town. */
+/** A smaller `offHighwayKm` is normal for leaving a town, and is not shown. */
 const MIN_STATED_OFF_HIGHWAY_KM = 15;
 
 interface Props<Item = ItineraryItem> {

@@ -42,7 +42,7 @@ export function TripForm({ onClose }: { onClose(): void }): ReactElement {
       </WaypointRow>
       {vias.map((via, viaIndex) => (
         <WaypointRow key={viaIndex} role="stop" waypoint={via}>
-          <ViaButtons viaIndex={viaIndex} place={getWaypointName(via, t)} />
+          <ViaButtons viaIndex={viaIndex} placeName={getWaypointName(via, t)} />
         </WaypointRow>
       ))}
       <WaypointRow role="destination" waypoint={destination}>
@@ -73,7 +73,13 @@ export function TripForm({ onClose }: { onClose(): void }): ReactElement {
   );
 }
 
-function ViaButtons({ viaIndex, place }: { viaIndex: number; place: string }): ReactElement {
+function ViaButtons({
+  viaIndex,
+  placeName,
+}: {
+  viaIndex: number;
+  placeName: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { draft, exchangeVias, removeVia } = useStoreValue('trip', (state) => state);
   const applyChange = useUndoableTripChange();
@@ -83,7 +89,7 @@ function ViaButtons({ viaIndex, place }: { viaIndex: number; place: string }): R
         <IconButton
           icon={ArrowUp}
           color="accent"
-          label={t('trip.form.moveUp', { place })}
+          label={t('trip.form.moveUp', { place: placeName })}
           onPress={() => exchangeVias(viaIndex - 1)}
         />
       )}
@@ -91,15 +97,17 @@ function ViaButtons({ viaIndex, place }: { viaIndex: number; place: string }): R
         <IconButton
           icon={ArrowDown}
           color="accent"
-          label={t('trip.form.moveDown', { place })}
+          label={t('trip.form.moveDown', { place: placeName })}
           onPress={() => exchangeVias(viaIndex)}
         />
       )}
       <IconButton
         icon={X}
         color="muted"
-        label={t('trip.form.removeVia', { place })}
-        onPress={() => applyChange(() => removeVia(viaIndex), t('trip.form.viaRemoved', { place }))}
+        label={t('trip.form.removeVia', { place: placeName })}
+        onPress={() =>
+          applyChange(() => removeVia(viaIndex), t('trip.form.viaRemoved', { place: placeName }))
+        }
       />
     </>
   );

@@ -14,7 +14,7 @@ import { PageFrame, PageTitle } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { PumpCard } from './PumpCard';
 
-/** So that a hundred pumps in the first city do not bury the rest of the route. */
+/** The pumps listed for a collapsed town, so that later towns need little scrolling. */
 const COLLAPSED_PUMP_COUNT = 2;
 
 type Row = { kind: 'heading' | 'expander'; town: TownPumps } | { kind: 'pump'; pump: RoutePump };

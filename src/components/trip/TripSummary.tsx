@@ -10,7 +10,7 @@ import { getFuelLabel, getViaLabel, getWaypointName } from '../../i18n/tripLabel
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** The form, folded to its answers. */
+/** The collapsed state of `TripForm`: its values, read-only. */
 export function TripSummary({ onEdit }: { onEdit(): void }): ReactElement | null {
   const { t } = useTranslation();
   const draft = useStoreValue('trip', (state) => state.draft);

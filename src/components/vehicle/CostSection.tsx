@@ -46,14 +46,14 @@ export function CostSection({ mix }: { mix: Mix }): ReactElement {
             </View>
           </View>
         ))}
-        {getFuelCategory(grade) === 'flex' && <Comparison mix={mix} />}
+        {getFuelCategory(grade) === 'flex' && <CostComparison mix={mix} />}
       </View>
     </Section>
   );
 }
 
-/** Flex fuel is cheaper by the litre, which hides that it can be dearer by the kilometre. */
-function Comparison({ mix: { fuel, petrol } }: { mix: Mix }): ReactElement | null {
+/** Compares cost per kilometre, which can be higher for flex fuel despite a lower `pricePerLitre`. */
+function CostComparison({ mix: { fuel, petrol } }: { mix: Mix }): ReactElement | null {
   const { t } = useTranslation();
   if (fuel.pricePerLitre === null || petrol.pricePerLitre === null) return null;
   const breakEvenPrice = getBreakEvenPrice(fuel.grade, petrol.pricePerLitre);
