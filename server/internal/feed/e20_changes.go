@@ -22,7 +22,7 @@ func convertE20Changes(changes []E20Change, evidence report.Evidence, today stat
 	removedIDs := []string{}
 	for _, change := range changes {
 		switch {
-		case today-station.DayOf(change.ChangedAt) > station.E20ChangeLifetimeDays:
+		case !station.IsRecentE20Change(change.ChangedAt, today):
 		case change.Station == nil:
 			removedIDs = append(removedIDs, change.StationID)
 		default:

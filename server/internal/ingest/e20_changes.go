@@ -26,7 +26,7 @@ func markE20Changes(stored, stations []station.Station, overlay correction.Overl
 // maxE20ChangeCount, it dates none and returns their count, so that a bulk file leaves room for later fixes.
 func markEditedStations(edited []*station.Station, stations []station.Station, overlay correction.Overlay) (deferredCount int) {
 	hasRecentChange := func(s *station.Station) bool {
-		return !s.E20ChangedAt.IsZero() && overlay.Today-station.DayOf(s.E20ChangedAt) <= station.E20ChangeLifetimeDays
+		return station.IsRecentE20Change(s.E20ChangedAt, overlay.Today)
 	}
 	recentCount := 0
 	for i := range stations {

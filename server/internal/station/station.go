@@ -10,9 +10,14 @@ import (
 // MaxSourceNameLength limits a source label, in code points.
 const MaxSourceNameLength = 100
 
-// E20ChangeLifetimeDays is how long the main feed carries a change to the E20 payload. It is
+// e20ChangeLifetimeDays is how long the main feed carries a change to the E20 payload. It is
 // several times the week after which a phone renews its E20 download.
-const E20ChangeLifetimeDays = 30
+const e20ChangeLifetimeDays = 30
+
+// IsRecentE20Change tells whether the main feed of today still carries a change made at changedAt.
+func IsRecentE20Change(changedAt time.Time, today Day) bool {
+	return !changedAt.IsZero() && today-DayOf(changedAt) <= e20ChangeLifetimeDays
+}
 
 // SourceKind tells which kind of source wrote a station or product. A source only
 // ever changes, removes or retires records of its own kind.
