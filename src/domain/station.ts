@@ -61,3 +61,10 @@ export interface FeedMeta {
   generatedAt: string;
   stationCount: number;
 }
+
+/** The date of the price of `product`, if it has a price and that is older than the listing. */
+export function getOlderPriceDate(product: Product): IsoDate | null {
+  const { pricePerLitre, priceUpdatedAt, lastVerifiedAt } = product;
+  const isOlder = priceUpdatedAt !== null && priceUpdatedAt < lastVerifiedAt;
+  return pricePerLitre !== null && isOlder ? priceUpdatedAt : null;
+}

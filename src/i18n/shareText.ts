@@ -1,21 +1,20 @@
 import type { i18n as I18n } from 'i18next';
 
 import { getFuelCategory } from '../domain/grade';
-import type { Product, Station } from '../domain/station';
+import { getOlderPriceDate, type Product, type Station } from '../domain/station';
 import { formatAddress, formatDate, formatPrice, joinPhrases } from './format';
 
 /** Dates are absolute, because the text is read later than it is shared. */
 function formatProduct(product: Product, { t, language }: I18n): string {
-  const { grade, productName, pricePerLitre, priceUpdatedAt, lastVerifiedAt } = product;
-  const isPriceOlder =
-    pricePerLitre !== null && priceUpdatedAt !== null && priceUpdatedAt < lastVerifiedAt;
+  const { grade, productName, pricePerLitre, lastVerifiedAt } = product;
+  const priceDate = getOlderPriceDate(product);
   return joinPhrases(
     productName === grade ? grade : `${productName} (${grade})`,
     getFuelCategory(grade) === 'flex' && t('fuel.flexOnly'),
     pricePerLitre === null
       ? t('station.noPrice')
       : formatPrice(pricePerLitre) + t('units.perLitre'),
-    isPriceOlder && t('station.priceDate', { date: formatDate(priceUpdatedAt, language) }),
+    priceDate !== null && t('station.priceDate', { date: formatDate(priceDate, language) }),
     t('station.verifiedOn', { date: formatDate(lastVerifiedAt, language) }),
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Product } from '../../domain/station';
+import { getOlderPriceDate, type Product } from '../../domain/station';
 import { useStoreValue } from '../../hooks/useAppContext';
 import { formatPrice, formatShortDate } from '../../i18n/format';
 import { Text } from '../ui/Text';
@@ -22,7 +22,8 @@ interface Props {
 export function Price({ product, size }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const today = useStoreValue('clock', (state) => state.today);
-  const { pricePerLitre, priceUpdatedAt, lastVerifiedAt } = product;
+  const { pricePerLitre } = product;
+  const priceDate = getOlderPriceDate(product);
   if (pricePerLitre === null) {
     return (
       <Text variant="secondary" color="muted" className="shrink">
@@ -38,9 +39,9 @@ export function Price({ product, size }: Props): ReactElement {
           {t('units.perLitre')}
         </Text>
       </Text>
-      {priceUpdatedAt !== null && priceUpdatedAt < lastVerifiedAt && (
+      {priceDate !== null && (
         <Text variant={size === 'small' ? 'secondary' : 'caption'} color="muted">
-          {t('station.priceDate', { date: formatShortDate(priceUpdatedAt, today, i18n.language) })}
+          {t('station.priceDate', { date: formatShortDate(priceDate, today, i18n.language) })}
         </Text>
       )}
     </View>
