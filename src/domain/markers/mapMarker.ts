@@ -39,7 +39,7 @@ export function countMarkerStations(marker: MapMarker): number {
   return marker.kind === 'station' ? marker.stationIds.length : marker.stationCount;
 }
 
-export function compareMarkerKeys(a: MapMarker, b: MapMarker): number {
+export function compareMarkerKeys(a: { key: string }, b: { key: string }): number {
   return a.key < b.key ? -1 : 1;
 }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { Polyline } from 'react-native-maps';
 
+import { compareMarkerKeys } from '../../../domain/markers/mapMarker';
 import type { MapRoute, RouteLine } from '../../mapRoute';
 import { toLatLng } from './region';
 import { Z_INDEX } from './stackingOrder';
@@ -13,7 +14,7 @@ interface Props {
 
 export function RouteOverlay({ route, dashPattern }: Props): ReactElement {
   // A marker that changes position among its siblings is removed from the map and added again.
-  const pins = [...route.pins].sort((a, b) => (a.key < b.key ? -1 : 1));
+  const pins = [...route.pins].sort(compareMarkerKeys);
   return (
     <>
       {route.lines.map((line, index) => (
