@@ -27,7 +27,7 @@ const REGION_RADIUS_KM = 45;
 /** A name with several words beats the same words read as a name and a region of equal size. */
 const REGION_PENALTY = 2;
 /** A name shorter than this, with two typos, must be that of a large town. */
-const MIN_TWO_TYPO_LENGTH = 9;
+const MIN_LONG_NAME_LENGTH = 9;
 const LARGE_TOWN_SCORE = 7;
 
 /** The best places for `words`, which must not be empty. */
@@ -72,7 +72,7 @@ function createListener(
   ranking: PlaceRanking,
   { words, regions }: Interpretation,
 ): (entry: number, fit: NameFit) => void {
-  const isShort = words.join('').length < MIN_TWO_TYPO_LENGTH;
+  const isShort = words.join('').length < MIN_LONG_NAME_LENGTH;
   return (entry, fit) => {
     if (regions.length > 0) {
       const isInside = regions.some((region) => containsEntry(region, names, entry));
